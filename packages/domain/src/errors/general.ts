@@ -1,0 +1,53 @@
+import type { ErrorDefinitions } from './definition';
+
+export const generalErrors = {
+  malformed_request: {
+    status: 400,
+    en: 'The request could not be read.',
+    id: 'Permintaan tidak dapat dibaca.'
+  },
+  invalid_input: {
+    status: 422,
+    en: 'Some details need correcting.',
+    id: 'Ada isian yang perlu diperbaiki.'
+  },
+  unauthenticated: {
+    status: 401,
+    en: 'Your session has ended. Sign in again.',
+    id: 'Sesi Anda telah berakhir. Silakan masuk lagi.'
+  },
+  company_required: {
+    status: 400,
+    en: 'Choose a company first: send its id as X-Company-Id.',
+    id: 'Pilih perusahaan dahulu: kirim id-nya sebagai X-Company-Id.'
+  },
+  role_forbidden: {
+    status: 403,
+    en: 'Your role in this company does not allow this.',
+    id: 'Peran Anda di perusahaan ini tidak mengizinkan tindakan ini.'
+  },
+  not_found: { status: 404, en: 'This was not found.', id: 'Data tidak ditemukan.' },
+  request_too_large: {
+    status: 413,
+    en: 'The request is too large.',
+    id: 'Permintaan terlalu besar.'
+  },
+  rate_limited: {
+    status: 429,
+    retryable: true,
+    en: 'Too many attempts. Wait a moment and try again.',
+    id: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.'
+  },
+  internal_error: {
+    status: 500,
+    retryable: true,
+    en: 'Something went wrong on the server. Try again.',
+    id: 'Terjadi kesalahan di server. Silakan coba lagi.'
+  },
+  storage_full: {
+    status: 507,
+    retryable: true,
+    en: 'The server has run out of disk space, so nothing was saved. Tell your administrator.',
+    id: 'Ruang penyimpanan server habis, jadi tidak ada yang disimpan. Hubungi administrator Anda.'
+  }
+} satisfies ErrorDefinitions;

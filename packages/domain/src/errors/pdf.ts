@@ -1,0 +1,37 @@
+import { LIMITS } from '../limits';
+import type { ErrorDefinitions } from './definition';
+
+export const pdfErrors = {
+  file_too_large: {
+    status: 413,
+    en: 'This file is over 20 MB. Compress or split it, then try again.',
+    id: 'Berkas ini lebih dari 20 MB. Kompres atau pecah berkasnya, lalu coba lagi.'
+  },
+  not_a_pdf: {
+    status: 422,
+    en: 'This file is not a PDF. Export or print it as a PDF, then try again.',
+    id: 'Berkas ini bukan PDF. Ekspor atau cetak sebagai PDF, lalu coba lagi.'
+  },
+  pdf_encrypted: {
+    status: 422,
+    en: 'This PDF is encrypted. Save a copy without its password or restrictions, then try again.',
+    id: 'PDF ini terenkripsi. Simpan salinan tanpa kata sandi atau pembatasan, lalu coba lagi.'
+  },
+  pdf_certified: {
+    status: 422,
+    en: 'This PDF is certified against changes, so signing it would break its signature. Ask its author for an unlocked copy.',
+    id: 'PDF ini dikunci dari perubahan, sehingga menandatanganinya akan merusak tanda tangan yang ada. Minta salinan yang tidak dikunci kepada pembuatnya.'
+  },
+  pdf_damaged: {
+    status: 422,
+    en: 'This PDF is damaged. Export it again from the program that made it.',
+    id: 'PDF ini rusak. Ekspor ulang dari program pembuatnya.'
+  },
+  too_many_pages: {
+    status: 422,
+    en: `This PDF has more than ${LIMITS.pages} pages. Split it, then try again.`,
+    id: `PDF ini memiliki lebih dari ${LIMITS.pages} halaman. Pecah berkasnya, lalu coba lagi.`
+  }
+} satisfies ErrorDefinitions;
+
+export type PdfErrorCode = keyof typeof pdfErrors;

@@ -1,0 +1,21 @@
+const MEGABYTE = 1024 * 1024;
+
+/** What one request may bring. Anything past these is refused before any work is done. */
+export const LIMITS = {
+  pdfBytes: 20 * MEGABYTE,
+  photoBytes: 10 * MEGABYTE,
+  pages: 5000,
+  signers: 50,
+  stamps: 50,
+  copyRecipients: 100,
+  bulkDocuments: 50,
+  titleLength: 200,
+  nameLength: 150,
+  reasonLength: 500,
+  passwordLength: 200,
+  quotaTopUp: 1_000_000
+} as const;
+
+export const OTP = { digits: 6, validMinutes: 5, attempts: 3, resendSeconds: 60 } as const;
+export const LOCKOUT = { failures: 5, minutes: 15 } as const;
+export const PROOF_MINUTES = 10;

@@ -1,0 +1,82 @@
+import {
+  liesOnPage,
+  overlaps,
+  squareBox,
+  squareSize,
+  type Box,
+  type PageSize,
+  type Spot,
+  type SquareKind
+} from './boxes';
+
+/** Everything that a sender places on a document. */
+export interface Layout {
+  signers: readonly { box?: Box | null }[];
+  stamps: readonly Spot[];
+  qr?: Spot | null;
+}
+
+export interface LayoutProblem {
+  /** The place in the request, such as `signers.0.box`. */
+  path: string;
+  problem: 'page_missing' | 'off_page' | 'box_too_small' | 'box_overlaps';
+}
+
+const EDGE_MARGIN_POINTS = 18;
+
+/** Smaller than this, a visible signature would be a hidden one in all but name. */
+function isTooSmall(box: Box, page: PageSize): boolean {
+  return box.w < Math.min(12 / page.width, 0.05) || box.h < Math.min(6 / page.height, 0.02);
+}
+
+function placedItems({ signers, stamps, qr }: Layout) {
+  const square = (path: string, kind: SquareKind, spot: Spot) => ({
+    path,
+    page: spot.page,
+    boxOn: (size: PageSize) => squareBox(kind, spot, size)
+  });
+  return [
+    ...signers.flatMap(({ box }, index) =>
+      box ? [{ path: `signers.${index}.box`, page: box.page, boxOn: () => box }] : []
+    ),
+    ...stamps.map((spot, index) => square(`stamps.${index}`, 'stamp', spot)),
+    ...(qr ? [square('qr', 'qr', qr)] : [])
+  ];
+}
+
+/** The area of each placed item that is on an existing page. */
+export function layoutBoxes(layout: Layout, pages: readonly PageSize[]): Box[] {
+  return placedItems(layout).flatMap(({ page, boxOn }) => {
+    const size = pages[page - 1];
+    return size ? [boxOn(size)] : [];
+  });
+}
+
+/** Boxes, stamps and the QR must lie on a page and never overlap. */
+export function findLayoutProblems(layout: Layout, pages: readonly PageSize[]): LayoutProblem[] {
+  const earlier: Box[] = [];
+  return placedItems(layout).flatMap(({ path, page, boxOn }): LayoutProblem[] => {
+    const size = pages[page - 1];
+    if (!size) return [{ path, problem: 'page_missing' }];
+    const box = boxOn(size);
+    const crossesAnother = earlier.some(other => overlaps(box, other));
+    earlier.push(box);
+    if (!liesOnPage(box)) return [{ path, problem: 'off_page' }];
+    if (isTooSmall(box, size)) return [{ path, problem: 'box_too_small' }];
+    return crossesAnother ? [{ path, problem: 'box_overlaps' }] : [];
+  });
+}
+
+/** Where the QR goes when nobody placed it: a free corner of page 1, if there is one. */
+export function freeQrCorner(firstPage: PageSize, taken: readonly Box[]): Spot | undefined {
+  const { w, h } = squareSize('qr', firstPage);
+  const left = Math.min(EDGE_MARGIN_POINTS / firstPage.width, 0.05);
+  const top = Math.min(EDGE_MARGIN_POINTS / firstPage.height, 0.05);
+  const [right, bottom] = [1 - left - w, 1 - top - h];
+  return [
+    { page: 1, x: right, y: bottom },
+    { page: 1, x: left, y: bottom },
+    { page: 1, x: right, y: top },
+    { page: 1, x: left, y: top }
+  ].find(corner => !taken.some(box => overlaps({ ...corner, w, h }, box)));
+}

@@ -1,0 +1,19 @@
+export const ROLES = ['admin', 'sender', 'signer', 'viewer'] as const;
+export type Role = (typeof ROLES)[number];
+
+const HOLDERS = {
+  manageMembers: ['admin'],
+  manageQuota: ['admin'],
+  reviewIdentities: ['admin'],
+  sendDocuments: ['admin', 'sender'],
+  registerSigners: ['admin', 'sender'],
+  sign: ['admin', 'sender', 'signer'],
+  seeAllDocuments: ['admin', 'sender', 'viewer']
+} satisfies Record<string, Role[]>;
+
+export type Permission = keyof typeof HOLDERS;
+
+export function can(role: Role, permission: Permission): boolean {
+  const holders: Role[] = HOLDERS[permission];
+  return holders.includes(role);
+}
