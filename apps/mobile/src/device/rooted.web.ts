@@ -1,0 +1,3 @@
+export function isRooted(): boolean {
+  return false;
+}
