@@ -4,6 +4,7 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   pdfBytes: 20 * MEGABYTE,
   photoBytes: 10 * MEGABYTE,
+  photoMegapixels: 65,
   pages: 5000,
   signers: 50,
   stamps: 50,

@@ -30,6 +30,15 @@ const FIELD_PROBLEMS = {
     en: 'Consent is required to check an identity.',
     id: 'Persetujuan diperlukan untuk memeriksa identitas.'
   },
+  photo_unreadable: {
+    en: 'This is not a whole JPEG, PNG or WebP picture.',
+    id: 'Ini bukan gambar JPEG, PNG, atau WebP yang utuh.'
+  },
+  photo_heic: {
+    en: 'HEIC photos cannot be read. Save this one as a JPEG.',
+    id: 'Foto HEIC tidak dapat dibaca. Simpan foto ini sebagai JPEG.'
+  },
+  photo_too_many_pixels: tooMany(LIMITS.photoMegapixels, 'megapixels', 'megapiksel'),
   password_weak: {
     en: 'Use at least 8 characters, with an upper-case letter, a digit and a symbol.',
     id: 'Gunakan minimal 8 karakter, dengan huruf besar, angka, dan simbol.'
