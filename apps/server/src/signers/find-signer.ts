@@ -1,0 +1,38 @@
+import type { Services } from '../services';
+import type { Database } from '../storage/database';
+import type { SignerRow } from './tables';
+
+export type LinkedSigner = SignerRow & {
+  /** The active member with this email, or null for an external signer. */
+  userId: string | null;
+};
+
+/** Signers with their `userId`. The link is worked out on reading, so it cannot go stale. */
+export function linkedSigners(db: Database) {
+  return db
+    .selectFrom('signers')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.companyId', '=', 'signers.companyId')
+        .onRef('memberships.email', '=', 'signers.email')
+        .on('memberships.status', '=', 'active')
+    )
+    .selectAll('signers')
+    .select('memberships.userId');
+}
+
+export function signerById({ db }: Services, id: string): Promise<LinkedSigner | undefined> {
+  return linkedSigners(db).where('signers.id', '=', id).executeTakeFirst();
+}
+
+/** With a member's email, their own record. */
+export function signerByEmail(
+  { db }: Services,
+  companyId: string,
+  email: string
+): Promise<LinkedSigner | undefined> {
+  return linkedSigners(db)
+    .where('signers.companyId', '=', companyId)
+    .where('signers.email', '=', email)
+    .executeTakeFirst();
+}
