@@ -1,0 +1,24 @@
+import type { ListPage, Membership } from '@esign/domain';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from './client';
+import { forgetCompanyData, keptOffline, MEMBERSHIPS_KEY } from './query-client';
+import { sessionState, updateSession } from './session';
+
+async function fetchMemberships(cursor?: string): Promise<Membership[]> {
+  const page = await api.asUser<ListPage<Membership>>({ url: '/companies', params: { cursor } });
+  return page.nextCursor
+    ? [...page.items, ...(await fetchMemberships(page.nextCursor))]
+    : page.items;
+}
+
+export const membershipsQuery = queryOptions({
+  queryKey: MEMBERSHIPS_KEY,
+  queryFn: () => fetchMemberships(),
+  ...keptOffline
+});
+
+/** Makes a company the active one, or none. Nothing of the previous one stays cached. */
+export async function activateCompany(company: Membership | null) {
+  if (company?.companyId !== sessionState.get().company?.companyId) forgetCompanyData();
+  await updateSession({ company });
+}

@@ -1,0 +1,105 @@
+import type { Membership, Session, User } from '@esign/domain';
+import { secureStore } from '@/device/secure-store';
+import { sessionCache } from '@/device/session-cache';
+import { ApiFailure } from './failure';
+import { forgetServerData } from './query-client';
+import { createStore } from './store';
+import { exchange } from './transport';
+
+const TOKEN_KEY = 'refresh-token';
+const STATE_KEY = 'session';
+
+export interface SessionState {
+  user: User | null;
+  mustChangePassword: boolean;
+  company: Membership | null;
+  /** The server ended the last session, so Sign-in should say why it is showing. */
+  expired: boolean;
+}
+
+const SIGNED_OUT: SessionState = {
+  user: null,
+  mustChangePassword: false,
+  company: null,
+  expired: false
+};
+
+export const sessionState = createStore(SIGNED_OUT);
+let tokens: { access?: string; refresh: string } | undefined;
+let renewal: Promise<void> | undefined;
+
+export async function updateSession(change: Partial<SessionState>) {
+  sessionState.set({ ...sessionState.get(), ...change });
+  await sessionCache.setItem(STATE_KEY, JSON.stringify(sessionState.get()));
+}
+
+/** Picks up where the last start left off, without the server, so that it works offline. */
+export async function restoreSession() {
+  const [refresh, saved] = await Promise.all([
+    // A keystore that was reset or restored from a backup cannot be read: sign in again.
+    secureStore.read(TOKEN_KEY).catch(() => null),
+    sessionCache.getItem(STATE_KEY)
+  ]);
+  renewal = undefined;
+  if (!refresh || !saved) return endSession();
+  tokens = { refresh };
+  sessionState.set(JSON.parse(saved) as SessionState);
+}
+
+/** Takes the answer to a sign-in, a refresh or a password change. */
+export async function adoptSession({
+  accessToken,
+  refreshToken,
+  user,
+  mustChangePassword
+}: Session) {
+  tokens = { access: accessToken, refresh: refreshToken };
+  await Promise.all([
+    secureStore.write(TOKEN_KEY, refreshToken),
+    updateSession({ user, mustChangePassword, expired: false })
+  ]);
+}
+
+export async function endSession({ expired = false } = {}) {
+  tokens = undefined;
+  renewal = undefined;
+  sessionState.set({ ...SIGNED_OUT, expired });
+  await Promise.all([
+    secureStore.remove(TOKEN_KEY),
+    sessionCache.removeItem(STATE_KEY),
+    forgetServerData()
+  ]);
+}
+
+/** Ends the session here at once, and on the server if it can be reached. */
+export async function revokeSession() {
+  const data = { refreshToken: tokens?.refresh };
+  // Offline, the token is only forgotten; nobody holds it any longer, and it expires by itself.
+  exchange({ method: 'POST', url: '/auth/logout', data }).catch(() => undefined);
+  await endSession();
+}
+
+async function renew(spent: NonNullable<typeof tokens>) {
+  try {
+    const data = { refreshToken: spent.refresh };
+    const session = await exchange<Session>({ method: 'POST', url: '/auth/refresh', data });
+    if (tokens === spent) await adoptSession(session);
+  } catch (error) {
+    // A sign-out or a password change overtook this refresh, so its fate no longer matters.
+    if (tokens !== spent) return;
+    if (error instanceof ApiFailure && error.status === 401) await endSession({ expired: true });
+    throw error;
+  }
+}
+
+/** An access token other than `rejected`. Callers who need one together share a single refresh. */
+export async function accessToken(rejected?: string): Promise<string> {
+  if (tokens && tokens.access === rejected) {
+    const shared = (renewal ??= renew(tokens));
+    await shared.finally(() => {
+      if (renewal === shared) renewal = undefined;
+    });
+  }
+  if (!tokens?.access) throw new ApiFailure('abandoned');
+  return tokens.access;
+}

@@ -1,0 +1,114 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, View, type ListRenderItem } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isOffline } from '@/api/failure';
+import type { PagedQuery } from '@/api/queries';
+import { useStrings } from '@/lang';
+import { corner, gap } from '@/theme';
+import { Hairline, type Inset } from './Card';
+import { FailureNotice } from './Notice';
+import { usePullToRefresh } from './PullToRefresh';
+import { PendingState } from './States';
+import { defineStyles, usePalette } from './styles';
+
+interface ListProps<T> {
+  renderRow: (item: T, index: number) => ReactElement;
+  keyOf: (item: T) => string;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  inset?: Inset;
+  /** Room under the last row, for a bar that floats over the list. */
+  bottomRoom?: number;
+  testID?: string;
+}
+
+interface CardListProps<T> extends ListProps<T> {
+  items: readonly T[];
+  footer?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+/** Rows that look like one grouped card, of which only those in view are drawn. */
+export function CardList<T>(props: CardListProps<T>) {
+  const { items, renderRow, header, inset, bottomRoom = 0 } = props;
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + gap.lg + bottomRoom;
+  const last = items.length - 1;
+
+  const renderItem: ListRenderItem<T> = useCallback(
+    ({ item, index }) => (
+      <View style={[styles.cell, index === 0 && styles.first, index === last && styles.last]}>
+        {index > 0 && <Hairline inset={inset} />}
+        {renderRow(item, index)}
+      </View>
+    ),
+    [styles, last, inset, renderRow]
+  );
+
+  return (
+    <FlatList
+      testID={props.testID}
+      data={items}
+      keyExtractor={props.keyOf}
+      renderItem={renderItem}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListEmptyComponent={props.empty}
+      ListFooterComponent={props.footer}
+      refreshControl={usePullToRefresh(props.onRefresh)}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      initialNumToRender={14}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+/** A `CardList` fed by `useCompanyList`, with its paging, refresh, loading and error states. */
+export function PagedList<T>({
+  list,
+  empty,
+  header,
+  ...rest
+}: ListProps<T> & { list: PagedQuery<T> }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const { accent } = usePalette();
+  // Rows that are showing stay, with the reason why they may be out of date.
+  const staleBecause = list.items && !isOffline(list.error) ? list.error : null;
+  return (
+    <CardList
+      {...rest}
+      items={list.items ?? []}
+      header={
+        header || staleBecause ? (
+          <>
+            {header}
+            <FailureNotice error={staleBecause} />
+          </>
+        ) : undefined
+      }
+      empty={list.items ? empty : <PendingState query={list} />}
+      footer={
+        list.isLoadingMore ? (
+          <ActivityIndicator aria-label={t.common.loading} color={accent} style={styles.more} />
+        ) : undefined
+      }
+      onRefresh={list.refetch}
+      onEndReached={list.loadMore}
+    />
+  );
+}
+
+const useStyles = defineStyles(palette => ({
+  content: { flexGrow: 1, paddingHorizontal: gap.lg, paddingTop: gap.sm },
+  header: { gap: gap.md, paddingBottom: gap.md },
+  cell: { backgroundColor: palette.card, overflow: 'hidden' },
+  first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
+  more: { padding: gap.lg }
+}));

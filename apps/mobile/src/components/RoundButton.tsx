@@ -1,0 +1,48 @@
+import { corner, size } from '@/theme';
+import { Glass } from './Glass';
+import { Icon, type IconName } from './Icon';
+import { defineStyles } from './styles';
+import { Tappable } from './Tappable';
+import type { Ink } from './Text';
+
+interface RoundButtonProps {
+  icon: IconName;
+  /** What a screen reader calls it. */
+  label: string;
+  onPress: () => void;
+  tone?: Ink;
+  /** `bare` has no disc, for use inside a row or a field. */
+  variant?: 'glass' | 'filled' | 'bare';
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function RoundButton(props: RoundButtonProps) {
+  const { icon, label, onPress, tone = 'ink', variant = 'glass', disabled, testID } = props;
+  const styles = useStyles();
+  const button = (
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      testID={testID}
+      style={[styles.target, variant === 'filled' && styles.filled, disabled && styles.disabled]}
+    >
+      <Icon name={icon} tone={variant === 'filled' ? 'onSolid' : tone} />
+    </Tappable>
+  );
+  return variant === 'glass' ? <Glass style={styles.disc}>{button}</Glass> : button;
+}
+
+const useStyles = defineStyles(palette => ({
+  disc: { width: size.target, height: size.target, borderRadius: size.target / 2 },
+  target: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round
+  },
+  filled: { backgroundColor: palette.solid },
+  disabled: { opacity: 0.35 }
+}));

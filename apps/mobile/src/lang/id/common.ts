@@ -1,0 +1,26 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'eSign Business',
+  dismiss: 'Batal',
+  shut: 'Tutup',
+  goBack: 'Kembali',
+  next: 'Lanjut',
+  done: 'Selesai',
+  save: 'Simpan',
+  remove: 'Hapus',
+  tryAgain: 'Coba lagi',
+  openMenu: 'Buka menu',
+  loading: 'Memuat',
+  clearSearch: 'Hapus pencarian',
+  reveal: 'Tampilkan ketikan',
+  conceal: 'Sembunyikan ketikan',
+  needsConnection: 'Perlu koneksi',
+  reconnecting: 'Kami akan menyambung lagi secepatnya.',
+  unreachable: 'Server tidak dapat dihubungi. Periksa koneksi Anda, lalu coba lagi.',
+  unexpected: 'Terjadi kesalahan. Silakan coba lagi.',
+  notLoaded: 'Gagal memuat',
+  notSavedTitle: 'Belum tersimpan di perangkat ini',
+  notSaved: 'Data akan dimuat otomatis setelah Anda tersambung lagi.',
+  roles: { admin: 'Admin', sender: 'Pengirim', signer: 'Penanda tangan', viewer: 'Pemantau' }
+};

@@ -1,0 +1,33 @@
+import type { Language } from '@esign/domain';
+import { isOffline, refusalOf } from '@/api/failure';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import * as en from './en';
+import { formats } from './format';
+import * as id from './id';
+
+export type Strings = typeof en;
+
+const dictionaries: Record<Language, Strings> = { en, id };
+
+export function useLanguage() {
+  return usePreferences().language;
+}
+
+export function useStrings() {
+  return dictionaries[useLanguage()];
+}
+
+export function useFormat() {
+  return formats[useLanguage()];
+}
+
+/** Words a failed call: the server's own reason, which comes in the user's language, if it gave one. */
+export function useFailureText() {
+  const { unreachable, unexpected } = useStrings().common;
+  return (error: unknown) => {
+    const refusal = refusalOf(error);
+    if (!refusal) return isOffline(error) ? unreachable : unexpected;
+    const details = new Set(Object.values(refusal.fields ?? {}));
+    return [refusal.message, ...details].join(' ');
+  };
+}
