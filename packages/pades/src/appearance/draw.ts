@@ -1,0 +1,27 @@
+import type { PageSize } from '@esign/domain';
+import type { Appearance } from '../types';
+import { Drawing } from './drawing';
+import { loadFont } from './font';
+import { drawPerson } from './person';
+import { qrOperators } from './qr';
+import { drawStamp } from './stamp';
+import { shownTime } from './time';
+
+export type VisibleAppearance = Exclude<Appearance, { kind: 'hidden' }>;
+
+export async function drawAppearance(
+  appearance: VisibleAppearance,
+  time: Date,
+  { width, height }: PageSize
+): Promise<Drawing> {
+  const drawing = new Drawing(width, height);
+  if (appearance.kind === 'qr') {
+    drawing.content = qrOperators(appearance.url, Math.min(width, height));
+    return drawing;
+  }
+  const font = await loadFont();
+  const shown = shownTime(time, appearance.timeZone);
+  if (appearance.kind === 'person') drawPerson(drawing, font, appearance.name, shown);
+  else drawStamp(drawing, font, appearance.serial, shown);
+  return drawing;
+}

@@ -1,0 +1,4 @@
+export { preparePdf } from './preparing/prepare';
+export { appendSignature } from './signing/append';
+export { isCurrentState, rebuildState } from './signing/state';
+export type * from './types';

@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { findHeader } from '../reading/open';
+import type { PdfFile } from '../reading/pdf-file';
+import { latin1 } from '../syntax/bytes';
+import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
+import type { PdfValue } from '../syntax/objects';
+import { serialize, serializeEntries } from '../syntax/serialize';
+import { PdfWriter } from '../syntax/writer';
+
+/**
+ * Writes out everything that the catalog leads to as one revision with one plain table, whatever
+ * form the file had. Streams are copied as they are.
+ */
+export function rewrite(file: PdfFile): Uint8Array {
+  const version = latin1(file.bytes.subarray(findHeader(file.bytes)), 5, 6) === '2' ? '2.0' : '1.7';
+  const writer = new PdfWriter();
+  writer.text(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
+
+  const newIds = new Map<number, number>();
+  const objects: PdfValue[] = [];
+  const writeRef = (ref: PdfRef) => {
+    let id = newIds.get(ref.id);
+    if (id === undefined) {
+      const value = file.resolve(ref);
+      if (value === null) return 'null';
+      newIds.set(ref.id, (id = objects.push(value)));
+    }
+    return `${id} 0 R`;
+  };
+
+  const trailer = serializeEntries(trailerOf(file), writeRef);
+  // The list grows as objects are written, and the loop follows it.
+  for (const [index, value] of objects.entries()) {
+    const data = value instanceof PdfStream ? value.data : undefined;
+    writer.object(new PdfRef(index + 1), serialize(value, writeRef), data);
+  }
+  return writer.close('table', trailer, objects.length + 1).bytes;
+}
+
+function trailerOf(file: PdfFile) {
+  const thisVersion = new PdfString(`<${randomBytes(16).toString('hex')}>`);
+  const original = file.resolve(file.array(file.trailer.get('ID'))[0]);
+  const trailer = dictOf({
+    Root: file.indirect(file.trailer.get('Root') ?? null),
+    ID: [original instanceof PdfString ? original : thisVersion, thisVersion]
+  });
+  const info = file.dict(file.trailer.get('Info'));
+  return info ? trailer.set('Info', file.add(info)) : trailer;
+}

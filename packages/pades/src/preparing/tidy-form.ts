@@ -1,0 +1,117 @@
+import type { Page } from '../reading/pages';
+import type { PdfFile } from '../reading/pdf-file';
+import { dictOf, PdfString } from '../syntax/objects';
+import type { PdfDict, PdfRef, PdfValue } from '../syntax/objects';
+import { readFieldName } from './field-name';
+
+const SIGNED_AND_APPEND_ONLY = 3;
+const MAX_FIELD_DEPTH = 64;
+
+/**
+ * Gives the file a form that signatures can join. Validators compare the form before and after
+ * each signature, and give up on one that bends the standard, so this mends it without changing
+ * what any field holds or shows.
+ */
+export function tidyForm(file: PdfFile, pages: Page[]): void {
+  const form = new Map(file.dict(file.catalog.get('AcroForm')));
+  const fields = new FieldTree(file).tidy(form.get('Fields'), undefined, false, 0);
+  form.set('Fields', fields).set('SigFlags', SIGNED_AND_APPEND_ONLY);
+  file.catalog.set('AcroForm', file.add(form));
+
+  // The flag has viewers redraw fields on opening. Where there are some, it decides how they look.
+  const isWidget = (annotation: PdfValue) => file.dict(annotation)?.get('Subtype') === 'Widget';
+  if (!pages.some(({ dict }) => file.array(dict.get('Annots')).some(isWidget))) {
+    form.delete('NeedAppearances');
+  }
+}
+
+/** The fields under one parent, and the names that they have taken. */
+interface Family {
+  parent: PdfRef | undefined;
+  members: PdfValue[];
+  names: Set<string>;
+  /** The parents made here for names with periods. */
+  groups: Map<string, Family>;
+}
+
+const familyOf = (parent: PdfRef | undefined): Family => ({
+  parent,
+  members: [],
+  names: new Set(),
+  groups: new Map()
+});
+
+class FieldTree {
+  private readonly seen = new Set<PdfDict>();
+
+  constructor(private readonly file: PdfFile) {}
+
+  tidy(list: PdfValue | undefined, parent: PdfRef | undefined, typed: boolean, depth: number) {
+    const { file } = this;
+    const family = familyOf(parent);
+    for (const item of file.array(list)) {
+      const field = file.dict(item);
+      if (!field || this.seen.has(field)) continue;
+      this.seen.add(field);
+      const ref = file.indirect(item);
+
+      for (const key of ['T', 'FT']) {
+        if (file.resolve(field.get(key)) === null) field.delete(key);
+        else field.set(key, file.resolve(field.get(key)));
+      }
+      const hasType = typed || field.has('FT');
+      if (field.has('Kids') && depth < MAX_FIELD_DEPTH) {
+        field.set('Kids', this.tidy(field.get('Kids'), ref, hasType, depth + 1));
+      }
+      this.tidyAppearances(field);
+      // With neither a type nor children, it is not a field.
+      if (hasType || file.array(field.get('Kids')).length > 0) this.join(family, field, ref);
+    }
+    return family.members;
+  }
+
+  /** A name with periods becomes the nesting that it stands for. A repeated one gets a number. */
+  private join(family: Family, field: PdfDict, ref: PdfRef): void {
+    const title = field.get('T');
+    let home = family;
+    if (title instanceof PdfString) {
+      const { name, spell } = readFieldName(title);
+      const path = name.split('.');
+      const own = path.pop() ?? '';
+      for (const step of path) home = home.groups.get(step) ?? this.addGroup(home, step, spell);
+      const unique = takeName(home, own);
+      if (unique !== name) field.set('T', spell(unique));
+    }
+    if (home !== family && home.parent) field.set('Parent', home.parent);
+    home.members.push(ref);
+  }
+
+  private addGroup(family: Family, name: string, spell: (name: string) => PdfString): Family {
+    const dict = dictOf({ T: spell(takeName(family, name)) });
+    const ref = this.file.add(dict);
+    const group = familyOf(ref);
+    dict.set('Kids', group.members);
+    if (family.parent) dict.set('Parent', family.parent);
+    family.members.push(ref);
+    family.groups.set(name, group);
+    return group;
+  }
+
+  /** Each field gets its own AP, and a check box's set of states becomes an object. */
+  private tidyAppearances(field: PdfDict): void {
+    const appearances = this.file.dict(field.get('AP'));
+    if (!appearances) {
+      field.delete('AP');
+      return;
+    }
+    const entries = [...appearances].filter(([, value]) => this.file.resolve(value) !== null);
+    field.set('AP', new Map(entries.map(([key, value]) => [key, this.file.indirect(value)])));
+  }
+}
+
+function takeName({ names }: Family, name: string): string {
+  let unique = name;
+  for (let number = 2; names.has(unique); number++) unique = `${name} (${number})`;
+  names.add(unique);
+  return unique;
+}

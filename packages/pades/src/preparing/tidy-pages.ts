@@ -1,0 +1,39 @@
+import type { Page } from '../reading/pages';
+import type { PdfFile } from '../reading/pdf-file';
+import { dictOf } from '../syntax/objects';
+import type { PdfRef, PdfValue } from '../syntax/objects';
+
+/**
+ * Rebuilds the page tree as one list of self-contained pages, each with the geometry that was
+ * shown to the sender, so that no viewer can read it differently.
+ */
+export function tidyPages(file: PdfFile, pages: Page[]): Page[] {
+  const kids: PdfValue[] = [];
+  const root = file.add(dictOf({ Type: 'Pages', Count: pages.length, Kids: kids }));
+  file.catalog.set('Pages', root);
+  const sharedResources = new Map<PdfValue, PdfRef>();
+
+  return pages.map(page => {
+    const { attributes, frame, media } = page;
+    const dict = page.ref ? page.dict : new Map(page.dict);
+    const ref = page.ref ?? file.add(dict);
+    kids.push(ref);
+
+    const resources = attributes.get('Resources') ?? new Map();
+    const resourcesRef = sharedResources.get(resources) ?? file.indirect(resources);
+    sharedResources.set(resources, resourcesRef);
+    dict.set('Type', 'Page').set('Parent', root).set('Resources', resourcesRef);
+    dict.set('MediaBox', media);
+    if (attributes.has('CropBox')) dict.set('CropBox', frame.visible);
+    if (attributes.has('Rotate')) dict.set('Rotate', frame.rotation);
+
+    if (dict.has('Annots')) {
+      const annotations = file.array(dict.get('Annots')).filter(item => file.dict(item));
+      dict.set(
+        'Annots',
+        annotations.map(annotation => file.indirect(annotation))
+      );
+    }
+    return { ...page, ref, dict };
+  });
+}

@@ -1,0 +1,120 @@
+import { unlessMalformed } from '../syntax/malformed';
+import { numberOf, PdfRef, PdfStream } from '../syntax/objects';
+import type { PdfDict, PdfValue, Resolve } from '../syntax/objects';
+import { Parser } from '../syntax/parser';
+import { MAX_UNPACKED_BYTES } from './cross-reference';
+import type { LastSection, ObjectIndex } from './cross-reference';
+import { unpackObjects } from './object-stream';
+import type { UnpackedObjects } from './object-stream';
+import { Refused } from './refusal';
+
+const MAX_REFERENCE_DEPTH = 32;
+
+/** A file's objects, each parsed on first use. Edits stay in memory until it is rewritten. */
+export class PdfFile {
+  readonly trailer: PdfDict;
+  /** The lowest object number that no revision has used. */
+  nextId: number;
+  private readonly objects = new Map<number, PdfValue | undefined>();
+  private readonly containers = new Map<number, UnpackedObjects | undefined>();
+  private unpackedBytes = 0;
+  private depth = 0;
+
+  constructor(
+    readonly bytes: Uint8Array,
+    private readonly index: ObjectIndex,
+    /** Absent when the objects were found by repair, and so nothing can be appended. */
+    readonly lastSection?: LastSection
+  ) {
+    this.trailer = index.trailer;
+    this.nextId = Math.floor(numberOf(index.trailer.get('Size')) ?? 0);
+    index.locations.forEach((_, id) => (this.nextId = Math.max(this.nextId, id + 1)));
+  }
+
+  /** Follows references. As in viewers, one that leads nowhere gives null. */
+  readonly resolve: Resolve = value => {
+    if (!(value instanceof PdfRef)) return value ?? null;
+    if (this.depth > MAX_REFERENCE_DEPTH) return null;
+    this.depth++;
+    try {
+      return this.resolve(this.object(value.id));
+    } finally {
+      this.depth--;
+    }
+  };
+
+  get catalog(): PdfDict {
+    return this.dict(this.trailer.get('Root')) ?? new Map<string, PdfValue>();
+  }
+
+  dict(value: PdfValue | undefined): PdfDict | undefined {
+    const resolved = this.resolve(value);
+    return resolved instanceof Map ? resolved : undefined;
+  }
+
+  array(value: PdfValue | undefined): PdfValue[] {
+    const resolved = this.resolve(value);
+    return Array.isArray(resolved) ? resolved : [];
+  }
+
+  number(value: PdfValue | undefined): number | undefined {
+    return numberOf(this.resolve(value));
+  }
+
+  /** Whether the object should be there and is not, rather than having been deleted on purpose. */
+  isLost(ref: PdfRef): boolean {
+    const expected = !this.lastSection || Boolean(this.index.locations.get(ref.id));
+    return expected && this.object(ref.id) === undefined;
+  }
+
+  add(value: PdfValue): PdfRef {
+    this.objects.set(this.nextId, value);
+    return new PdfRef(this.nextId++);
+  }
+
+  /** The value as an object of its own, which it may already be. */
+  indirect(value: PdfValue): PdfRef {
+    return value instanceof PdfRef ? value : this.add(value);
+  }
+
+  private object(id: number): PdfValue | undefined {
+    if (!this.objects.has(id)) {
+      // Marked first, so that an object that needs itself in order to be read finds nothing.
+      this.objects.set(id, undefined);
+      this.objects.set(
+        id,
+        unlessMalformed(() => this.parse(id))
+      );
+    }
+    return this.objects.get(id);
+  }
+
+  private parse(id: number): PdfValue | undefined {
+    const location = this.index.locations.get(id);
+    if (!location) return undefined;
+    if ('position' in location) {
+      const parser = new Parser(this.bytes, location.position);
+      return parser.objectHeader() === id ? parser.objectBody(this.resolve) : undefined;
+    }
+    const container = this.container(location.containerId);
+    const position = container?.positions.get(id);
+    return container && position !== undefined
+      ? new Parser(container.data, position).value()
+      : undefined;
+  }
+
+  private container(id: number): UnpackedObjects | undefined {
+    if (!this.containers.has(id)) {
+      this.containers.set(id, undefined);
+      const stream = this.object(id);
+      if (!(stream instanceof PdfStream)) return undefined;
+      const unpacked = unpackObjects(stream, this.resolve);
+      this.unpackedBytes += unpacked.data.length;
+      if (this.unpackedBytes > MAX_UNPACKED_BYTES) {
+        throw new Refused('file_too_large', 'The objects unpack to too many bytes');
+      }
+      this.containers.set(id, unpacked);
+    }
+    return this.containers.get(id);
+  }
+}

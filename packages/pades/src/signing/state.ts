@@ -1,0 +1,120 @@
+import type { PageFrame } from '../geometry';
+import type { LastSection } from '../reading/cross-reference';
+import { openPdf } from '../reading/open';
+import { readPages } from '../reading/pages';
+import type { Page } from '../reading/pages';
+import type { PdfFile } from '../reading/pdf-file';
+import { Malformed } from '../syntax/malformed';
+import { PdfRef } from '../syntax/objects';
+import type { PdfDict, PdfValue } from '../syntax/objects';
+import { serialize, serializeEntries } from '../syntax/serialize';
+import type { Revision } from '../types';
+import { continueHash } from './running-hash';
+
+/** Ours, then hash-wasm's: a saved hash belongs to the version that saved it. */
+const FORMAT = '1/4.13.0';
+
+/** An object's text, cut at the end of the list that each signature adds to. */
+export interface OpenList {
+  id: number;
+  generation: number;
+  before: string;
+  after: string;
+}
+
+export interface PageState {
+  number: number;
+  frame: PageFrame;
+  annotations: OpenList;
+}
+
+export interface SigningState {
+  format: string;
+  size: number;
+  sha256: string;
+  savedHash: string;
+  lastSection: LastSection;
+  nextId: number;
+  /** The entries that every trailer repeats. */
+  trailer: string;
+  fields: OpenList;
+  pages: PageState[];
+}
+
+/** Page 1 is always kept, because hidden signatures are attached to it. */
+export const HIDDEN_SIGNATURE_PAGE = 1;
+
+export function isCurrentState(state: string): boolean {
+  return state.startsWith(`{"format":"${FORMAT}"`);
+}
+
+export function parseState(state: string): SigningState {
+  if (!isCurrentState(state)) throw new Error('The signing state is outdated: rebuild it');
+  return JSON.parse(state) as SigningState;
+}
+
+export function revisionOf(bytes: Uint8Array, state: SigningState): Revision {
+  return { bytes, state: JSON.stringify(state), sha256: state.sha256, size: state.size };
+}
+
+/** The state of a stored file with all its revisions, for signatures on the given pages. */
+export async function rebuildState(wholeFile: Uint8Array, pages: number[]): Promise<string> {
+  return (await readState(openPdf(wholeFile), pages)).state;
+}
+
+export async function readState(file: PdfFile, pageNumbers: number[]): Promise<Revision> {
+  const { bytes, lastSection, trailer } = file;
+  if (!lastSection) throw new Malformed('Nothing can be appended to a file with wrong tables');
+  const pages = readPages(file);
+  const { saved, sha256 } = await continueHash(undefined, bytes);
+  return revisionOf(bytes, {
+    format: FORMAT,
+    size: bytes.length,
+    sha256,
+    savedHash: saved,
+    lastSection,
+    nextId: file.nextId,
+    trailer: serializeEntries(
+      new Map(['Root', 'Info', 'ID'].flatMap(key => entry(key, trailer.get(key))))
+    ),
+    fields: openFields(file),
+    pages: [...new Set([HIDDEN_SIGNATURE_PAGE, ...pageNumbers])]
+      .sort((one, other) => one - other)
+      .map(number => {
+        const { ref, dict, frame } = pageNumbered(pages, number);
+        return { number, frame, annotations: openList(file, ref, dict, 'Annots') };
+      })
+  });
+}
+
+export function pageNumbered(pages: Page[], number: number): Page {
+  const page = pages[number - 1];
+  if (!page) throw new RangeError(`There is no page ${number} in a file of ${pages.length}`);
+  return page;
+}
+
+const entry = (key: string, value: PdfValue | undefined): [string, PdfValue][] =>
+  value ? [[key, value]] : [];
+
+function entriesExcept(dict: PdfDict, key: string): string {
+  return serializeEntries(new Map([...dict].filter(([other]) => other !== key)));
+}
+
+/** The list is always written inside its owner: as an object of its own, it may be shared. */
+function openList(file: PdfFile, ref: PdfValue | undefined, dict: PdfDict, key: string): OpenList {
+  if (!(ref instanceof PdfRef)) throw new Malformed(`The owner of ${key} is not an object`);
+  const items = file.array(dict.get(key)).map(item => `${serialize(item)} `);
+  const before = `<<${entriesExcept(dict, key)}/${key} [${items.join('')}`;
+  return { id: ref.id, generation: ref.generation, before, after: ']>>' };
+}
+
+/** Only Fields may differ: validators take any other change to a signed form for tampering. */
+function openFields(file: PdfFile): OpenList {
+  const value = file.catalog.get('AcroForm');
+  const form = file.dict(value);
+  if (form && value instanceof PdfRef) return openList(file, value, form, 'Fields');
+
+  const inner = openList(file, file.trailer.get('Root'), form ?? new Map(), 'Fields');
+  const before = `<<${entriesExcept(file.catalog, 'AcroForm')}/AcroForm ${inner.before}`;
+  return { ...inner, before, after: `${inner.after}>>` };
+}

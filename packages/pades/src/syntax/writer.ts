@@ -1,0 +1,102 @@
+import { dictOf, PdfRef } from './objects';
+import type { PdfStream } from './objects';
+import { serialize, serializeEntries } from './serialize';
+
+export type TableForm = 'table' | 'stream';
+
+interface Written {
+  ref: PdfRef;
+  offset: number;
+}
+
+const STREAM_FIELD_WIDTHS = [1, 4, 2];
+const STREAM_ROW_LENGTH = 7;
+
+/** Writes a run of objects and the cross-reference section that closes it. */
+export class PdfWriter {
+  private readonly parts: (string | Uint8Array)[] = [];
+  private readonly written: Written[] = [];
+  private pending = '';
+  length = 0;
+
+  /** `origin` is the file offset of the first byte written here. */
+  constructor(private readonly origin = 0) {}
+
+  text(text: string): void {
+    this.pending += text;
+    this.length += text.length;
+  }
+
+  /** Gives the position of the body among the bytes written here. */
+  object(ref: PdfRef, body: string, streamData?: Uint8Array): number {
+    this.written.push({ ref, offset: this.origin + this.length });
+    this.text(`${ref.id} ${ref.generation} obj\n${body}`);
+    const position = this.length - body.length;
+    if (streamData) {
+      this.text('\nstream\n');
+      this.parts.push(this.pending, streamData);
+      this.pending = '';
+      this.length += streamData.length;
+      this.text('\nendstream');
+    }
+    this.text('\nendobj\n');
+    return position;
+  }
+
+  stream(ref: PdfRef, stream: PdfStream): void {
+    this.object(ref, serialize(stream), stream.data);
+  }
+
+  /** `trailer` holds every entry but Size. A section in stream form takes `nextId` for itself. */
+  close(form: TableForm, trailer: string, nextId: number) {
+    const offset = this.origin + this.length;
+    this.written.sort((one, other) => one.ref.id - other.ref.id);
+    if (form === 'table') this.table(`${trailer}/Size ${nextId}`);
+    else this.tableStream(trailer, { ref: new PdfRef(nextId++), offset });
+    this.text(`startxref\n${offset}\n%%EOF\n`);
+    return { bytes: this.bytes(), tableOffset: offset, nextId };
+  }
+
+  private table(trailer: string): void {
+    const row = (offset: number, generation: number, use: string) =>
+      `${String(offset).padStart(10, '0')} ${String(generation).padStart(5, '0')} ${use} \n`;
+    const runs = [{ first: 0, rows: [row(0, 65535, 'f')] }];
+    for (const { ref, offset } of this.written) {
+      const run = runs.at(-1);
+      const line = row(offset, ref.generation, 'n');
+      if (run && run.first + run.rows.length === ref.id) run.rows.push(line);
+      else runs.push({ first: ref.id, rows: [line] });
+    }
+    const sections = runs.map(({ first, rows }) => `${first} ${rows.length}\n${rows.join('')}`);
+    this.text(`xref\n${sections.join('')}trailer\n<<${trailer}>>\n`);
+  }
+
+  private tableStream(trailer: string, itself: Written): void {
+    const entries = [...this.written, itself];
+    const rows = Buffer.alloc(entries.length * STREAM_ROW_LENGTH);
+    entries.forEach(({ ref, offset }, index) => {
+      const at = rows.writeUInt8(1, index * STREAM_ROW_LENGTH);
+      rows.writeUInt16BE(ref.generation, rows.writeUInt32BE(offset, at));
+    });
+    const dict = dictOf({
+      Type: 'XRef',
+      Size: itself.ref.id + 1,
+      W: STREAM_FIELD_WIDTHS,
+      Index: entries.flatMap(({ ref }) => [ref.id, 1]),
+      Length: rows.length
+    });
+    this.object(itself.ref, `<<${trailer}${serializeEntries(dict)}>>`, rows);
+  }
+
+  private bytes(): Buffer {
+    // Outside Node's shared pool, so that a worker can transfer it.
+    const bytes = Buffer.allocUnsafeSlow(this.length);
+    let at = 0;
+    for (const part of [...this.parts, this.pending]) {
+      if (typeof part === 'string') bytes.write(part, at, 'latin1');
+      else bytes.set(part, at);
+      at += part.length;
+    }
+    return bytes;
+  }
+}

@@ -1,0 +1,61 @@
+import type { Box, PageSize, PdfErrorCode } from '@esign/domain';
+
+export interface PdfInspection {
+  /** Each page as displayed, in points: cropped, rotated and scaled by its user unit. */
+  pages: PageSize[];
+  /** Whether the file carries a signature, and so has to keep its bytes. */
+  signed: boolean;
+  /** Where earlier signatures, stamps and QR codes show. */
+  takenAreas: Box[];
+}
+
+export interface PdfRefusal {
+  ok: false;
+  code: PdfErrorCode;
+  /** The technical cause, for logs. Users read the code's own message. */
+  detail: string;
+}
+
+export interface PdfPlan {
+  qr: { box: Box; url: string };
+  /** Every page that will get a signature box or a stamp. */
+  pages: number[];
+}
+
+export interface Revision {
+  /** What this step adds to the file. */
+  bytes: Uint8Array;
+  /** Opaque. All that the next signature needs to know of the file. */
+  state: string;
+  /** Of the whole file so far, in hexadecimal. */
+  sha256: string;
+  /** Of the whole file so far. */
+  size: number;
+}
+
+export interface PreparedPdf extends Revision {
+  ok: true;
+  inspection: PdfInspection;
+  /** The page could not be drawn on, so the QR has to follow as a seal's appearance. */
+  needsQrSeal: boolean;
+}
+
+export interface PdfSigner {
+  /** DER, the signer's own first and then its issuers. */
+  certificates: Uint8Array[];
+  /** Signs with SHA-256, giving a DER ECDSA signature or an RSA PKCS #1 v1.5 one. */
+  sign(data: Uint8Array): Uint8Array | Promise<Uint8Array>;
+}
+
+export type Appearance =
+  | { kind: 'person'; name: string; timeZone: string; box: Box }
+  | { kind: 'hidden'; name: string }
+  | { kind: 'stamp'; serial: string; timeZone: string; box: Box }
+  | { kind: 'qr'; url: string; box: Box };
+
+export interface SignatureRequest {
+  signer: PdfSigner;
+  time: Date;
+  appearance: Appearance;
+  reason?: string;
+}
