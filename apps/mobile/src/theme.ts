@@ -68,6 +68,7 @@ const day = {
   accent: '#0A5BA8',
   /** The blue behind `onSolid` text. */
   solid: '#0A5BA8',
+  solidDeep: '#08498A',
   solidBad: '#B3261E',
   onSolid: '#FFFFFF',
   onSolidMuted: '#E3EEFA',
@@ -97,6 +98,7 @@ const night: Palette = {
   inkMuted: '#A6ABB8',
   accent: '#74B4F7',
   solid: '#1767BD',
+  solidDeep: '#11529A',
   solidBad: '#C0332B',
   onSolid: '#FFFFFF',
   onSolidMuted: '#E9F2FC',
@@ -122,7 +124,9 @@ export const paper = {
   inkMuted: '#596071',
   rule: '#DCDDE4',
   stamp: '#9A3412',
-  qr: '#374151'
+  stampWash: '#9A34121F',
+  qr: '#374151',
+  qrWash: '#3741511F'
 };
 
 /** Each carries white text and reads on white paper. */

@@ -22,3 +22,10 @@ export async function activateCompany(company: Membership | null) {
   if (company?.companyId !== sessionState.get().company?.companyId) forgetCompanyData();
   await updateSession({ company });
 }
+
+/** Spares a person with one company the choice. If the list does not come, the picker says why. */
+export async function activateOnlyCompany() {
+  if (sessionState.get().company) return;
+  const [first, ...others] = await fetchMemberships().catch(() => []);
+  if (first && others.length === 0) await activateCompany(first);
+}

@@ -1,5 +1,5 @@
 import { storage } from '@/device/storage';
-import { createStore } from './store';
+import { createStore, useStore } from './store';
 
 const STORAGE_KEY = 'server-address';
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
@@ -41,4 +41,9 @@ export async function restoreServerAddress() {
 export async function saveServerAddress(origin: string) {
   await storage.write(STORAGE_KEY, origin);
   serverAddress.set(origin);
+}
+
+/** The server's address as it is shown to people. */
+export function useServerHost() {
+  return useStore(serverAddress)?.replace(/^https?:\/\//, '');
 }

@@ -1,4 +1,5 @@
 import type { Membership, Session, User } from '@esign/domain';
+import { files } from '@/device/files';
 import { secureStore } from '@/device/secure-store';
 import { sessionCache } from '@/device/session-cache';
 import { ApiFailure } from './failure';
@@ -67,7 +68,9 @@ export async function endSession({ expired = false } = {}) {
   await Promise.all([
     secureStore.remove(TOKEN_KEY),
     sessionCache.removeItem(STATE_KEY),
-    forgetServerData()
+    forgetServerData(),
+    // Drafts outlive an expired session. Only a deliberate sign-out clears them.
+    files.remove('downloads/')
   ]);
 }
 

@@ -9,6 +9,9 @@ export type Strings = typeof en;
 
 const dictionaries: Record<Language, Strings> = { en, id };
 
+/** Each in its own language, so that a person finds theirs whichever is showing. */
+export const languageNames: Record<Language, string> = { id: 'Indonesia', en: 'English' };
+
 export function useLanguage() {
   return usePreferences().language;
 }

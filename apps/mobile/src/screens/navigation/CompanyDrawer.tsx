@@ -42,11 +42,15 @@ export function CompanyDrawer() {
 /** Every screen of a company, stacked on Home. Each draws its own header. */
 export function CompanyStack() {
   const managesMembers = useCan('manageMembers');
+  const managesQuota = useCan('manageQuota');
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={managesMembers}>
         <Stack.Screen name="members" />
+      </Stack.Protected>
+      <Stack.Protected guard={managesQuota}>
+        <Stack.Screen name="stamps" />
       </Stack.Protected>
     </Stack>
   );

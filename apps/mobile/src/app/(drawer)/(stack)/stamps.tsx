@@ -1,0 +1,1 @@
+export { StampLedgerScreen as default } from '@/screens/home/StampLedgerScreen';

@@ -1,0 +1,86 @@
+import type { Membership } from '@esign/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { activateCompany, membershipsQuery } from '@/api/memberships';
+import { Avatar, Button, Card, EmptyState, Icon, Loaded, Row, Screen, Text } from '@/components';
+import { useOnline } from '@/contexts/ConnectionContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useStrings } from '@/lang';
+import { useStartAfresh } from '../navigation/use-start-afresh';
+import { SignOutDialog } from './SignOutDialog';
+
+export function CompanyPickerScreen() {
+  const t = useStrings();
+  const { user, company } = useSession();
+  const memberships = useQuery(membershipsQuery);
+  const online = useOnline();
+  const startAfresh = useStartAfresh();
+  const [leaving, setLeaving] = useState(false);
+  const email = user?.email ?? '';
+
+  async function choose(membership: Membership) {
+    await activateCompany(membership);
+    startAfresh();
+  }
+
+  return (
+    <Screen
+      title={t.account.companies.title}
+      leading={company ? 'back' : 'none'}
+      onRefresh={memberships.refetch}
+      footer={
+        !company && (
+          <>
+            <Text variant="caption" tone="muted" centered>
+              {t.account.companies.signedInAs(email)}
+            </Text>
+            <Button
+              variant="plain"
+              label={t.account.signOut.action}
+              onPress={() => setLeaving(true)}
+            />
+          </>
+        )
+      }
+    >
+      <Loaded query={memberships}>
+        {list =>
+          list.length === 0 ? (
+            <EmptyState
+              icon="business-outline"
+              title={t.account.companies.none}
+              message={t.account.companies.askForInvite(email)}
+            >
+              <Button
+                variant="tinted"
+                label={t.account.companies.checkAgain}
+                busy={memberships.isFetching}
+                onPress={memberships.refetch}
+              />
+            </EmptyState>
+          ) : (
+            <Card inset="badge">
+              {list.map(membership => {
+                const active = membership.companyId === company?.companyId;
+                return (
+                  <Row
+                    key={membership.companyId}
+                    strong
+                    title={membership.name}
+                    subtitle={t.common.roles[membership.role]}
+                    leading={<Avatar name={membership.name} />}
+                    trailing={active ? <Icon name="checkmark-circle" tone="accent" /> : undefined}
+                    // Switching offline would trade the saved lists for nothing.
+                    disabled={!online && company !== null && !active}
+                    onPress={() => void choose(membership)}
+                  />
+                );
+              })}
+            </Card>
+          )
+        }
+      </Loaded>
+      {leaving && <SignOutDialog onCancel={() => setLeaving(false)} />}
+    </Screen>
+  );
+}

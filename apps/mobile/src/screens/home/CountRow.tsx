@@ -1,0 +1,19 @@
+import type { ComponentProps } from 'react';
+import { Icon, Row, Text } from '@/components';
+import { useFormat } from '@/lang';
+
+export function CountRow({ count, ...row }: ComponentProps<typeof Row> & { count: number }) {
+  const figure = useFormat().number(count);
+  return (
+    <Row
+      {...row}
+      aria-label={`${row.title} ${figure}`}
+      trailing={
+        <>
+          <Text variant="heading">{figure}</Text>
+          {row.onPress && <Icon name="chevron-forward" size={18} />}
+        </>
+      }
+    />
+  );
+}
