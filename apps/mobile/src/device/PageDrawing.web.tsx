@@ -1,0 +1,48 @@
+import type { RenderTask } from 'pdfjs-dist';
+import { useEffect, useRef } from 'react';
+import type { PageDrawingProps } from '@/types/files';
+import { borrowPdf } from './pdfjs.web';
+
+export const drawsSignatures = true;
+
+/** Under what a phone's browser allows one canvas. */
+const MAX_PIXELS = 12_000_000;
+
+export function PageDrawing({ file, page, frame, onDrawn, onFailed }: PageDrawingProps) {
+  const holder = useRef<HTMLDivElement>(null);
+  const { width, height } = frame;
+
+  useEffect(() => {
+    const { pdf, release } = borrowPdf(file);
+    let wanted = true;
+    let rendering: RenderTask | undefined;
+
+    // The old canvas stays, stretched, until the new one is complete.
+    async function draw() {
+      const source = await (await pdf).getPage(page);
+      if (!wanted) return;
+      const density = Math.min(window.devicePixelRatio, Math.sqrt(MAX_PIXELS / (width * height)));
+      const viewport = source.getViewport({
+        scale: Math.round(width * density) / source.getViewport({ scale: 1 }).width
+      });
+      const canvas = document.createElement('canvas');
+      canvas.width = Math.round(viewport.width);
+      canvas.height = Math.round(viewport.height);
+      canvas.style.cssText = 'display: block; width: 100%; height: 100%';
+      rendering = source.render({ canvas, viewport });
+      await rendering.promise.finally(() => source.cleanup());
+      if (!wanted) return;
+      holder.current?.replaceChildren(canvas);
+      onDrawn();
+    }
+
+    draw().catch(() => wanted && onFailed());
+    return () => {
+      wanted = false;
+      rendering?.cancel();
+      release();
+    };
+  }, [file, page, width, height, onDrawn, onFailed]);
+
+  return <div ref={holder} style={{ width, height }} />;
+}

@@ -1,0 +1,21 @@
+export const reader = {
+  downloading: 'Downloading the document',
+  pageOf: (page: number, count: number) => `Page ${page} of ${count}`,
+  pageNumber: (page: number) => `Page ${page}`,
+  pageFailed: 'This page could not be shown.',
+  allPages: 'Pages of the document',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  goToPage: 'Go to page',
+  whichPage: 'Page number',
+  pageRange: (count: number) => `Enter a number from 1 to ${count}.`,
+  go: 'Go',
+  firstPage: 'First page',
+  lastPage: 'Last page',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  stamp: 'Stamp',
+  signHere: 'You sign here',
+  fieldStates: { waiting: 'Waiting', ready: 'To sign', signed: 'Signed', rejected: 'Rejected' },
+  notSigned: 'Not signed'
+};

@@ -1,0 +1,36 @@
+import type { PageSize } from '@esign/domain';
+
+/**
+ * Names a PDF on the device; the bytes behind a key never change. Keys are stored instead of
+ * paths because iOS moves the app's folder with each update.
+ */
+export type FileKey = `drafts/${string}` | `downloads/${string}`;
+
+export interface FileStore {
+  has(key: FileKey): Promise<boolean>;
+  write(key: FileKey, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Removes every file whose key starts with this. */
+  remove(keyStart: FileKey): Promise<void>;
+  /** What to append to a `FormData` to upload the file. */
+  uploadPart(key: FileKey): Promise<Blob>;
+  /** Opens the share sheet; a browser saves the file. */
+  share(key: FileKey, fileName: string): Promise<void>;
+  /** Removes drafts, downloads and whatever the picker and the camera left behind. */
+  clear(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  /** Null for a file over the limit, which is never read. */
+  bytes: Uint8Array<ArrayBuffer> | null;
+}
+
+export interface PageDrawingProps {
+  file: FileKey;
+  /** Counts from 1. */
+  page: number;
+  /** The space to fill, which has the page's own proportions. */
+  frame: PageSize;
+  onDrawn: () => void;
+  onFailed: () => void;
+}
