@@ -1,25 +1,30 @@
-import {
-  deleteItemAsync,
-  getItemAsync,
-  setItemAsync,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY
-} from 'expo-secure-store';
 import type { DeviceKey } from '@/types/biometrics';
+import { secureStore } from './secure-store';
 
 const ENTRY = 'device-keys';
-// Never copied to a backup or to another phone.
-const THIS_DEVICE_ONLY = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+/** Some keychains refuse a value over 2 KB. Whoever drops off the end signs with a code again. */
+const MOST_KEYS = 5;
 
 /** The keys of everyone who turned biometrics on here, the latest first. They outlive sign-out. */
 export async function readDeviceKeys(): Promise<DeviceKey[]> {
-  const stored = await getItemAsync(ENTRY, THIS_DEVICE_ONLY);
+  // A keystore that was reset cannot be read, which is the same as holding no key.
+  const stored = await secureStore.read(ENTRY).catch(() => null);
   return stored ? (JSON.parse(stored) as DeviceKey[]) : [];
 }
 
-export async function writeDeviceKeys(keys: DeviceKey[]): Promise<void> {
-  await setItemAsync(ENTRY, JSON.stringify(keys), THIS_DEVICE_ONLY);
+async function keysOfOthers(userId: string) {
+  return (await readDeviceKeys()).filter(key => key.userId !== userId);
 }
 
-export async function forgetAllDeviceKeys(): Promise<void> {
-  await deleteItemAsync(ENTRY, THIS_DEVICE_ONLY);
+export async function saveDeviceKey(key: DeviceKey) {
+  const keys = [key, ...(await keysOfOthers(key.userId))].slice(0, MOST_KEYS);
+  await secureStore.write(ENTRY, JSON.stringify(keys));
+}
+
+export async function forgetDeviceKey(userId: string) {
+  await secureStore.write(ENTRY, JSON.stringify(await keysOfOthers(userId)));
+}
+
+export function forgetAllDeviceKeys() {
+  return secureStore.remove(ENTRY);
 }

@@ -5,3 +5,8 @@ export { account } from './account';
 export { home } from './home';
 export { members } from './members';
 export { preferences } from './preferences';
+export { wizard } from './wizard';
+export { authentication } from './authentication';
+export { certificate } from './certificate';
+export { documents } from './documents';
+export { sign } from './sign';

@@ -1,0 +1,119 @@
+import {
+  isOpen,
+  type DocumentCounts,
+  type DocumentDetail,
+  type DocumentFilter,
+  type DocumentSummary
+} from '@esign/domain';
+import { useMutation } from '@tanstack/react-query';
+import { api } from './client';
+import { isOffline } from './failure';
+import { companyKey, refreshCompanyData, useCompanyList, useCompanyQuery } from './queries';
+import { queryClient } from './query-client';
+
+const PAGE_SIZE = 50;
+const WHILE_SERVER_WORKS_MS = 2000;
+const WHILE_PEOPLE_SIGN_MS = 10_000;
+
+const pathOf = (id: string) => `/documents/${encodeURIComponent(id)}`;
+const detailKey = (id: string) => ['documents', 'detail', id];
+
+export function useDocumentList(
+  filters: { status?: DocumentFilter; q?: string },
+  options?: { enabled: boolean }
+) {
+  return useCompanyList<DocumentSummary>(
+    ['documents', 'list'],
+    '/documents',
+    { ...filters, limit: PAGE_SIZE },
+    options
+  );
+}
+
+export function useDocumentCounts() {
+  return useCompanyQuery(
+    ['documents', 'counts'],
+    signal => api.get<DocumentCounts>('/documents/counts', { signal }),
+    { keepOffline: true }
+  );
+}
+
+export function fetchDocument(id: string, signal?: AbortSignal) {
+  return api.get<DocumentDetail>(pathOf(id), { signal });
+}
+
+export function isSignedByMe({ signatures }: DocumentDetail) {
+  return signatures.some(({ isMine, state }) => isMine && state === 'signed');
+}
+
+/** Everyone has signed, and only the stamps stand between the document and completion. */
+export function awaitsStamps({ status, signatures }: DocumentDetail) {
+  return isOpen(status) && signatures.every(({ state }) => state === 'signed');
+}
+
+function nextLookAt(document: DocumentDetail | undefined) {
+  if (!document) return false;
+  if (awaitsStamps(document) && !document.canRetryStamps) return WHILE_SERVER_WORKS_MS;
+  const copiesDue =
+    document.status === 'completed' &&
+    document.copyRecipients.some(({ notifiedAt }) => !notifiedAt);
+  return isOpen(document.status) || copiesDue ? WHILE_PEOPLE_SIGN_MS : false;
+}
+
+/** One document, kept fresh for as long as it can still change. */
+export function useDocument(id: string) {
+  return useCompanyQuery(detailKey(id), signal => fetchDocument(id, signal), {
+    keepOffline: true,
+    refetchInterval: query => nextLookAt(query.state.data)
+  });
+}
+
+/** After anything that changes a document: lists, counts, details and the stamp quota. */
+export async function refreshDocuments() {
+  await Promise.all([refreshCompanyData('documents'), refreshCompanyData('stamp-quota')]);
+}
+
+/** Shows the server's latest word on a document, ahead of any older answer still on its way. */
+async function adoptDocument(document: DocumentDetail) {
+  const queryKey = companyKey(...detailKey(document.id));
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, document);
+  return document;
+}
+
+async function actOn(id: string, action: string, body?: unknown) {
+  try {
+    return await adoptDocument(await api.post<DocumentDetail>(`${pathOf(id)}/${action}`, body));
+  } finally {
+    // A refusal too, since it means that the document is not as the screen shows it.
+    void refreshDocuments();
+  }
+}
+
+export function signDocument(id: string, proof: string) {
+  return actOn(id, 'sign', { proof });
+}
+
+/** After a lost answer: the document as the server has it, however long it takes to reach. */
+export async function findOutWhatHappened(id: string) {
+  const document = await queryClient.fetchQuery({
+    queryKey: companyKey('outcome', id),
+    queryFn: () => fetchDocument(id),
+    networkMode: 'offlineFirst',
+    retry: (_, error) => isOffline(error),
+    gcTime: 0
+  });
+  return adoptDocument(document);
+}
+
+export function useRejectDocument(id: string) {
+  return useMutation({ mutationFn: (reason: string) => actOn(id, 'reject', { reason }) });
+}
+
+export function useCancelDocument(id: string) {
+  return useMutation({ mutationFn: () => actOn(id, 'cancel') });
+}
+
+export function useRetryStamps(id: string) {
+  return useMutation({ mutationFn: () => actOn(id, 'stamps/retry') });
+}

@@ -1,0 +1,46 @@
+import { OTP, type OtpChallenge } from '@esign/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { clamp } from 'date-fns/clamp';
+import { companyKey, queryClient } from '@/api';
+
+/** A code that is in the user's mailbox. Its times are on this device's clock, which may be off. */
+export interface MailedCode {
+  challengeId: string;
+  /** What the code allows. It is of no use for anything else. */
+  scope: string;
+  expiresAt: Date;
+  resendAt: Date;
+}
+
+// In the query cache, so that it outlives the sheet and ends with the session or the company.
+const cacheKey = () => companyKey('mailed-code');
+
+export function rememberCode(scope: string, { challengeId }: OtpChallenge): MailedCode {
+  const now = new Date();
+  const code = {
+    challengeId,
+    scope,
+    expiresAt: addMinutes(now, OTP.validMinutes),
+    resendAt: addSeconds(now, OTP.resendSeconds)
+  };
+  queryClient.setQueryData(cacheKey(), code);
+  return code;
+}
+
+export function forgetCode() {
+  queryClient.removeQueries({ queryKey: cacheKey() });
+}
+
+/** The code that was mailed for this very purpose, if it can still be entered. */
+export function usableCode(scope: string): MailedCode | undefined {
+  const code = queryClient.getQueryData<MailedCode>(cacheKey());
+  return code?.scope === scope && code.expiresAt > new Date() ? code : undefined;
+}
+
+/** When to ask again after "too soon", kept within reason in case the two clocks disagree. */
+export function nextChance(resendAt: string | undefined): Date {
+  const now = new Date();
+  const wait = { start: addSeconds(now, 3), end: addSeconds(now, OTP.resendSeconds) };
+  return clamp(resendAt ?? wait.end, wait);
+}

@@ -1,0 +1,71 @@
+import type { OtpChallenge } from '@esign/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { refusalOf } from '@/api';
+import { haptics } from '@/device/haptics';
+import { forgetCode, nextChance, rememberCode, usableCode } from './mailed-codes';
+
+export interface CodeErrand {
+  /** Names what the code allows, so that reopening the same errand finds the code already sent. */
+  scope: string;
+  send: () => Promise<OtpChallenge>;
+  verify: (challengeId: string, code: string) => Promise<void>;
+}
+
+/** Sends a code unless a usable one is on its way, and checks what the user enters. */
+export function useMailedCode({ scope, send, verify }: CodeErrand) {
+  const [code, setCode] = useState(() => usableCode(scope));
+  const [needsSending] = useState(!code);
+
+  const checking = useMutation({
+    mutationFn: (entered: { challengeId: string; digits: string }) =>
+      verify(entered.challengeId, entered.digits),
+    onSuccess: forgetCode,
+    onError: error => {
+      haptics.fail();
+      if (endsCode(error)) forgetCode();
+    }
+  });
+  const sending = useMutation({
+    mutationFn: send,
+    onSuccess: challenge => {
+      checking.reset();
+      setCode(rememberCode(scope, challenge));
+    }
+  });
+
+  const { mutate: sendCode, error: sendError } = sending;
+  const waitUntil = useMemo(() => {
+    const tooSoon = refusalOf(sendError, 'otp_too_soon');
+    return tooSoon && nextChance(tooSoon.resendAt);
+  }, [sendError]);
+
+  useEffect(() => {
+    // A timer even for the first send, so that an effect that is run twice sends once.
+    const due = waitUntil ?? (needsSending && sending.isIdle ? new Date() : undefined);
+    if (!due) return;
+    const waiting = setTimeout(() => sendCode(), due.getTime() - Date.now());
+    return () => clearTimeout(waiting);
+  }, [waitUntil, needsSending, sending.isIdle, sendCode]);
+
+  return {
+    code,
+    /** Set while the server will not send another code. One is asked for at that time. */
+    waitUntil,
+    isSending: sending.isPending,
+    isChecking: checking.isPending,
+    isSpent: endsCode(checking.error),
+    sendError: waitUntil ? null : sendError,
+    checkError: checking.error,
+    resend: () => sendCode(),
+    /** Never rejects: a failure shows as `checkError`. */
+    check: (digits: string) =>
+      code && checking.mutateAsync({ challengeId: code.challengeId, digits }).catch(() => undefined)
+  };
+}
+
+function endsCode(error: unknown) {
+  return (
+    Boolean(refusalOf(error, 'otp_spent')) || refusalOf(error, 'otp_wrong')?.attemptsLeft === 0
+  );
+}

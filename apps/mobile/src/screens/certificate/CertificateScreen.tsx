@@ -1,0 +1,5 @@
+import { CertificateView } from './CertificateView';
+
+export function CertificateScreen() {
+  return <CertificateView />;
+}
