@@ -32,6 +32,17 @@ export const accountErrors = {
     en: 'That code has expired or can no longer be used. Ask for a new one.',
     id: 'Kode sudah kedaluwarsa atau tidak dapat dipakai lagi. Minta kode baru.'
   },
+  otp_blocked: {
+    status: 429,
+    retryable: true,
+    en: 'Too many wrong codes were entered. You can ask for a new one in {minutes} min.',
+    id: 'Terlalu banyak kode yang salah. Anda dapat meminta kode baru dalam {minutes} menit.'
+  },
+  account_link_spent: {
+    status: 410,
+    en: 'This link has expired or was already used.',
+    id: 'Tautan ini sudah kedaluwarsa atau sudah dipakai.'
+  },
   biometric_rejected: {
     status: 422,
     en: 'This device could not be confirmed. Use a code or your password instead.',

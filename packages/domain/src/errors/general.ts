@@ -44,6 +44,17 @@ export const generalErrors = {
     en: 'Something went wrong on the server. Try again.',
     id: 'Terjadi kesalahan di server. Silakan coba lagi.'
   },
+  https_required: {
+    status: 403,
+    en: 'This server takes requests over HTTPS only.',
+    id: 'Server ini hanya menerima permintaan melalui HTTPS.'
+  },
+  not_ready: {
+    status: 503,
+    retryable: true,
+    en: 'The server is not ready. Try again in a moment.',
+    id: 'Server belum siap. Coba lagi sebentar lagi.'
+  },
   storage_full: {
     status: 507,
     retryable: true,

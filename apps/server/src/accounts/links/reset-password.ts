@@ -1,0 +1,21 @@
+import { invalidInput } from '../../http/api-error';
+import type { Services } from '../../services';
+import { transact } from '../../storage/transaction';
+import { replacePassword } from '../replace-password';
+import { getUser, lockUser } from '../users';
+import { readLink } from './account-links';
+
+export async function resetPassword(services: Services, token: string, password: string) {
+  const user = await getUser(services, await readLink(services, 'reset', token));
+  // Otherwise a reset would be a way around the 180-day change.
+  if (await services.passwords.verify(user.passwordHash, password)) {
+    throw invalidInput({ password: 'password_unchanged' });
+  }
+  const passwordHash = await services.passwords.hash(password);
+
+  await transact(services, async tx => {
+    await lockUser(tx, user.id);
+    await readLink(tx, 'reset', token);
+    await replacePassword(tx, user.id, passwordHash);
+  });
+}

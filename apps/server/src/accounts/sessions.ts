@@ -1,0 +1,82 @@
+import { isPasswordOverdue, type Session } from '@esign/domain';
+import { DAY, instant, MINUTE } from '../clock';
+import { ApiError } from '../http/api-error';
+import { hashToken, newToken } from '../keys/tokens';
+import type { Services } from '../services';
+import { newId } from '../storage/new-id';
+import { transact, type Tx } from '../storage/transaction';
+import { lockUser, type UserRow } from './users';
+
+const LIFETIME = { access: 15 * MINUTE, refresh: 30 * DAY };
+
+/** A spent refresh token that comes back this soon is a retry. Later, it was copied. */
+const RETRY_GRACE = MINUTE;
+
+/** Issues a pair of tokens. The caller holds the user's lock. */
+export async function startSession(tx: Tx, user: UserRow, sessionId = newId()): Promise<Session> {
+  const tokens = { access: newToken(), refresh: newToken() };
+  const rows = (['access', 'refresh'] as const).map(kind => ({
+    hash: hashToken(tokens[kind]),
+    kind,
+    sessionId,
+    userId: user.id,
+    expiresAt: instant(tx.clock, LIFETIME[kind])
+  }));
+  await tx.db.insertInto('sessionTokens').values(rows).execute();
+
+  const device = await tx.db
+    .selectFrom('devices')
+    .select('id')
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  const { id, email, fullName, phone, passwordChangedAt } = user;
+  return {
+    accessToken: tokens.access,
+    refreshToken: tokens.refresh,
+    user: { id, email, fullName, phone, passwordChangedAt, biometricEnabled: device !== undefined },
+    mustChangePassword: isPasswordOverdue(new Date(passwordChangedAt), tx.clock.now())
+  };
+}
+
+/** Finds a refresh token, and reads it again under its user's lock. */
+async function lockRefreshToken(tx: Tx, refreshToken: string) {
+  const query = tx.db
+    .selectFrom('sessionTokens')
+    .selectAll()
+    .where('hash', '=', hashToken(refreshToken))
+    .where('kind', '=', 'refresh');
+  const seen = await query.executeTakeFirst();
+  const user = seen && (await lockUser(tx, seen.userId));
+  const token = user && (await query.executeTakeFirst());
+  return token && { token, user };
+}
+
+const dropSession = (tx: Tx, sessionId: string) =>
+  tx.db.deleteFrom('sessionTokens').where('sessionId', '=', sessionId).execute();
+
+export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
+  const session = await transact(services, async tx => {
+    const found = await lockRefreshToken(tx, refreshToken);
+    if (!found || found.token.expiresAt <= instant(tx.clock)) return undefined;
+    const { hash, sessionId, usedAt } = found.token;
+    if (usedAt) {
+      if (usedAt < instant(tx.clock, -RETRY_GRACE)) await dropSession(tx, sessionId);
+      return undefined;
+    }
+    await tx.db
+      .updateTable('sessionTokens')
+      .set({ usedAt: instant(tx.clock) })
+      .where('hash', '=', hash)
+      .execute();
+    return startSession(tx, found.user, sessionId);
+  });
+  if (!session) throw new ApiError('unauthenticated');
+  return session;
+}
+
+export function endSession(services: Services, refreshToken: string): Promise<void> {
+  return transact(services, async tx => {
+    const found = await lockRefreshToken(tx, refreshToken);
+    if (found) await dropSession(tx, found.token.sessionId);
+  });
+}

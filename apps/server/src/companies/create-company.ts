@@ -1,0 +1,20 @@
+import { instant } from '../clock';
+import type { Services } from '../services';
+import { newId } from '../storage/new-id';
+
+export const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
+
+export interface NewCompany {
+  name: string;
+  taxId: string;
+  timeZone?: string;
+}
+
+export function createCompany({ db, clock }: Services, company: NewCompany) {
+  const { name, taxId, timeZone = DEFAULT_TIME_ZONE } = company;
+  return db
+    .insertInto('companies')
+    .values({ id: newId(), name, taxId, timeZone, createdAt: instant(clock) })
+    .returning(['id', 'name', 'taxId', 'timeZone'])
+    .executeTakeFirstOrThrow();
+}

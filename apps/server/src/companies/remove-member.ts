@@ -1,0 +1,20 @@
+import type { Member } from '../accounts/caller';
+import { revokeLinks } from '../accounts/links/account-links';
+import type { Services } from '../services';
+import { transact } from '../storage/transaction';
+import { getMember, lockMembers, refuseIfLastAdmin } from './memberships';
+
+/** Removes a member, or withdraws an invitation. */
+export function removeMember(services: Services, { companyId }: Member, id: string): Promise<void> {
+  return transact(services, async tx => {
+    await lockMembers(tx, companyId);
+    const member = await getMember(tx, companyId, id);
+    await refuseIfLastAdmin(tx, companyId, member.id);
+    await tx.db
+      .updateTable('memberships')
+      .set({ status: 'removed' })
+      .where('id', '=', id)
+      .execute();
+    await revokeLinks(tx, id);
+  });
+}

@@ -1,0 +1,92 @@
+import { Hono, type MiddlewareHandler } from 'hono';
+import { cors } from 'hono/cors';
+import { errorView } from '../portal/error-view';
+import { layout } from '../portal/layout';
+import { servePage, type Page } from '../portal/page';
+import { pageList } from '../portal/page-list';
+import type { Services } from '../services';
+import { ApiError, toApiError } from './api-error';
+import { API_PREFIX, languageOf, routerPath, type AppContext, type AppEnv } from './context';
+import { bodyLimit, type UploadRule } from './multipart';
+import { createRateLimiter, type RateGroup } from './rate-limit';
+import { discardBody } from './request-body';
+import { routeList } from './route-list';
+import { securityHeaders } from './security-headers';
+import { serveRoute } from './serve-route';
+import { checkTransport } from './transport';
+
+interface Extras {
+  pages?: Page[];
+  /** Answers what is neither the API nor the portal. */
+  webApp?: MiddlewareHandler<AppEnv>;
+}
+
+interface Endpoint {
+  method: string;
+  path: string;
+  rateLimit?: RateGroup;
+  upload?: UploadRule;
+}
+
+export function createApp(services: Services, { pages = [], webApp }: Extras = {}): Hono<AppEnv> {
+  const app = new Hono<AppEnv>();
+  const limited = createRateLimiter(services.clock);
+
+  function mount(endpoint: Endpoint, serve: (c: AppContext) => Promise<Response>) {
+    const { method, path, rateLimit, upload } = endpoint;
+    app.on(method, routerPath(path), async c => {
+      c.var.logged.route = path;
+      try {
+        return await (rateLimit ? limited(c, rateLimit, () => serve(c)) : serve(c));
+      } catch (error) {
+        await discardBody(c, bodyLimit(upload));
+        return answerFailure(error, c);
+      }
+    });
+  }
+
+  app.use(logRequests(services), securityHeaders);
+  // Callers prove themselves by a header, never a cookie, so no origin gains anything by this.
+  app.use('/api/*', cors({ maxAge: 7200, exposeHeaders: ['Content-Disposition', 'Retry-After'] }));
+  app.use(checkTransport(services.settings));
+
+  for (const route of routeList) {
+    mount({ ...route, path: API_PREFIX + route.path }, c => serveRoute(c, route));
+  }
+  for (const page of [...pageList, ...pages]) {
+    mount({ ...page, rateLimit: 'public' }, c => servePage(c, page));
+  }
+
+  const notFound = (c: AppContext) => answerFailure(new ApiError('not_found'), c);
+  for (const ours of ['/api/*', '/portal/*', '/demo/*']) app.all(ours, notFound);
+  if (webApp) app.get('*', webApp);
+  return app.notFound(notFound).onError(answerFailure);
+}
+
+/** A line names the route's pattern and never the path, which may hold a link's token. */
+function logRequests(services: Services): MiddlewareHandler<AppEnv> {
+  return async (c, next) => {
+    const began = performance.now();
+    c.set('services', services);
+    c.set('logged', {});
+    await next();
+    const { logged, clientAddress: address } = c.var;
+    const { status } = c.res;
+    const routine = status < 400 && (!logged.route || logged.route === `${API_PREFIX}/health`);
+    const ms = Math.round(performance.now() - began);
+    const line = { method: c.req.method, ...logged, status, ms, address };
+    services.log[routine ? 'debug' : 'info'](line, 'request');
+  };
+}
+
+function answerFailure(err: unknown, c: AppContext): Response | Promise<Response> {
+  const error = toApiError(err);
+  const { services, logged } = c.var;
+  logged.code = error.code;
+  if (error !== err) services.log.error({ err, route: logged.route }, 'request failed');
+
+  const language = languageOf(c);
+  return c.req.path.startsWith('/api/')
+    ? c.json(error.describe(language), error.status)
+    : c.html(layout(errorView(error, language), language), error.status);
+}

@@ -1,0 +1,43 @@
+import { instant, SECOND } from '../clock';
+import type { Services } from '../services';
+import { newId } from '../storage/new-id';
+import type { Tx } from '../storage/transaction';
+
+/** Each lane has its own runner, so a code never waits behind a batch's mail or a stamp. */
+export const LANES = ['urgent', 'mail', 'work', 'slow'] as const;
+export type Lane = (typeof LANES)[number];
+
+export interface Job<Payload = unknown> {
+  name: string;
+  lane: Lane;
+  /** Makes the job recurring: it runs at start, and this many milliseconds after each run. */
+  every?: number;
+  /** Milliseconds to wait after the given number of failures, or undefined to give up. */
+  retryAfter?(failures: number): number | undefined;
+  /** A crash can repeat a run, so it must look at what is already done. `attempt` counts from 1. */
+  run(services: Services, payload: Payload, attempt: number): Promise<void>;
+}
+
+/** One second, doubling up to `longest`, without end. */
+export const backOff = (longest: number) => (failures: number) =>
+  Math.min(SECOND * 2 ** (failures - 1), longest);
+
+/** Queues a job in the transaction of its cause. The payload is stored as plain JSON. */
+export async function enqueue<Payload>(
+  tx: Tx,
+  job: Job<Payload>,
+  payload: Payload,
+  { delay = 0 } = {}
+): Promise<void> {
+  await tx.db
+    .insertInto('jobs')
+    .values({
+      id: newId(),
+      name: job.name,
+      lane: job.lane,
+      payload: JSON.stringify(payload ?? null),
+      runAt: instant(tx.clock, delay)
+    })
+    .execute();
+  tx.afterCommit(() => tx.jobSignal.emit('queued', job.lane));
+}

@@ -1,0 +1,36 @@
+import { argon2Hasher } from './accounts/password-hasher';
+import { systemClock } from './clock';
+import { JobSignal } from './jobs/job-signal';
+import { unlockVault } from './keys/master-key';
+import { createLogger } from './log';
+import { createOutboxMailer } from './mail/outbox-mailer';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import type { Services } from './services';
+import { dataPaths } from './settings/data-paths';
+import type { Settings } from './settings/settings';
+import { openData } from './storage/open-data';
+
+/** The real services. Whatever is heavy loads on its first use, not here. */
+export async function openServices(settings: Settings): Promise<Services> {
+  const { db, dialect, files } = await openData(settings);
+  const { smtpUrl, mailFrom, dataDir } = settings;
+  return {
+    settings,
+    db,
+    dialect,
+    files,
+    clock: systemClock,
+    log: createLogger(settings.logLevel),
+    vault: await unlockVault(db, settings),
+    passwords: argon2Hasher,
+    jobSignal: new JobSignal(),
+    mailer: smtpUrl
+      ? await createSmtpMailer(smtpUrl, mailFrom)
+      : createOutboxMailer(dataPaths(dataDir).outbox, mailFrom)
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  await services.mailer.close?.();
+  await services.db.destroy();
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { DAY } from '../clock';
+
+/** Files that are written once. Each is whole and on the disk before its key is handed out. */
+export interface FileStore {
+  /** Stores the bytes, or the parts one after another, and answers with their key. */
+  put(content: Uint8Array | Uint8Array[]): Promise<string>;
+  /** Moves a file from `tempPath()` into the store without copying it. */
+  adopt(tempPath: string): Promise<string>;
+  read(key: string): Promise<Buffer>;
+  stream(key: string): Promise<Readable>;
+  remove(key: string): Promise<void>;
+  /** A fresh name for work in progress, on the store's own disk. */
+  tempPath(): string;
+  /** Clears the work in progress that a killed process left. */
+  sweep(): Promise<void>;
+}
+
+/** Waits until a file's content, or a folder's list of names, has reached the disk. */
+export async function flushToDisk(path: string, kind: 'file' | 'folder'): Promise<void> {
+  // Windows cannot open a folder, and journals its names itself.
+  if (kind === 'folder' && process.platform === 'win32') return;
+  const handle = await open(path, kind === 'file' ? 'r+' : 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function openFileStore(root: string, flush = flushToDisk): Promise<FileStore> {
+  const tempFolder = join(root, 'tmp');
+  await mkdir(tempFolder, { recursive: true, mode: 0o700 });
+  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+  const tempPath = () => join(tempFolder, randomUUID());
+
+  async function adopt(source: string) {
+    const key = randomUUID();
+    const folder = dirname(pathOf(key));
+    const [created] = await Promise.all([
+      mkdir(folder, { recursive: true, mode: 0o700 }),
+      flush(source, 'file')
+    ]);
+    await rename(source, pathOf(key));
+    await Promise.all([flush(folder, 'folder'), created && flush(root, 'folder')]);
+    return key;
+  }
+
+  return {
+    adopt,
+    tempPath,
+    async put(content) {
+      const path = tempPath();
+      try {
+        const handle = await open(path, 'wx', 0o600);
+        // `writeFile` on a handle goes on from where the last part ended.
+        try {
+          for (const part of Array.isArray(content) ? content : [content]) {
+            await writeFile(handle, part);
+          }
+        } finally {
+          await handle.close();
+        }
+        return await adopt(path);
+      } catch (error) {
+        await rm(path, { force: true });
+        throw error;
+      }
+    },
+    read: key => readFile(pathOf(key)),
+    // Opened first, so that a missing file is an error before any answer has begun.
+    stream: async key => (await open(pathOf(key))).createReadStream({ highWaterMark: 256 * 1024 }),
+    remove: key => rm(pathOf(key), { force: true }),
+    async sweep() {
+      for (const name of await readdir(tempFolder)) {
+        const path = join(tempFolder, name);
+        const found = await stat(path).catch(() => undefined);
+        if (found && found.mtimeMs < Date.now() - DAY) await rm(path, { force: true });
+      }
+    }
+  };
+}
+
+export async function holdsFiles(root: string): Promise<boolean> {
+  return (await readdir(root)).some(name => name.length === 2);
+}

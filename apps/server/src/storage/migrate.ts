@@ -1,0 +1,19 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../operator-error';
+import type { Connection } from './database';
+import { migrations } from './migrations';
+
+/** Applies what is pending in one transaction. Of several processes, one does and the rest wait. */
+export async function migrate({ db, dialect }: Connection): Promise<void> {
+  const steps = Object.entries(migrations).map(
+    ([name, up]) => [name, { up: (transaction: typeof db) => up(transaction, dialect) }] as const
+  );
+  const provider = { getMigrations: async () => Object.fromEntries(steps) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new OperatorError(
+      `This database was written by a later version of esign. Run that version. (${error.message})`
+    );
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,42 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import type { Database } from './database';
+
+const MAX_KEPT_STATEMENTS = 500;
+
+/** SQLite can roll a migration back, though Kysely's adapter does not ask it to. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class TransactionalDialect extends SqliteDialect {
+  override createAdapter() {
+    return new TransactionalAdapter();
+  }
+}
+
+export function openSqlite(file: string): Database {
+  const sqlite = new Sqlite(file, { timeout: 15_000 });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  // A destroyed signing key must not linger in a free page.
+  sqlite.pragma('secure_delete = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(sql: string) {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size === MAX_KEPT_STATEMENTS) statements.clear();
+      // A plain `begin` takes the write lock late, and then fails at once instead of waiting.
+      statement = sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  const database = { prepare, close: () => sqlite.close() };
+  return new Kysely({ dialect: new TransactionalDialect({ database }) });
+}

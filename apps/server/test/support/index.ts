@@ -1,0 +1,5 @@
+export { SEED_PASSWORD } from '../../src/seeding';
+export * from './api-client';
+export * from './in-process';
+export * from './scratch';
+export * from './spawned';

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+
+/** An empty folder that is removed when the test ends. */
+export function tempFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'esign-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+async function administer(statement: string) {
+  const client = new pg.Client(process.env.ESIGN_TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty PostgreSQL database, or nothing when the tests run on SQLite. */
+export async function createDatabase() {
+  if (!process.env.ESIGN_TEST_DATABASE_URL) return undefined;
+  const name = `esign_test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(process.env.ESIGN_TEST_DATABASE_URL);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** The same, dropped when the test ends. */
+export async function freshDatabaseUrl(): Promise<string | undefined> {
+  const database = await createDatabase();
+  if (database) onTestFinished(database.drop);
+  return database?.url;
+}
