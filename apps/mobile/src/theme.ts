@@ -75,6 +75,9 @@ const day = {
   frost: 'rgba(255, 255, 255, 0.82)',
   scrim: 'rgba(8, 12, 22, 0.5)',
   lift: '0 2px 10px rgba(17, 24, 39, 0.08)',
+  /** The tutorial's spotlight, in a colour that no control has. */
+  beam: '#C26F00',
+  beamGlow: 'rgba(255, 176, 32, 0.65)',
   /** Each `ink` reads on its `wash`, on a card and on the ground. */
   tones: {
     neutral: { ink: '#4B5263', wash: '#E9EAF0' },
@@ -105,6 +108,8 @@ const night: Palette = {
   frost: 'rgba(44, 44, 48, 0.82)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   lift: '0 2px 10px rgba(0, 0, 0, 0.5)',
+  beam: '#F5C462',
+  beamGlow: 'rgba(245, 180, 60, 0.5)',
   tones: {
     neutral: { ink: '#C3C7D1', wash: '#2E2E32' },
     info: { ink: '#8CC2FA', wash: '#122C49' },
@@ -124,6 +129,8 @@ export const paper = {
   inkMuted: '#596071',
   rule: '#DCDDE4',
   stamp: '#9A3412',
+  /** A proofreader's red pen. */
+  correction: '#D92D20',
   stampWash: '#9A34121F',
   qr: '#374151',
   qrWash: '#3741511F'

@@ -10,3 +10,6 @@ export { authentication } from './authentication';
 export { certificate } from './certificate';
 export { documents } from './documents';
 export { sign } from './sign';
+export { bulk } from './bulk';
+export { samples } from './samples';
+export { tutorial } from './tutorial';

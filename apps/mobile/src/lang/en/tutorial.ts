@@ -1,0 +1,126 @@
+const documents = (count: number) => (count === 1 ? '1 document' : `${count} documents`);
+
+export const tutorial = {
+  practice: 'Practice: nothing is signed',
+  skip: 'Skip',
+  place: (page: number, pages: number) => `${page} of ${pages}`,
+  showMe: 'Show me',
+  yourMove: 'Your move',
+  showing: 'Watch this',
+
+  intro: {
+    title: 'Sign the whole stack at once',
+    instruction: 'Confirm it’s you once, and each document gets its own signature. Try it.',
+    picture: 'A stack of five documents',
+    sensor: 'Confirm once',
+    hint: 'Tap the round button under the stack.',
+    outcome: 'One confirmation, five separate signatures. Swipe to rehearse it.',
+    viewer: 'You are a viewer here, and your role does not sign. You are welcome to practise.'
+  },
+  select: {
+    title: 'Select your documents',
+    instruction: 'Tick a few rows, or tap Select all, and watch the count.',
+    limit: (limit: number) => `With a longer list, Select all takes the first ${limit}.`,
+    hint: 'Select all ticks every row that you can sign.',
+    more: 'Tick at least three to make it worth a batch.',
+    notYourTurn: (name: string) =>
+      `${name} signs that one before you. You can tick it once it is your turn.`,
+    outcome: (count: number) => `${count} selected. The row that is not your turn stays out.`
+  },
+  review: {
+    title: 'Read before you sign',
+    instruction: 'One of the two invoices has a wrong total. Find it and untick it.',
+    openHint: 'Tap the eye to preview an invoice.',
+    addsUp: 'This one adds up. Check the next invoice.',
+    notAnInvoice: 'Nothing wrong here. Go back and open an invoice.',
+    untickHint: 'The lines add up to 7 million, but the total says 70. Untick it.',
+    closeHint: 'That’s the one. Now close the preview.',
+    nothingWrong: 'That one is fine. Tick it again, unless you mean to leave it out.',
+    outcome: 'Well spotted: one zero too many. Your other ticks are still there.'
+  },
+  confirm: {
+    title: 'Confirm once',
+    instruction: 'Check the company and the count. Then prove it’s you, once for them all.',
+    confirmHint: 'Tap “Confirm and sign”. It is safe: this is practice.',
+    simulated: 'Simulated',
+    prompt: (method: string) => `Confirm with ${method}`,
+    promptFor: (count: number) => `to sign ${documents(count)}`,
+    touch: 'Tap to pretend',
+    sensorHint: 'Tap the sensor. The real one is not used.',
+    backedOut: 'No harm done. Until you confirm, nothing is signed.',
+    mailFrom: 'Email · just now',
+    mail: 'Your signing code is',
+    codeHint: 'Type the six digits from the email.',
+    wrongCode: (code: string) => `Not quite: the code is ${code}. A real one allows three tries.`,
+    confirmed: 'Confirmed',
+    covers: (count: number, minutes: number) =>
+      `Good for ${documents(count)}, for ${minutes} minutes.`,
+    tryCode: 'Try it with a code',
+    tryBiometrics: (method: string) => `Try it with ${method}`,
+    outcome: 'That was the only prompt, however long the batch.'
+  },
+  watch: {
+    title: 'Watch them go',
+    instruction: 'Your documents are signed one by one. A failure does not stop the rest.',
+    running: 'Nothing to tap. Each row reports for itself.',
+    carryingOn: 'That one failed, and the batch carries on.',
+    again: 'Watch again',
+    outcome: 'The batch has finished. Next, the ones that failed.'
+  },
+  recover: {
+    title: 'When one fails',
+    instruction: 'Each failure says why. Retry the one that lost its connection.',
+    hint: 'Tap Retry. It needs no second prompt.',
+    retrying: 'Retrying, under the same confirmation.',
+    worthRetrying: 'Worth another try',
+    final: 'Final',
+    finalExample: 'Final (an example)',
+    askSender: 'Still need it? Ask its sender for a new one.',
+    outcome: 'Signed, with no second prompt. The cancelled one stays as it is.'
+  },
+  ready: {
+    title: 'That’s bulk signing',
+    instruction: 'Here is what you did, and what you need to do it for real.',
+    selected: 'selected',
+    prompts: 'prompt',
+    signed: 'signed',
+    caught: 'You caught the wrong invoice.',
+    leftOut: 'The wrong invoice was left out.',
+    missed: 'The wrong invoice went through. Preview first when it is real.',
+    recovered: 'Retry mended the dropped connection.',
+    unrecovered: 'One document still waits for Retry.',
+    readiness: 'Ready for the real thing?',
+    viewer: 'Your role in this company does not sign. Ask an admin if you need to.',
+    unknown: 'Not checked',
+    checking: 'Checking',
+    identity: 'Identity',
+    identities: {
+      none: 'Not verified yet',
+      pending: 'Being reviewed',
+      verified: 'Verified',
+      rejected: 'Rejected'
+    },
+    certificate: 'Certificate',
+    certificates: {
+      none: 'None yet',
+      requested: 'Requested',
+      active: 'Active',
+      expired: 'Expired',
+      revoked: 'Revoked'
+    },
+    biometrics: 'Biometrics',
+    biometricsOn: 'On',
+    biometricsOff: 'Off: you will get a code by email',
+    biometricsAbsent: 'Not available here: you will get a code by email',
+    fixes: { verify: 'Verify', view: 'View', request: 'Request', renew: 'Renew', setUp: 'Set up' },
+    steps: {
+      browse: 'Go to Documents',
+      bulkSign: 'Go to Bulk sign',
+      verify: 'Verify my identity',
+      follow: 'Follow my verification',
+      request: 'Request a certificate',
+      renew: 'Renew my certificate'
+    },
+    sign: (count: number) => `Sign your ${documents(count)}`
+  }
+};
