@@ -18,7 +18,7 @@ import { checkTransport } from './transport';
 interface Extras {
   pages?: Page[];
   /** Answers what is neither the API nor the portal. */
-  webApp?: MiddlewareHandler<AppEnv>;
+  webApp?: Hono<AppEnv>;
 }
 
 interface Endpoint {
@@ -59,7 +59,7 @@ export function createApp(services: Services, { pages = [], webApp }: Extras = {
 
   const notFound = (c: AppContext) => answerFailure(new ApiError('not_found'), c);
   for (const ours of ['/api/*', '/portal/*', '/demo/*']) app.all(ours, notFound);
-  if (webApp) app.get('*', webApp);
+  if (webApp) app.route('/', webApp);
   return app.notFound(notFound).onError(answerFailure);
 }
 

@@ -1,8 +1,11 @@
+import { invitationPages } from './account/invitation-pages';
+import { passwordPages } from './account/password-pages';
 import { STYLES_PATH } from './layout';
 import { defineAsset, type Page } from './page';
 import { styles } from './styles';
 
 export const pageList: Page[] = [
-  // Shared by every page
-  defineAsset(STYLES_PATH, 'text/css', styles)
+  defineAsset(STYLES_PATH, 'text/css', styles),
+  ...invitationPages,
+  ...passwordPages
 ];

@@ -2,18 +2,19 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 
 export const PASSWORD_MAX_AGE_DAYS = 180;
 
-const RULES = {
-  length: (password: string) => [...password].length >= 8,
-  upperCase: (password: string) => /\p{Lu}/u.test(password),
-  digit: (password: string) => /\p{Nd}/u.test(password),
-  symbol: (password: string) => /[\p{P}\p{S}]/u.test(password)
+/** Patterns, so that a portal page can carry them to the browser. */
+export const PASSWORD_PATTERNS = {
+  length: /[^]{8}/u,
+  upperCase: /\p{Lu}/u,
+  digit: /\p{Nd}/u,
+  symbol: /[\p{P}\p{S}]/u
 };
 
-export type PasswordRule = keyof typeof RULES;
-export const PASSWORD_RULES = Object.keys(RULES) as PasswordRule[];
+export type PasswordRule = keyof typeof PASSWORD_PATTERNS;
+export const PASSWORD_RULES = Object.keys(PASSWORD_PATTERNS) as PasswordRule[];
 
 export function unmetPasswordRules(password: string): PasswordRule[] {
-  return PASSWORD_RULES.filter(rule => !RULES[rule](password));
+  return PASSWORD_RULES.filter(rule => !PASSWORD_PATTERNS[rule].test(password));
 }
 
 /** Counted in hours, so that the answer is the same in every time zone. */

@@ -5,8 +5,11 @@ import { replacePassword } from '../replace-password';
 import { getUser, lockUser } from '../users';
 import { readLink } from './account-links';
 
+export const userToReset = async (services: Services, token: string) =>
+  getUser(services, await readLink(services, 'reset', token));
+
 export async function resetPassword(services: Services, token: string, password: string) {
-  const user = await getUser(services, await readLink(services, 'reset', token));
+  const user = await userToReset(services, token);
   // Otherwise a reset would be a way around the 180-day change.
   if (await services.passwords.verify(user.passwordHash, password)) {
     throw invalidInput({ password: 'password_unchanged' });
