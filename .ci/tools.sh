@@ -1,0 +1,41 @@
+# Installs and starts what the suites need beyond Node. Sourced by .ci/run.
+
+# Debian's pdfsig is too old to judge trust, so the validators come from conda-forge.
+validators="${XDG_CACHE_HOME:-$HOME/.cache}/esign-business/validators"
+export PATH="$validators/bin:$PATH"
+
+install_tools() {
+  local missing=()
+  command -v chromium >/dev/null || missing+=(chromium)
+  command -v curl >/dev/null || missing+=(curl)
+  command -v jq >/dev/null || missing+=(jq)
+  compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)
+  if [ ${#missing[@]} -gt 0 ]; then
+    apt-get update -qq || return
+    DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends "${missing[@]}" || return
+  fi
+  [ -x "$validators/bin/pyhanko" ] ||
+    micromamba create -y -q -p "$validators" -c conda-forge pyhanko poppler qpdf
+}
+
+as_postgres() {
+  local programs
+  programs=$(compgen -G '/usr/lib/postgresql/*/bin' | sort -V | tail -n 1)
+  (cd / && runuser -u postgres -- "$programs/$1" "${@:2}")
+}
+
+start_postgres() {
+  local port
+  port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
+  cluster=$(mktemp -d)
+  chown postgres "$cluster"
+  as_postgres initdb --auth=trust --encoding=UTF8 -D "$cluster/data" >/dev/null
+  as_postgres pg_ctl -D "$cluster/data" -l "$cluster/log" -o "-p $port -k $cluster -c max_connections=300" -w start >/dev/null
+  export ESIGN_TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres"
+}
+
+stop_postgres() {
+  [ -n "${cluster:-}" ] || return 0
+  as_postgres pg_ctl -D "$cluster/data" -m immediate stop >/dev/null || true
+  rm -rf "$cluster"
+}
