@@ -1,6 +1,7 @@
 import { build } from 'esbuild';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { copyFaceModels } from './copy-face-models.js';
 
 const root = join(import.meta.dirname, '..');
 const source = join(root, 'apps/server/src');
@@ -32,6 +33,7 @@ export function serverBundleOptions(outdir) {
 export async function buildServer(outdir = join(root, 'dist/server')) {
   rmSync(outdir, { recursive: true, force: true });
   await build(serverBundleOptions(outdir));
+  copyFaceModels(outdir);
 }
 
 if (process.argv[1] === import.meta.filename) {

@@ -1,7 +1,9 @@
+import { rebuildState } from '@esign/pades';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { prepareUpload } from './documents/sending/prepare-upload';
 import { createApp } from './http/app';
 import { jobList } from './jobs/job-list';
 import { runDueJobs } from './jobs/job-runner';
@@ -13,6 +15,8 @@ import type { Mail } from './mail/mailer';
 import { seeding } from './seeding';
 import type { Services } from './services';
 import { readSettings } from './settings/settings';
+import { scriptedPhotoChecker } from './signers/scripted-photo-checker';
+import { platformStampIssuer } from './stamps/platform-stamp-issuer';
 import { connect } from './storage/database';
 import { openFileStore } from './storage/file-store';
 import { migrate } from './storage/migrate';
@@ -56,6 +60,9 @@ export async function createInMemoryServer(options: InMemoryOptions = {}) {
       verify: async (hash, password) => hash === hashToken(password)
     },
     jobSignal: new JobSignal(),
+    pdfWorkers: { prepareUpload, rebuildState, close: async () => undefined },
+    stampIssuer: platformStampIssuer,
+    photoChecker: scriptedPhotoChecker,
     ...options.services
   };
   await startUp(services);

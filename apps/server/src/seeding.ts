@@ -1,6 +1,8 @@
 import { createCompany } from './companies/create-company';
 import { seedMember, type SeededMember } from './companies/seed-member';
+import { documentSeeding } from './documents/seeding';
 import type { Services } from './services';
+import { addDemoSigner, type DemoSigner } from './signers/add-demo-signer';
 
 export const SEED_PASSWORD = 'Demo-2027!';
 
@@ -8,6 +10,8 @@ export const SEED_PASSWORD = 'Demo-2027!';
 export const seeding = (services: Services) => ({
   company: (name = 'PT Nusantara Jaya') =>
     createCompany(services, { name, taxId: '0123456789012000' }),
+
+  signer: (signer: DemoSigner) => addDemoSigner(services, signer),
 
   member: (
     companyId: string,
@@ -17,5 +21,7 @@ export const seeding = (services: Services) => ({
       fullName: member.email.replace(/@.*/, ''),
       password: SEED_PASSWORD,
       ...member
-    })
+    }),
+
+  ...documentSeeding(services)
 });

@@ -41,5 +41,14 @@ export function createProgram(): Command {
     )
     .action(async (options: unknown) => (await import('./company-create')).companyCreate(options));
 
+  program
+    .command('certificate')
+    .description('"certificate compromised" puts a stolen key on the revocation list')
+    .command('compromised <serial>')
+    .description('destroy its key and list it on the CRL; readers then distrust all that it signed')
+    .action(async (serial: string) =>
+      (await import('./certificate-compromised')).certificateCompromised(serial)
+    );
+
   return program;
 }

@@ -1,5 +1,6 @@
 import type { Member } from '../accounts/caller';
 import { revokeLinks } from '../accounts/links/account-links';
+import { revokeLeaver } from '../certificates/revocation';
 import type { Services } from '../services';
 import { transact } from '../storage/transaction';
 import { getMember, lockMembers, refuseIfLastAdmin } from './memberships';
@@ -16,5 +17,6 @@ export function removeMember(services: Services, { companyId }: Member, id: stri
       .where('id', '=', id)
       .execute();
     await revokeLinks(tx, id);
+    if (member.status === 'active') await revokeLeaver(tx, companyId, member.email);
   });
 }

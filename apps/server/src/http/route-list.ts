@@ -1,7 +1,12 @@
 import { biometricRoutes } from '../accounts/biometrics/routes';
 import { otpRoutes } from '../accounts/otp/routes';
 import { accountRoutes } from '../accounts/routes';
+import { certificateRoutes } from '../certificates/routes';
 import { companyRoutes } from '../companies/routes';
+import { documentRoutes } from '../documents/routes';
+import { signerRoutes } from '../signers/routes';
+import { signingRoutes } from '../signing/routes';
+import { stampRoutes } from '../stamps/routes';
 import type { Route } from './route';
 import { healthRoute, openApiRoute } from './service-routes';
 
@@ -12,5 +17,10 @@ export const routeList: Route[] = [
   ...accountRoutes,
   ...otpRoutes,
   ...biometricRoutes,
-  ...companyRoutes
+  ...companyRoutes,
+  ...signerRoutes,
+  ...certificateRoutes,
+  ...documentRoutes,
+  ...signingRoutes,
+  ...stampRoutes
 ];

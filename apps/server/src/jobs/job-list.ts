@@ -1,6 +1,10 @@
 import { forgetExpiredCredentials } from '../accounts/forget-expired-credentials';
 import { destroyExpiredKeys } from '../certificates/revocation';
+import { expireDocumentsJob } from '../documents/expire-documents';
+import { mailNoticesJob } from '../documents/notices/notices';
 import { sendMailJob, sendUrgentMailJob } from '../mail/send-mail-job';
+import { askRegistry } from '../signers/ask-registry';
+import { affixStampsJob } from '../stamps/affix-stamps';
 import { sweepFiles } from '../storage/sweep-files';
 import type { Job } from './job';
 
@@ -9,5 +13,12 @@ export const jobList: Job[] = [
   sendMailJob,
   sendUrgentMailJob,
   forgetExpiredCredentials,
-  sweepFiles
+  sweepFiles,
+  // Signers and certificates
+  askRegistry,
+  destroyExpiredKeys,
+  // Documents
+  mailNoticesJob,
+  affixStampsJob,
+  expireDocumentsJob
 ];

@@ -1,11 +1,19 @@
 import { isIP } from 'node:net';
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
+import { isLoopback } from './loopback';
 
 function isOrigin(text: string): boolean {
   if (!URL.canParse(text)) return false;
   const { protocol, origin, href } = new URL(text);
   return /^https?:$/.test(protocol) && href === `${origin}/`;
+}
+
+function isPrivateChannel(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { protocol, hostname, username, password } = new URL(text);
+  const isSafe = protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname));
+  return isSafe && !username && !password;
 }
 
 function areProxyAddresses(addresses: string[]): boolean {
@@ -88,6 +96,19 @@ export const environmentSchema = z.object({
       'Declares a TLS proxy in front: its addresses or ranges with commas between them, such as ' +
         '127.0.0.1 or 10.0.0.0/8. It must set X-Forwarded-For and X-Forwarded-Proto.'
     ),
+  ESIGN_REGISTRY_URL: z
+    .string()
+    .refine(isPrivateChannel)
+    .optional()
+    .describe(
+      'The population registry adapter: an https URL (http only on loopback) with no password in ' +
+        'it. Without it, an admin reviews each identity.'
+    ),
+  ESIGN_REGISTRY_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/)
+    .optional()
+    .describe('The bearer token for the registry adapter, without spaces.'),
   ESIGN_LOG_LEVEL: z
     .string()
     .toLowerCase()

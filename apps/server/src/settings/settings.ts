@@ -60,6 +60,9 @@ export function readSettings(environment: Environment, mode: Mode) {
     masterKeyFile: given.ESIGN_MASTER_KEY_FILE && resolve(given.ESIGN_MASTER_KEY_FILE),
     smtpUrl: given.ESIGN_SMTP_URL,
     mailFrom: given.ESIGN_MAIL_FROM ?? defaultSender(publicUrl),
+    registry: given.ESIGN_REGISTRY_URL
+      ? { url: given.ESIGN_REGISTRY_URL, token: given.ESIGN_REGISTRY_TOKEN }
+      : undefined,
     logLevel: given.ESIGN_LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info')
   };
 }

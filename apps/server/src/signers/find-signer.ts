@@ -1,3 +1,6 @@
+import { can } from '@esign/domain';
+import type { Member } from '../accounts/caller';
+import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import type { Database } from '../storage/database';
 import type { SignerRow } from './tables';
@@ -35,4 +38,22 @@ export function signerByEmail(
     .where('signers.companyId', '=', companyId)
     .where('signers.email', '=', email)
     .executeTakeFirst();
+}
+
+/** The company's signers. Someone who only signs sees only their own record. */
+export function visibleSigners({ db }: Services, { companyId, role, email }: Member) {
+  const all = linkedSigners(db).where('signers.companyId', '=', companyId);
+  return can(role, 'seeAllDocuments') ? all : all.where('signers.email', '=', email);
+}
+
+export async function visibleSigner(
+  services: Services,
+  caller: Member,
+  id: string
+): Promise<LinkedSigner> {
+  const found = await visibleSigners(services, caller)
+    .where('signers.id', '=', id)
+    .executeTakeFirst();
+  if (!found) throw new ApiError('not_found');
+  return found;
 }

@@ -51,7 +51,6 @@ export const REJECT_CODES = [
   'selfie_too_far',
   'selfie_not_live',
   'card_no_face',
-  'card_is_selfie',
   'faces_differ',
   'registry_mismatch',
   'admin_rejected'
@@ -78,10 +77,6 @@ const REJECT_REASONS: Record<RejectCode, Wording> = {
   card_no_face: {
     en: 'No face was found on the ID card. Fill the frame with the card and avoid glare.',
     id: 'Tidak ada wajah pada foto KTP. Penuhi bingkai dengan kartu dan hindari pantulan cahaya.'
-  },
-  card_is_selfie: {
-    en: 'The ID card photo and the selfie are the same picture. Photograph the card itself.',
-    id: 'Foto KTP dan swafoto adalah gambar yang sama. Foto kartunya secara langsung.'
   },
   faces_differ: {
     en: 'The face in the selfie does not match the one on the ID card.',

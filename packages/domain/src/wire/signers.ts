@@ -37,7 +37,8 @@ export const signerDetailSchema = signerSchema.extend({
   /** Changes each time the person is submitted again. */
   submissionId: z.string(),
   canSeePhotos: z.boolean(),
-  canReview: z.boolean(),
+  canApprove: z.boolean(),
+  canReject: z.boolean(),
   canResubmit: z.boolean()
 });
 export type SignerDetail = z.infer<typeof signerDetailSchema>;

@@ -1,0 +1,107 @@
+import { can, type RejectCode, type SignerPhoto } from '@esign/domain';
+import { canDrawName } from '@esign/pades/names';
+import type { Member } from '../accounts/caller';
+import { instant } from '../clock';
+import { ApiError, invalidInput } from '../http/api-error';
+import { enqueue } from '../jobs/job';
+import type { Services } from '../services';
+import { newId } from '../storage/new-id';
+import { lock, transact, type Tx } from '../storage/transaction';
+import { askRegistry } from './ask-registry';
+import { signerByEmail } from './find-signer';
+import { personColumns, storePhoto, type Person } from './personal-data';
+import { REGISTRY_TIMEOUT } from './registry';
+
+/** Whoever may sign may register themselves. */
+export function mayRegister({ role, email }: Member, signerEmail: string): boolean {
+  return can(role, 'registerSigners') || (can(role, 'sign') && email === signerEmail);
+}
+
+/** Registers a person, or submits a rejected one again, and answers with the record's id. */
+export async function registerSigner(
+  services: Services,
+  caller: Member,
+  person: Person,
+  photoPaths: Record<SignerPhoto, string>
+): Promise<string> {
+  if (!mayRegister(caller, person.email)) throw new ApiError('role_forbidden');
+  if (!(await canDrawName(person.fullName))) throw invalidInput({ fullName: 'name_not_drawable' });
+  await rejectedRecord(services, caller, person.email);
+
+  const verdict = await services.photoChecker.check(photoPaths);
+  if (!verdict.usable) throw invalidInput(verdict.problems);
+
+  const submissionId = newId();
+  // Until the record names the new photos they are the ones to remove, and then the old ones are.
+  let unwanted: (string | null | undefined)[] = [];
+  const store = async (photo: SignerPhoto) => {
+    const key = await storePhoto(services, submissionId, photo, verdict.photos[photo]);
+    unwanted.push(key);
+    return key;
+  };
+
+  let signerId: string;
+  try {
+    const photoKeys = { idPhotoKey: await store('idPhoto'), selfieKey: await store('selfie') };
+    const submission = { submissionId, person, photoKeys, rejectCode: verdict.rejectCode };
+    const { id, replaced } = await transact(services, tx => save(tx, caller, submission));
+    signerId = id;
+    unwanted = [replaced?.idPhotoKey, replaced?.selfieKey];
+  } finally {
+    await Promise.allSettled(unwanted.map(key => key && services.files.remove(key)));
+  }
+
+  if (services.registry) {
+    await askRegistry
+      .run(services, { signerId, submissionId }, 1)
+      .catch((err: unknown) => services.log.warn({ err }, 'the registry will be asked again'));
+  }
+  return signerId;
+}
+
+/** Only a rejected record can be written over, so nobody takes over one that is in use. */
+async function rejectedRecord(services: Services, { companyId }: Member, email: string) {
+  const existing = await signerByEmail(services, companyId, email);
+  if (existing && existing.verification !== 'rejected') throw new ApiError('signer_exists');
+  return existing;
+}
+
+interface Submission {
+  submissionId: string;
+  person: Person;
+  photoKeys: { idPhotoKey: string; selfieKey: string };
+  rejectCode: RejectCode | null;
+}
+
+async function save(tx: Tx, caller: Member, submission: Submission) {
+  const { submissionId, person, photoKeys, rejectCode } = submission;
+  await lock(tx, `signer-email:${caller.companyId}:${person.email}`);
+  const replaced = await rejectedRecord(tx, caller, person.email);
+
+  const now = instant(tx.clock);
+  const verifier = tx.registry ? 'registry' : 'admin';
+  const columns = {
+    ...personColumns(tx, submissionId, person),
+    ...photoKeys,
+    submittedBy: caller.userId,
+    consentAt: now,
+    verification: rejectCode ? 'rejected' : 'pending',
+    verifier: rejectCode ? null : verifier,
+    decidedAt: rejectCode ? now : null,
+    reviewedBy: null,
+    rejectCode,
+    rejectNote: null
+  } as const;
+  const id = replaced?.id ?? newId();
+  await tx.db
+    .insertInto('signers')
+    .values({ ...columns, id, companyId: caller.companyId })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(columns))
+    .execute();
+
+  if (columns.verifier === 'registry') {
+    // The request itself asks first. This is for an outage, or a crash before the answer.
+    await enqueue(tx, askRegistry, { signerId: id, submissionId }, { delay: 2 * REGISTRY_TIMEOUT });
+  }
+  return { id, replaced };
+}
