@@ -1,4 +1,5 @@
 import type { Membership, Session, User } from '@esign/domain';
+import { randomUUID } from 'expo-crypto';
 import { files } from '@/device/files';
 import { secureStore } from '@/device/secure-store';
 import { sessionCache } from '@/device/session-cache';
@@ -18,6 +19,17 @@ export interface SessionState {
   expired: boolean;
 }
 
+interface Tokens {
+  /** In memory only. */
+  access?: string;
+  refresh: string;
+  /** Names the try to spend `refresh`, which lets the server answer again if its answer is lost. */
+  attempt?: string;
+}
+
+const keepTokens = ({ refresh, attempt }: Tokens) =>
+  secureStore.write(TOKEN_KEY, JSON.stringify({ refresh, attempt }));
+
 const SIGNED_OUT: SessionState = {
   user: null,
   mustChangePassword: false,
@@ -26,7 +38,7 @@ const SIGNED_OUT: SessionState = {
 };
 
 export const sessionState = createStore(SIGNED_OUT);
-let tokens: { access?: string; refresh: string } | undefined;
+let tokens: Tokens | undefined;
 let renewal: Promise<void> | undefined;
 
 export async function updateSession(change: Partial<SessionState>) {
@@ -36,14 +48,14 @@ export async function updateSession(change: Partial<SessionState>) {
 
 /** Picks up where the last start left off, without the server, so that it works offline. */
 export async function restoreSession() {
-  const [refresh, saved] = await Promise.all([
+  const [kept, saved] = await Promise.all([
     // A keystore that was reset or restored from a backup cannot be read: sign in again.
     secureStore.read(TOKEN_KEY).catch(() => null),
     sessionCache.getItem(STATE_KEY)
   ]);
   renewal = undefined;
-  if (!refresh || !saved) return endSession();
-  tokens = { refresh };
+  if (!kept || !saved) return endSession();
+  tokens = JSON.parse(kept) as Tokens;
   sessionState.set(JSON.parse(saved) as SessionState);
 }
 
@@ -56,7 +68,7 @@ export async function adoptSession({
 }: Session) {
   tokens = { access: accessToken, refresh: refreshToken };
   await Promise.all([
-    secureStore.write(TOKEN_KEY, refreshToken),
+    keepTokens(tokens),
     updateSession({ user, mustChangePassword, expired: false })
   ]);
 }
@@ -82,10 +94,17 @@ export async function revokeSession() {
   await endSession();
 }
 
-async function renew(spent: NonNullable<typeof tokens>) {
+async function renew(spent: Tokens) {
   try {
+    const headers = { 'Idempotency-Key': (spent.attempt ??= randomUUID()) };
+    await keepTokens(spent);
     const data = { refreshToken: spent.refresh };
-    const session = await exchange<Session>({ method: 'POST', url: '/auth/refresh', data });
+    const session = await exchange<Session>({
+      method: 'POST',
+      url: '/auth/refresh',
+      data,
+      headers
+    });
     if (tokens === spent) await adoptSession(session);
   } catch (error) {
     // A sign-out or a password change overtook this refresh, so its fate no longer matters.

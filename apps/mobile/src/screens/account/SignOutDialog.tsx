@@ -1,13 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { revokeSession } from '@/api/session';
 import { ConfirmDialog, Notice } from '@/components';
 import { useStrings } from '@/lang';
-import { clearDrafts } from '../wizard/drafts/draft-store';
-import { useDraftCount } from '../wizard/drafts/use-drafts';
+import { clearDrafts, readDrafts } from '../wizard/drafts/draft-store';
 
 export function SignOutDialog({ onCancel }: { onCancel: () => void }) {
   const words = useStrings().account.signOut;
-  const drafts = useDraftCount();
+  const { data: drafts = 0, isPending: counting } = useQuery({
+    queryKey: ['draft-count'],
+    queryFn: async () => (await readDrafts()).length,
+    networkMode: 'always',
+    gcTime: 0
+  });
   const signOut = useMutation({ mutationFn: () => Promise.all([revokeSession(), clearDrafts()]) });
   return (
     <ConfirmDialog
@@ -16,7 +20,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }) {
       title={words.question}
       message={words.consequence}
       confirmLabel={words.action}
-      busy={signOut.isPending}
+      busy={counting || signOut.isPending}
       onConfirm={signOut.mutate}
       onCancel={onCancel}
     >

@@ -1,0 +1,110 @@
+// Stand-ins for what only a phone has. Each is as a plain, healthy phone would answer; a test
+// changes one with `jest.mocked(fn).mockResolvedValue(...)`, which lasts until the test ends.
+
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://esign.test';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+const mockDefaults = new Map();
+const mockUsually = implementation => {
+  const fn = jest.fn(implementation);
+  mockDefaults.set(fn, implementation);
+  return fn;
+};
+const mockKeychain = new Map();
+const mockNetworkListeners = new Set();
+
+globalThis.phone = {
+  keychain: mockKeychain,
+  hasNetwork: true,
+  setNetwork(isConnected) {
+    this.hasNetwork = isConnected;
+    mockNetworkListeners.forEach(listener => listener({ isConnected }));
+  },
+  reset() {
+    this.hasNetwork = true;
+    mockKeychain.clear();
+    mockDefaults.forEach((implementation, fn) => fn.mockReset().mockImplementation(implementation));
+  }
+};
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener(listener) {
+    mockNetworkListeners.add(listener);
+    listener({ isConnected: globalThis.phone.hasNetwork });
+    return () => mockNetworkListeners.delete(listener);
+  }
+}));
+
+jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'when-unlocked-this-device-only',
+  getItemAsync: mockUsually(async key => mockKeychain.get(key) ?? null),
+  setItemAsync: mockUsually(async (key, value) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+    mockKeychain.set(key, value);
+  }),
+  deleteItemAsync: mockUsually(async key => void mockKeychain.delete(key))
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
+  AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2, IRIS: 3 },
+  getEnrolledLevelAsync: mockUsually(async () => 3),
+  supportedAuthenticationTypesAsync: mockUsually(async () => [
+    require('react-native').Platform.OS === 'ios' ? 2 : 1
+  ]),
+  authenticateAsync: mockUsually(async () => ({ success: true }))
+}));
+
+jest.mock('jail-monkey', () => ({ isJailBroken: mockUsually(() => false) }));
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    getRandomBytes: count => Uint8Array.from(randomBytes(count))
+  };
+});
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
+  ImpactFeedbackStyle: { Light: 'light' },
+  selectionAsync: mockUsually(async () => {}),
+  impactAsync: mockUsually(async () => {}),
+  notificationAsync: mockUsually(async () => {})
+}));
+
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: mockUsually(async () => ''),
+  setStringAsync: mockUsually(async () => true)
+}));
+
+jest.mock('expo-localization', () => ({ getLocales: mockUsually(() => [{ languageCode: 'en' }]) }));
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: mockUsually(async () => ({ canceled: true, assets: null }))
+}));
+
+jest.mock('expo-sharing', () => ({ shareAsync: mockUsually(async () => {}) }));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: path => `esignbusiness://${path}`,
+  resolveScheme: () => 'esignbusiness',
+  addEventListener: () => ({ remove() {} })
+}));
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-blur', () => ({ BlurView: 'BlurView' }));
+jest.mock('expo-glass-effect', () => ({
+  GlassView: 'GlassView',
+  isLiquidGlassAvailable: () => require('react-native').Platform.OS === 'ios'
+}));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
