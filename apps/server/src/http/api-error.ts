@@ -30,8 +30,11 @@ export class ApiError extends Error {
 }
 
 export class InvalidInput extends ApiError {
-  constructor(readonly problems: Record<string, string>) {
-    super('invalid_input');
+  constructor(
+    readonly problems: Record<string, string>,
+    code: ErrorCode = 'invalid_input'
+  ) {
+    super(code);
   }
 
   override describe(language: Language): ErrorBody {

@@ -51,7 +51,8 @@ function describeUpload({ files, json }: UploadRule, body: z.ZodType | undefined
 }
 
 function describeRoute(route: Route): RouteConfig {
-  const { method, path, summary, access, body, upload, query } = route;
+  const { method, path, summary, access, upload, query } = route;
+  const body = route.documentedBody ?? route.body;
   const params = [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => [name, z.string()]);
   const headers = Object.entries(route.headers ?? {}).map(([name, use]): [string, z.ZodType] => [
     name,

@@ -33,6 +33,8 @@ export interface Route<
   query?: z.ZodType<Query>;
   /** The JSON body, or the text parts of an upload. */
   body?: z.ZodType<Body>;
+  /** What the OpenAPI document shows instead, where the handler checks the body itself. */
+  documentedBody?: z.ZodType;
   upload?: UploadRule<FileName>;
   /** Optional request headers, with what each is for. */
   headers?: Record<string, string>;

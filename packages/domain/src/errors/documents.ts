@@ -37,6 +37,31 @@ export const documentErrors = {
     en: 'It is not your turn to sign yet.',
     id: 'Belum giliran Anda untuk menandatangani.'
   },
+  already_signed: {
+    status: 409,
+    en: 'You have already signed this document.',
+    id: 'Anda sudah menandatangani dokumen ini.'
+  },
+  idempotency_key_reused: {
+    status: 409,
+    en: 'An earlier version of this document was already sent. Look for it in Documents before you send another.',
+    id: 'Versi sebelumnya dari dokumen ini sudah terkirim. Periksa di Dokumen sebelum mengirim lagi.'
+  },
+  pdf_too_complex: {
+    status: 422,
+    en: 'This PDF takes too much time or memory to read. Print it to a new PDF, then try again.',
+    id: 'PDF ini memerlukan terlalu banyak waktu atau memori untuk dibaca. Cetak ulang menjadi PDF baru, lalu coba lagi.'
+  },
+  stamp_issuer_failed: {
+    status: 503,
+    en: 'The stamp service failed or could not be reached.',
+    id: 'Layanan meterai gagal atau tidak dapat dihubungi.'
+  },
+  document_link_expired: {
+    status: 410,
+    en: 'This link has expired. Ask the sender for a copy of the document.',
+    id: 'Tautan ini sudah kedaluwarsa. Mintalah salinan dokumen kepada pengirim.'
+  },
   not_a_signer: {
     status: 403,
     en: 'You are not a signer of this document.',

@@ -1,0 +1,64 @@
+import contentDisposition from 'content-disposition';
+import { Readable } from 'node:stream';
+import { foldForSearch } from '@esign/domain';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import type { Document } from './document';
+
+/** Leaves room for the suffix within the 255 bytes that file systems allow. */
+const NAME_CHARACTERS = 60;
+
+/** The file at the document's revision: the prepared upload, then what each signature appended. */
+export async function streamPdf({ db, files }: Services, { id, revision }: Document) {
+  const { fileKey } = await db
+    .selectFrom('documentFiles')
+    .select('fileKey')
+    .where('documentId', '=', id)
+    .executeTakeFirstOrThrow();
+  const revisions = await db
+    .selectFrom('revisions')
+    .select(['bytes', 'size'])
+    .where('documentId', '=', id)
+    .where('revision', '<=', revision)
+    .orderBy('revision')
+    .execute();
+
+  const prepared = await files.stream(fileKey);
+  async function* parts() {
+    yield* prepared;
+    yield Buffer.concat(revisions.map(({ bytes }) => bytes));
+  }
+  const stream = Readable.from(parts(), { objectMode: false });
+  // A download dropped before its first byte never starts the generator, which would close the file.
+  stream.once('close', () => prepared.destroy());
+  return { stream, size: revisions.at(-1)?.size ?? 0 };
+}
+
+/** A title as a file name that names no folder, on any system. */
+export function pdfFileName(title: string, suffix = ''): string {
+  const words = title.replace(/\.pdf$/i, '').replace(/[\p{C}\\/:*?"<>|%;\s]+/gu, ' ');
+  const name = [...words].slice(0, NAME_CHARACTERS).join('');
+  return `${name.replace(/\.{2,}/g, '.').replace(/^[. ]+|[. ]+$/g, '') || 'document'}${suffix}.pdf`;
+}
+
+async function pdfResponse(services: Services, document: Document, type: string, suffix?: string) {
+  const { stream, size } = await streamPdf(services, document);
+  const name = pdfFileName(document.title, suffix);
+  const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
+  return new Response(Readable.toWeb(stream) as ReadableStream, {
+    headers: {
+      'Content-Type': 'application/pdf',
+      'Content-Length': String(size),
+      'Content-Disposition': contentDisposition(name, { type, fallback }),
+      'Cache-Control': 'no-store'
+    }
+  });
+}
+
+export const currentFileResponse = (services: Services, document: Document) =>
+  pdfResponse(services, document, 'inline');
+
+export function signedCopyResponse(services: Services, document: Document) {
+  if (document.status !== 'completed') throw new ApiError('document_not_completed');
+  return pdfResponse(services, document, 'attachment', ' (signed)');
+}

@@ -1,0 +1,82 @@
+import {
+  findLayoutProblems,
+  freeQrCorner,
+  layoutBoxes,
+  squareBox,
+  type Box,
+  type FieldProblem,
+  type Layout,
+  type PageSize
+} from '@esign/domain';
+import {
+  preparePdf,
+  type PdfInspection,
+  type PdfPlan,
+  type PdfRefusal,
+  type Revision
+} from '@esign/pades';
+import { readFile, writeFile } from 'node:fs/promises';
+
+export type Problems = Record<string, FieldProblem>;
+
+export interface UploadTask {
+  /** The upload. The prepared file takes its place. */
+  path: string;
+  layout: Layout;
+  verifyUrl: string;
+  /** The request is refused already, and only its other faults are wanted. */
+  checkOnly: boolean;
+}
+
+export interface PreparedUpload extends Omit<Revision, 'bytes'> {
+  ok: true;
+  pages: PageSize[];
+  /** Where the QR still has to go, as a seal, because the page could not be drawn on. */
+  qrSealBox: Box | null;
+}
+
+export type UploadResult = PreparedUpload | PdfRefusal | { ok: false; problems: Problems };
+
+class NotToBePrepared extends Error {
+  constructor(readonly problems: Problems) {
+    super('The request has faults');
+  }
+}
+
+function plan(
+  { layout, verifyUrl, checkOnly }: UploadTask,
+  { pages, takenAreas }: PdfInspection
+): PdfPlan {
+  const problems: Problems = Object.fromEntries(
+    findLayoutProblems(layout, pages).map(({ path, problem }) => [path, problem])
+  );
+  const boxes = layoutBoxes({ ...layout, qr: null }, pages);
+  const qr = layout.qr ?? (pages[0] && freeQrCorner(pages[0], [...boxes, ...takenAreas]));
+  if (!qr) problems.qr = 'qr_has_no_corner';
+
+  const qrPage = qr && pages[qr.page - 1];
+  if (!qr || !qrPage || checkOnly || Object.keys(problems).length > 0)
+    throw new NotToBePrepared(problems);
+  return {
+    qr: { box: squareBox('qr', qr, qrPage), url: verifyUrl },
+    pages: [...new Set(boxes.map(box => box.page))]
+  };
+}
+
+/** Checks the PDF and what is placed on it, and writes the file that is stored for good. */
+export async function prepareUpload(task: UploadTask): Promise<UploadResult> {
+  const upload = await readFile(task.path);
+  let planned: PdfPlan | undefined;
+  try {
+    const prepared = await preparePdf(upload, inspection => (planned = plan(task, inspection)));
+    if (!prepared.ok) return prepared;
+
+    const { bytes, state, sha256, size, inspection, needsQrSeal } = prepared;
+    if (bytes !== upload) await writeFile(task.path, bytes);
+    const qrSealBox = needsQrSeal && planned ? planned.qr.box : null;
+    return { ok: true, state, sha256, size, pages: inspection.pages, qrSealBox };
+  } catch (error) {
+    if (error instanceof NotToBePrepared) return { ok: false, problems: error.problems };
+    throw error;
+  }
+}
