@@ -13,3 +13,4 @@ export { sign } from './sign';
 export { bulk } from './bulk';
 export { samples } from './samples';
 export { tutorial } from './tutorial';
+export { detail } from './detail';

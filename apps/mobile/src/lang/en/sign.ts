@@ -19,9 +19,6 @@ export const sign = {
   notReceived: 'Your signature did not reach the server, so nothing was signed. Try again.',
 
   signedTitle: 'Document signed',
-  nowCompleted: 'Everyone has signed. The signed copy is ready.',
-  nowStamping: 'Everyone has signed. The document is complete once its stamps are affixed.',
-  nowWaitingFor: (name: string) => `It is now waiting for ${name}.`,
   document: 'Document',
   signedBy: 'Signed by',
   signedAt: 'Signed on',

@@ -23,9 +23,6 @@ export const sign: typeof english = {
     'Tanda tangan Anda tidak sampai ke server, jadi dokumen belum ditandatangani. Silakan coba lagi.',
 
   signedTitle: 'Dokumen ditandatangani',
-  nowCompleted: 'Semua pihak sudah menandatangani. Salinannya siap diunduh.',
-  nowStamping: 'Semua pihak sudah menandatangani. Dokumen selesai setelah meterai dibubuhkan.',
-  nowWaitingFor: name => `Kini dokumen menunggu ${name}.`,
   document: 'Dokumen',
   signedBy: 'Ditandatangani oleh',
   signedAt: 'Waktu',

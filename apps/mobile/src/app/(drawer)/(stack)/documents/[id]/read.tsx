@@ -1,0 +1,1 @@
+export { ReadDocumentScreen as default } from '@/screens/document-detail/ReadDocumentScreen';

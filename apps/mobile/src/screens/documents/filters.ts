@@ -1,0 +1,35 @@
+import { can, type DocumentFilter } from '@esign/domain';
+import { useCompany } from '@/contexts/CompanyContext';
+import { useStrings } from '@/lang';
+
+export type Filter = DocumentFilter | 'all';
+
+export interface FilterTab {
+  value: Filter;
+  label: string;
+}
+
+/** Those that people reach for most come first. */
+const ORDER: DocumentFilter[] = [
+  'to_sign',
+  'waiting',
+  'draft',
+  'completed',
+  'expired',
+  'sent',
+  'in_progress',
+  'rejected',
+  'cancelled'
+];
+
+/** The filters for the user's role, starting with All. */
+export function useFilterTabs(): [FilterTab, ...FilterTab[]] {
+  const { statuses, filters } = useStrings().documents;
+  const { role } = useCompany();
+  const labels = { ...statuses, ...filters };
+  const offered = ORDER.filter(filter => filter !== 'draft' || can(role, 'sendDocuments'));
+  return [
+    { value: 'all', label: labels.all },
+    ...offered.map(value => ({ value, label: labels[value] }))
+  ];
+}

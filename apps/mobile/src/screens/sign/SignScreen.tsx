@@ -1,0 +1,39 @@
+import type { DocumentDetail } from '@esign/domain';
+import { useState } from 'react';
+import { isSignedByMe } from '@/api/documents';
+import { PendingState, Screen } from '@/components';
+import { useRoutedDocument } from '../document-detail/use-routed-document';
+import { ConfirmStep } from './ConfirmStep';
+import { FindingOut, NotSigned } from './OtherOutcomes';
+import { ReadStep } from './ReadStep';
+import { SignedResult } from './SignedResult';
+import { SigningGate } from './SigningGate';
+import { useSignAttempt } from './use-sign-attempt';
+
+export function SignScreen() {
+  const query = useRoutedDocument();
+  if (!query.data) {
+    return (
+      <Screen>
+        <PendingState query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <SigningGate>
+      <SignFlow document={query.data} />
+    </SigningGate>
+  );
+}
+
+/** The result is read from the document as the server has it, never from how a call ended. */
+function SignFlow({ document }: { document: DocumentDetail }) {
+  const attempt = useSignAttempt(document.id);
+  const [hasRead, setHasRead] = useState(false);
+
+  if (isSignedByMe(document)) return <SignedResult document={document} />;
+  if (attempt.phase === 'findingOut') return <FindingOut />;
+  if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
+  if (!hasRead) return <ReadStep document={document} onContinue={() => setHasRead(true)} />;
+  return <ConfirmStep document={document} attempt={attempt} onBack={() => setHasRead(false)} />;
+}
