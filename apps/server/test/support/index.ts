@@ -3,3 +3,4 @@ export * from './api-client';
 export * from './in-process';
 export * from './scratch';
 export * from './spawned';
+export * from './company';
