@@ -30,8 +30,12 @@ export const accountRoutes = [
     access: 'public',
     body: refreshRequest,
     response: sessionSchema,
+    headers: {
+      'Idempotency-Key': 'A random value with which to repeat the call if its answer is lost'
+    },
     errors: ['unauthenticated'],
-    handle: ({ services, body }) => refreshSession(services, body.refreshToken)
+    handle: ({ services, body, header }) =>
+      refreshSession(services, body.refreshToken, header('idempotency-key'))
   }),
   defineRoute({
     method: 'post',

@@ -9,8 +9,8 @@ import { lockUser, type UserRow } from './users';
 
 const LIFETIME = { access: 15 * MINUTE, refresh: 30 * DAY };
 
-/** A spent refresh token that comes back this soon is a retry. Later, it was copied. */
-const RETRY_GRACE = MINUTE;
+/** A spent refresh token that comes back this soon lost a race. Later, it was copied. */
+const RACE_GRACE = MINUTE;
 
 /** Issues a pair of tokens. The caller holds the user's lock. */
 export async function startSession(tx: Tx, user: UserRow, sessionId = newId()): Promise<Session> {
@@ -51,23 +51,37 @@ async function lockRefreshToken(tx: Tx, refreshToken: string) {
   return token && { token, user };
 }
 
-const dropSession = (tx: Tx, sessionId: string) =>
-  tx.db.deleteFrom('sessionTokens').where('sessionId', '=', sessionId).execute();
+const deleteTokens = (tx: Tx, sessionId: string) =>
+  tx.db.deleteFrom('sessionTokens').where('sessionId', '=', sessionId);
 
-export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
+/**
+ * Spends a refresh token on a new pair. A caller whose answer was lost repeats the call with the
+ * same `retryKey`, and gets a pair in place of the one that it never saw.
+ */
+export async function refreshSession(
+  services: Services,
+  refreshToken: string,
+  retryKey?: string
+): Promise<Session> {
+  const retryKeyHash = retryKey ? hashToken(retryKey) : null;
   const session = await transact(services, async tx => {
     const found = await lockRefreshToken(tx, refreshToken);
     if (!found || found.token.expiresAt <= instant(tx.clock)) return undefined;
     const { hash, sessionId, usedAt } = found.token;
-    if (usedAt) {
-      if (usedAt < instant(tx.clock, -RETRY_GRACE)) await dropSession(tx, sessionId);
+
+    if (!usedAt) {
+      const update = tx.db.updateTable('sessionTokens').where('sessionId', '=', sessionId);
+      await update.set({ retryKeyHash: null }).where('retryKeyHash', 'is not', null).execute();
+      await update
+        .set({ usedAt: instant(tx.clock), retryKeyHash })
+        .where('hash', '=', hash)
+        .execute();
+    } else if (retryKeyHash && retryKeyHash === found.token.retryKeyHash) {
+      await deleteTokens(tx, sessionId).where('usedAt', 'is', null).execute();
+    } else {
+      if (usedAt < instant(tx.clock, -RACE_GRACE)) await deleteTokens(tx, sessionId).execute();
       return undefined;
     }
-    await tx.db
-      .updateTable('sessionTokens')
-      .set({ usedAt: instant(tx.clock) })
-      .where('hash', '=', hash)
-      .execute();
     return startSession(tx, found.user, sessionId);
   });
   if (!session) throw new ApiError('unauthenticated');
@@ -77,6 +91,6 @@ export async function refreshSession(services: Services, refreshToken: string): 
 export function endSession(services: Services, refreshToken: string): Promise<void> {
   return transact(services, async tx => {
     const found = await lockRefreshToken(tx, refreshToken);
-    if (found) await dropSession(tx, found.token.sessionId);
+    if (found) await deleteTokens(tx, found.token.sessionId).execute();
   });
 }

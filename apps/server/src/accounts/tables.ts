@@ -20,6 +20,8 @@ export interface AccountTables {
     userId: string;
     expiresAt: string;
     usedAt: string | null;
+    /** On the refresh token spent last: what its holder may repeat that call with. */
+    retryKeyHash: string | null;
   };
   accountLinks: {
     hash: string;

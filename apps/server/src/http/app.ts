@@ -34,14 +34,14 @@ export function createApp(services: Services, { pages = [], webApp }: Extras = {
 
   function mount(endpoint: Endpoint, serve: (c: AppContext) => Promise<Response>) {
     const { method, path, rateLimit, upload } = endpoint;
-    app.on(method, routerPath(path), async c => {
+    app.on(method, routerPath(path), c => {
       c.var.logged.route = path;
-      try {
-        return await (rateLimit ? limited(c, rateLimit, () => serve(c)) : serve(c));
-      } catch (error) {
+      async function refuse(error: unknown) {
         await discardBody(c, bodyLimit(upload));
         return answerFailure(error, c);
       }
+      const answer = () => serve(c).catch(refuse);
+      return rateLimit ? limited(c, rateLimit, answer).catch(refuse) : answer();
     });
   }
 

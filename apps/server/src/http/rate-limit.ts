@@ -26,11 +26,8 @@ export function createRateLimiter(clock: Clock) {
       throw new ApiError('rate_limited', { resendAt: new Date(windowEnds).toISOString() });
     }
     spend(key, 1);
-    try {
-      return await serve();
-    } catch (error) {
-      if (error instanceof ApiError) spend(key, REFUSAL_COST - 1);
-      throw error;
-    }
+    const response = await serve();
+    if (response.status >= 400 && response.status < 500) spend(key, REFUSAL_COST - 1);
+    return response;
   };
 }

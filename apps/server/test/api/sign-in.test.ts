@@ -80,6 +80,19 @@ describe('a session', () => {
     expect((await companiesWith(server, next.accessToken)).status).toBe(401);
   });
 
+  it('survives a lost answer to a refresh, for the caller who asked', async () => {
+    const { server, admin } = await startWithCompany();
+    const repeat = (key: string) =>
+      server.api.post('/auth/refresh', admin.session, { 'idempotency-key': key });
+    const lost = (await repeat('mine')).body;
+    expect((await repeat('another')).status).toBe(401);
+    server.clock.advance(DAY);
+    const received = (await repeat('mine')).body;
+    expect((await refresh(server, lost)).status).toBe(401);
+    expect((await refresh(server, received)).status).toBe(200);
+    expect((await repeat('mine')).status).toBe(401);
+  });
+
   it('ends on sign-out, and leaves other devices signed in', async () => {
     const { server, admin } = await startWithCompany();
     const other = await server.signIn(email);

@@ -85,6 +85,7 @@ async function createCredentials(db: Database) {
     .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('expiresAt', 'text', required)
     .addColumn('usedAt', 'text')
+    .addColumn('retryKeyHash', 'text')
     .execute();
   await addIndex(db, 'sessionTokens', ['sessionId']);
   await addIndex(db, 'sessionTokens', ['userId']);
