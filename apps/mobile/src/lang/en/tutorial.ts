@@ -6,7 +6,7 @@ export const tutorial = {
   place: (page: number, pages: number) => `${page} of ${pages}`,
   showMe: 'Show me',
   yourMove: 'Your move',
-  showing: 'Watch this',
+  backToList: 'Close the preview to get back to the list.',
 
   intro: {
     title: 'Sign the whole stack at once',

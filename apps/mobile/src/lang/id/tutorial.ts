@@ -6,7 +6,7 @@ export const tutorial: typeof english = {
   place: (page, pages) => `${page} dari ${pages}`,
   showMe: 'Tunjukkan',
   yourMove: 'Silakan coba',
-  showing: 'Perhatikan, ya',
+  backToList: 'Tutup pratinjau untuk kembali ke daftar.',
 
   intro: {
     title: 'Setumpuk dokumen, sekali konfirmasi',

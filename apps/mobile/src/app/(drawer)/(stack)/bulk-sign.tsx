@@ -1,0 +1,1 @@
+export { BulkSignScreen as default } from '@/screens/bulk-sign/BulkSignScreen';

@@ -1,0 +1,48 @@
+import type { Proof } from '@esign/domain';
+import { useEffect, useState } from 'react';
+import { askIfSigned, signInBulk } from '@/api/bulk-sign';
+import { EmptyState, Screen } from '@/components';
+import { useCan } from '@/contexts/CompanyContext';
+import { useStrings } from '@/lang';
+import { SigningGate } from '@/screens/sign/SigningGate';
+import { useTutorialOnFirstUse } from '@/screens/tutorial/progress';
+import { Batch, type BatchSource } from './batch';
+import { BatchScreen } from './BatchScreen';
+import { HelpButton } from './HelpButton';
+import type { BulkDocument } from './selection';
+import { SelectionScreen } from './SelectionScreen';
+
+/** Runs of five keep the rows live, and cost a full batch only ten round trips. */
+const server: BatchSource = { runLength: 5, sign: signInBulk, isSigned: askIfSigned };
+
+export function BulkSignScreen() {
+  const t = useStrings().bulk;
+  const [run, setRun] = useState<{ batch: Batch; documents: readonly BulkDocument[] } | null>(null);
+  useTutorialOnFirstUse();
+  // Nothing is signed out of sight: leaving, signing out or changing company ends the batch.
+  useEffect(() => () => run?.batch.stop(), [run]);
+
+  function start(documents: readonly BulkDocument[], proof: Proof) {
+    const batch = new Batch(
+      documents.map(({ id }) => id),
+      server
+    );
+    void batch.sign(proof);
+    setRun({ batch, documents });
+  }
+
+  const signs = useCan('sign');
+  if (run) return <BatchScreen {...run} onSignMore={() => setRun(null)} />;
+  if (!signs) {
+    return (
+      <Screen title={t.title} actions={<HelpButton />}>
+        <EmptyState icon="eye-outline" tone="neutral" title={t.viewerTitle} message={t.viewer} />
+      </Screen>
+    );
+  }
+  return (
+    <SigningGate>
+      <SelectionScreen onAuthenticated={start} />
+    </SigningGate>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Checkbox, defineStyles, RoundButton, Row, Text } from '@/components';
+import { useStrings } from '@/lang';
+import { corner, gap } from '@/theme';
+import type { BulkDocument } from './selection';
+import { useByline } from './SelectionRow';
+import { Spotlight } from './Spotlight';
+
+interface PreviewPanelProps {
+  document: BulkDocument;
+  /** The list that the arrows step through. */
+  documents: readonly BulkDocument[];
+  selected: boolean;
+  onToggle: (document: BulkDocument) => void;
+  /** Opens a neighbour, or closes the preview. */
+  onPreview: (document: BulkDocument | null) => void;
+  style?: StyleProp<ViewStyle>;
+  /** The document's pages. */
+  children: ReactNode;
+}
+
+/** A document with its tick box, so that a batch can be read through without going back. */
+export function PreviewPanel(props: PreviewPanelProps) {
+  const { document, documents, selected, onToggle, onPreview, style, children } = props;
+  const styles = useStyles();
+  const t = useStrings().bulk;
+  const place = documents.findIndex(({ id }) => id === document.id);
+  const arrow = (neighbour: BulkDocument | undefined) => ({
+    disabled: !neighbour,
+    onPress: () => neighbour && onPreview(neighbour)
+  });
+
+  return (
+    <View style={[styles.panel, style]}>
+      <View style={styles.top}>
+        <View style={styles.grow}>
+          <Text role="heading" variant="strong" numberOfLines={3}>
+            {document.title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {useByline(document)}
+          </Text>
+        </View>
+        <View>
+          <RoundButton icon="close" label={t.closePreview} onPress={() => onPreview(null)} />
+          <Spotlight on="closePreview" />
+        </View>
+      </View>
+      {children}
+      <View style={styles.controls}>
+        <View style={styles.choice}>
+          {document.canSign || selected ? (
+            <Checkbox
+              label={t.include}
+              checked={selected}
+              onChange={() => onToggle(document)}
+              style={styles.tick}
+            />
+          ) : (
+            <Row
+              icon="hourglass-outline"
+              tone="caution"
+              title={t.notYourTurn(document.nextSigner)}
+            />
+          )}
+          <Spotlight on="include" radius={corner.card - 4} reach={-4} />
+        </View>
+        <View style={styles.arrows}>
+          <RoundButton
+            variant="bare"
+            icon="chevron-up"
+            label={t.previous}
+            {...arrow(documents[place - 1])}
+          />
+          <View>
+            <RoundButton
+              variant="bare"
+              icon="chevron-down"
+              label={t.following}
+              {...arrow(documents[place + 1])}
+            />
+            <Spotlight on="following" reach={-2} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(palette => ({
+  panel: { gap: gap.sm },
+  top: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingLeft: gap.xs },
+  grow: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: corner.card,
+    backgroundColor: palette.card
+  },
+  choice: { flexGrow: 1, flexBasis: 180 },
+  tick: { paddingRight: gap.sm },
+  arrows: { flexDirection: 'row', paddingRight: gap.xs }
+}));

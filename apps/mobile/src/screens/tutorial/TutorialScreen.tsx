@@ -1,0 +1,96 @@
+import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { defineStyles } from '@/components';
+import { useCan } from '@/contexts/CompanyContext';
+import { useUser } from '@/contexts/SessionContext';
+import { watchArrowKeys } from '@/device/arrow-keys';
+import { gap } from '@/theme';
+import { SolvedContext } from './Lesson';
+import { Pager } from './Pager';
+import { ConfirmPage } from './pages/ConfirmPage';
+import { IntroPage } from './pages/IntroPage';
+import { ReadyPage } from './pages/ReadyPage';
+import { RecoverPage } from './pages/RecoverPage';
+import { ReviewPage } from './pages/ReviewPage';
+import { SelectPage } from './pages/SelectPage';
+import { WatchPage } from './pages/WatchPage';
+import { PracticeProvider } from './practice/PracticeContext';
+import { PAGES } from './practice/rehearsal';
+import { readProgress, type Progress } from './progress';
+import { BottomBar, TopBar } from './TutorialBars';
+import { useProgress } from './use-progress';
+
+/** Opens where the user left off, or on the page that `?page=` names. */
+export function TutorialScreen() {
+  const styles = useStyles();
+  const userId = useUser().id;
+  const { page: pageName } = useLocalSearchParams<{ page?: string }>();
+  const [start, setStart] = useState<Progress | null>(null);
+
+  useEffect(() => {
+    const page = PAGES.findIndex(name => name === pageName);
+    void readProgress(userId).then(saved => setStart(page < 0 ? saved : { ...saved, page }));
+  }, [pageName, userId]);
+
+  return (
+    <View style={styles.ground}>
+      {/* A swipe to the right turns back a page, and must not also close the screen. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {start && <Walkthrough start={start} />}
+    </View>
+  );
+}
+
+function Walkthrough({ start }: { start: Progress }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { page, rehearsal, turnTo, record, leaveFor } = useProgress(start);
+  const position = useSharedValue(page);
+  const [solved, setSolved] = useState(false);
+  const focused = useIsFocused();
+  const afterSkip = useCan('sign') ? '/bulk-sign' : '/documents';
+
+  useEffect(() => {
+    if (focused) return watchArrowKeys(direction => turnTo(page + direction));
+  }, [focused, page, turnTo]);
+
+  const pages = useMemo(
+    () => [
+      <IntroPage key="intro" />,
+      <SelectPage key="select" />,
+      <ReviewPage key="review" />,
+      <ConfirmPage key="confirm" />,
+      <WatchPage key="watch" />,
+      <RecoverPage key="recover" />,
+      <ReadyPage key="ready" onLeave={leaveFor} />
+    ],
+    [leaveFor]
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+      <View
+        style={[
+          styles.ground,
+          { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap.md) }
+        ]}
+      >
+        <TopBar onSkip={() => void leaveFor(afterSkip)} />
+        <PracticeProvider rehearsal={rehearsal} record={record}>
+          <SolvedContext value={setSolved}>
+            <Pager {...{ pages, page, width, position }} onSwipe={turnTo} />
+          </SolvedContext>
+        </PracticeProvider>
+        <BottomBar {...{ page, position, solved }} onTurn={turnTo} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles(palette => ({
+  ground: { flex: 1, backgroundColor: palette.ground }
+}));

@@ -1,0 +1,13 @@
+import type { ViewStyle } from 'react-native';
+import { gap } from '@/theme';
+
+/** Pages slide the whole width of a tablet, and keep their content in a column this wide. */
+export const column: ViewStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: 620,
+  paddingHorizontal: gap.lg
+};
+
+/** The bars and the coach stay on screen, so their text stops growing before it fills it. */
+export const DOCKED_TEXT_SCALE = 1.4;

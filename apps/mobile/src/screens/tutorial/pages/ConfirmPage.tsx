@@ -1,0 +1,109 @@
+import { PROOF_MINUTES } from '@esign/domain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button, Card, Hero, Text } from '@/components';
+import { useStrings } from '@/lang';
+import { useBiometricWording } from '@/screens/authentication/biometric-wording';
+import { useDeviceBiometrics } from '@/screens/authentication/use-device-biometrics';
+import { BatchConfirmation } from '@/screens/bulk-sign/BatchConfirmation';
+import { Lesson } from '../Lesson';
+import { usePractice } from '../practice/PracticeContext';
+import { PRACTICE_CODE, SimulatedCode, SimulatedSensor } from '../practice/SimulatedPrompts';
+import type { Cue } from '../use-coaching';
+
+type Way = 'biometrics' | 'code';
+
+export function ConfirmPage() {
+  const { tutorial, bulk } = useStrings();
+  const t = tutorial.confirm;
+  const { run, rehearsal, record } = usePractice();
+  const { method } = useDeviceBiometrics();
+  const { name, icon } = useBiometricWording(method);
+  const [prompt, setPrompt] = useState<Way | null>(null);
+  const [remark, setRemark] = useState<string | null>(null);
+  const { confirmedBy } = rehearsal;
+  const count = run.documents.length;
+
+  function open(way: Way | null, why: string | null = null) {
+    setPrompt(way);
+    setRemark(why);
+  }
+  function pass(way: Way) {
+    Keyboard.dismiss();
+    open(null);
+    record({ confirmedBy: way });
+  }
+  const confirm = ({ byCode }: { byCode: boolean }) =>
+    open(byCode || !method ? 'code' : 'biometrics');
+
+  function cue(): Cue | null {
+    if (prompt === 'biometrics')
+      return { on: 'sensor', hint: t.sensorHint, perform: () => pass(prompt) };
+    if (prompt === 'code')
+      return { on: 'code', hint: t.codeHint, slow: true, perform: () => pass(prompt) };
+    if (confirmedBy) return null;
+    return { on: 'confirm', hint: t.confirmHint, perform: () => confirm({ byCode: false }) };
+  }
+
+  function scene() {
+    if (prompt === 'biometrics') {
+      return (
+        <SimulatedSensor
+          {...{ name, icon, count }}
+          onPass={() => pass(prompt)}
+          onUseCode={() => open('code')}
+          onCancel={() => open(null, confirmedBy ? null : t.backedOut)}
+        />
+      );
+    }
+    if (prompt === 'code') {
+      return (
+        <SimulatedCode
+          onComplete={code =>
+            code === PRACTICE_CODE ? pass(prompt) : setRemark(t.wrongCode(PRACTICE_CODE))
+          }
+        />
+      );
+    }
+    if (confirmedBy) {
+      const other = confirmedBy === 'code' ? 'biometrics' : 'code';
+      return (
+        <Card padded>
+          <Hero
+            icon="shield-checkmark"
+            tone="good"
+            title={t.confirmed}
+            message={t.covers(count, PROOF_MINUTES)}
+          />
+          <Button
+            variant="tinted"
+            label={other === 'code' ? t.tryCode : t.tryBiometrics(name)}
+            onPress={() => open(other)}
+          />
+        </Card>
+      );
+    }
+    return (
+      <>
+        <Text role="heading" variant="heading" centered>
+          {bulk.confirmTitle(count)}
+        </Text>
+        <BatchConfirmation count={count} offersCode={method !== null} onConfirm={confirm} />
+      </>
+    );
+  }
+
+  const next = cue();
+  return (
+    <Lesson
+      title={t.title}
+      instruction={t.instruction}
+      scene={prompt ?? (confirmedBy ? 'confirmed' : undefined)}
+      cue={next}
+      outcome={next ? null : t.outcome}
+      remark={remark}
+    >
+      {scene()}
+    </Lesson>
+  );
+}

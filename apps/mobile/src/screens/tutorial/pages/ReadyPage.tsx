@@ -1,0 +1,105 @@
+import type { Href } from 'expo-router';
+import { View } from 'react-native';
+import { useCertificate } from '@/api/certificate';
+import { useDocumentCounts } from '@/api/documents';
+import { Button, Card, defineStyles, Icon, Notice, Text } from '@/components';
+import { useCan } from '@/contexts/CompanyContext';
+import { useStrings } from '@/lang';
+import { useBatchTally } from '@/screens/bulk-sign/use-batch';
+import { gap } from '@/theme';
+import { Lesson } from '../Lesson';
+import { DESTINATIONS, nextStep } from '../next-step';
+import { Parallax } from '../Pager';
+import { Rosette } from '../pictures/Rosette';
+import { WRONG_INVOICE } from '../practice/documents';
+import { useFinishedRun, usePractice } from '../practice/PracticeContext';
+import { Readiness } from './Readiness';
+
+export function ReadyPage({ onLeave }: { onLeave: (destination: Href) => Promise<void> }) {
+  const t = useStrings().tutorial.ready;
+  const signs = useCan('sign');
+  const certificate = useCertificate();
+  const toSign = useDocumentCounts().data?.toSign;
+  const step = nextStep(signs, certificate.data, toSign);
+  const label = step === 'sign' ? t.sign(toSign ?? 0) : t.steps[step];
+
+  return (
+    <Lesson
+      title={t.title}
+      instruction={t.instruction}
+      action={<Button label={label} onPress={() => void onLeave(DESTINATIONS[step])} />}
+    >
+      <Recap />
+      {signs ? <Readiness query={certificate} /> : <Notice icon="eye-outline" message={t.viewer} />}
+    </Lesson>
+  );
+}
+
+function Recap() {
+  const styles = useStyles();
+  const t = useStrings().tutorial.ready;
+  const { sawWrongInvoice, retried } = usePractice().rehearsal;
+  const { batch, documents } = useFinishedRun();
+  const { total, signed } = useBatchTally(batch);
+  const missed = documents.some(({ id }) => id === WRONG_INVOICE);
+  const avoided = sawWrongInvoice ? t.caught : t.leftOut;
+
+  const figures = [
+    [total, t.selected],
+    [1, t.prompts],
+    [signed, t.signed]
+  ] as const;
+  const lessons = [
+    { learnt: !missed, words: missed ? t.missed : avoided },
+    { learnt: retried, words: retried ? t.recovered : t.unrecovered }
+  ];
+
+  return (
+    <Card padded>
+      <View style={styles.figures}>
+        <Parallax lag={60}>
+          <Rosette />
+        </Parallax>
+        {figures.map(([figure, caption]) => (
+          <View
+            key={caption}
+            accessible
+            aria-label={`${figure} ${caption}`}
+            role="group"
+            style={styles.figure}
+          >
+            <Text variant="headline">{figure}</Text>
+            <Text variant="micro" tone="muted">
+              {caption}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {lessons.map(({ learnt, words }) => (
+        <View key={words} style={styles.lesson}>
+          <Icon
+            name={learnt ? 'checkmark-circle' : 'alert-circle'}
+            tone={learnt ? 'good' : 'caution'}
+            size={18}
+          />
+          <Text variant="caption" style={styles.words}>
+            {words}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: gap.xs,
+    margin: -gap.xs
+  },
+  figure: { flexGrow: 1, alignItems: 'center' },
+  lesson: { flexDirection: 'row', gap: gap.sm },
+  words: { flex: 1 }
+}));

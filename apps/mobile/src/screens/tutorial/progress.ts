@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useUser } from '@/contexts/SessionContext';
+import { storage } from '@/device/storage';
+import { FRESH_REHEARSAL, type Rehearsal } from './practice/rehearsal';
+
+/** Kept per user on this device, whichever company is active, and through sign-outs. */
+export interface Progress {
+  /** The user has reached the end or chosen to leave. An app that was closed midway has not. */
+  seen: boolean;
+  page: number;
+  rehearsal: Rehearsal;
+}
+
+export const NOT_BEGUN: Progress = { seen: false, page: 0, rehearsal: FRESH_REHEARSAL };
+
+const keyOf = (userId: string) => `tutorial:${userId}`;
+
+// Storage that fails costs only a place in the tutorial, which is not worth an error.
+export async function readProgress(userId: string): Promise<Progress> {
+  return (await storage.read<Progress>(keyOf(userId)).catch(() => null)) ?? NOT_BEGUN;
+}
+
+export function writeProgress(userId: string, progress: Progress): Promise<void> {
+  return storage.write(keyOf(userId), progress).catch(() => undefined);
+}
+
+/** Opens the tutorial over the calling screen, for a user who has not seen it. */
+export function useTutorialOnFirstUse() {
+  const userId = useUser().id;
+  useEffect(() => {
+    let stillHere = true;
+    void readProgress(userId).then(({ seen }) => {
+      if (stillHere && !seen) router.push('/tutorial');
+    });
+    return () => {
+      stillHere = false;
+    };
+  }, [userId]);
+}
