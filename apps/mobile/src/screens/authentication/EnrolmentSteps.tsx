@@ -9,7 +9,7 @@ import { Button, FailureNotice, FormField, showFieldErrors, Text } from '@/compo
 import { useUser } from '@/contexts/SessionContext';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
-import { rememberCode, usableCode } from './mailed-codes';
+import { rememberCode } from './mailed-codes';
 import { MailedCodeForm } from './MailedCodeForm';
 
 const SCOPE = 'enrolment';
@@ -51,10 +51,10 @@ function PasswordStep(props: { methodName: string; onAccepted: (password: string
   const submit = form.handleSubmit(async ({ password }) => {
     setFailure(undefined);
     try {
-      if (!usableCode(SCOPE)) rememberCode(SCOPE, await sendEnrolmentCode(password));
+      rememberCode(SCOPE, await sendEnrolmentCode(password));
       props.onAccepted(password);
     } catch (error) {
-      // The next step waits out the minute, and then asks again.
+      // The password was right. The next step takes the code already sent, or waits for another.
       if (refusalOf(error, 'otp_too_soon')) props.onAccepted(password);
       else if (!showFieldErrors(form, error)) setFailure(error);
     }

@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { codeIn, type Client } from '../../apps/server/test/support/api-client';
+
+type Mailbox = Pick<Client, 'mailTo'>;
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+/** Finds a document by its title in Documents, and opens it. */
+export async function openDocument(page: Page, title: string) {
+  await page.goto(new URL('/documents', page.url()).href);
+  await page.getByRole('searchbox').fill(title);
+  await page.getByRole('button', { name: title }).click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+/** Types the code that was just mailed to `email` into the open sheet. */
+export async function enterMailedCode(page: Page, server: Mailbox, email: string) {
+  const code = codeIn(await server.mailTo(email, /^\d{6}\b/));
+  await page.getByLabel('6-digit code').fill(code);
+}
+
+/** From a document's detail, through the sign flow, and back to the detail. */
+export async function signOpenDocument(page: Page, server: Mailbox, email: string) {
+  await button(page, 'Sign').click();
+  await button(page, 'Continue').click();
+  await button(page, 'Confirm and sign').click();
+  await enterMailedCode(page, server, email);
+  await expect(page.getByRole('heading', { name: 'Document signed' })).toBeVisible();
+  await button(page, 'Done').click();
+}
+
+/** From a document's detail. Waits for it to be completed. */
+export async function downloadSignedCopy(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Download signed copy').click()
+  ]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
