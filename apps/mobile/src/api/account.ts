@@ -1,6 +1,6 @@
 import type { changePasswordRequest, loginRequest, Session } from '@esign/domain';
 import type { z } from 'zod';
-import { forgetAllDeviceKeys } from '@/device/device-keys';
+import { forgetAllDeviceKeys, forgetDeviceKey } from '@/device/device-keys';
 import { api } from './client';
 import { parseServerAddress, saveServerAddress, serverAddress } from './server-address';
 import { adoptSession, endSession } from './session';
@@ -15,7 +15,10 @@ export function requestPasswordLink(email: string) {
 }
 
 export async function changePassword(data: z.infer<typeof changePasswordRequest>) {
-  await adoptSession(await api.asUser<Session>({ method: 'POST', url: '/auth/password', data }));
+  const session = await api.asUser<Session>({ method: 'POST', url: '/auth/password', data });
+  await adoptSession(session);
+  // The server has just ended this key, with every other.
+  await forgetDeviceKey(session.user.id);
 }
 
 /** Moves to the server at a typed address, or resolves with why not. No secret follows the user there. */

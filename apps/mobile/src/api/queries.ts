@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useCompany } from '@/contexts/CompanyContext';
 import { api } from './client';
 import { COMPANY_DATA, keptOffline, queryClient } from './query-client';
+import { online } from './reachability';
 import { sessionState } from './session';
 
 type Key = readonly unknown[];
@@ -49,8 +50,9 @@ export function useCompanyList<T>(
   { enabled = true } = {}
 ) {
   const params = Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
+  const queryKey = [COMPANY_DATA, useCompany().companyId, ...key, params];
   const query = useInfiniteQuery({
-    queryKey: [COMPANY_DATA, useCompany().companyId, ...key, params],
+    queryKey,
     queryFn: ({ pageParam, signal }) =>
       api.get<ListPage<T>>(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: undefined as string | undefined,
@@ -65,7 +67,14 @@ export function useCompanyList<T>(
     items: useMemo(() => data?.pages.flatMap(page => page.items), [data]),
     error,
     isPaused,
-    refetch,
+    /** Starts again from the first page, rather than fetching in turn every page that was loaded. */
+    refetch: () => {
+      if (data && data.pages.length > 1 && online.get()) {
+        const top = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+        queryClient.setQueryData(queryKey, top);
+      }
+      return refetch();
+    },
     hasMore: hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     /** Waits for a refresh that is under way, then asks for the next page. */

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { gap, size } from '@/theme';
 import { defineStyles } from './styles';
@@ -43,8 +44,21 @@ export function Segmented<T>(props: ChoiceProps<T> & { tabs?: boolean }) {
 /** Many tabs in one line that scrolls sideways, from edge to edge of a screen's column. */
 export function PillTabs<T>(props: ChoiceProps<T>) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const chosenCentre =
+    centres[props.options.find(({ value }) => value === props.value)?.label ?? ''];
+
+  useEffect(() => {
+    if (chosenCentre === undefined || width === 0) return;
+    scroller.current?.scrollTo({ x: Math.max(0, chosenCentre - width / 2) });
+  }, [chosenCentre, width]);
+
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -57,6 +71,9 @@ export function PillTabs<T>(props: ChoiceProps<T>) {
             role="tab"
             aria-selected={value === props.value}
             onPress={() => props.onChange(value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentres(known => ({ ...known, [label]: layout.x + layout.width / 2 }))
+            }
             style={styles.tab}
           >
             <Pill label={label} chosen={value === props.value} onCard />

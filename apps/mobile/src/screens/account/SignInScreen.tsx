@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { refusalOf } from '@/api';
 import { signIn } from '@/api/account';
@@ -13,6 +13,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { languageNames, useFormat, useStrings } from '@/lang';
 import { gap } from '@/theme';
+import { BiometricSignIn } from './BiometricSignIn';
 import { BrandMark } from './BrandMark';
 import { ForgotPasswordSheet } from './ForgotPasswordSheet';
 import { ServerSheet } from './ServerSheet';
@@ -28,6 +29,7 @@ export function SignInScreen() {
     resolver: zodResolver(loginRequest),
     defaultValues: { email: '', password: '' }
   });
+  const typedEmail = useWatch({ control: form.control, name: 'email' });
   const attempt = useMutation({ mutationFn: (enter: () => Promise<void>) => enter() });
 
   const submit = form.handleSubmit(credentials => {
@@ -84,6 +86,11 @@ export function SignInScreen() {
         <SignInFailure error={attempt.error} />
         <View style={styles.actions}>
           <Button label={t.account.signIn} busy={attempt.isPending} onPress={submit} />
+          <BiometricSignIn
+            typedEmail={typedEmail}
+            disabled={attempt.isPending}
+            onAttempt={attempt.mutate}
+          />
           <Button
             variant="plain"
             label={t.account.forgot.open}
@@ -102,7 +109,7 @@ export function SignInScreen() {
         <ServerSheet onClose={() => setSheet(undefined)} onChanged={attempt.reset} />
       )}
       {sheet === 'forgot' && (
-        <ForgotPasswordSheet email={form.getValues('email')} onClose={() => setSheet(undefined)} />
+        <ForgotPasswordSheet email={typedEmail} onClose={() => setSheet(undefined)} />
       )}
     </Screen>
   );
