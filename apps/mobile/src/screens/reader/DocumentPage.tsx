@@ -1,4 +1,4 @@
-import { squareBox, type Box, type DocumentDetail, type PageSize } from '@esign/domain';
+import { isOpen, squareBox, type Box, type DocumentDetail, type PageSize } from '@esign/domain';
 import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawsSignatures } from '@/device/PageDrawing';
@@ -25,7 +25,7 @@ interface Field extends Omit<ComponentProps<typeof MarkFace>, 'width' | 'height'
 function useFields({ document, page, size }: DocumentPageProps): Field[] {
   const { reader } = useStrings();
   const format = useFormat();
-  const isOpen = document.status === 'sent' || document.status === 'in_progress';
+  const open = isOpen(document.status);
   const onPaper = { wash: paper.sheet, inFile: true };
 
   const signatures = document.signatures.flatMap(
@@ -40,7 +40,7 @@ function useFields({ document, page, size }: DocumentPageProps): Field[] {
             note: `${reader.fieldStates.signed} ${format.dateTime(signedAt)}`
           }
         ];
-      const isMyTurn = isOpen && isMine && state === 'ready';
+      const isMyTurn = open && isMine && state === 'ready';
       const standing =
         isOpen || state === 'rejected' ? reader.fieldStates[state] : reader.notSigned;
       return [

@@ -52,7 +52,7 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
 
   return (
     <View style={styles.reader}>
-      <GestureDetector gesture={gesture} touchAction="pan-x pan-y">
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} onLayout={onLayout} style={styles.window}>
           <Animated.View style={[styles.fill, stretchStyle]}>
             <ScrollView

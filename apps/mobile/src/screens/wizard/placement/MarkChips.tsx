@@ -1,0 +1,117 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button, defineStyles, Icon, Tappable, Text } from '@/components';
+import { useStrings } from '@/lang';
+import { corner, gap, size } from '@/theme';
+import type { Mark } from './marks';
+import type { MarkLook } from './use-mark-look';
+
+interface MarkChipsProps {
+  marks: Mark[];
+  lookOf: (mark: Mark) => MarkLook;
+  selectedId: string | undefined;
+  showsPages: boolean;
+  onChoose: (mark: Mark) => void;
+  onAddStamp: () => void;
+}
+
+/** Every mark of the document, whichever page it is on, and the way to add a stamp. */
+export function MarkChips({
+  marks,
+  lookOf,
+  selectedId,
+  showsPages,
+  onChoose,
+  onAddStamp
+}: MarkChipsProps) {
+  const styles = useStyles();
+  const { wizard, reader } = useStrings();
+  const t = wizard.placement;
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<string, number>());
+
+  function show(id: string | undefined) {
+    const x = id === undefined ? undefined : offsets.current.get(id);
+    if (x !== undefined) scroller.current?.scrollTo({ x: Math.max(0, x - gap.xl) });
+  }
+  useEffect(() => show(selectedId), [selectedId]);
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t.fields} style={styles.line}>
+          {marks.map(mark => {
+            const { name, spoken, icon = 'create-outline', ink } = lookOf(mark);
+            const chosen = mark.id === selectedId;
+            const page = t.shortPage(mark.box.page);
+            return (
+              <Tappable
+                key={mark.id}
+                role="radio"
+                aria-checked={chosen}
+                aria-label={showsPages ? `${spoken} ${page}` : spoken}
+                onPress={() => onChoose(mark)}
+                onLayout={({ nativeEvent }) => {
+                  offsets.current.set(mark.id, nativeEvent.layout.x);
+                  if (chosen) show(mark.id);
+                }}
+                style={styles.target}
+              >
+                <View style={[styles.chip, chosen && { backgroundColor: ink }]}>
+                  <View style={[styles.dot, { backgroundColor: ink }]}>
+                    <Icon name={icon} size={15} tone="onSolid" />
+                  </View>
+                  <Text
+                    variant="label"
+                    tone={chosen ? 'onSolid' : 'ink'}
+                    numberOfLines={1}
+                    style={styles.name}
+                  >
+                    {name}
+                  </Text>
+                  {showsPages && (
+                    <Text variant="caption" tone={chosen ? 'onSolid' : 'muted'}>
+                      {page}
+                    </Text>
+                  )}
+                </View>
+              </Tappable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <Button
+        compact
+        variant="tinted"
+        icon="add"
+        label={reader.stamp}
+        spokenLabel={t.addStamp}
+        onPress={onAddStamp}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(palette => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingRight: gap.lg },
+  line: { flexDirection: 'row', gap: gap.sm, paddingLeft: gap.lg },
+  target: { minHeight: size.target, paddingVertical: 4 },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.xs + 2,
+    paddingLeft: 6,
+    paddingRight: gap.md,
+    borderRadius: corner.card,
+    backgroundColor: palette.card
+  },
+  dot: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round
+  },
+  name: { maxWidth: 130 }
+}));

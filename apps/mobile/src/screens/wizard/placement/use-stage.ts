@@ -1,0 +1,65 @@
+import type { Box, PageSize } from '@esign/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitInside } from '@/screens/reader/page-fit';
+import { useRoom } from '@/screens/reader/use-room';
+import { onScreen, revealing, settled, STAGE_MARGIN, zoomedAbout } from './viewpoint';
+
+/** The window onto one page: fitting, panning and zooming, with the `focus` box kept in sight. */
+export function useStage(pageSize: PageSize, focus: Box | undefined) {
+  const { room, onLayout } = useRoom();
+  const stage = useMemo(() => {
+    const inside = (length: number) => Math.max(1, length - STAGE_MARGIN * 2);
+    return {
+      room,
+      fit: fitInside(pageSize, { width: inside(room.width), height: inside(room.height) })
+    };
+  }, [pageSize, room]);
+  const view = useSharedValue(settled({ x: 0, y: 0, zoom: 1 }, stage));
+  // Follows the view once a pinch ends, so that the page is drawn again only then.
+  const [zoom, setZoom] = useState(1);
+
+  useEffect(() => view.set(settled(view.get(), stage)), [stage, view]);
+
+  const reveal = (box: Box) => view.set(revealing(box, view.get(), stage));
+
+  function zoomTo(wanted: number, x: number, y: number) {
+    view.set(zoomedAbout(view.get(), wanted, x, y, stage));
+    setZoom(wanted);
+  }
+
+  function zoomOnFocus(wanted: number) {
+    const whole = { left: 0, top: 0, ...room };
+    const { left, top, width, height } = focus ? onScreen(focus, view.get(), stage.fit) : whole;
+    zoomTo(wanted, left + width / 2, top + height / 2);
+    if (focus) reveal(focus);
+  }
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const now = view.get();
+      view.set(settled({ ...now, x: now.x + changeX, y: now.y + changeY }, stage));
+    });
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      view.set(zoomedAbout(view.get(), view.get().zoom * scaleChange, focalX, focalY, stage))
+    )
+    .onEnd(() => scheduleOnRN(setZoom, view.get().zoom));
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(12)
+    .onEnd(({ x, y }) => scheduleOnRN(zoomTo, zoom > 1 ? 1 : 2, x, y));
+
+  return {
+    stage,
+    view,
+    zoom,
+    zoomOnFocus,
+    reveal,
+    onLayout,
+    gesture: Gesture.Simultaneous(pan, pinch, doubleTap)
+  };
+}
