@@ -2,7 +2,7 @@ import type { PdfSigner } from '@esign/pades';
 import { createPrivateKey, sign } from 'node:crypto';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
-import { signerById } from '../signers/find-signer';
+import { leftSince, signerById } from '../signers/find-signer';
 import { transact } from '../storage/transaction';
 import { loadAuthority } from './authority';
 import {
@@ -70,7 +70,7 @@ export function consentingIdentity(
   return transact(services, async tx => {
     await lockHolder(tx, signerId);
     const signer = await verifiedSigner(tx, signerId);
-    if (signer.leftAt && signer.leftAt >= documentSentAt) throw new ApiError('signer_left');
+    if (leftSince(signer, documentSentAt)) throw new ApiError('signer_left');
     return unlock(services, signer.fullName, await issueUnlessFresh(tx, signer));
   });
 }

@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { fieldOf, stalledStamp, type Document } from './document';
 import { rolesOfSigners } from './roles-of-signers';
 import { mailEvent } from './notices/mail-notices';
-import { verifyUrl } from './portal/links';
+import { verifyUrl } from './links';
 
 export function summarize(document: Document, member: Member): DocumentSummary {
   const { id, title, status, expiresAt, createdAt, senderName, pageCount, fields } = document;

@@ -58,6 +58,22 @@ button:active, .button:active { opacity: 0.75; }
 .pill, .notice { background: color-mix(in srgb, currentColor 9%, var(--card)); }
 .pill { display: inline-block; padding: 0.25rem 0.75rem; border-radius: 1rem; font-size: 0.875rem; font-weight: 600; }
 .notice { margin: 0 0 1rem; padding: 0.75rem 1rem; border-radius: 12px; }
+.status { margin: 0 0 1.5rem; text-align: center; }
+.status .pill { padding: 0.5rem 1rem; border-radius: 20px; font-size: 1rem; }
+main:has(> .emblem) { display: flex; flex-direction: column; }
+.emblem {
+  order: -1; align-self: center; width: 66px; height: 66px; padding: 16px; margin-bottom: 0.25rem;
+  border: 1px solid var(--line); border-radius: 50%; background: var(--card);
+  fill: none; stroke: var(--accent); stroke-width: 1.5; stroke-linecap: round; stroke-linejoin: round;
+}
+.person { display: flex; flex-wrap: wrap; gap: 0.25rem 0.75rem; align-items: center; }
+.person > :first-child { flex: 1 1 8rem; }
+.person .muted { display: block; }
+.choice { display: flex; gap: 0.75rem; }
+.choice input { flex: none; margin: 0; }
+summary { margin: -0.75rem 0; padding: 0.75rem 0; font-weight: 600; cursor: pointer; }
+details.card > summary:first-child { margin-top: -0.75rem; }
+details[open] > summary { margin-bottom: 0; }
 .rules { margin: -0.5rem 0 1rem; padding: 0; list-style: none; }
 .rules li::before { content: '○'; display: inline-block; width: 1.25rem; }
 .rules .tone-success::before { content: '✓'; }

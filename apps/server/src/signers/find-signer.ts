@@ -24,6 +24,10 @@ export function linkedSigners(db: Database) {
     .select('memberships.userId');
 }
 
+/** Whether they were removed as a member after that time. What was sent before is no longer theirs. */
+export const leftSince = ({ leftAt }: SignerRow, time: string): boolean =>
+  leftAt !== null && leftAt >= time;
+
 export function signerById({ db }: Services, id: string): Promise<LinkedSigner | undefined> {
   return linkedSigners(db).where('signers.id', '=', id).executeTakeFirst();
 }

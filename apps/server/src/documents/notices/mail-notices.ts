@@ -1,9 +1,9 @@
 import { DAY, instant } from '../../clock';
 import { queueMail } from '../../mail/queue-mail';
+import { leftSince, signerById } from '../../signers/find-signer';
 import type { Tx } from '../../storage/transaction';
 import type { Document } from '../document';
-import { newLink } from '../portal/links';
-import { rolesOfSigners } from '../roles-of-signers';
+import { newLink } from '../links';
 import { copyMail, senderMails, turnMail } from './wording';
 
 /** How long a copy's link lasts, and a signer's link outlasts the document, for its download. */
@@ -14,12 +14,13 @@ type Outcome = keyof typeof senderMails;
 export const mailEvent = (kind: Outcome | 'turn', documentId: string) => `${kind}:${documentId}`;
 
 export async function mailTurn(tx: Tx, document: Document, signerIds: string[]): Promise<void> {
-  const members = await rolesOfSigners(tx, document);
   const event = mailEvent('turn', document.id);
   const expiresAt = new Date(Date.parse(document.expiresAt) + LINK_LIFE).toISOString();
 
   for (const field of document.fields.filter(({ signerId }) => signerIds.includes(signerId))) {
-    const link = members.has(field.email)
+    const signer = await signerById(tx, field.signerId);
+    if (!signer || (!signer.userId && leftSince(signer, document.createdAt))) continue;
+    const link = signer.userId
       ? undefined
       : newLink(tx, { documentId: document.id, signerId: field.signerId, expiresAt });
     const text = turnMail(document, field, link?.url);

@@ -8,7 +8,7 @@ import { newId } from '../../storage/new-id';
 import { lock, transact } from '../../storage/transaction';
 import type { Document } from '../document';
 import { expireOverdue, loadCurrent } from '../expire-documents';
-import { verifyUrl } from '../portal/links';
+import { verifyUrl } from '../links';
 import { checkRequest } from './check-request';
 import { insertDocument } from './insert-document';
 import { earlierSend, sendKeyFor } from './send-keys';

@@ -1,9 +1,9 @@
 import { newDocumentRequest } from '@esign/domain';
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import type { Member } from '../../accounts/caller';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { hashFile } from '../../storage/hash-file';
 
 /** An Idempotency-Key, and what was sent under it. */
 export interface SendKey {
@@ -13,14 +13,6 @@ export interface SendKey {
 
 /** Keys are each sender's own, in each company. */
 const scoped = ({ companyId, userId }: Member, key: string) => `${companyId}:${userId}:${key}`;
-
-export async function hashFile(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(path, { highWaterMark: 1024 * 1024 })) {
-    hash.update(chunk as Buffer);
-  }
-  return hash.digest('hex');
-}
 
 export async function sendKeyFor(member: Member, key: string, data: unknown, path: string) {
   // The expiry is left out, since a caller may work it out afresh for each try.

@@ -1,8 +1,8 @@
-import { instant } from '../../clock';
-import { ApiError } from '../../http/api-error';
-import { hashToken, newToken } from '../../keys/tokens';
-import type { Services } from '../../services';
-import type { DocumentTables } from '../tables';
+import { instant } from '../clock';
+import { ApiError } from '../http/api-error';
+import { hashToken, newToken } from '../keys/tokens';
+import type { Services } from '../services';
+import type { DocumentTables } from './tables';
 
 type Link = Omit<DocumentTables['documentLinks'], 'hash'>;
 
