@@ -108,3 +108,38 @@ jest.mock('expo-glass-effect', () => ({
   isLiquidGlassAvailable: () => require('react-native').Platform.OS === 'ios'
 }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+
+// `permission` is what the system answers when asked, and `lens` what the next photo holds.
+jest.mock('expo-camera', () => {
+  const { useCallback, useEffect, useImperativeHandle, useState } = require('react');
+  const { File, Paths } = require('expo-file-system');
+  const permission = mockUsually(async () => 'granted');
+  const lens = mockUsually(() => 'a face');
+  let photos = 0;
+  return {
+    permission,
+    lens,
+    useCameraPermissions() {
+      const [answer, setAnswer] = useState(null);
+      const ask = useCallback(async () => {
+        const status = await permission();
+        const next = { status, granted: status === 'granted' };
+        setAnswer(next);
+        return next;
+      }, []);
+      return [answer, ask, ask];
+    },
+    CameraView({ ref, onCameraReady }) {
+      useEffect(() => onCameraReady(), [onCameraReady]);
+      useImperativeHandle(ref, () => ({
+        async takePictureAsync() {
+          const file = new File(Paths.cache, 'Camera', `${++photos}.jpg`);
+          file.create({ intermediates: true });
+          file.write(lens());
+          return { uri: file.uri };
+        }
+      }));
+      return null;
+    }
+  };
+});

@@ -31,7 +31,7 @@ export async function signerDetail(
   return {
     ...presentSigner(signer, language),
     rejectCode: signer.rejectCode,
-    awaiting: verification === 'pending' ? verifier : null,
+    awaiting: verification === 'pending' && verifier !== 'demo' ? verifier : null,
     verifiedBy: verification === 'verified' ? verifier : null,
     phone: isRegistrar ? signer.phone : null,
     maskedNationalId: isRegistrar ? maskNationalId(readNationalId(services, signer)) : null,

@@ -28,7 +28,7 @@ export type Signer = z.infer<typeof signerSchema>;
 export const signerDetailSchema = signerSchema.extend({
   rejectCode: z.enum(REJECT_CODES).nullable(),
   /** Who a pending record waits for. */
-  awaiting: z.enum(VERIFIERS).nullable(),
+  awaiting: z.enum(['admin', 'registry']).nullable(),
   verifiedBy: z.enum(VERIFIERS).nullable(),
   /** Null for a caller who neither registers signers nor is this person. */
   phone: z.string().nullable(),

@@ -14,3 +14,4 @@ export { bulk } from './bulk';
 export { samples } from './samples';
 export { tutorial } from './tutorial';
 export { detail } from './detail';
+export { signers } from './signers';

@@ -11,7 +11,7 @@ const MIN_FACE_PIXELS = 64;
 /** Against the largest face. Anything smaller is a passer-by, a poster or a card held up. */
 const SECOND_FACE_SHARE = 0.45;
 /** The detector finds a face that lies on its side too, but is less sure of it. */
-const SURE = 0.98;
+const SURE = 0.9997;
 const TURNS = [0, 1, 3, 2];
 
 export interface Comparison {
@@ -23,14 +23,14 @@ export interface Comparison {
 const certainty = (faces: Face[]) => faces[0]?.confidence ?? 0;
 const largestFirst = (faces: Face[]) => faces.toSorted((a, b) => b.size - a.size);
 
-/** The selfie's faces, largest first, seen the way up in which they are clearest. */
+/** The selfie's faces, largest first. It is taken as upright unless another way is clearly right. */
 export async function selfieFaces(models: Models, selfie: Raster): Promise<Face[]> {
   let best: Face[] = [];
   for (const turn of TURNS) {
     // The wider view finds a face that fills the frame.
     const views = [wholeView(selfie, turn), wholeView(selfie, turn, 0.6)];
     const faces = await findFaces(models, selfie, views);
-    if (certainty(faces) > certainty(best)) best = faces;
+    if (best.length === 0 || certainty(faces) > Math.max(certainty(best), SURE)) best = faces;
     if (turn === 0 && certainty(best) >= SURE) break;
   }
   return largestFirst(best);

@@ -1,0 +1,1 @@
+export { SignerScreen as default } from '@/screens/signers/SignerScreen';

@@ -1,0 +1,1 @@
+export { SignersScreen as default } from '@/screens/signers/SignersScreen';
