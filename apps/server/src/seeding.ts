@@ -1,10 +1,11 @@
 import { createCompany } from './companies/create-company';
 import { seedMember, type SeededMember } from './companies/seed-member';
+import { DEMO_PASSWORD } from './demo/seed-demo';
 import { documentSeeding } from './documents/seeding';
 import type { Services } from './services';
 import { addDemoSigner, type DemoSigner } from './signers/add-demo-signer';
 
-export const SEED_PASSWORD = 'Demo-2027!';
+export const SEED_PASSWORD = DEMO_PASSWORD;
 
 /** Puts the in-memory server into the state that a test starts from, through the real use cases. */
 export const seeding = (services: Services) => ({

@@ -50,5 +50,11 @@ export function createProgram(): Command {
       (await import('./certificate-compromised')).certificateCompromised(serial)
     );
 
+  program
+    .command('backup')
+    .description('copy the embedded database, the files and the keys, while the server runs or not')
+    .argument('<folder>', 'a folder that does not exist yet')
+    .action(async (folder: string) => (await import('./backup')).backup(folder));
+
   return program;
 }

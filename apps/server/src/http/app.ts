@@ -45,7 +45,7 @@ export function createApp(services: Services, { pages = [], webApp }: Extras = {
     });
   }
 
-  app.use(logRequests(services), securityHeaders);
+  app.use(logRequests(services), securityHeaders, closeUnsentBody);
   // Callers prove themselves by a header, never a cookie, so no origin gains anything by this.
   app.use('/api/*', cors({ maxAge: 7200, exposeHeaders: ['Content-Disposition', 'Retry-After'] }));
   app.use(checkTransport(services.settings));
@@ -78,6 +78,12 @@ function logRequests(services: Services): MiddlewareHandler<AppEnv> {
     services.log[routine ? 'debug' : 'info'](line, 'request');
   };
 }
+
+/** Hono answers HEAD by running GET and dropping the body, which would leave its file open. */
+const closeUnsentBody: MiddlewareHandler<AppEnv> = async (c, next) => {
+  await next();
+  if (c.req.method === 'HEAD') await c.res.body?.cancel();
+};
 
 function answerFailure(err: unknown, c: AppContext): Response | Promise<Response> {
   const error = toApiError(err);

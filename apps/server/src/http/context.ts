@@ -49,12 +49,11 @@ export type Params<Path> = Record<ParamNames<Path>, string>;
 /** From OpenAPI's `{id}` to the router's `:id`. */
 export const routerPath = (path: string) => path.replace(/\{(\w+)\}/g, ':$1');
 
-/** A path holds only ids and tokens, so anything else names nothing and reaches no query. */
+/** Ids are stored in lower case, and nothing is named by a control character. */
 export function paramsOf(c: AppContext): Record<string, string> {
   const params = Object.entries<string>(c.req.param());
-  if (params.some(([, value]) => !/^[\w.-]{1,512}$/.test(value))) throw new ApiError('not_found');
-  const isUuid = (value: string) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(value);
+  if (params.some(([, value]) => /\p{Cc}/u.test(value))) throw new ApiError('not_found');
   return Object.fromEntries(
-    params.map(([name, value]) => [name, isUuid(value) ? value.toLowerCase() : value])
+    params.map(([name, value]) => [name, /^id$|Id$/.test(name) ? value.toLowerCase() : value])
   );
 }

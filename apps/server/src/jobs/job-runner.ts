@@ -33,6 +33,7 @@ export async function runDueJobs(services: Services, jobs: Job[]): Promise<void>
 export function startJobRunner(services: Services, jobs: Job[]): () => Promise<void> {
   const working = new Map<Lane, Promise<void>>();
   const woken = new Set<Lane>();
+  const failing = new Set<Lane>();
   let stopped = false;
 
   async function work(lane: Lane) {
@@ -42,8 +43,11 @@ export function startJobRunner(services: Services, jobs: Job[]): () => Promise<v
         // SQLite answers without yielding, so a long queue would keep requests out.
         await nextTurn();
       } while (!stopped && ((await runNextJob(services, jobs, lane)) || woken.has(lane)));
+      failing.delete(lane);
     } catch (err) {
-      services.log.error({ err, lane }, 'could not reach the job queue');
+      // Once per outage, not once per poll.
+      if (!failing.has(lane)) services.log.error({ err, lane }, 'could not reach the job queue');
+      failing.add(lane);
     }
     working.delete(lane);
   }

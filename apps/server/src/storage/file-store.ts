@@ -80,6 +80,7 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
   };
 }
 
-export async function holdsFiles(root: string): Promise<boolean> {
-  return (await readdir(root)).some(name => name.length === 2);
+/** The folders that hold stored files, each named by the first two characters of their keys. */
+export async function shelvesOf(root: string): Promise<string[]> {
+  return (await readdir(root)).filter(name => name.length === 2);
 }

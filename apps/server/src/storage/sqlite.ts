@@ -26,12 +26,16 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('secure_delete = ON');
 
   const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string) {
+  function prepare(sql: string): Sqlite.Statement {
+    // A plain `begin` takes the write lock late, and then fails at once instead of waiting.
+    if (sql === 'begin') return prepare('begin immediate');
+    // A commit that finds the disk full undoes itself. Failing to roll back would hide the cause.
+    if (sql === 'rollback' && !sqlite.inTransaction) return prepare('select 1');
+
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size === MAX_KEPT_STATEMENTS) statements.clear();
-      // A plain `begin` takes the write lock late, and then fails at once instead of waiting.
-      statement = sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql);
+      statement = sqlite.prepare(sql);
       statements.set(sql, statement);
     }
     return statement;

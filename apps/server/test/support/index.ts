@@ -4,3 +4,4 @@ export * from './in-process';
 export * from './scratch';
 export * from './spawned';
 export * from './company';
+export * from './forms';

@@ -1,0 +1,46 @@
+import { execFile } from 'node:child_process';
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect } from 'vitest';
+import { spawnServer, tempFolder } from '../support';
+import { demoSender, signWithCode } from '../support/demo';
+
+const manual = readFileSync(join(import.meta.dirname, '../../../../docs/operating.md'), 'utf8');
+
+/** Runs the first commands under that heading of the manual, as they are written. */
+async function follow(heading: string, env: Record<string, string | undefined>) {
+  const [, commands] = /```sh\n(.*?)```/s.exec(manual.split(`### ${heading}\n`)[1])!;
+  const esign = `esign() { "${process.execPath}" "${process.env.ESIGN_TEST_CLI}" "$@"; }`;
+  await promisify(execFile)('bash', ['-ec', `${esign}\n${commands}`], {
+    env: { PATH: process.env.PATH, ...env }
+  });
+}
+
+/** Backs a running server up with a document half signed, loses it, restores it and signs on. */
+export async function rehearseRestore(kind: 'SQLite' | 'PostgreSQL', databaseUrls: string[] = []) {
+  const BACKUP = join(tempFolder(), 'backup');
+  const [before, after] = [0, 1].map(n => ({
+    ESIGN_DATA_DIR: join(tempFolder(), 'data'),
+    ESIGN_DATABASE_URL: databaseUrls[n]
+  }));
+
+  const lost = await spawnServer('demo', { dataDir: before.ESIGN_DATA_DIR, env: before });
+  const root = (await lost.api.get('/ca.pem')).body.toString();
+  const { sender, upload } = await demoSender(lost);
+  const { id } = (await sender.post('/documents', await upload())).body;
+  await signWithCode(await lost.signIn('signer1@demo.test'), id);
+  const halfSigned: Buffer = (await sender.get(`/documents/${id}/file`)).body;
+  await follow(`Back up ${kind}`, { ...before, BACKUP });
+  await lost.stop('SIGKILL');
+  rmSync(lost.dataDir, { recursive: true });
+
+  await follow(`Restore ${kind}`, { ...after, BACKUP });
+  const restored = await spawnServer('demo', { dataDir: after.ESIGN_DATA_DIR, env: after });
+  const signer = await restored.signIn('signer2@demo.test');
+  expect((await signWithCode(signer, id)).body.status).toBe('completed');
+  const next = await demoSender(restored);
+  expect((await next.sender.post('/documents', await next.upload())).status).toBe(201);
+  const pdf: Buffer = (await signer.get(`/documents/${id}/signed`)).body;
+  return { halfSigned, pdf, root };
+}
