@@ -36,7 +36,7 @@ export interface Revision {
 export interface PreparedPdf extends Revision {
   ok: true;
   inspection: PdfInspection;
-  /** The page could not be drawn on, so the QR has to follow as a seal's appearance. */
+  /** A signed upload keeps its bytes, so its QR has to follow as a seal's appearance. */
   needsQrSeal: boolean;
 }
 

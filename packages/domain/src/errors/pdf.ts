@@ -27,6 +27,11 @@ export const pdfErrors = {
     en: 'This PDF is damaged. Export it again from the program that made it.',
     id: 'PDF ini rusak. Ekspor ulang dari program pembuatnya.'
   },
+  pdf_dynamic_form: {
+    status: 422,
+    en: 'This PDF is a dynamic form whose pages only Adobe Reader can show. Print it to PDF from there, then try again.',
+    id: 'PDF ini adalah formulir dinamis yang halamannya hanya tampil di Adobe Reader. Cetak sebagai PDF dari sana, lalu coba lagi.'
+  },
   too_many_pages: {
     status: 422,
     en: `This PDF has more than ${LIMITS.pages} pages. Split it, then try again.`,

@@ -3,7 +3,7 @@ import type { Appearance } from '../types';
 import { Drawing } from './drawing';
 import { loadFont } from './font';
 import { drawPerson } from './person';
-import { qrOperators } from './qr';
+import { qrDrawing } from './qr';
 import { drawStamp } from './stamp';
 import { shownTime } from './time';
 
@@ -12,13 +12,10 @@ export type VisibleAppearance = Exclude<Appearance, { kind: 'hidden' }>;
 export async function drawAppearance(
   appearance: VisibleAppearance,
   time: Date,
-  { width, height }: PageSize
+  size: PageSize
 ): Promise<Drawing> {
-  const drawing = new Drawing(width, height);
-  if (appearance.kind === 'qr') {
-    drawing.content = qrOperators(appearance.url, Math.min(width, height));
-    return drawing;
-  }
+  if (appearance.kind === 'qr') return qrDrawing(appearance.url, size);
+  const drawing = new Drawing(size.width, size.height);
   const font = await loadFont();
   const shown = shownTime(time, appearance.timeZone);
   if (appearance.kind === 'person') drawPerson(drawing, font, appearance.name, shown);

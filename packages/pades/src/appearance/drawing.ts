@@ -42,9 +42,10 @@ export class Drawing {
   write(colour: Colour, lettering: Lettering, size: number, x: number, baseline: number): void {
     const name = `/L${this.letterings.push(lettering)}`;
     const blanks = ' '.repeat(Math.max(1, Math.floor(lettering.width / BLANK_WIDTH)));
+    const halo = colour === Colour.paper ? Colour.brand : Colour.paper;
     const words = textString(lettering.text).spelling;
     this.content +=
-      `q ${colour} rg ${decimals(size, 0, 0, size, x, baseline)} cm ${name} Do\n` +
+      `q ${colour} rg ${halo} RG ${decimals(size, 0, 0, size, x, baseline)} cm ${name} Do\n` +
       `/Span<</ActualText${words}>>BDC BT /Blank 1 Tf (${blanks})Tj ET EMC Q\n`;
   }
 

@@ -8,9 +8,12 @@ export interface Lettering {
   text: string;
   /** At a size of one point. */
   width: number;
-  /** A form of one point's size, in whatever colour is current. */
+  /** A form of one point's size: letters in the fill colour, on a halo in the stroke colour. */
   form: PdfStream;
 }
+
+/** Keeps letters readable over a dark or busy page, in parts of their size. */
+const HALO = 0.25;
 
 const glyphPaths = new Map<number, string>();
 // A batch repeats one name and, within each second, one time.
@@ -25,14 +28,16 @@ export function letter(font: Font, text: string): Lettering {
 function outline(font: Font, text: string): Lettering {
   const { glyphs, positions } = font.layout(text);
   let pen = 0;
-  let content = '';
+  const placed: string[] = [];
   glyphs.forEach((glyph, index) => {
     const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {};
     const path = glyphPath(glyph);
-    if (path) content += `q 1 0 0 1 ${pen + xOffset} ${yOffset} cm\n${path}f Q\n`;
+    if (path) placed.push(`q 1 0 0 1 ${pen + xOffset} ${yOffset} cm\n${path}`);
     pen += xAdvance;
   });
   const em = font.unitsPerEm;
+  const paint = (operator: string) => placed.map(path => `${path}${operator} Q\n`).join('');
+  const content = `1 j 1 J ${HALO * em} w\n${paint('S')}${paint('f')}`;
   const dict = dictOf({
     Type: 'XObject',
     Subtype: 'Form',
@@ -57,6 +62,7 @@ function glyphPath(glyph: Glyph): string {
   for (const { command, args } of glyph.path.commands) {
     if (command === 'moveTo') add('m', ...args);
     else if (command === 'lineTo') add('l', ...args);
+    else if (command === 'closePath') path += 'h\n';
     else if (command === 'bezierCurveTo') add('c', ...args);
     else if (command === 'quadraticCurveTo') {
       // PDF has only cubic curves: their handles lie two thirds of the way to the one control point.

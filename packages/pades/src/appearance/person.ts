@@ -11,7 +11,7 @@ const LINE_HEIGHT = 1.3;
 const ASCENT = 1;
 const MAX_NAME_LINES = 5;
 
-/** Has no background, so that it never hides a word of the document. */
+/** Has no background, so that the document shows through it. */
 export function drawPerson(drawing: Drawing, font: Font, name: string, time: string): void {
   const { width, height } = drawing;
   const unit = Math.min(height / 60, width / 150);

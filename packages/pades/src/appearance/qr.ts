@@ -1,11 +1,12 @@
+import type { PageSize } from '@esign/domain';
 import { create } from 'qrcode';
-import { decimals } from '../syntax/serialize';
+
+import { Drawing } from './drawing';
 
 /** White around the code, in modules, so that it scans on any background. */
 const QUIET_ZONE = 3;
 
-/** Operators that fill a square of `side` points from the origin with the code. */
-export function qrOperators(url: string, side: number): string {
+export function qrDrawing(url: string, { width, height }: PageSize): Drawing {
   const { modules } = create(url, { errorCorrectionLevel: 'M' });
   const across = modules.size + 2 * QUIET_ZONE;
   let runs = '';
@@ -15,6 +16,8 @@ export function qrOperators(url: string, side: number): string {
       runs += `${QUIET_ZONE + index} ${across - QUIET_ZONE - row - 1} ${run.length} 1 re\n`;
     }
   }
-  const scale = decimals(side / across, 0, 0, side / across, 0, 0);
-  return `${scale} cm 1 g 0 0 ${across} ${across} re f 0 g\n${runs}f\n`;
+  const drawing = new Drawing(width, height);
+  drawing.scale(Math.min(width, height) / across);
+  drawing.content += `1 g 0 0 ${across} ${across} re f 0 g\n${runs}f\n`;
+  return drawing;
 }

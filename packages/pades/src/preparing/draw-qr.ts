@@ -1,11 +1,14 @@
 import { deflateSync } from 'node:zlib';
-import { qrOperators } from '../appearance/qr';
-import { place } from '../geometry';
+import { annotationFace, PRINTED_AND_LOCKED } from '../appearance/annotation';
+import { qrDrawing } from '../appearance/qr';
+import { intersection, place } from '../geometry';
+import type { Rect } from '../geometry';
+import { readRect } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { QR_RECTS_KEY } from '../reading/signatures';
 import { decodeStream } from '../syntax/filters';
-import { unlessMalformed } from '../syntax/malformed';
+import { Malformed, unlessMalformed } from '../syntax/malformed';
 import { dictOf, listOf, PdfStream } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
 import { decimals } from '../syntax/serialize';
@@ -15,33 +18,53 @@ import { balanceContent } from './balance-content';
 const MAX_CONTENT_BYTES = 32 * 1024 * 1024;
 
 /**
- * Draws the QR over the page's content. Gives false, and changes nothing, when that content cannot
- * be read: there is then no knowing where anything drawn after it would land.
+ * Draws the QR into the page. It goes on top as an annotation too when a form field or a comment
+ * would cover it, and instead when the page's content cannot be read.
  */
-export function drawQr(file: PdfFile, page: Page, { box, url }: PdfPlan['qr']): boolean {
+export function drawQr(file: PdfFile, page: Page, { box, url }: PdfPlan['qr']): void {
+  const placement = place(page.frame, box);
+  const drawing = qrDrawing(url, placement);
+  const operators = `${decimals(...placement.matrix)} cm\n${drawing.content}`;
+  const drawn = unlessMalformed(() => contentsEndingWith(file, page, operators));
+  if (drawn) page.dict.set('Contents', drawn);
+
+  const addToList = (key: string, item: PdfValue) =>
+    page.dict.set(key, [...file.array(page.dict.get(key)), item]);
+  if (!drawn || isCovered(file, page, placement.rect)) {
+    const face = annotationFace(drawing, placement, stream => file.add(stream));
+    const stamp = dictOf({ Type: 'Annot', Subtype: 'Stamp', F: PRINTED_AND_LOCKED, ...face });
+    addToList('Annots', file.add(stamp));
+  }
+  addToList(QR_RECTS_KEY, placement.rect);
+}
+
+function isCovered(file: PdfFile, page: Page, rect: Rect): boolean {
+  return file.array(page.dict.get('Annots')).some(item => {
+    const annotation = file.dict(item);
+    const other = readRect(file, annotation?.get('Rect'));
+    return other && intersection(rect, other) && annotation?.get('Subtype') !== 'Link';
+  });
+}
+
+/** The page's content streams, followed by operators that start from a clean graphics state. */
+function contentsEndingWith(file: PdfFile, page: Page, operators: string): PdfValue[] {
   const contents = page.dict.get('Contents') ?? null;
   const resolved = file.resolve(contents);
   let streams = listOf(Array.isArray(resolved) ? resolved : contents).filter(
     item => file.resolve(item) instanceof PdfStream
   );
-  const content = unlessMalformed(() => decodeContent(file, streams));
-  const balance = content && unlessMalformed(() => balanceContent(content));
-  if (!balance) return false;
+  const content = decodeContent(file, streams);
+  const { closers, strayRestores } = balanceContent(content);
 
   const addStream = (data: string | Uint8Array) =>
     file.add(new PdfStream(dictOf({ Filter: 'FlateDecode' }), deflateSync(data)));
-  if (balance.strayRestores.length > 0) {
+  if (strayRestores.length > 0) {
     // They did nothing before, and would now undo our own q.
-    for (const position of balance.strayRestores) content.write(' ', position);
+    for (const position of strayRestores) content.write(' ', position);
     streams = [addStream(content)];
   }
-
-  const { matrix, rect, width, height } = place(page.frame, box);
-  const qr = `${decimals(...matrix)} cm\n${qrOperators(url, Math.min(width, height))}`;
-  const after = `\n${balance.closers}Q\n/Artifact BMC q\n${qr}Q EMC\n`;
-  page.dict.set('Contents', [addStream('q\n'), ...streams, addStream(after)]);
-  page.dict.set(QR_RECTS_KEY, [...file.array(page.dict.get(QR_RECTS_KEY)), rect]);
-  return true;
+  const after = `\n${closers}Q\n/Artifact BMC q\n${operators}Q EMC\n`;
+  return [addStream('q\n'), ...streams, addStream(after)];
 }
 
 function decodeContent(file: PdfFile, streams: PdfValue[]): Buffer {
@@ -50,6 +73,7 @@ function decodeContent(file: PdfFile, streams: PdfValue[]): Buffer {
     if (!(stream instanceof PdfStream)) return [];
     const data = decodeStream(stream, file.resolve, room);
     room -= data.length;
+    if (room < 0) throw new Malformed('The content is too large');
     return [data, Buffer.from('\n')];
   });
   return Buffer.concat(parts);

@@ -7,6 +7,7 @@ import type { PdfInspection, PdfPlan, PdfRefusal, PreparedPdf } from '../types';
 import { drawQr } from './draw-qr';
 import { rewrite } from './rewrite';
 import { tidyForm } from './tidy-form';
+import { tidyMetadata } from './tidy-metadata';
 import { tidyPages } from './tidy-pages';
 
 /**
@@ -21,21 +22,21 @@ export async function preparePdf(
     const upload = readUpload(bytes);
     const { inspection } = upload;
     const { qr, pages } = plan(inspection);
-    const { file, needsQrSeal } = inspection.signed
-      ? { file: upload.file, needsQrSeal: true }
-      : rewriteWithQr(upload, qr);
-    const revision = await readState(file, needsQrSeal ? [...pages, qr.box.page] : pages);
-    return { ok: true, inspection, needsQrSeal, ...revision };
+    const revision = inspection.signed
+      ? await readState(upload.file, [...pages, qr.box.page])
+      : await readState(openPdf(rewriteWithQr(upload, qr)), pages);
+    return { ok: true, inspection, needsQrSeal: inspection.signed, ...revision };
   } catch (error) {
     return refusalFrom(error);
   }
 }
 
-function rewriteWithQr({ file, pages }: Upload, qr: PdfPlan['qr']) {
+function rewriteWithQr({ file, pages }: Upload, qr: PdfPlan['qr']): Uint8Array {
   const tidied = tidyPages(file, pages);
   tidyForm(file, tidied);
+  tidyMetadata(file);
   // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
   file.catalog.delete('Perms');
-  const drawn = drawQr(file, pageNumbered(tidied, qr.box.page), qr);
-  return { file: openPdf(rewrite(file)), needsQrSeal: !drawn };
+  drawQr(file, pageNumbered(tidied, qr.box.page), qr);
+  return rewrite(file);
 }

@@ -1,11 +1,17 @@
+import { LIMITS } from '@esign/domain';
 import { randomBytes } from 'node:crypto';
+import { MAX_UNPACKED_BYTES } from '../reading/cross-reference';
 import { findHeader } from '../reading/open';
 import type { PdfFile } from '../reading/pdf-file';
+import { Refused } from '../reading/refusal';
 import { latin1 } from '../syntax/bytes';
 import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import { PdfWriter } from '../syntax/writer';
+
+/** Streams that overlap in a file would each be written out in full. */
+const MAX_REWRITTEN_BYTES = LIMITS.pdfBytes + MAX_UNPACKED_BYTES;
 
 /**
  * Writes out everything that the catalog leads to as one revision with one plain table, whatever
@@ -31,8 +37,14 @@ export function rewrite(file: PdfFile): Uint8Array {
   const trailer = serializeEntries(trailerOf(file), writeRef);
   // The list grows as objects are written, and the loop follows it.
   for (const [index, value] of objects.entries()) {
+    // A null entry means the same as none, and some validators trip over it.
+    if (value instanceof Map) {
+      value.forEach((item, key) => file.resolve(item) === null && value.delete(key));
+    }
     const data = value instanceof PdfStream ? value.data : undefined;
     writer.object(new PdfRef(index + 1), serialize(value, writeRef), data);
+    if (writer.length > MAX_REWRITTEN_BYTES)
+      throw new Refused('file_too_large', 'It grows too much');
   }
   return writer.close('table', trailer, objects.length + 1).bytes;
 }

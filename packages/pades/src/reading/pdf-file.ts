@@ -19,6 +19,8 @@ export class PdfFile {
   private readonly containers = new Map<number, UnpackedObjects | undefined>();
   private unpackedBytes = 0;
   private depth = 0;
+  /** Negative, so that a dangling reference in the file can never come to mean an added object. */
+  private lastAddedId = 0;
 
   constructor(
     readonly bytes: Uint8Array,
@@ -68,8 +70,8 @@ export class PdfFile {
   }
 
   add(value: PdfValue): PdfRef {
-    this.objects.set(this.nextId, value);
-    return new PdfRef(this.nextId++);
+    this.objects.set(--this.lastAddedId, value);
+    return new PdfRef(this.lastAddedId);
   }
 
   /** The value as an object of its own, which it may already be. */

@@ -11,6 +11,9 @@ import type { PdfFile } from './pdf-file';
 import { Refused } from './refusal';
 import { readSignatures } from './signatures';
 
+/** Acrobat's limit is 8,388,607. This leaves room for the signatures to come. */
+const HIGHEST_ID = 8_000_000;
+
 export interface Upload {
   file: PdfFile;
   pages: Page[];
@@ -24,14 +27,23 @@ export function readUpload(bytes: Uint8Array): Upload {
   const pages = readPages(file, LIMITS.pages);
   const { signed, takenAreas } = readSignatures(file, pages);
   checkNothingDrawnIsLost(file, pages);
+  // Its pages are a placeholder, so signers would sign something other than what Adobe Reader shows.
+  if (file.resolve(file.catalog.get('NeedsRendering')) === true && hasXfa(file)) {
+    throw new Refused('pdf_dynamic_form', 'The catalog has NeedsRendering');
+  }
 
   const canAppend =
-    file.lastSection && file.trailer.get('Root') instanceof PdfRef && pages.every(({ ref }) => ref);
+    file.lastSection &&
+    file.nextId < HIGHEST_ID &&
+    file.trailer.get('Root') instanceof PdfRef &&
+    pages.every(({ ref }) => ref);
   if (signed && !canAppend) throw new Malformed('Repairing the file would break its signatures');
 
   const sizes = pages.map(({ frame }) => displayedSize(frame));
   return { file, pages, inspection: { pages: sizes, signed, takenAreas } };
 }
+
+const hasXfa = (file: PdfFile) => file.dict(file.catalog.get('AcroForm'))?.has('XFA');
 
 /** A viewer would show such a page with a part missing, and say nothing. */
 function checkNothingDrawnIsLost(file: PdfFile, pages: Page[]): void {

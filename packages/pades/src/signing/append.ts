@@ -1,10 +1,11 @@
 import { liesOnPage } from '@esign/domain';
+import { annotationFace, PRINTED_AND_LOCKED } from '../appearance/annotation';
 import { drawAppearance } from '../appearance/draw';
 import type { VisibleAppearance } from '../appearance/draw';
 import { place } from '../geometry';
 import type { PageFrame } from '../geometry';
-import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
-import type { PdfValue } from '../syntax/objects';
+import { dictOf, PdfRef, PdfString } from '../syntax/objects';
+import type { PdfStream, PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries, textString } from '../syntax/serialize';
 import { PdfWriter } from '../syntax/writer';
 import type { Appearance, Revision, SignatureRequest } from '../types';
@@ -13,7 +14,6 @@ import { continueHash } from './running-hash';
 import { HIDDEN_SIGNATURE_PAGE, parseState, revisionOf } from './state';
 import type { OpenList } from './state';
 
-const PRINTED_AND_LOCKED = 4 | 128;
 /** Room for `[0 a b c]` with ten digits to each number. */
 const BYTE_RANGE_BLANK = ' '.repeat(36);
 
@@ -121,18 +121,8 @@ async function widgetFace(
   addStream: (stream: PdfStream) => PdfRef
 ): Promise<Record<string, PdfValue>> {
   if (appearance.kind === 'hidden') return { Rect: [0, 0, 0, 0] };
-  const { rect, matrix, ...size } = place(frame, checkedBox(appearance));
-  const drawing = await drawAppearance(appearance, time, size);
-  const form = dictOf({
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [0, 0, size.width, size.height],
-    // Viewers fit the turned form to Rect, so only the turn matters here.
-    Matrix: [...matrix.slice(0, 4).map(Math.sign), 0, 0],
-    Resources: drawing.resources(addStream)
-  });
-  const normal = addStream(new PdfStream(form, Buffer.from(drawing.content, 'latin1')));
-  return { Rect: rect, AP: dictOf({ N: normal }) };
+  const placement = place(frame, checkedBox(appearance));
+  return annotationFace(await drawAppearance(appearance, time, placement), placement, addStream);
 }
 
 function checkedBox({ box }: VisibleAppearance) {

@@ -46,7 +46,13 @@ export class Parser extends Lexer {
   private string(): PdfString {
     const start = this.position;
     this.skipString();
-    return new PdfString(latin1(this.bytes, start, this.position));
+    const spelling = latin1(this.bytes, start, this.position);
+    // Viewers skip what means nothing in a string, such as a lone backslash. Validators stop at it.
+    return new PdfString(
+      spelling.startsWith('<')
+        ? `<${spelling.replace(/[^\da-f]/gi, '')}>`
+        : spelling.replace(/(\\[nrtbf()\\0-7\r\n])|\\/g, '$1')
+    );
   }
 
   private numberOrRef(): PdfValue {

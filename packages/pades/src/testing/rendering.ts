@@ -1,3 +1,4 @@
+import type { Box } from '@esign/domain';
 import jsQR from 'jsqr';
 import { outputOf } from './tools';
 
@@ -12,8 +13,12 @@ const NOTICEABLE = 24;
 const onePage = (page: number) => ['-f', String(page), '-l', String(page)];
 
 /** The page as Poppler displays it, annotations included. Poppler ignores user units. */
-export async function renderPage(bytes: Uint8Array, page: number, dpi = 72): Promise<Rendering> {
-  const options = ['-gray', '-cropbox', '-r', String(dpi), ...onePage(page), '-'];
+export function renderPage(bytes: Uint8Array, page: number, dpi = 72): Promise<Rendering> {
+  return render(bytes, page, ['-r', String(dpi)]);
+}
+
+async function render(bytes: Uint8Array, page: number, scale: string[]): Promise<Rendering> {
+  const options = ['-gray', '-cropbox', ...scale, ...onePage(page), '-'];
   const image = await outputOf('pdftoppm', options, bytes);
   const [header, width, height] =
     /^P5\s(\d+)\s(\d+)\s255\s/.exec(image.toString('latin1', 0, 40)) ?? [];
@@ -41,11 +46,22 @@ export function changedArea(before: Rendering, after: Rendering) {
   };
 }
 
-export async function decodeQr(bytes: Uint8Array, page = 1, dpi = 200): Promise<string | null> {
-  const { width, height, pixels } = await renderPage(bytes, page, dpi);
+const QR_PIXELS = 200;
+
+/** Looks only inside `box` where one is given, which is quicker and works on a page of any size. */
+export async function decodeQr(bytes: Uint8Array, page = 1, box?: Omit<Box, 'page'>) {
+  const { width, height, pixels } = await render(bytes, page, box ? zoomTo(box) : ['-r', '200']);
   const rgba = new Uint32Array(pixels).map(grey => grey * 0x01010101);
   const options = { inversionAttempts: 'dontInvert' } as const;
   return jsQR(new Uint8ClampedArray(rgba.buffer), width, height, options)?.data ?? null;
+}
+
+function zoomTo({ x, y, w, h }: Omit<Box, 'page'>): string[] {
+  const [width, height] = [QR_PIXELS / w, QR_PIXELS / h];
+  const crop = { x: x * width, y: y * height, W: QR_PIXELS, H: QR_PIXELS };
+  return Object.entries({ 'scale-to': Math.max(width, height), ...crop }).flatMap(
+    ([option, pixels]) => [`-${option}`, pixels.toFixed()]
+  );
 }
 
 /** The page's words, those in signature boxes and stamps included. */

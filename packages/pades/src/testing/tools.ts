@@ -16,7 +16,7 @@ export function runTool(command: string, args: string[], input?: Uint8Array): Pr
     const child = execFile(command, args, options, (error, stdout, stderr) => {
       const status = error ? error.code : 0;
       if (typeof status === 'number') resolve({ status, stdout, stderr: stderr.toString() });
-      else reject(new Error(`${command} did not run. Is it on PATH?`, { cause: error }));
+      else reject(new Error(`${command} was not found on PATH, or crashed`, { cause: error }));
     });
     // A program that stops reading early says why in its status.
     child.stdin?.on('error', () => undefined).end(input);

@@ -5,6 +5,7 @@ It judges as `pyhanko sign validate --no-strict-syntax --trust ROOT --trust-repl
 """
 import json
 import logging
+import signal
 import sys
 
 from pyhanko.pdf_utils.reader import PdfFileReader
@@ -12,6 +13,8 @@ from pyhanko.sign.diff_analysis import ModificationLevel
 from pyhanko.sign.general import load_cert_from_pemder
 from pyhanko.sign.validation import validate_pdf_signature, validate_pdf_timestamp
 from pyhanko_certvalidator import ValidationContext
+
+MAX_CPU_SECONDS = 30
 
 logging.disable(logging.CRITICAL)
 root = load_cert_from_pemder(sys.argv[1])
@@ -33,7 +36,14 @@ def judge(signature):
     }
 
 
+def give_up(*_):
+    raise TimeoutError('no verdict in time')
+
+
 def judge_file(path):
+    # pyHanko follows every path between objects, which on some files never ends.
+    signal.signal(signal.SIGVTALRM, give_up)
+    signal.setitimer(signal.ITIMER_VIRTUAL, MAX_CPU_SECONDS)
     signatures = []
     try:
         with open(path, 'rb') as file:

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { formPdf, signedPdf } from '../src/testing';
+import { bytesOf, formWithNames, packedPdf, textOf } from './awkward-files';
+import { onePage, spelledPdf } from '../src/testing/spelled';
+
+const SYNTAX = [
+  '',
+  '0',
+  '-1',
+  '99999999999',
+  '1 0 R',
+  '3 0 R',
+  'null',
+  '(',
+  '<',
+  '<<',
+  '>>',
+  '[',
+  ']',
+  '/',
+  '%',
+  '\\',
+  '\0',
+  'endobj'
+];
+
+const edit = fc.record({
+  place: fc.nat(9999),
+  // Overwriting leaves the offsets right. Inserting and deleting send the file to repair.
+  remove: fc.constantFrom('as much', 'as much', 0, 1, 40),
+  insert: fc.oneof(fc.constantFrom(...SYNTAX), fc.nat(255).map(String.fromCharCode))
+});
+
+/** The same damaged files for the same seed. */
+export async function mutatedFiles(count: number, seed: number, { signed = false } = {}) {
+  const originals = [
+    spelledPdf(onePage({ page: '/Rotate 90/CropBox[10 10 500 700]/UserUnit 1' })),
+    formWithNames('(a.b)', '(c)'),
+    packedPdf({ hybrid: true }),
+    await formPdf(),
+    ...(signed ? [await signedPdf(packedPdf())] : [])
+  ].map(textOf);
+  const edits = fc.noBias(fc.array(edit, { minLength: 1, maxLength: 3 }));
+  return fc.sample(edits, { numRuns: count, seed }).map((list, index) =>
+    bytesOf(
+      list.reduce(
+        (text, { place, remove, insert }) => {
+          const at = Math.floor((place / 10000) * text.length);
+          return (
+            text.slice(0, at) +
+            insert +
+            text.slice(at + (remove === 'as much' ? insert.length : remove))
+          );
+        },
+        originals[index % originals.length]
+      )
+    )
+  );
+}
