@@ -1,8 +1,7 @@
 import { emailInput, fieldMessage, lineInput, nameInput } from '@esign/domain';
 import { z } from 'zod';
-import { createLink, INVITATION_DAYS } from '../accounts/links/account-links';
-import { createCompany } from '../companies/create-company';
-import { offerMembership } from '../companies/memberships';
+import { INVITATION_DAYS } from '../accounts/links/account-links';
+import { foundCompany } from '../companies/found-company';
 import { problemsOf } from '../http/api-error';
 import { closeServices, openServices } from '../open-services';
 import { OperatorError } from '../operator-error';
@@ -44,10 +43,9 @@ export async function companyCreate(options: unknown): Promise<void> {
   const served = settings.publicUrlIsGiven ? undefined : await readFact(db, 'publicUrl');
   const publicUrl = served ?? settings.publicUrl;
 
-  const link = await transact({ ...services, settings: { ...settings, publicUrl } }, async tx => {
-    const company = await createCompany(tx, details);
-    return createLink(tx, 'invite', await offerMembership(tx, company.id, admin, 'admin'));
-  });
+  const link = await transact({ ...services, settings: { ...settings, publicUrl } }, tx =>
+    foundCompany(tx, details, admin)
+  );
   await closeServices(services);
 
   const place = settings.databaseUrl ? 'PostgreSQL' : dataPaths(settings.dataDir).database;

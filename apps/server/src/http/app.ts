@@ -1,5 +1,4 @@
 import { Hono, type MiddlewareHandler } from 'hono';
-import { cors } from 'hono/cors';
 import { errorView } from '../portal/error-view';
 import { layout } from '../portal/layout';
 import { servePage, type Page } from '../portal/page';
@@ -8,6 +7,7 @@ import type { Services } from '../services';
 import { ApiError, toApiError } from './api-error';
 import { API_PREFIX, languageOf, routerPath, type AppContext, type AppEnv } from './context';
 import { bodyLimit, type UploadRule } from './multipart';
+import { allowAnyOrigin, refuseOtherSites } from './origins';
 import { createRateLimiter, type RateGroup } from './rate-limit';
 import { discardBody } from './request-body';
 import { routeList } from './route-list';
@@ -46,8 +46,8 @@ export function createApp(services: Services, { pages = [], webApp }: Extras = {
   }
 
   app.use(logRequests(services), securityHeaders, closeUnsentBody);
-  // Callers prove themselves by a header, never a cookie, so no origin gains anything by this.
-  app.use('/api/*', cors({ maxAge: 7200, exposeHeaders: ['Content-Disposition', 'Retry-After'] }));
+  if (services.settings.mode === 'demo') app.use(refuseOtherSites(services.settings));
+  app.use('/api/*', allowAnyOrigin);
   app.use(checkTransport(services.settings));
 
   for (const route of routeList) {

@@ -16,7 +16,8 @@ export async function createSmtpMailer(url: string, from: string): Promise<Maile
   // Mail carries codes and links, so it leaves this machine encrypted. The URL's query overrides.
   const transport = createTransport({
     url: withDefaults(url, {
-      [local ? 'ignoreTLS' : 'requireTLS']: true,
+      requireTLS: !local,
+      'tls.rejectUnauthorized': !local,
       connectionTimeout: 10 * SECOND,
       greetingTimeout: 10 * SECOND,
       socketTimeout: 30 * SECOND

@@ -46,6 +46,7 @@ describe('esign', () => {
     await expectRefusal(['serve'], { ...env, PORT: new URL(server.url).port }, 'already in use');
     await expectRefusal(['demo'], env, 'holds real data');
 
+    await runCli(create('sri@baru.test'), env);
     const link = /http\S+/.exec((await runCli(create('Sri@Baru.test'), env)).stdout)![0];
     expect(link.startsWith(server.url)).toBe(true);
     // Until someone has joined, there is no admin to ask for another link.

@@ -122,6 +122,20 @@ describe('behind a declared proxy', () => {
   });
 });
 
+it('another web site may call a real server, but never the demo', async () => {
+  const { services } = await startServer();
+  const demo = createApp({ ...services, settings: readSettings({}, 'demo') });
+  const health = (app: typeof demo, host: string, origin: string) =>
+    app.request(`http://${host}/api/v1/health`, { headers: { origin } });
+
+  const real = await health(createApp(services), 'a.test', 'https://b.test');
+  expect([real.status, real.headers.get('access-control-allow-origin')]).toEqual([200, '*']);
+  expect((await health(demo, '127.0.0.1:8080', 'http://localhost:8081')).status).toBe(200);
+  expect((await health(demo, '127.0.0.1:8080', 'https://b.test')).status).toBe(403);
+  expect((await health(demo, '127.0.0.1:8080', 'null')).status).toBe(403);
+  expect((await demo.request('http://b.test:8080/forgot')).status).toBe(403);
+});
+
 it('the web app is served for any screen, compressed and cached', async () => {
   const folder = join(tempFolder(), 'web');
   const bundle = `/entry-${'a1'.repeat(16)}.js`;

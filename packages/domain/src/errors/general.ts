@@ -49,6 +49,11 @@ export const generalErrors = {
     en: 'This server takes requests over HTTPS only.',
     id: 'Server ini hanya menerima permintaan melalui HTTPS.'
   },
+  demo_is_local: {
+    status: 403,
+    en: 'The demo answers only at localhost, or at the address in ESIGN_PUBLIC_URL.',
+    id: 'Demo hanya melayani di localhost, atau di alamat pada ESIGN_PUBLIC_URL.'
+  },
   not_ready: {
     status: 503,
     retryable: true,
