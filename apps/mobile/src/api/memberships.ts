@@ -1,7 +1,7 @@
 import type { ListPage, Membership } from '@esign/domain';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './client';
-import { forgetCompanyData, keptOffline, MEMBERSHIPS_KEY } from './query-client';
+import { COMPANY_DATA, keptOffline, MEMBERSHIPS_KEY, queryClient } from './query-client';
 import { sessionState, updateSession } from './session';
 
 async function fetchMemberships(cursor?: string): Promise<Membership[]> {
@@ -19,7 +19,11 @@ export const membershipsQuery = queryOptions({
 
 /** Makes a company the active one, or none. Nothing of the previous one stays cached. */
 export async function activateCompany(company: Membership | null) {
-  if (company?.companyId !== sessionState.get().company?.companyId) forgetCompanyData();
+  const companyData = { queryKey: [COMPANY_DATA] };
+  const previous = sessionState.get().company;
+  if (company?.companyId !== previous?.companyId) queryClient.removeQueries(companyData);
+  // Another role sees other documents.
+  else if (company?.role !== previous?.role) void queryClient.invalidateQueries(companyData);
   await updateSession({ company });
 }
 

@@ -63,10 +63,6 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   }
 };
 
-export function forgetCompanyData() {
-  queryClient.removeQueries({ queryKey: [COMPANY_DATA] });
-}
-
 export async function forgetServerData() {
   queryClient.clear();
   await persister.removeClient();

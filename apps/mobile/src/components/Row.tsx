@@ -26,6 +26,7 @@ export function Row(props: RowProps) {
   const { title, subtitle, value, icon, leading, trailing, children, ...rest } = props;
   const { tone, strong, onPress, style, ...pressable } = rest;
   const styles = useStyles();
+  const spoken = pressable['aria-label'];
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone} /> : leading}
@@ -53,7 +54,16 @@ export function Row(props: RowProps) {
       {content}
     </Tappable>
   ) : (
-    <View style={[styles.row, style]} testID={pressable.testID}>
+    <View
+      style={[styles.row, style]}
+      testID={pressable.testID}
+      {...(spoken && {
+        accessible: true,
+        role: 'group',
+        'aria-label': spoken,
+        accessibilityHint: pressable.accessibilityHint
+      })}
+    >
       {content}
     </View>
   );

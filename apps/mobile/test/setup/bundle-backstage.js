@@ -13,6 +13,7 @@ module.exports = async () => {
     bundle: true,
     format: 'cjs',
     platform: 'node',
+    supported: { 'dynamic-import': false },
     external: [...Object.keys(dependencies), 'pg-native'],
     // The server's test support names vitest only in helpers that are not used here.
     alias: { vitest: 'node:test' },

@@ -143,3 +143,22 @@ jest.mock('expo-camera', () => {
     }
   };
 });
+
+jest.mock('react-native-pdf', () => {
+  const { createElement, useEffect } = require('react');
+  return function Pdf(props) {
+    const { onLoadComplete } = props;
+    useEffect(() => onLoadComplete(), [onLoadComplete]);
+    return createElement('NativePdf', props);
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: mockUsually(() => {}) }
+}));
+
+// expo-router's drawer touches InteractionManager as it loads, which is no news in every test.
+const { warn } = console;
+console.warn = (...words) => /^InteractionManager/.test(words[0]) || warn(...words);

@@ -6,8 +6,10 @@ type Name = string | RegExp;
 function waitToFind<T>(what: string, query: () => T[]) {
   const onTimeout = (error: Error) => {
     const words = screen.queryAllByText(/\S/).map(text => text.children.join(''));
+    const message = `${what} is not on screen, which shows: ${words.join(' | ')}`;
     return Object.assign(error, {
-      message: `${what} is not on screen, which shows: ${words.join(' | ')}`
+      message,
+      stack: error.stack?.replace(error.message, () => message)
     });
   };
   return waitFor(

@@ -1,7 +1,7 @@
 import { changePasswordRequest, problem } from '@esign/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { changePassword } from '@/api/account';
@@ -53,10 +53,7 @@ export function ChangePasswordScreen() {
   });
   const submit = form.handleSubmit(values => change.isPending || change.mutate(values));
 
-  const startAfresh = useEffectEvent(useStartAfresh());
-  useEffect(() => {
-    if (change.isSuccess) startAfresh();
-  }, [change.isSuccess]);
+  useStartAfresh(change.isSuccess);
 
   return (
     <Screen

@@ -1,5 +1,4 @@
-import type { Membership } from '@esign/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { activateCompany, membershipsQuery } from '@/api/memberships';
 import { Avatar, Button, Card, EmptyState, Icon, Loaded, Row, Screen, Text } from '@/components';
@@ -14,14 +13,11 @@ export function CompanyPickerScreen() {
   const { user, company } = useSession();
   const memberships = useQuery(membershipsQuery);
   const online = useOnline();
-  const startAfresh = useStartAfresh();
+  const choice = useMutation({ mutationFn: activateCompany });
   const [leaving, setLeaving] = useState(false);
   const email = user?.email ?? '';
-
-  async function choose(membership: Membership) {
-    await activateCompany(membership);
-    startAfresh();
-  }
+  // Even if the choice could not be stored for the next start, it holds for this one.
+  useStartAfresh(choice.isSuccess || choice.isError);
 
   return (
     <Screen
@@ -72,7 +68,7 @@ export function CompanyPickerScreen() {
                     trailing={active ? <Icon name="checkmark-circle" tone="accent" /> : undefined}
                     // Switching offline would trade the saved lists for nothing.
                     disabled={!online && company !== null && !active}
-                    onPress={() => void choose(membership)}
+                    onPress={() => choice.mutate(membership)}
                   />
                 );
               })}

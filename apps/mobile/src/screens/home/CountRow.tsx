@@ -8,6 +8,7 @@ export function CountRow({ count, ...row }: ComponentProps<typeof Row> & { count
     <Row
       {...row}
       aria-label={`${row.title} ${figure}`}
+      accessibilityHint={row.subtitle}
       trailing={
         <>
           <Text variant="heading">{figure}</Text>

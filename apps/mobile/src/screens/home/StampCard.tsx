@@ -18,7 +18,6 @@ export function StampCard() {
     <>
       <Card heading={words.heading} inset="icon">
         <CountRow
-          testID="stamp-quota"
           icon="pricetag-outline"
           title={words.remaining}
           subtitle={quota.reserved > 0 ? words.reserved(format.number(quota.reserved)) : undefined}
