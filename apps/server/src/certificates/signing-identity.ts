@@ -71,7 +71,7 @@ export function consentingIdentity(
     await lockHolder(tx, signerId);
     const signer = await verifiedSigner(tx, signerId);
     if (leftSince(signer, documentSentAt)) throw new ApiError('signer_left');
-    return unlock(services, signer.fullName, await issueUnlessFresh(tx, signer));
+    return unlock(tx, signer.fullName, await issueUnlessFresh(tx, signer));
   });
 }
 

@@ -5,3 +5,5 @@ export * from './scratch';
 export * from './spawned';
 export * from './company';
 export * from './forms';
+export * from './office';
+export * from './registration';
