@@ -32,12 +32,9 @@ export const files: FileStore = {
   },
 
   async remove(keyStart) {
-    const { parentDirectory, name } = fileAt(keyStart);
-    if (!parentDirectory.exists) return;
-    parentDirectory
-      .list()
-      .filter(entry => entry.name.startsWith(name))
-      .forEach(discard);
+    const [area = '', nameStart = ''] = keyStart.split('/');
+    const entries = folder(area).exists ? folder(area).list() : [];
+    entries.filter(entry => entry.name.startsWith(nameStart)).forEach(discard);
   },
 
   // React Native's FormData streams a file that is described like this.
@@ -46,15 +43,15 @@ export const files: FileStore = {
 
   async share(key, fileName) {
     // The receiving app may read the copy after the sheet closes, so it stays until the next one.
-    const outgoing = folder('shared');
+    const outgoing = folder('downloads/shared');
     discard(outgoing);
-    outgoing.create();
+    outgoing.create({ intermediates: true });
     const copy = new File(outgoing, fileName);
     await fileAt(key).copy(copy);
     await shareAsync(copy.uri, { mimeType: PDF, UTI: 'com.adobe.pdf', dialogTitle: fileName });
   },
 
   async clear() {
-    ['drafts', 'downloads', 'shared', 'DocumentPicker', 'Camera'].map(folder).forEach(discard);
+    ['drafts', 'downloads', 'DocumentPicker', 'Camera'].map(folder).forEach(discard);
   }
 };

@@ -46,8 +46,6 @@ export const wizard = {
     chooseSome: 'Choose who signs',
     add: 'Add signers',
     external: 'Signs by email link',
-    pending: 'Not verified yet',
-    rejected: 'Identity rejected',
     pendingWarning: (names: string) =>
       `${names} cannot sign until their identity is verified. You can still send the document.`,
     order: 'Signing order',

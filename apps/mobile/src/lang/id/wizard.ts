@@ -45,8 +45,6 @@ export const wizard: typeof english = {
     chooseSome: 'Pilih penanda tangan',
     add: 'Tambah penanda tangan',
     external: 'Lewat tautan email',
-    pending: 'Belum terverifikasi',
-    rejected: 'Identitas ditolak',
     pendingWarning: names =>
       `${names} baru dapat menandatangani setelah identitasnya terverifikasi. Dokumen tetap dapat dikirim.`,
     order: 'Urutan tanda tangan',

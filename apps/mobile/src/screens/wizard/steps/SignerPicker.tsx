@@ -11,11 +11,11 @@ import {
   PagedList,
   RoundButton,
   SearchBox,
-  StatusPill,
   useSearchTerm
 } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useLanguage, useStrings } from '@/lang';
+import { VerificationPill } from '@/screens/signers/Verification';
 import { gap } from '@/theme';
 import { withoutSigner, withSigner } from '../signer-edits';
 import { StepFrame } from '../StepFrame';
@@ -52,12 +52,7 @@ export function SignerPicker({ wizard, onDone }: { wizard: Wizard; onDone: () =>
           );
         }}
       >
-        {verification === 'pending' && (
-          <StatusPill tone="caution" icon="time-outline" label={t.pending} />
-        )}
-        {verification === 'rejected' && (
-          <StatusPill tone="bad" icon="close-circle-outline" label={t.rejected} />
-        )}
+        {verification !== 'verified' && <VerificationPill state={verification} />}
       </Checkbox>
     );
   }

@@ -8,13 +8,13 @@ import {
   RoundButton,
   Row,
   Segmented,
-  StatusPill,
   Tappable,
   Text,
   Tick
 } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
+import { VerificationPill } from '@/screens/signers/Verification';
 import { gap, size } from '@/theme';
 import type { DraftSigner } from '../drafts/draft';
 import { withoutSigner, withSignerHidden, withSignerMoved } from '../signer-edits';
@@ -104,9 +104,7 @@ function ChosenSigner({ wizard: { draft, edit, problems }, signer, position }: C
             {problem}
           </Text>
         ) : (
-          signer.verification === 'pending' && (
-            <StatusPill tone="caution" icon="time-outline" label={t.pending} />
-          )
+          signer.verification === 'pending' && <VerificationPill state="pending" />
         )}
       </Row>
       <View style={styles.options}>
