@@ -19,7 +19,7 @@ function twoPages(kids: string, pageEntries: string, ...more: string[]) {
   return spelledPdf([catalog, tree, page, content, page, ...more]);
 }
 
-const sharedAnnots = () => twoPages('3 0 R 5 0 R', '/Annots 6 0 R', '[7 0 R]', LINK);
+export const sharedAnnots = () => twoPages('3 0 R 5 0 R', '/Annots 6 0 R', '[7 0 R]', LINK);
 
 /** Text fields with the given names and no appearances, which viewers are asked to draw. */
 export function formWithNames(...names: string[]) {
@@ -78,7 +78,7 @@ export function packedPdf({ hybrid = false, offsetWidth = 2, gap = '' } = {}) {
   return bytesOf(`${text}startxref\n${start}\n%%EOF`);
 }
 
-async function withAttachedPdf() {
+export async function withAttachedPdf() {
   const pdf = await PDFDocument.load(await plainPdf());
   await pdf.attach(await plainPdf({ pages: 3 }), 'annex.pdf');
   return pdf.save({ useObjectStreams: false });
@@ -103,6 +103,7 @@ export const unsignedFiles: Record<string, Maker> = {
     drawing(
       `${MARK} 2 0 0 2 0 0 cm q /Q<</A(Q \\) Q)>>DP % Q\nBI/W 7/H 1/BPC 8/CS/G ID Q EI \x80\x81 EI`
     ),
+  'content with an error that stops a viewer': () => drawing(`${MARK} BT /F1 undefined Tf ET`),
   'content that ends inside a path': () => drawing(`${MARK} 0 0 600 800 re`),
   'content in a filter that we do not read': () =>
     spelledPdf([

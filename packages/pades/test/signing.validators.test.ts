@@ -1,5 +1,6 @@
 import { LIMITS } from '@esign/domain';
 import type { Box } from '@esign/domain';
+import { writeFile } from 'node:fs/promises';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { appendSignature } from '../src';
 import { inspectPdf } from '../src/inspect';
@@ -15,7 +16,17 @@ import {
 } from '../src/testing';
 import type { Rendering } from '../src/testing';
 import { onePage, spelledPdf } from '../src/testing/spelled';
-import { bytesOf, edited, ourOwnOutput, signedFiles, textOf, unsignedFiles } from './awkward-files';
+import { inTemporaryFolder, outputOf } from '../src/testing/tools';
+import {
+  bytesOf,
+  edited,
+  ourOwnOutput,
+  sharedAnnots,
+  signedFiles,
+  textOf,
+  unsignedFiles,
+  withAttachedPdf
+} from './awkward-files';
 import { mutatedFiles } from './mutations';
 import {
   authority,
@@ -151,6 +162,20 @@ test.each([
   for (let row = Math.ceil(box.y * height) + 3; row < (box.y + h) * height - 4; row++) {
     expect(pixels[row * width + column]).toBe(255);
   }
+});
+
+test('attachments and links survive', async () => {
+  const ask = async (upload: Uint8Array, program: string, option: string) => {
+    const { bytes } = await signFully(upload);
+    return inTemporaryFolder(async folder => {
+      await writeFile(`${folder}/signed.pdf`, bytes);
+      return outputOf(program, [option, `${folder}/signed.pdf`]);
+    });
+  };
+  const annex = await ask(await withAttachedPdf(), 'qpdf', '--show-attachment=annex.pdf');
+  expect(inspectPdf(annex)).toMatchObject({ pages: { length: 3 } });
+  const links = await ask(sharedAnnots(), 'pdfinfo', '-url');
+  expect(links.toString().match(/https:\/\/example\.com/g)).toHaveLength(2);
 });
 
 test('our own output can be sent again, and an RSA key can sign it', async () => {

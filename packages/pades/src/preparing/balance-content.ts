@@ -3,6 +3,10 @@ import { Byte, Lexer } from '../syntax/lexer';
 import { Malformed } from '../syntax/malformed';
 
 const PAINTS_PATH = new Set(['S', 's', 'f', 'F', 'f*', 'B', 'B*', 'b', 'b*', 'n']);
+const OTHER_WORDS = new Set(
+  `w J j M d ri i gs cm l c v y h W W* Tc Tw Tz TL Tf Tr Ts Td TD Tm T* Tj TJ CS cs SC SCN sc scn
+   G g RG rg K k sh BI Do MP DP BX EX true false null`.split(/\s+/)
+);
 const END_OF_IMAGE = /^([\s\0>]EI(\s|$)|.EI\s+Q(\s|$))[ -~\t\r\n]*$/s;
 const FIRST_LETTER = 'A'.charCodeAt(0);
 
@@ -32,6 +36,8 @@ export function balanceContent(content: Uint8Array): Balance {
     else if (operator === 'm' || operator === 're') inPath = true;
     else if (operator === 'ID') skipInlineImage(lexer);
     else if (PAINTS_PATH.has(operator)) inPath = false;
+    // Some viewers stop at an error, and would never reach what follows the content.
+    else if (!OTHER_WORDS.has(operator)) throw new Malformed('The content has an unknown operator');
   }
   const closers =
     (inPath ? 'n\n' : '') + (inText ? 'ET\n' : '') + 'EMC\n'.repeat(marks) + 'Q\n'.repeat(saves);

@@ -2,9 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const corpusFolder = fileURLToPath(
-  new URL('../../../../../shared/pdf-corpus', import.meta.url)
-);
+const corpusFolder = fileURLToPath(new URL('../../../../../shared/pdf-corpus', import.meta.url));
 
 const EXPECTATIONS = ['accept', 'either', 'refuse-encrypted', 'refuse-certified'] as const;
 

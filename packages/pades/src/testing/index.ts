@@ -1,5 +1,5 @@
 export { testAuthority } from './authority';
-export { corpusFolder, readCorpus } from './corpus';
+export { readCorpus } from './corpus';
 export type { CorpusFile } from './corpus';
 export * from './fixtures';
 export { changedArea, decodeQr, pageText, renderPage } from './rendering';
