@@ -35,8 +35,11 @@ function trimLists(key: string, value: unknown) {
   return { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) };
 }
 
+/** Writes are throttled, so one may land after a sign-out. It must bring nothing back. */
+let forgottenAt = 0;
+
 function serialize(client: PersistedClient) {
-  const queries = client.clientState.queries
+  const queries = (client.timestamp > forgottenAt ? client.clientState.queries : [])
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, 60)
     // An error does not survive JSON, and what failed to refresh is still worth reading.
@@ -65,5 +68,6 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 export async function forgetServerData() {
   queryClient.clear();
+  forgottenAt = Date.now();
   await persister.removeClient();
 }

@@ -162,3 +162,18 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 // expo-router's drawer touches InteractionManager as it loads, which is no news in every test.
 const { warn } = console;
 console.warn = (...words) => /^InteractionManager/.test(words[0]) || warn(...words);
+
+// The real panel shows itself to accessibility from the UI thread, which Jest does not have.
+jest.mock('react-native-drawer-layout', () => {
+  const { createElement, Fragment } = require('react');
+  const { View } = require('react-native');
+  return {
+    Drawer: ({ open, renderDrawerContent, children }) =>
+      createElement(
+        Fragment,
+        null,
+        createElement(View, { 'aria-hidden': open }, children),
+        renderDrawerContent()
+      )
+  };
+});
