@@ -1,5 +1,6 @@
 import {
   isOpen,
+  LIMITS,
   type DocumentCounts,
   type DocumentDetail,
   type DocumentFilter,
@@ -11,7 +12,8 @@ import { isOffline } from './failure';
 import { companyKey, refreshCompanyData, useCompanyList, useCompanyQuery } from './queries';
 import { queryClient } from './query-client';
 
-const PAGE_SIZE = 50;
+/** Bulk sign's Select all takes a full batch from the first page. */
+const PAGE_SIZE = LIMITS.bulkDocuments;
 const WHILE_SERVER_WORKS_MS = 2000;
 const WHILE_PEOPLE_SIGN_MS = 10_000;
 
@@ -74,7 +76,7 @@ export async function refreshDocuments() {
 }
 
 /** Shows the server's latest word on a document, ahead of any older answer still on its way. */
-async function adoptDocument(document: DocumentDetail) {
+export async function adoptDocument(document: DocumentDetail) {
   const queryKey = companyKey(...detailKey(document.id));
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, document);

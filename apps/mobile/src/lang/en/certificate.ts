@@ -59,9 +59,14 @@ export const certificate = {
   },
   neededToSign: 'To sign, you need a verified identity and an active certificate.',
   continueToSign: 'Continue to signing',
+  roadHeading: 'Three steps, once',
+  road: {
+    photos: { title: 'Take two photos', detail: 'Your ID card and a selfie' },
+    check: { title: 'Get verified', detail: 'By an admin or the population registry' },
+    issue: { title: 'Request your certificate', detail: 'It is valid for a year' }
+  },
   holder: 'Name',
   identity: 'Identity',
-  verifications: { pending: 'Being checked', verified: 'Verified', rejected: 'Rejected' },
   serial: 'Serial number',
   validFrom: 'Valid from',
   validTo: 'Valid until',

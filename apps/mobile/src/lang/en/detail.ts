@@ -29,7 +29,7 @@ export const detail = {
     signed: 'Signed',
     rejected: 'Rejected',
     ready: 'Their turn',
-    opened: 'Opened the link',
+    opened: 'Opened the document',
     waiting: 'Waiting',
     unsigned: 'Did not sign'
   },

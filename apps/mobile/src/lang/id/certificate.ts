@@ -62,9 +62,14 @@ export const certificate: typeof english = {
   },
   neededToSign: 'Untuk menandatangani, Anda perlu identitas terverifikasi dan sertifikat aktif.',
   continueToSign: 'Lanjut menandatangani',
+  roadHeading: 'Tiga langkah, cukup sekali',
+  road: {
+    photos: { title: 'Ambil dua foto', detail: 'KTP dan swafoto Anda' },
+    check: { title: 'Tunggu verifikasi', detail: 'Oleh admin atau data kependudukan' },
+    issue: { title: 'Ajukan sertifikat Anda', detail: 'Berlaku selama setahun' }
+  },
   holder: 'Nama',
   identity: 'Identitas',
-  verifications: { pending: 'Sedang diperiksa', verified: 'Terverifikasi', rejected: 'Ditolak' },
   serial: 'Nomor seri',
   validFrom: 'Berlaku sejak',
   validTo: 'Berlaku hingga',

@@ -31,7 +31,7 @@ export const detail: typeof english = {
     signed: 'Ditandatangani',
     rejected: 'Menolak',
     ready: 'Gilirannya',
-    opened: 'Sudah membuka tautan',
+    opened: 'Sudah membuka dokumen',
     waiting: 'Menunggu',
     unsigned: 'Tidak menandatangani'
   },

@@ -4,16 +4,18 @@ import { useUser } from '@/contexts/SessionContext';
 import { useFailureText, useStrings } from '@/lang';
 import { CodeEntry } from './CodeEntry';
 import { useMailedCode, type CodeErrand } from './use-mailed-code';
-import { useSecondsUntil } from './use-seconds-until';
 
 /** The inside of a sheet that mails a code and takes it back, for signing and for enrolment. */
 export function MailedCodeForm(errand: CodeErrand) {
   const t = useStrings();
   const explain = useFailureText();
   const { email } = useUser();
-  const { code, waitUntil, sendError, checkError, ...mail } = useMailedCode(errand);
+  const { code, secondsToWait, sendError, checkError, ...mail } = useMailedCode(errand);
 
-  if (waitUntil) return <TooSoon until={waitUntil} />;
+  if (secondsToWait !== undefined) {
+    const { tooSoonTitle, tooSoon } = t.authentication;
+    return <Notice icon="time-outline" title={tooSoonTitle} message={tooSoon(secondsToWait)} />;
+  }
   if (!code && sendError) {
     return (
       <>
@@ -38,16 +40,5 @@ export function MailedCodeForm(errand: CodeErrand) {
         onResend={mail.resend}
       />
     </>
-  );
-}
-
-function TooSoon({ until }: { until: Date }) {
-  const t = useStrings().authentication;
-  return (
-    <Notice
-      icon="time-outline"
-      title={t.tooSoonTitle}
-      message={t.tooSoon(useSecondsUntil(until))}
-    />
   );
 }

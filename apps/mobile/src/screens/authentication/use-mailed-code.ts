@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { refusalOf } from '@/api';
 import { haptics } from '@/device/haptics';
 import { forgetCode, nextChance, rememberCode, usableCode } from './mailed-codes';
+import { useSecondsUntil } from './use-seconds-until';
 
 export interface CodeErrand {
   /** Names what the code allows, so that reopening the same errand finds the code already sent. */
@@ -15,7 +16,6 @@ export interface CodeErrand {
 /** Sends a code unless a usable one is on its way, and checks what the user enters. */
 export function useMailedCode({ scope, send, verify }: CodeErrand) {
   const [code, setCode] = useState(() => usableCode(scope));
-  const [needsSending] = useState(!code);
 
   const checking = useMutation({
     mutationFn: (entered: { challengeId: string; digits: string }) =>
@@ -40,18 +40,19 @@ export function useMailedCode({ scope, send, verify }: CodeErrand) {
     return tooSoon && nextChance(tooSoon.resendAt);
   }, [sendError]);
 
+  const secondsToWait = useSecondsUntil(waitUntil);
+  const isDue = waitUntil ? secondsToWait === 0 : !code && sending.isIdle;
   useEffect(() => {
-    // A timer even for the first send, so that an effect that is run twice sends once.
-    const due = waitUntil ?? (needsSending && sending.isIdle ? new Date() : undefined);
-    if (!due) return;
-    const waiting = setTimeout(() => sendCode(), due.getTime() - Date.now());
-    return () => clearTimeout(waiting);
-  }, [waitUntil, needsSending, sending.isIdle, sendCode]);
+    if (!isDue) return;
+    // Through a timer, so that an effect that React runs twice sends one code.
+    const soon = setTimeout(() => sendCode());
+    return () => clearTimeout(soon);
+  }, [isDue, sendCode]);
 
   return {
     code,
-    /** Set while the server will not send another code. One is asked for at that time. */
-    waitUntil,
+    /** Set while the server will not send another code. One is asked for when it reaches 0. */
+    secondsToWait: waitUntil && secondsToWait,
     isSending: sending.isPending,
     isChecking: checking.isPending,
     isSpent: endsCode(checking.error),

@@ -7,6 +7,7 @@ import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { CertificateFacts } from './CertificateFacts';
 import { CertificateHero } from './CertificateHero';
+import { RoadAhead } from './RoadAhead';
 
 interface CertificateViewProps {
   /** Given when the user was on their way to sign: takes them on once they are able to. */
@@ -31,6 +32,7 @@ export function CertificateView({ onContinue }: CertificateViewProps) {
               <Notice message={t.certificate.neededToSign} />
             )}
             <CertificateHero certificate={certificate} />
+            {signs && !certificate.signer && <RoadAhead />}
             <CertificateFacts certificate={certificate} />
           </>
         )}

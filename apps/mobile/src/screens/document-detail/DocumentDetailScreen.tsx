@@ -63,7 +63,11 @@ export function DocumentDetailScreen() {
         ]}
       />
       {tab === 'overview' ? <Overview document={document} /> : <Timeline document={document} />}
-      {rejecting && <RejectDialog documentId={document.id} onClose={() => setRejecting(false)} />}
+      <RejectDialog
+        documentId={document.id}
+        visible={rejecting}
+        onClose={() => setRejecting(false)}
+      />
     </Screen>
   );
 }

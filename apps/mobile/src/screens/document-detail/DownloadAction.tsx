@@ -1,7 +1,7 @@
 import type { DocumentDetail } from '@esign/domain';
 import { Button, FailureNotice } from '@/components';
 import { useStrings } from '@/lang';
-import { useShareSignedCopy } from '../reader/use-share-signed-copy';
+import { useShareSignedCopy } from '@/api/document-files';
 
 export function DownloadAction({ document }: { document: DocumentDetail }) {
   const t = useStrings().detail;

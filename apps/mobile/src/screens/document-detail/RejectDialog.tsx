@@ -6,7 +6,14 @@ import { ConfirmDialog, FormField } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 
-export function RejectDialog({ documentId, onClose }: { documentId: string; onClose: () => void }) {
+interface RejectDialogProps {
+  documentId: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** It keeps a half-written reason, for someone who closes it to look at the document again. */
+export function RejectDialog({ documentId, visible, onClose }: RejectDialogProps) {
   const t = useStrings().detail;
   const reject = useRejectDocument(documentId);
   const form = useForm({ resolver: zodResolver(rejectRequest), defaultValues: { reason: '' } });
@@ -21,7 +28,7 @@ export function RejectDialog({ documentId, onClose }: { documentId: string; onCl
 
   return (
     <ConfirmDialog
-      visible
+      visible={visible}
       destructive
       needsConnection
       title={t.rejectTitle}

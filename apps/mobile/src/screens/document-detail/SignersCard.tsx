@@ -22,9 +22,9 @@ function progressOf(
 ): Progress {
   if (state === 'signed' || state === 'rejected') return state;
   if (!isOpen(status)) return 'unsigned';
-  const hasOpenedLink =
+  const hasOpened =
     isExternal && events.some(({ type, actorId }) => type === 'viewed' && actorId === signerId);
-  return state === 'ready' && hasOpenedLink ? 'opened' : state;
+  return state === 'ready' && hasOpened ? 'opened' : state;
 }
 
 /** Who has signed and who is next, hidden signatures and external signers included. */

@@ -15,7 +15,11 @@ const LOOKS: Record<EventType, { icon: IconName; tone: Tone }> = {
 };
 
 /** Everything that has happened to the document, oldest first. */
-export function Timeline({ document: { events, rejectReason } }: { document: DocumentDetail }) {
+export function Timeline({
+  document: { events, signatures, rejectReason }
+}: {
+  document: DocumentDetail;
+}) {
   const t = useStrings().detail;
   const format = useFormat();
   const styles = useStyles();
@@ -24,6 +28,12 @@ export function Timeline({ document: { events, rejectReason } }: { document: Doc
       <View role="list">
         {events.map(({ type, actorName, at }, position) => {
           const isLast = position === events.length - 1;
+          const isHidden =
+            type === 'signed' &&
+            signatures.some(
+              ({ hidden, fullName, signedAt }) =>
+                hidden && fullName === actorName && signedAt === at
+            );
           return (
             <View key={position} accessible role="listitem" style={styles.event}>
               <View style={styles.rail}>
@@ -34,7 +44,7 @@ export function Timeline({ document: { events, rejectReason } }: { document: Doc
                 <Text variant="strong">{t.events[type](actorName ?? '')}</Text>
                 {type === 'rejected' && rejectReason ? <Text>{`“${rejectReason}”`}</Text> : null}
                 <Text variant="caption" tone="muted">
-                  {format.dateTime(at)}
+                  {isHidden ? `${format.dateTime(at)} · ${t.hidden}` : format.dateTime(at)}
                 </Text>
               </View>
             </View>

@@ -62,6 +62,7 @@ export function DocumentsScreen() {
         <PagedList
           // Another filter or search starts at the top.
           key={`${filter} ${term}`}
+          testID="documents"
           list={list}
           renderRow={renderRow}
           keyOf={keyOf}

@@ -13,8 +13,8 @@ export interface FilterTab {
 const ORDER: DocumentFilter[] = [
   'to_sign',
   'waiting',
-  'draft',
   'completed',
+  'draft',
   'expired',
   'sent',
   'in_progress',

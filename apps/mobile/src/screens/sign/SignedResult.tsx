@@ -8,6 +8,11 @@ import { useFormat, useStrings } from '@/lang';
 import { standingOf } from '../document-detail/standing';
 import { DocumentStatusPill } from '../documents/DocumentStatusPill';
 
+function showWhatIsLeft() {
+  router.dismissAll();
+  router.push('/documents?status=to_sign');
+}
+
 export function SignedResult({ document }: { document: DocumentDetail }) {
   const t = useStrings();
   const format = useFormat();
@@ -27,7 +32,7 @@ export function SignedResult({ document }: { document: DocumentDetail }) {
             <Button
               variant="tinted"
               label={t.sign.nextToSign(moreToSign)}
-              onPress={() => router.dismissTo('/documents?status=to_sign')}
+              onPress={showWhatIsLeft}
             />
           )}
           <Button label={t.common.done} onPress={goBack} />

@@ -1,0 +1,216 @@
+import { File } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import {
+  act,
+  currentUrl,
+  fillIn,
+  fireEvent,
+  network,
+  press,
+  screen,
+  see,
+  seeNo,
+  server,
+  startApp,
+  waitFor
+} from './support';
+import { AGUS, BUDI, DEWI, seedOffice, signOpenDocument } from './support/signing';
+import { sendThroughWizard } from './support/wizard';
+
+const MINUTE = 60 * 1000;
+const DAY = 24 * 60 * MINUTE;
+const BOTH = ['Dewi Lestari', 'Budi Santoso'];
+
+const button = (name: string) => screen.queryByRole('button', { name });
+const open = (id: string, as: string) => startApp({ as, url: `/documents/${id}` });
+
+async function agusSends(document) {
+  await startApp({ as: AGUS, url: '/documents/new' });
+  return sendThroughWizard({ title: 'Supply agreement', ...document });
+}
+
+let office;
+beforeEach(async () => void (office = await seedOffice()));
+
+describe('acceptance checks', () => {
+  test('4. Serial order: B has no Sign until A has signed', async () => {
+    const id = await agusSends({ signers: BOTH, order: 'serial' });
+    await open(id, BUDI);
+    await see(/Waiting for Dewi Lestari/);
+    expect(button('Sign')).toBeNull();
+
+    await open(id, DEWI);
+    await signOpenDocument(DEWI);
+    await see('In progress');
+    expect(button('Sign')).toBeNull();
+
+    await open(id, BUDI);
+    await see('Your turn');
+    expect(button('Sign')).toBeEnabled();
+  });
+
+  test('5. Parallel order: both can sign at once, and it completes after both', async () => {
+    const id = await agusSends({ signers: BOTH, order: 'parallel' });
+    await open(id, DEWI);
+    await see('Your turn');
+    expect(button('Sign')).toBeEnabled();
+
+    await open(id, BUDI);
+    await signOpenDocument(BUDI);
+    await see('In progress');
+    await open(id, DEWI);
+    await signOpenDocument(DEWI);
+    await see('Completed');
+  });
+
+  test('6. Expiry: after the job the status is expired and Sign is hidden', async () => {
+    const { id } = await office.send();
+    server.clock.advance(8 * DAY);
+    await server.runJobs();
+
+    await open(id, DEWI);
+    await see('Expired');
+    expect(button('Sign')).toBeNull();
+    await press('Timeline', 'tab');
+    await see('Expired before it was completed');
+  });
+
+  test('9. Hidden signature: the copy has no box for it, and the timeline lists it', async () => {
+    const id = await agusSends({
+      signers: ['Dewi Lestari', { name: 'Budi Santoso', hidden: true }]
+    });
+    await server.seed.sign(office.dewi, id);
+    await open(id, BUDI);
+    await signOpenDocument(BUDI);
+    await press('Timeline', 'tab');
+    await see('Signed by Budi Santoso');
+    expect(screen.getAllByText(/Hidden signature/)).toHaveLength(1);
+
+    await press('Download signed copy');
+    await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
+    const [[uri]] = jest.mocked(Sharing.shareAsync).mock.calls;
+    const copy = Buffer.from(await new File(uri).bytes()).toString('latin1');
+    const widgetAreas = [...copy.matchAll(/\/Rect ?\[([^\]]+)\]/g)].map(([, corners]) => {
+      const [left, bottom, right, top] = corners.trim().split(/\s+/).map(Number);
+      return (right - left) * (top - bottom);
+    });
+    expect(copy.match(/\/ByteRange/g)).toHaveLength(2);
+    expect(widgetAreas.map(area => area > 0)).toEqual([true, false]);
+  });
+
+  test('11. Offline: Sign is disabled under the banner, and comes back by itself', async () => {
+    await open((await office.send()).id, DEWI);
+    await see('Your turn');
+    await network.goOffline();
+    await see('Needs a connection');
+    await see(/We’ll reconnect/);
+    expect(button('Sign')).toBeDisabled();
+
+    await network.goOnline();
+    await seeNo('Needs a connection');
+    expect(button('Sign')).toBeEnabled();
+  });
+
+  test('12. Copy recipients: one message goes to the address on completion', async () => {
+    const copies = () => server.mails.filter(({ to }) => to === 'legal@example.test');
+    const id = await agusSends({ signers: ['Dewi Lestari'], copyTo: ['legal@example.test'] });
+    await see('Gets a copy on completion');
+    await server.runJobs();
+    expect(copies()).toHaveLength(0);
+
+    await open(id, DEWI);
+    await signOpenDocument(DEWI);
+    await server.runJobs();
+    expect(copies()).toHaveLength(1);
+    await open(id, AGUS);
+    await see(/^Copy sent/);
+  });
+});
+
+describe('Documents', () => {
+  test('filters, searches and opens a document', async () => {
+    const lease = await office.send({ title: 'Warehouse lease' });
+    await server.seed.cancel(office.agus, (await office.send({ title: 'Coffee order' })).id);
+    await startApp({ as: AGUS, url: '/documents?status=cancelled' });
+    await see('Coffee order');
+    await seeNo('Warehouse lease');
+
+    await fillIn('Search documents', ' LEASE ');
+    await see('No matches');
+    await press('Search all documents');
+    await see('Next: Dewi Lestari');
+    await see(/^Expires /);
+    await seeNo('Coffee order');
+    await press(/Warehouse lease/);
+    expect(currentUrl()).toBe(`/documents/${lease.id}`);
+  });
+
+  test('draws only the top of a long list, and fetches more at its end', async () => {
+    for (let number = 1; number <= 51; number += 1)
+      await office.send({ title: `Invoice ${number}` });
+    await startApp({ as: DEWI, url: '/documents' });
+    await see('51 documents are waiting for you');
+    await see('Invoice 51');
+    expect(screen.getAllByText(/^Invoice/).length).toBeLessThan(20);
+    expect(button('New')).toBeNull();
+
+    const list = () => screen.getByTestId('documents');
+    expect(list().props.data).toHaveLength(50);
+    await act(async () => fireEvent(list(), 'endReached'));
+    await waitFor(() => expect(list().props.data.at(-1).title).toBe('Invoice 1'));
+  });
+});
+
+describe('Document detail', () => {
+  test('rejects only with a reason, which the sender then reads', async () => {
+    const { id } = await office.send();
+    await open(id, DEWI);
+    await press('Reject');
+    await press('Reject document');
+    await see('This is required.');
+    expect(button('Cancel document')).toBeNull();
+    await fillIn('Reason', 'The amount is wrong');
+    await press('Cancel');
+    await press('Reject');
+    await press('Reject document');
+    await see('Dewi Lestari rejected it: “The amount is wrong”');
+
+    await open(id, AGUS);
+    await see(/The amount is wrong/);
+    expect(button('Cancel document')).toBeNull();
+  });
+
+  test('cancels for the sender, and says why when it is too late', async () => {
+    await open((await office.send()).id, AGUS);
+    await press('Cancel document');
+    await press('Yes, cancel it');
+    await see('Cancelled');
+
+    const { id } = await office.send();
+    await open(id, AGUS);
+    await press('Cancel document');
+    await server.seed.sign(office.dewi, id);
+    await press('Yes, cancel it');
+    await see('This document is already completed.');
+  });
+
+  test('shows why a stamp failed, retries it, and follows it to completion', async () => {
+    await server.seed.stamps(office.agus, 1);
+    const { id } = await office.send({ stamps: 1 });
+    const outage = jest.spyOn(server.services.stampIssuer, 'affix').mockRejectedValue(new Error());
+    await server.seed.sign(office.dewi, id);
+    for (let attempt = 0; attempt < 4; attempt += 1) {
+      await server.runJobs();
+      server.clock.advance(6 * MINUTE);
+    }
+    outage.mockRestore();
+
+    await open(id, AGUS);
+    await see('The stamp service failed or could not be reached.');
+    await press('Retry stamps');
+    await seeNo('Retry stamps');
+    await server.runJobs();
+    await see('Affixed');
+    await see('Completed');
+  });
+});
