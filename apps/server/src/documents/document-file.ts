@@ -1,6 +1,6 @@
+import { foldForSearch } from '@esign/domain';
 import contentDisposition from 'content-disposition';
 import { Readable } from 'node:stream';
-import { foldForSearch } from '@esign/domain';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import type { Document } from './document';
@@ -45,7 +45,9 @@ async function pdfResponse(services: Services, document: Document, type: string,
   const { stream, size } = await streamPdf(services, document);
   const name = pdfFileName(document.title, suffix);
   const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
-  return new Response(Readable.toWeb(stream) as ReadableStream, {
+  // The default mark counts thousands of chunks, and so a slow download would buffer the whole file.
+  const body = Readable.toWeb(stream, { strategy: { highWaterMark: 2 } });
+  return new Response(body as ReadableStream, {
     headers: {
       'Content-Type': 'application/pdf',
       'Content-Length': String(size),

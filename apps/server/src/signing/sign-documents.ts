@@ -118,7 +118,9 @@ async function addSignature(
     ? { kind: 'person', name, timeZone: before.timeZone, box: field.box }
     : { kind: 'hidden', name };
 
+  // Getting the key and the code took time, and the time that is signed must itself be in time.
   const time = clock.now();
+  requireTurn(before, field, time);
   const at = time.toISOString();
   const appended = await appendSignature(pdfState, { signer, time, appearance });
   const signed = withField(before, field, { state: 'signed', signedAt: at });

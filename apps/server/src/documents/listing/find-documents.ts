@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Services } from '../../services';
+import { contains } from '../../storage/contains';
 import type { Selection } from './member-shelves';
 import { fragmentsOfQuery } from './title-fragments';
 
@@ -48,11 +49,10 @@ export async function findDocuments(services: Services, search: Search) {
   const entryOn = (name: string) =>
     sql`(select 1 from "shelfEntries" other where other.shelf = ${name} and other.number = entry.number)`;
   const column = (name: 'id' | 'searchTitle') =>
-    sql`(select ${sql.ref(name)} from documents where documents.number = entry.number)`;
-  const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
+    sql<string>`(select ${sql.ref(name)} from documents where documents.number = entry.number)`;
   const conditions = [
     sql`entry.number < ${below}`,
-    ...(text ? [sql`${column('searchTitle')} like ${pattern} escape '!'`] : []),
+    ...(text ? [contains(column('searchTitle'), text)] : []),
     ...(source === shelf ? [] : [sql`${entryOn(selection.on)} is not null`]),
     ...(selection.except ? [sql`${entryOn(selection.except)} is null`] : [])
   ];

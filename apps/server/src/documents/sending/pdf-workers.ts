@@ -45,7 +45,7 @@ export function createPdfWorkers(script: URL, limits = LIMITS): PdfWorkers {
     } catch (error) {
       const isOverLimit =
         error instanceof workerpool.Promise.TimeoutError ||
-        systemErrorCode(error) === 'ERR_WORKER_OUT_OF_MEMORY';
+        (error instanceof Error && systemErrorCode(error.cause) === 'ERR_WORKER_OUT_OF_MEMORY');
       throw isOverLimit ? new ApiError('pdf_too_complex') : error;
     } finally {
       if (--running === 0) idleTimer = setTimeout(() => void close(), IDLE_TIME).unref();

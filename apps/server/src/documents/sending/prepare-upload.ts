@@ -51,7 +51,9 @@ function plan(
     findLayoutProblems(layout, pages).map(({ path, problem }) => [path, problem])
   );
   const boxes = layoutBoxes({ ...layout, qr: null }, pages);
-  const qr = layout.qr ?? (pages[0] && freeQrCorner(pages[0], [...boxes, ...takenAreas]));
+  const cornerClearOf = (taken: Box[]) => pages[0] && freeQrCorner(pages[0], taken);
+  // Earlier signatures are avoided where they can be, but are no reason to refuse the file.
+  const qr = layout.qr ?? cornerClearOf([...boxes, ...takenAreas]) ?? cornerClearOf(boxes);
   if (!qr) problems.qr = 'qr_has_no_corner';
 
   const qrPage = qr && pages[qr.page - 1];

@@ -1,0 +1,95 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+import { expect, it, vi } from 'vitest';
+import {
+  atOnce,
+  enterOffice,
+  eventsOf,
+  freshDatabaseUrl,
+  readOutbox,
+  signaturesIn,
+  spawnServer,
+  tempFolder
+} from '../support';
+
+const PATIENTLY = { timeout: 60_000, interval: 5 };
+
+it(
+  'loses and doubles nothing when it is killed in a batch, and again in its stamps',
+  { timeout: 180_000 },
+  async () => {
+    const options = {
+      dataDir: tempFolder(),
+      env: { ESIGN_DATABASE_URL: await freshDatabaseUrl() }
+    };
+    async function start() {
+      const server = await spawnServer('demo', options);
+      return { kill: () => server.stop('SIGKILL'), ...(await enterOffice(server)) };
+    }
+
+    let office = await start();
+    await office.admin.post('/stamp-quota', { add: 200 });
+    const ids = await atOnce(30, () => office.send({ stamps: 4, copyRecipients: ['copy@x.test'] }));
+    const proof = await office.a.proof(ids);
+    const bulkSign = (documentIds: string[]) =>
+      office.a.post('/documents/bulk-sign', { documentIds, proof });
+
+    expect((await bulkSign(ids.slice(0, 2))).body.results).toMatchObject([
+      { ok: true },
+      { ok: true }
+    ]);
+    const cutShort = bulkSign(ids).catch(() => undefined);
+    await pause(25);
+    await office.kill();
+    const acknowledged = (await cutShort) ? ids : ids.slice(0, 2);
+
+    office = await start();
+    for (const id of acknowledged)
+      expect((await office.detail(id)).signatures[0].state).toBe('signed');
+    const { reserved } = await office.quota();
+    expect((await bulkSign(ids)).body.results.filter(result => !result.ok)).toEqual([]);
+    await vi.waitUntil(async () => (await office.quota()).reserved < reserved - 9, PATIENTLY);
+    await office.kill();
+
+    // The killed process's job is taken up when its lease runs out.
+    office = await start();
+    const isMailed = async (id: string) => (await office.detail(id)).copyRecipients[0].notifiedAt;
+    for (const id of ids) {
+      await vi.waitUntil(() => isMailed(id), { ...PATIENTLY, interval: 250 });
+      expect(eventsOf(await office.detail(id))).toEqual([
+        'sent',
+        'signed',
+        ...Array(4).fill('stamped')
+      ]);
+      expect(signaturesIn((await office.sender.get(`/documents/${id}/signed`)).body)).toBe(5);
+    }
+    expect(await office.quota()).toEqual({ remaining: 210 - 120, reserved: 0 });
+    expect(
+      (await readOutbox(options.dataDir)).filter(mail => mail.to === 'copy@x.test')
+    ).toHaveLength(30);
+  }
+);
+
+it('makes the whole demo after a first start that was killed half way', async () => {
+  const dataDir = tempFolder();
+  const env = { ESIGN_DATABASE_URL: await freshDatabaseUrl() };
+  const first = spawn(process.execPath, [process.env.ESIGN_TEST_CLI!, 'demo'], {
+    env: { ...env, ESIGN_DATA_DIR: dataDir, PORT: '0' },
+    stdio: 'ignore'
+  });
+  const files = join(dataDir, 'files');
+  try {
+    await vi.waitUntil(() => existsSync(files) && readdirSync(files).length > 2, PATIENTLY);
+  } finally {
+    first.kill('SIGKILL');
+    await once(first, 'close');
+  }
+
+  const { a, admin, quota } = await enterOffice(await spawnServer('demo', { dataDir, env }));
+  expect((await a.get('/documents/counts')).body.toSign).toBe(12);
+  expect((await admin.get('/companies')).body.items).toHaveLength(2);
+  expect(await quota()).toEqual({ remaining: 10, reserved: 0 });
+});

@@ -1,0 +1,199 @@
+import { createHash } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { DAY, MINUTE } from '../../src/clock';
+import { codeIn, formWith, linkIn, signaturesIn, startOffice } from '../support';
+
+const HOSTILE = '<script>alert(1)</script> & "Co"';
+const GUEST = 'tamu@luar.test';
+
+describe('the QR code’s page', () => {
+  it('shows status, signers, times and hash, and nothing private', async () => {
+    const { server, send, sign, file, a, aId, bId } = await startOffice();
+    const id = await send({ title: HOSTILE, signerIds: [aId, bId] });
+    const { verifyUrl, signatures } = (await sign(a, id)).body;
+    const { body } = await server.page(verifyUrl);
+
+    const hash = createHash('sha256')
+      .update(await file(id))
+      .digest('hex');
+    for (const shown of [
+      'In progress',
+      'José Dvořák',
+      signatures[0].signedAt,
+      hash,
+      '&lt;script&gt;'
+    ]) {
+      expect(body).toContain(shown);
+    }
+    for (const kept of ['<script', '@demo.test', id, aId, '.pdf">', 'false', 'null'])
+      expect(body).not.toContain(kept);
+    expect(
+      (await server.page(verifyUrl, undefined, { 'accept-language': 'id-ID' })).body
+    ).toContain('Dalam proses');
+    for (const path of ['/v/unknown', '/v/%00']) expect((await server.page(path)).status).toBe(404);
+
+    server.clock.advance(8 * DAY);
+    expect((await server.page(verifyUrl)).body).toContain('Expired');
+  });
+
+  it('tells this file from an earlier version, a changed one and another document', async () => {
+    const { server, send, sign, file, a } = await startOffice();
+    const id = await send();
+    const unsigned = await file(id);
+    const { verifyUrl } = (await sign(a, id)).body;
+    const signed = await file(id);
+    const check = async (pdf: Uint8Array) => (await server.page(verifyUrl, formWith(pdf))).body;
+
+    expect(await check(signed)).toContain('is this document, unchanged');
+    expect(await check(unsigned)).toContain('an earlier version');
+    for (const other of [
+      signed.with(500, signed[500] ^ 1),
+      Buffer.concat([signed, Buffer.of(10)]),
+      await file(await send())
+    ]) {
+      expect(await check(other)).toContain('does not match');
+    }
+  });
+});
+
+describe('copies', () => {
+  it('acceptance check 12: each recipient gets one mail on completion, with a link that expires', async () => {
+    const { server, send, sign, detail, file, mailsTo, a } = await startOffice();
+    const id = await send({ copyRecipients: ['legal@x.test', 'sender@demo.test'] });
+    expect(await mailsTo('legal@x.test')).toEqual([]);
+    await sign(a, id);
+    await sign(a, id);
+
+    const mails = await mailsTo('legal@x.test');
+    expect(mails).toMatchObject([
+      { subject: 'Salinan bertanda tangan: Supply agreement / Signed copy' }
+    ]);
+    expect(await mailsTo('sender@demo.test')).toHaveLength(1);
+    expect((await detail(id)).copyRecipients[0].notifiedAt).toEqual(expect.any(String));
+
+    const link = linkIn(mails[0]);
+    const download = /href="([^"]+\.pdf)"/.exec((await server.page(link)).body)![1];
+    expect((await server.page(download)).body.equals(await file(id))).toBe(true);
+    expect((await server.page(link.replace('/c/', '/s/'))).status).toBe(404);
+    server.clock.advance(30 * DAY);
+    for (const path of [link, download]) expect((await server.page(path)).status).toBe(410);
+  });
+
+  it('completes while mail is down, and says notified only once the mail has gone', async () => {
+    const { server, send, sign, detail, mailsTo, a } = await startOffice();
+    const id = await send({ copyRecipients: ['legal@x.test'] });
+    const proof = await a.proof([id]);
+    const { mailer } = server.services;
+    const working = mailer.send;
+    mailer.send = () => Promise.reject(new Error('down'));
+    await sign(a, id, proof);
+    await server.runJobs();
+    expect(await detail(id)).toMatchObject({
+      status: 'completed',
+      copyRecipients: [{ notifiedAt: null }]
+    });
+
+    mailer.send = working;
+    server.clock.advance(MINUTE);
+    expect(await mailsTo('legal@x.test')).toHaveLength(1);
+    expect(await mailsTo('sender@demo.test')).toMatchObject([
+      { subject: 'Selesai: Supply agreement / Completed' }
+    ]);
+  });
+});
+
+describe('an external signer', () => {
+  async function invite(verification?: 'pending') {
+    const office = await startOffice();
+    const { server, companyId, send } = office;
+    const guestId = await server.seed.signer({
+      companyId,
+      fullName: 'Sukarno',
+      email: GUEST,
+      verification
+    });
+    const id = await send({ title: HOSTILE, signerIds: [guestId] });
+    const link = linkIn(await server.mailTo(GUEST));
+    const post = (step: string, form: Record<string, string>) =>
+      server.page(`${link}/${step}`, form);
+    return { ...office, guestId, id, link, post };
+  }
+
+  it('reads, consents, enters a code and signs, and the app shows their progress', async () => {
+    const { server, detail, file, guestId, id, link, post } = await invite();
+    expect((await server.page(link)).body).not.toContain('<script');
+    expect((await server.page(`${link}/document.pdf`)).body.equals(await file(id))).toBe(true);
+    expect((await server.page(link.replace('/s/', '/c/'))).status).toBe(404);
+    expect((await post('sign', { code: '123456' })).status).toBe(422);
+    expect((await post('code', {})).body).toContain('Tick the box');
+
+    expect((await post('code', { consent: 'true' })).status).toBe(303);
+    const code = codeIn(await server.mailTo(GUEST));
+    expect((await server.page(link)).body).toContain('name="code"');
+    expect((await post('sign', { code: code === '000000' ? '000001' : '000000' })).body).toContain(
+      'Tries left: 2'
+    );
+    for (const typed of [`${code.slice(0, 3)} ${code.slice(3)}`, code]) {
+      expect((await post('sign', { code: typed })).status).toBe(303);
+    }
+
+    expect(await detail(id)).toMatchObject({
+      status: 'completed',
+      signatures: [{ state: 'signed', isExternal: true }],
+      events: [
+        { type: 'sent' },
+        { type: 'viewed', actorId: guestId },
+        { type: 'signed', actorName: 'Sukarno' }
+      ]
+    });
+    expect(signaturesIn((await server.page(`${link}/signed.pdf`)).body)).toBe(1);
+  });
+
+  it('cannot sign one document with another’s code', async () => {
+    const { server, send, guestId, post } = await invite();
+    await send({ signerIds: [guestId] });
+    const second = linkIn(await server.mailTo(GUEST));
+    await post('code', { consent: 'true' });
+    const code = codeIn(await server.mailTo(GUEST));
+    expect((await server.page(`${second}/sign`, { code })).status).toBe(422);
+  });
+
+  it('rejects with a reason, and cannot sign while unverified', async () => {
+    const { server, detail, id, link, post } = await invite('pending');
+    expect((await server.page(link)).body).toContain('not been verified');
+    expect((await post('code', { consent: 'true' })).status).toBe(409);
+    expect((await post('reject', { reason: '' })).status).toBe(422);
+    await post('reject', { reason: 'Bukan untuk saya' });
+    expect(await detail(id)).toMatchObject({
+      status: 'rejected',
+      rejectReason: 'Bukan untuk saya'
+    });
+    expect((await server.page(link)).body).toContain('You rejected');
+  });
+
+  it('can neither sign nor read once the document is cancelled', async () => {
+    const { server, sender, id, link, post } = await invite();
+    await post('code', { consent: 'true' });
+    const code = codeIn(await server.mailTo(GUEST));
+    await sender.post(`/documents/${id}/cancel`);
+    expect(await post('sign', { code })).toMatchObject({
+      status: 409,
+      body: expect.stringContaining('cancelled')
+    });
+    expect((await server.page(`${link}/document.pdf`)).status).toBe(409);
+  });
+
+  it('is not what a removed member becomes for a document sent before', async () => {
+    const { companyId, send, sign, mailsTo, admin, a, aId, bId } = await startOffice();
+    const id = await send({ signerIds: [aId, bId] });
+    const members = `/companies/${companyId}/members`;
+    const leaver = (await admin.get(members)).body.items.find(
+      ({ email }) => email === 'signer2@demo.test'
+    );
+    await admin.delete(`${members}/${leaver.id}`);
+    await sign(a, id);
+    expect((await mailsTo('signer2@demo.test')).filter(mail => mail.text.includes('/s/'))).toEqual(
+      []
+    );
+  });
+});
