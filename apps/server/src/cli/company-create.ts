@@ -6,6 +6,7 @@ import { problemsOf } from '../http/api-error';
 import { closeServices, openServices } from '../open-services';
 import { OperatorError } from '../operator-error';
 import { dataPaths } from '../settings/data-paths';
+import { isLoopback } from '../settings/loopback';
 import { readSettings } from '../settings/settings';
 import { readFact, settleFact } from '../storage/installation';
 import { transact } from '../storage/transaction';
@@ -41,7 +42,9 @@ export async function companyCreate(options: unknown): Promise<void> {
   await settleFact(db, 'kind', 'live');
   // Run beside the server but without its settings, the link should still lead to that server.
   const served = settings.publicUrlIsGiven ? undefined : await readFact(db, 'publicUrl');
-  const publicUrl = served ?? settings.publicUrl;
+  const movedByPort =
+    served && isLoopback(new URL(served).hostname) && Number(process.env.PORT) > 0;
+  const publicUrl = served && !movedByPort ? served : settings.publicUrl;
 
   const link = await transact({ ...services, settings: { ...settings, publicUrl } }, tx =>
     foundCompany(tx, details, admin)

@@ -5,7 +5,7 @@ import type { Member } from '../../src/accounts/caller';
 import { MINUTE } from '../../src/clock';
 import { documentRequest, samplePdf } from '../../src/documents/seeding';
 import { routeList } from '../../src/http/route-list';
-import { formOf, openServer, type Api, type TestServer } from '../support';
+import { formOf, openServer, registration, type Api, type TestServer } from '../support';
 
 let server: TestServer;
 let companyId: string;
@@ -28,17 +28,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const someone = () => `${randomUUID()}@a.test`;
-const photo = Buffer.from('photo');
-const registration = () =>
-  formOf({
-    fullName: 'Sri',
-    email: someone(),
-    phone: '081234567890',
-    nationalId: '3171234567890123',
-    consent: 'true',
-    idPhoto: photo,
-    selfie: photo
-  });
+const aRegistration = () => registration({ email: someone() });
 
 /** What a call names, made afresh for the role that tries it. */
 type Target = (role: Role, api: Api) => Promise<Record<string, unknown>>;
@@ -50,7 +40,7 @@ const aMember: Target = async () => {
   return { memberId: body.id, body: { role: 'signer' } };
 };
 const aSigner: Target = async () => {
-  const { body } = await (await server.signIn('sender@a.test')).post('/signers', registration());
+  const { body } = await (await server.signIn('sender@a.test')).post('/signers', aRegistration());
   return { id: body.id, body: { decision: 'approve' } };
 };
 /** Sent by the role where it may send, and addressed to it where it may sign. */
@@ -98,7 +88,7 @@ const IN_A_COMPANY: Record<string, [Statuses, Target?]> = {
   'patch /companies/{companyId}/members/{memberId}': [[200, 403, 403, 403], aMember],
   'delete /companies/{companyId}/members/{memberId}': [[204, 403, 403, 403], aMember],
   'get /signers': [EVERYONE],
-  'post /signers': [[201, 201, 403, 403], sending(registration)],
+  'post /signers': [[201, 201, 403, 403], sending(aRegistration)],
   'get /signers/{id}': [[200, 200, 404, 200], aSigner],
   'get /signers/{id}/photos/idPhoto': [[200, 403, 403, 403], aSigner],
   'get /signers/{id}/photos/selfie': [[200, 403, 403, 403], aSigner],

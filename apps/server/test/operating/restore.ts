@@ -3,8 +3,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect } from 'vitest';
-import { spawnServer, tempFolder } from '../support';
-import { demoSender, signWithCode } from '../support/demo';
+import { enterOffice, spawnServer, tempFolder } from '../support';
 
 const manual = readFileSync(join(import.meta.dirname, '../../../../docs/operating.md'), 'utf8');
 
@@ -27,20 +26,18 @@ export async function rehearseRestore(kind: 'SQLite' | 'PostgreSQL', databaseUrl
 
   const lost = await spawnServer('demo', { dataDir: before.ESIGN_DATA_DIR, env: before });
   const root = (await lost.api.get('/ca.pem')).body.toString();
-  const { sender, upload } = await demoSender(lost);
-  const { id } = (await sender.post('/documents', await upload())).body;
-  await signWithCode(await lost.signIn('signer1@demo.test'), id);
-  const halfSigned: Buffer = (await sender.get(`/documents/${id}/file`)).body;
+  const office = await enterOffice(lost);
+  const id = await office.send({ signerIds: [office.aId, office.bId] });
+  await office.sign(office.a, id);
+  const halfSigned = await office.file(id);
   await follow(`Back up ${kind}`, { ...before, BACKUP });
   await lost.stop('SIGKILL');
   rmSync(lost.dataDir, { recursive: true });
 
   await follow(`Restore ${kind}`, { ...after, BACKUP });
-  const restored = await spawnServer('demo', { dataDir: after.ESIGN_DATA_DIR, env: after });
-  const signer = await restored.signIn('signer2@demo.test');
-  expect((await signWithCode(signer, id)).body.status).toBe('completed');
-  const next = await demoSender(restored);
-  expect((await next.sender.post('/documents', await next.upload())).status).toBe(201);
-  const pdf: Buffer = (await signer.get(`/documents/${id}/signed`)).body;
-  return { halfSigned, pdf, root };
+  const server = await spawnServer('demo', { dataDir: after.ESIGN_DATA_DIR, env: after });
+  const restored = await enterOffice(server);
+  expect((await restored.sign(restored.b, id)).body.status).toBe('completed');
+  expect((await restored.trySend()).status).toBe(201);
+  return { halfSigned, pdf: await restored.file(id), root };
 }

@@ -16,7 +16,6 @@ async function read(response: Response) {
   const type = headers.get('content-type') ?? '';
   const bytes = Buffer.from(await response.arrayBuffer());
   const text = /^text|json/.test(type) ? bytes.toString() : undefined;
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any
   const body: any = type.includes('json') ? JSON.parse(text!) : (text ?? bytes);
   return { status, headers, body };
 }
