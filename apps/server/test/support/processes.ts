@@ -35,7 +35,7 @@ export function scratchFolder({ atEnd }: Pick<Host, 'atEnd'>): string {
 
 /** Starts the built `esign` command, through `launcher` if given. It ends with the test. */
 function launch(host: Host, args: string[], env: Environment, launcher: string[] = []) {
-  const [command, ...rest] = [...launcher, process.execPath, host.cli, ...args];
+  const [command = '', ...rest] = [...launcher, process.execPath, host.cli, ...args];
   const child = spawn(command, rest, { env: { PATH: process.env.PATH, PORT: '0', ...env } });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', chunk => (printed.stdout += chunk));
@@ -57,7 +57,7 @@ export async function runCliOn(host: Host, args: string[], env: Environment = {}
 
 export async function parseMail(raw: Buffer): Promise<SentMail> {
   const { to, subject = '', text = '' } = await PostalMime.parse(raw);
-  return { to: to![0].address!, subject, text };
+  return { to: to![0]!.address!, subject, text };
 }
 
 const outboxFiles = (dataDir: string) => {
