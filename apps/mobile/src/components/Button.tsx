@@ -88,7 +88,7 @@ const useStyles = defineStyles(() => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: gap.sm,
-    paddingHorizontal: gap.lg,
+    paddingHorizontal: gap.lg + 4,
     paddingVertical: gap.sm,
     borderRadius: 26
   },

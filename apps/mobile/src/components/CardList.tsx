@@ -6,6 +6,7 @@ import type { PagedQuery } from '@/api/queries';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import { Hairline, type Inset } from './Card';
+import { keyboardScrollable } from './keyboard-scroll';
 import { FailureNotice } from './Notice';
 import { usePullToRefresh } from './PullToRefresh';
 import { PendingState } from './States';
@@ -49,6 +50,7 @@ export function CardList<T>(props: CardListProps<T>) {
 
   return (
     <FlatList
+      {...keyboardScrollable}
       testID={props.testID}
       data={items}
       keyExtractor={props.keyOf}

@@ -37,6 +37,6 @@ export function Hero({ icon, title, message, tone, children }: HeroProps) {
 }
 
 const useStyles = defineStyles(() => ({
-  hero: { alignItems: 'center', gap: gap.md, paddingVertical: gap.sm },
+  hero: { alignItems: 'center', gap: gap.lg, paddingVertical: gap.sm },
   words: { width: '100%', maxWidth: 440, gap: gap.sm }
 }));

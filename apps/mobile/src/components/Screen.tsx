@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, size } from '@/theme';
+import { keyboardScrollable } from './keyboard-scroll';
 import { OfflineBanner } from './OfflineBanner';
 import { usePullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -41,6 +42,7 @@ export function Screen(props: ScreenProps) {
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            {...keyboardScrollable}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[

@@ -13,9 +13,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
+import { keyboardScrollable } from './keyboard-scroll';
 import { RoundButton } from './RoundButton';
 import { defineStyles } from './styles';
 import { Text } from './Text';
+
+const RISE = 240;
 
 interface SheetProps {
   visible: boolean;
@@ -36,7 +39,8 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
   const t = useStrings();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(still ? 0 : 240));
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : RISE));
+  const opacity = translateY.interpolate({ inputRange: [0, RISE], outputRange: [1, 0] });
 
   useEffect(() => {
     if (still) return;
@@ -54,14 +58,16 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
   return (
     <Modal
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
+      <Animated.View style={[styles.scrim, { opacity }]} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + gap.xl }]}
+        style={[styles.stage, { paddingTop: insets.top + gap.xl }]}
       >
         <Pressable
           aria-hidden
@@ -87,6 +93,7 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
             />
           </View>
           <ScrollView
+            {...keyboardScrollable}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + gap.lg }]}
           >
@@ -99,7 +106,8 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
 }
 
 const useStyles = defineStyles(palette => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',
@@ -107,7 +115,8 @@ const useStyles = defineStyles(palette => ({
     maxWidth: 560,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
-    backgroundColor: palette.raised
+    backgroundColor: palette.raised,
+    boxShadow: `0 0 0 1px ${palette.hairline}`
   },
   top: {
     flexDirection: 'row',

@@ -1,22 +1,17 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 
-/** From a screen outside the drawer, once `due`: drops every open screen for Home, or else the picker. */
+/**
+ * From a screen outside the drawer, once `due`: drops every open screen for Home, or else the picker.
+ * It is an effect because the destination exists only after the render that opens its guard.
+ */
 export function useStartAfresh(due: boolean) {
-  const navigation = useNavigation();
-  const name = useSession().company ? '(drawer)' : 'companies';
-
+  const destination = useSession().company ? '/' : '/companies';
   useEffect(() => {
     if (!due) return;
-    // The destination exists only once the navigator has seen its guard open.
-    const leaveIfOpen = () => {
-      if (!navigation.getState()?.routeNames.some(route => route === name)) return;
-      stopWaiting();
-      navigation.dispatch({ type: 'RESET', payload: { routes: [{ name }] } });
-    };
-    const stopWaiting = navigation.addListener('state', leaveIfOpen);
-    leaveIfOpen();
-    return stopWaiting;
-  }, [due, name, navigation]);
+    // Each of these acts on one stack: first the one around the drawer, then the one inside it.
+    if (router.canDismiss()) router.dismissAll();
+    router.dismissTo(destination);
+  }, [due, destination]);
 }
