@@ -1,4 +1,3 @@
-import { ERRORS } from '@esign/domain';
 import { instant, MINUTE, SECOND } from '../clock';
 import { PLATFORM } from '../documents/audit';
 import {
@@ -23,6 +22,11 @@ import { StampRefused, type AffixedStamp } from './stamp-issuer';
 /** The wait before each automatic retry. After the last one, the sender is asked. */
 export const RETRY_DELAYS = [10 * SECOND, MINUTE, 5 * MINUTE];
 
+const UNEXPLAINED = {
+  en: 'The stamp service failed or could not be reached.',
+  id: 'Layanan meterai gagal atau tidak dapat dihubungi.'
+};
+
 export const affixStampsJob: Job<string> = { name: 'affix-stamps', lane: 'work', run: affixStamps };
 
 /** Starts stamping each document that has just had its last signature. */
@@ -44,8 +48,7 @@ async function affixStamps(services: Services, documentId: string) {
     // The issuer may be slow or remote, so no lock is held while it works.
     const outcome = await askIssuer(services, document, stamp).catch((err: unknown) => {
       services.log.warn({ err, documentId }, 'could not affix a stamp');
-      const { en, id } = ERRORS.stamp_issuer_failed;
-      return err instanceof StampRefused ? err : new StampRefused({ en, id });
+      return err instanceof StampRefused ? err : new StampRefused(UNEXPLAINED);
     });
 
     await transact(services, async tx => {

@@ -52,11 +52,6 @@ export const documentErrors = {
     en: 'This PDF takes too much time or memory to read. Print it to a new PDF, then try again.',
     id: 'PDF ini memerlukan terlalu banyak waktu atau memori untuk dibaca. Cetak ulang menjadi PDF baru, lalu coba lagi.'
   },
-  stamp_issuer_failed: {
-    status: 503,
-    en: 'The stamp service failed or could not be reached.',
-    id: 'Layanan meterai gagal atau tidak dapat dihubungi.'
-  },
   document_link_expired: {
     status: 410,
     en: 'This link has expired. Ask the sender for a copy of the document.',
