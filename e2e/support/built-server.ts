@@ -12,3 +12,9 @@ export function builtServerHost(): Host & { end(): Promise<void> } {
     }
   };
 }
+
+/** Runs `work`, then ends the servers and removes the folders that it made. */
+export function withBuiltServer<Result>(work: (host: Host) => Promise<Result>): Promise<Result> {
+  const host = builtServerHost();
+  return work(host).finally(host.end);
+}

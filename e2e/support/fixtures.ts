@@ -4,17 +4,13 @@ import {
   type Host,
   type SpawnedServer
 } from '../../apps/server/test/support/processes';
-import { builtServerHost } from './built-server';
+import { withBuiltServer } from './built-server';
 
 export { expect };
 
 export const test = base.extend<{ host: Host; demo: SpawnedServer }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  host: async ({}, use) => {
-    const host = builtServerHost();
-    await use(host);
-    await host.end();
-  },
+  host: ({}, use) => withBuiltServer(use),
 
   /** A fresh `esign demo` for this test alone. */
   demo: async ({ host }, use) => use(await spawnServerOn(host, 'demo')),
