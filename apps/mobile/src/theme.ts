@@ -125,6 +125,7 @@ export type Scheme = keyof typeof palettes;
 /** A PDF page is white in both schemes, and so is whatever is drawn on one. */
 export const paper = {
   sheet: '#FFFFFF',
+  veil: '#FFFFFFE0',
   ink: '#111827',
   inkMuted: '#596071',
   rule: '#DCDDE4',

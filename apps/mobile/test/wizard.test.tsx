@@ -190,6 +190,18 @@ describe('filling in the wizard', () => {
     );
   });
 
+  test('the native view keeps showing the chosen page when it loads again', async () => {
+    await openWizard();
+    await fillToPlacement({ ...LEASE, pdf: await backstage.mixedSizesPdf() });
+    const [view] = nativePages();
+    expect(view.props.page).toBe(3);
+
+    // A second load is Android falling back to page 1, which only a new view mends.
+    await act(async () => view.props.onLoadComplete());
+    expect(nativePages()[0] !== view).toBe(Platform.OS === 'android');
+    expect(nativePages()[0].props.page).toBe(3);
+  });
+
   test('a viewer who opens the wizard by its address is told why not', async () => {
     await server.seed.member(companyId, { email: 'viewer@x.test', role: 'viewer' });
     await startApp({ as: 'viewer@x.test', url: '/documents/new' });

@@ -21,7 +21,7 @@ export const wizard: typeof english = {
   leaveMessage: 'Sudah tersimpan di perangkat ini. Buka lagi dari Dokumen, di bagian Draf.',
   keepDraft: 'Simpan draf',
   file: {
-    pickTitle: 'Dokumen mana yang perlu ditandatangani?',
+    pickTitle: 'Mulai dari berkas PDF Anda',
     pickMessage:
       'Pilih PDF maksimal 20 MB tanpa kata sandi. Berkas tetap di perangkat ini sampai Anda mengirimnya.',
     pick: 'Pilih PDF',
@@ -41,8 +41,8 @@ export const wizard: typeof english = {
     noMatchTitle: 'Tidak ada yang cocok',
     noMatch: 'Coba nama atau email lain, atau daftarkan orangnya.',
     register: 'Daftarkan penanda tangan',
-    chosen: count => `Lanjutkan dengan ${count} orang`,
-    chooseSome: 'Pilih penanda tangan',
+    chosen: count => `Lanjut (${count} orang)`,
+    chooseSome: 'Pilih orangnya',
     add: 'Tambah penanda tangan',
     external: 'Lewat tautan email',
     pendingWarning: names =>

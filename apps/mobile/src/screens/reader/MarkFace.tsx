@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components';
+import { paper } from '@/theme';
 import { clamp } from './page-fit';
 
 interface MarkFaceProps {
@@ -68,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: 3,
     pointerEvents: 'none'
   },
-  words: { maxWidth: '100%', paddingHorizontal: 2 }
+  // The words have their own ground, so that they read over the page's text.
+  words: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 2, backgroundColor: paper.veil }
 });

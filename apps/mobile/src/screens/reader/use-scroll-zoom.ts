@@ -4,7 +4,10 @@ import type { FlatList, ScrollView } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createStore } from '@/api/store';
 import { clamp, MAX_ZOOM, type PageRow } from './page-fit';
+
+type Axis = 'x' | 'y';
 
 /**
  * Zoom for a list that scrolls down inside a view that scrolls across. A pinch only stretches the
@@ -13,8 +16,9 @@ import { clamp, MAX_ZOOM, type PageRow } from './page-fit';
 export function useScrollZoom(room: PageSize) {
   const down = useRef<FlatList<PageRow>>(null);
   const across = useRef<ScrollView>(null);
-  const scrolled = useRef({ x: 0, y: 0 });
-  const destination = useRef<{ x?: number; y?: number }>({});
+  // Neither is drawn, so neither is state.
+  const [scrolled] = useState(() => ({ x: createStore(0), y: createStore(0) }));
+  const [destination] = useState(() => new Map<Axis, number>());
   const [zoom, setZoom] = useState(1);
   const [pinching, setPinching] = useState(false);
   const stretch = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -22,10 +26,8 @@ export function useScrollZoom(room: PageSize) {
   function zoomTo(next: number, x = room.width / 2, y = room.height / 2) {
     const ratio = next / zoom;
     if (ratio !== 1) {
-      destination.current = {
-        x: (scrolled.current.x + x) * ratio - x,
-        y: (scrolled.current.y + y) * ratio - y
-      };
+      destination.set('x', (scrolled.x.get() + x) * ratio - x);
+      destination.set('y', (scrolled.y.get() + y) * ratio - y);
     }
     setZoom(next);
     stretch.set({ scale: 1, x, y });
@@ -59,16 +61,16 @@ export function useScrollZoom(room: PageSize) {
   });
 
   // A view cannot scroll to a place until its content has grown to hold it.
-  function arrive(axis: 'x' | 'y') {
-    const offset = destination.current[axis];
-    if (offset === undefined) return;
-    destination.current[axis] = undefined;
-    scrolled.current[axis] = Math.max(0, offset);
-    if (axis === 'x') across.current?.scrollTo({ x: scrolled.current.x, animated: false });
-    else down.current?.scrollToOffset({ offset: scrolled.current.y, animated: false });
+  function arrive(axis: Axis) {
+    const wanted = destination.get(axis);
+    if (wanted === undefined) return;
+    destination.delete(axis);
+    const offset = Math.max(0, wanted);
+    if (axis === 'x') across.current?.scrollTo({ x: offset, animated: false });
+    else down.current?.scrollToOffset({ offset, animated: false });
   }
 
-  const noteScroll = (axis: 'x' | 'y', offset: number) => void (scrolled.current[axis] = offset);
+  const noteScroll = (axis: Axis, offset: number) => scrolled[axis].set(offset);
 
   return {
     zoom,

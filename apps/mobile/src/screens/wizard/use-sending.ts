@@ -1,7 +1,8 @@
 import type { DocumentDetail } from '@esign/domain';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ApiFailure, refreshCompanyData, refusalOf, useCompanyQuery } from '@/api';
 import { adoptDocument, refreshDocuments } from '@/api/documents';
 import { findSentDocument, sendDocument } from '@/api/send-document';
@@ -15,10 +16,9 @@ const ASK_AGAIN_MS = 10_000;
 /** Stands for a try that the server knows of and this draft does not. */
 const UNKNOWN_TRY = 'unknown';
 
-/** After any other failure the server may have made the document all the same. */
+/** After silence or a server's own fault, the document may have been made all the same. */
 const madeNothing = (error: unknown) =>
-  !(error instanceof ApiFailure) ||
-  (error.kind === 'refused' && error.code !== undefined && error.code !== 'internal_error');
+  !(error instanceof ApiFailure) || (error.status ?? 500) < 500 || error.code === 'storage_full';
 
 export type Sending = ReturnType<typeof useSending>;
 
@@ -31,7 +31,6 @@ export function useSending(
   const [progress] = useState(() => createStore(0));
   const [isSending, setSending] = useState(false);
   const [error, setError] = useState<unknown>();
-  const [sentId, setSentId] = useState<string>();
   const transfer = useRef<AbortController>(undefined);
 
   const { data: found } = useCompanyQuery(
@@ -45,18 +44,19 @@ export function useSending(
   );
   const wasEditedSince = Boolean(found) && draft.unanswered !== fingerprintOf(draft, timeZone);
 
-  async function conclude(document: DocumentDetail) {
-    // A draft that cannot be deleted is harmless: sending it again finds this same document.
-    await discard().catch(() => undefined);
-    await adoptDocument(document);
-    void refreshDocuments();
-    setSentId(document.id);
-  }
+  const { mutate: conclude, data: sentId } = useMutation({
+    async mutationFn(document: DocumentDetail) {
+      // A draft that cannot be deleted is harmless: sending it again finds this same document.
+      await discard().catch(() => undefined);
+      await adoptDocument(document);
+      void refreshDocuments();
+      return document.id;
+    }
+  });
 
-  const concludeFound = useEffectEvent(conclude);
   useEffect(() => {
-    if (found && !wasEditedSince) void concludeFound(found);
-  }, [found, wasEditedSince]);
+    if (found && !wasEditedSince) conclude(found);
+  }, [found, wasEditedSince, conclude]);
 
   // As an effect, so that a send that ends after the user has left takes them nowhere.
   useEffect(() => {
@@ -78,7 +78,7 @@ export function useSending(
       await whenSaved();
       const { signal } = transfer.current;
       const data = requestOf(dated, timeZone);
-      await conclude(
+      conclude(
         await sendDocument({
           key: draft.sendKey,
           data,
@@ -99,9 +99,10 @@ export function useSending(
       edit(current => ({ ...current, unanswered: UNKNOWN_TRY }));
       return;
     }
-    if (!madeNothing(failure)) return;
+    // With no answer, or after Stop, all that can be said is that the outcome is unknown.
+    if (failure instanceof ApiFailure && failure.kind !== 'refused') return;
     haptics.fail();
-    edit(current => ({ ...current, unanswered: earlierTry }));
+    if (madeNothing(failure)) edit(current => ({ ...current, unanswered: earlierTry }));
     if (refusalOf(failure, 'stamp_quota_exceeded')) void refreshCompanyData('stamp-quota');
     const fields = refusalOf(failure)?.fields;
     if (fields) onRefused(fields);
@@ -119,7 +120,7 @@ export function useSending(
     superseded:
       found && wasEditedSince
         ? {
-            open: () => void conclude(found),
+            open: () => conclude(found),
             keepChanges: () =>
               edit(current => ({ ...current, sendKey: randomUUID(), unanswered: null }))
           }

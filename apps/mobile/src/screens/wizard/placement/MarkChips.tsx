@@ -10,7 +10,8 @@ interface MarkChipsProps {
   marks: Mark[];
   lookOf: (mark: Mark) => MarkLook;
   selectedId: string | undefined;
-  showsPages: boolean;
+  /** The page that is showing. Marks on any other say where they are. */
+  page: number;
   onChoose: (mark: Mark) => void;
   onAddStamp: () => void;
 }
@@ -20,7 +21,7 @@ export function MarkChips({
   marks,
   lookOf,
   selectedId,
-  showsPages,
+  page,
   onChoose,
   onAddStamp
 }: MarkChipsProps) {
@@ -32,24 +33,29 @@ export function MarkChips({
 
   function show(id: string | undefined) {
     const x = id === undefined ? undefined : offsets.current.get(id);
-    if (x !== undefined) scroller.current?.scrollTo({ x: Math.max(0, x - gap.xl) });
+    if (x !== undefined) scroller.current?.scrollTo({ x: Math.max(0, x - gap.lg) });
   }
   useEffect(() => show(selectedId), [selectedId]);
 
   return (
     <View style={styles.bar}>
-      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+      >
         <View role="radiogroup" aria-label={t.fields} style={styles.line}>
           {marks.map(mark => {
-            const { name, spoken, icon = 'create-outline', ink } = lookOf(mark);
+            const { shortName, spoken, icon = 'create-outline', ink } = lookOf(mark);
             const chosen = mark.id === selectedId;
-            const page = t.shortPage(mark.box.page);
+            const elsewhere = mark.box.page === page ? undefined : t.shortPage(mark.box.page);
             return (
               <Tappable
                 key={mark.id}
                 role="radio"
                 aria-checked={chosen}
-                aria-label={showsPages ? `${spoken} ${page}` : spoken}
+                aria-label={elsewhere ? `${spoken} ${elsewhere}` : spoken}
                 onPress={() => onChoose(mark)}
                 onLayout={({ nativeEvent }) => {
                   offsets.current.set(mark.id, nativeEvent.layout.x);
@@ -67,11 +73,11 @@ export function MarkChips({
                     numberOfLines={1}
                     style={styles.name}
                   >
-                    {name}
+                    {shortName}
                   </Text>
-                  {showsPages && (
+                  {elsewhere && (
                     <Text variant="caption" tone={chosen ? 'onSolid' : 'muted'}>
-                      {page}
+                      {elsewhere}
                     </Text>
                   )}
                 </View>
@@ -94,6 +100,7 @@ export function MarkChips({
 
 const useStyles = defineStyles(palette => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingRight: gap.lg },
+  scroller: { borderTopRightRadius: size.target / 2, borderBottomRightRadius: size.target / 2 },
   line: { flexDirection: 'row', gap: gap.sm, paddingLeft: gap.lg },
   target: { minHeight: size.target, paddingVertical: 4 },
   chip: {

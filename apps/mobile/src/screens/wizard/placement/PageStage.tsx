@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { PdfPage } from '@/screens/reader/PdfPage';
+import { gap } from '@/theme';
 import type { FileKey } from '@/types/files';
 import type { useStage } from './use-stage';
 
@@ -38,6 +39,6 @@ export function PageStage({ file, page, camera, children }: PageStageProps) {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, minHeight: 120, overflow: 'hidden' },
+  window: { flex: 1, minHeight: 120, marginVertical: gap.xs, overflow: 'hidden' },
   page: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' }
 });

@@ -1,7 +1,7 @@
 import type { Box, PageSize } from '@esign/domain';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -31,6 +31,8 @@ interface PlacedMarkProps extends MarkLook {
   /** The zoom once a pinch has ended, which sizes the lettering. */
   zoom: number;
   view: SharedValue<Viewpoint>;
+  /** Must wait for the mark, or a quick flick would move the page instead. */
+  pagePan: GestureType;
   onSelect: (id: string) => void;
   /** Returns where the mark ended up. */
   onAdjust: (id: string, adjust: Adjustment) => Box | undefined;
@@ -54,6 +56,7 @@ export const PlacedMark = memo(function PlacedMark(props: PlacedMarkProps) {
   const drag = (resizes: boolean) =>
     Gesture.Pan()
       .withTestId(`${resizes ? 'resize' : 'move'}-${id}`)
+      .blocksExternalGesture(props.pagePan)
       .maxPointers(1)
       .minDistance(2)
       .onBegin(({ absoluteX, absoluteY }) => {

@@ -104,7 +104,7 @@ export function PlacementEditor({
         marks={marks}
         lookOf={lookOf}
         selectedId={selectedId}
-        showsPages={pageCount > 1}
+        page={page}
         onChoose={choose}
         onAddStamp={addStamp}
       />
@@ -121,6 +121,7 @@ export function PlacementEditor({
             fit={camera.stage.fit}
             zoom={camera.zoom}
             view={camera.view}
+            pagePan={camera.pan}
             onSelect={setSelectedId}
             onAdjust={adjust}
           />
@@ -163,7 +164,7 @@ export function PlacementEditor({
 const styles = StyleSheet.create({
   // One height whatever it holds, so that the page does not jump under a finger that selects a mark.
   tools: {
-    height: size.target,
+    minHeight: size.target,
     justifyContent: 'center',
     marginTop: gap.sm,
     paddingHorizontal: gap.lg

@@ -5,8 +5,9 @@ import type { Draft } from '../drafts/draft';
 import type { Mark } from './marks';
 
 export interface MarkLook {
-  /** What it is called beside the page. */
   name: string;
+  /** For its chip, where a first name does unless two signers share it. */
+  shortName: string;
   /** What a screen reader calls it. */
   spoken: string;
   icon?: IconName;
@@ -14,17 +15,28 @@ export interface MarkLook {
   wash: string;
 }
 
+/** Runs past an initial or a title, as in "I Made" or "Dr. Ani". */
+const firstName = (fullName: string) => /^.*?\p{L}{3,}(?= |$)/u.exec(fullName)?.[0] ?? fullName;
+
 export function useMarkLook(signers: Draft['signers']) {
   const t = useStrings().wizard.placement;
   return ({ kind, position }: Mark): MarkLook => {
     if (kind === 'signature') {
       const name = signers[position]?.fullName ?? '';
-      return { name, spoken: t.signatureOf(name), ...signerColour(position) };
+      const isShared =
+        signers.filter(other => firstName(other.fullName) === firstName(name)).length > 1;
+      return {
+        name,
+        shortName: isShared ? name : firstName(name),
+        spoken: t.signatureOf(name),
+        ...signerColour(position)
+      };
     }
     const name = kind === 'qr' ? t.qr : t.stampNumber(position + 1);
+    const names = { name, shortName: name, spoken: name };
     return kind === 'qr'
-      ? { name, spoken: name, icon: 'qr-code-outline', ink: paper.qr, wash: paper.qrWash }
-      : { name, spoken: name, icon: 'ribbon-outline', ink: paper.stamp, wash: paper.stampWash };
+      ? { ...names, icon: 'qr-code-outline', ink: paper.qr, wash: paper.qrWash }
+      : { ...names, icon: 'ribbon-outline', ink: paper.stamp, wash: paper.stampWash };
   };
 }
 

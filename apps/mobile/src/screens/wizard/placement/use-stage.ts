@@ -25,24 +25,30 @@ export function useStage(pageSize: PageSize, focus: Box | undefined) {
 
   const reveal = (box: Box) => view.set(revealing(box, view.get(), stage));
 
-  function zoomTo(wanted: number, x: number, y: number) {
-    view.set(zoomedAbout(view.get(), wanted, x, y, stage));
+  // One write each: a shared value that is read right after a write may still give the old one.
+  function zoomTo(wanted: number, x: number, y: number, keepInSight?: Box) {
+    const zoomed = zoomedAbout(view.get(), wanted, x, y, stage);
+    view.set(keepInSight ? revealing(keepInSight, zoomed, stage) : zoomed);
     setZoom(wanted);
   }
 
   function zoomOnFocus(wanted: number) {
     const whole = { left: 0, top: 0, ...room };
     const { left, top, width, height } = focus ? onScreen(focus, view.get(), stage.fit) : whole;
-    zoomTo(wanted, left + width / 2, top + height / 2);
-    if (focus) reveal(focus);
+    zoomTo(wanted, left + width / 2, top + height / 2, focus);
   }
 
-  const pan = Gesture.Pan()
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      const now = view.get();
-      view.set(settled({ ...now, x: now.x + changeX, y: now.y + changeY }, stage));
-    });
+  // Kept the same between renders, because each mark refers to it.
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .averageTouches(true)
+        .onChange(({ changeX, changeY }) => {
+          const now = view.get();
+          view.set(settled({ ...now, x: now.x + changeX, y: now.y + changeY }, stage));
+        }),
+    [stage, view]
+  );
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) =>
       view.set(zoomedAbout(view.get(), view.get().zoom * scaleChange, focalX, focalY, stage))
@@ -60,6 +66,7 @@ export function useStage(pageSize: PageSize, focus: Box | undefined) {
     zoomOnFocus,
     reveal,
     onLayout,
+    pan,
     gesture: Gesture.Simultaneous(pan, pinch, doubleTap)
   };
 }

@@ -20,7 +20,7 @@ export function ExpiryCard({ wizard: { draft, edit, problems } }: { wizard: Wiza
   const city = timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
 
   const tooLate = day > range.last ? fieldMessage('expiry_out_of_range', language) : undefined;
-  const problem = day < range.first ? t.staleDay : (tooLate ?? problems.expiresAt);
+  const problem = day < range.first ? t.staleDay : (tooLate ?? Object.values(problems)[0]);
 
   return (
     <>

@@ -1,10 +1,12 @@
 import { errorMessage, LIMITS } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
+import { useWindowDimensions } from 'react-native';
 import { Button, Card, EmptyState, Notice, Text, TextField } from '@/components';
 import { files } from '@/device/files';
 import { haptics } from '@/device/haptics';
 import { pickPdf } from '@/device/pdf-picker';
 import { useLanguage, useStrings } from '@/lang';
+import { clamp } from '@/screens/reader/page-fit';
 import type { Draft, DraftFile } from '../drafts/draft';
 import { takeIn, titleFromFileName } from '../file-intake';
 import { FileCover, useFileFacts } from '../FileCover';
@@ -86,9 +88,10 @@ export function FileStep({ wizard }: { wizard: Wizard }) {
 }
 
 function FileSummary({ file }: { file: DraftFile }) {
+  const { height } = useWindowDimensions();
   return (
     <>
-      <FileCover file={file} width={240} height={260} />
+      <FileCover file={file} width={240} height={clamp(height - 480, 96, 320)} />
       <Text variant="strong" centered>
         {file.name}
         <Text variant="caption" tone="muted">{`\n${useFileFacts(file)}`}</Text>
