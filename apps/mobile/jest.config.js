@@ -1,19 +1,18 @@
 const project = platform => {
-  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babel] = preset.transform['\\.[jt]sx?$'];
+  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
-    ...preset,
+    preset: `jest-expo/${platform}`,
     displayName: platform,
+    rootDir: __dirname,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/setup/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { ...preset.transform, '\\.[jt]sx?$': [transformer, babel] },
-    // These packages ship only as ES modules.
+    moduleNameMapper: { '^@/(.*)': '<rootDir>/src/$1', '^@assets/(.*)': '<rootDir>/assets/$1' },
+    // @noble ships only ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', '(?!(@noble|')
     ),
     setupFiles: [
-      ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/setup/native-modules.js'
     ],

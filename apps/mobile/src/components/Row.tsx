@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { defineStyles, usePalette } from './styles';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text, type Ink } from './Text';
+import { useLargeText } from './use-large-text';
 
 export interface RowProps extends Omit<TappableProps, 'children' | 'onPress' | 'ref'> {
   title: string;
@@ -26,10 +27,11 @@ export function Row(props: RowProps) {
   const { title, subtitle, value, icon, leading, trailing, children, ...rest } = props;
   const { tone, strong, onPress, style, ...pressable } = rest;
   const styles = useStyles();
+  const largeText = useLargeText();
   const spoken = pressable['aria-label'];
   const content = (
     <>
-      {icon ? <Icon name={icon} tone={tone} /> : leading}
+      {icon ? !largeText && <Icon name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text variant={strong ? 'strong' : 'body'} tone={pressable.disabled ? 'muted' : tone}>
           {title}

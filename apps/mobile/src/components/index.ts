@@ -24,3 +24,4 @@ export { defineStyles, usePalette } from './styles';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
+export { useLargeText } from './use-large-text';

@@ -2,7 +2,16 @@ import type { Member } from '@esign/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useMembers } from '@/api/members';
-import { Avatar, Button, Notice, PagedList, Row, Screen, StatusPill } from '@/components';
+import {
+  Avatar,
+  Button,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  StatusPill,
+  useLargeText
+} from '@/components';
 import { useUser } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
@@ -54,6 +63,7 @@ export function MembersScreen() {
 
 function MemberRow({ member, onPress }: { member: Member; onPress: () => void }) {
   const t = useStrings();
+  const largeText = useLargeText();
   const isMe = useUser().email === member.email;
   const name = member.fullName ?? member.email;
   const invited = member.status === 'invited';
@@ -62,7 +72,7 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
       strong
       title={isMe ? t.members.you(name) : name}
       subtitle={member.fullName ? member.email : undefined}
-      leading={<Avatar name={name} tone={invited ? 'neutral' : 'info'} />}
+      leading={!largeText && <Avatar name={name} tone={invited ? 'neutral' : 'info'} />}
       onPress={onPress}
     >
       <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs, paddingTop: gap.xs }}>
