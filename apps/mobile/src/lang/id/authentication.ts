@@ -22,7 +22,7 @@ export const authentication: typeof english = {
   paste: 'Tempel',
   nothingToPaste: 'Tidak ada kode untuk ditempel. Salin dari email, atau ketik kodenya.',
   resend: 'Kirim kode baru',
-  resendIn: seconds => `Kode baru dalam ${seconds} dtk`,
+  resendIn: seconds => `Kode baru: ${seconds} dtk`,
   spent: 'Kode ini sudah kedaluwarsa atau percobaannya habis. Minta kode baru.',
   tooSoonTitle: 'Tunggu sebentar',
   tooSoon: seconds =>

@@ -31,14 +31,16 @@ export function useMailedCode({ scope, send, verify }: CodeErrand) {
     onSuccess: challenge => {
       checking.reset();
       setCode(rememberCode(scope, challenge));
-    }
+    },
+    // A send from just before the sheet was reopened may have got through meanwhile.
+    onError: () => setCode(usableCode(scope))
   });
 
   const { mutate: sendCode, error: sendError } = sending;
   const waitUntil = useMemo(() => {
-    const tooSoon = refusalOf(sendError, 'otp_too_soon');
+    const tooSoon = code ? undefined : refusalOf(sendError, 'otp_too_soon');
     return tooSoon && nextChance(tooSoon.resendAt);
-  }, [sendError]);
+  }, [code, sendError]);
 
   const secondsToWait = useSecondsUntil(waitUntil);
   const isDue = waitUntil ? secondsToWait === 0 : !code && sending.isIdle;
@@ -60,8 +62,11 @@ export function useMailedCode({ scope, send, verify }: CodeErrand) {
     checkError: checking.error,
     resend: () => sendCode(),
     /** Never rejects: a failure shows as `checkError`. */
-    check: (digits: string) =>
-      code && checking.mutateAsync({ challengeId: code.challengeId, digits }).catch(() => undefined)
+    check: async (digits: string) => {
+      if (!code) return;
+      sending.reset();
+      await checking.mutateAsync({ challengeId: code.challengeId, digits }).catch(() => undefined);
+    }
   };
 }
 

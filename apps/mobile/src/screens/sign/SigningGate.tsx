@@ -4,7 +4,7 @@ import { useCertificate } from '@/api/certificate';
 import { Button, EmptyState, goBack, PendingState, Screen } from '@/components';
 import { isRooted } from '@/device/rooted';
 import { useStrings } from '@/lang';
-import { CertificateView } from '../certificate/CertificateView';
+import { CertificateScreen } from '../certificate/CertificateScreen';
 
 const DetourContext = createContext(() => {});
 
@@ -28,7 +28,7 @@ function CertificateCheck({ children }: { children: ReactNode }) {
 
   if (way === 'open')
     return <DetourContext value={() => setWay('detour')}>{children}</DetourContext>;
-  if (way === 'detour') return <CertificateView onContinue={() => setWay('open')} />;
+  if (way === 'detour') return <CertificateScreen onContinue={() => setWay('open')} />;
   return (
     <Screen>
       <PendingState query={query} />
