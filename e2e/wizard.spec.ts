@@ -99,7 +99,7 @@ test('a box lands within 2 pt of where it was dragged, on rotated, cropped and m
     if (number === 2) {
       await page.getByRole('radio', { name: DEWI }).click();
       await press(page, 'Previous page');
-      await press(page, 'Move it to page 2');
+      await press(page, 'Move it here');
     }
     await expect(page.getByTestId(`pdf-page-${number}`).locator('canvas')).toBeVisible();
     const shown = inkOf(await drawnPage(page));
@@ -216,6 +216,12 @@ test('step 1 gives each corpus file the verdict in its manifest, and draws those
     if (verdict === 'accept' || (verdict === 'either' && (await refusal.count()) === 0)) {
       await expect(page.getByText(new RegExp(`${name}\\s+${pages} pages? `))).toBeVisible();
       await expect(sheet(page), name).toBeVisible();
+      // The frame has the parser's idea of the page, and the canvas the renderer's.
+      const stretch = await sheet(page).evaluate(
+        ({ width, height, clientWidth, clientHeight }: HTMLCanvasElement) =>
+          (width / height) * (clientHeight / clientWidth)
+      );
+      expect(stretch, name).toBeCloseTo(1, 1);
     } else {
       await expect(refusal, name).toContainText(
         verdict === 'refuse-encrypted' ? 'is encrypted' : 'is certified'

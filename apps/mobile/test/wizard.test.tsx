@@ -117,9 +117,11 @@ describe('filling in the wizard', () => {
     await fillIn('Email address', 'tax@x.test');
     await press('Next');
 
+    await press('QR code p. 1', 'radio');
+    await press('Go to page 1');
+    await press('Next page');
     await press(/Signature of Citra Dewi/, 'radio');
-    await press('Previous page');
-    await press('Move it to page 2');
+    await press('Move it here');
     await press('Add stamp');
     await press('Add stamp');
     await press('Remove stamp');
@@ -366,6 +368,23 @@ describe('a sent document', () => {
       source: { uri: expect.stringMatching(/^file:/) }
     });
     expect(network.calls('GET /documents/:id/file')).toHaveLength(1);
+  });
+
+  test('shows where each field stands, and draws a signature itself only where the renderer may not', async () => {
+    const eka = await server.seed.member(companyId, { email: 'eka@x.test', role: 'signer' });
+    const signerIds = [await addSigner('Eka Putri', { withCertificate: true }), ani];
+    const { id } = await server.seed.document(admin, { signerIds, order: 'serial' });
+    await startApp({ as: 'eka@x.test', url: `/documents/${id}/read` });
+    await screen.findByLabelText('Page 1 of 1. Eka Putri: You sign here. Ani Wijaya: Waiting');
+
+    await server.seed.sign(eka, id);
+    await server.seed.cancel(admin, id);
+    await restart();
+    await screen.findByLabelText(/Eka Putri: Signed .+ Ani Wijaya: Not signed/);
+    const drawn = screen.UNSAFE_getAllByType(MarkFace).map(({ props }) => props.name);
+    expect(drawn).toEqual(Platform.OS === 'android' ? ['Eka Putri', 'Ani Wijaya'] : ['Ani Wijaya']);
+    await waitFor(() => expect(network.calls('GET /documents/:id/file')).toHaveLength(2));
+    await waitFor(() => expect(filesIn(Paths.cache, 'downloads')).toHaveLength(1));
   });
 
   test('is shared under its title, and signing out leaves no file behind', async () => {

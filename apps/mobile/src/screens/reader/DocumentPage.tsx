@@ -41,8 +41,7 @@ function useFields({ document, page, size }: DocumentPageProps): Field[] {
           }
         ];
       const isMyTurn = open && isMine && state === 'ready';
-      const standing =
-        isOpen || state === 'rejected' ? reader.fieldStates[state] : reader.notSigned;
+      const standing = open || state === 'rejected' ? reader.fieldStates[state] : reader.notSigned;
       return [
         { ...field, inFile: false, dashed: !isMyTurn, note: isMyTurn ? reader.signHere : standing }
       ];

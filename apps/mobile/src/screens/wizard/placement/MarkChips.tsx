@@ -12,7 +12,7 @@ interface MarkChipsProps {
   selectedId: string | undefined;
   /** The page that is showing. Marks on any other say where they are. */
   page: number;
-  onChoose: (mark: Mark) => void;
+  onChoose: (id: string) => void;
   onAddStamp: () => void;
 }
 
@@ -56,7 +56,7 @@ export function MarkChips({
                 role="radio"
                 aria-checked={chosen}
                 aria-label={elsewhere ? `${spoken} ${elsewhere}` : spoken}
-                onPress={() => onChoose(mark)}
+                onPress={() => onChoose(mark.id)}
                 onLayout={({ nativeEvent }) => {
                   offsets.current.set(mark.id, nativeEvent.layout.x);
                   if (chosen) show(mark.id);

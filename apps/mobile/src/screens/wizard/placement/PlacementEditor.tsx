@@ -1,4 +1,4 @@
-import { fieldMessage, LIMITS, type PageSize } from '@esign/domain';
+import { fieldMessage, LIMITS, type Box, type PageSize } from '@esign/domain';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components';
@@ -71,11 +71,15 @@ export function PlacementEditor({
     [edit, onRefusal]
   );
 
-  function choose({ id, box }: Pick<Mark, 'id' | 'box'>) {
+  function choose(id: string) {
     haptics.select();
     setSelectedId(id);
-    onPage(box.page);
     setReveals(count => count + 1);
+  }
+
+  function turnTo(id: string, box: Box) {
+    onPage(box.page);
+    choose(id);
   }
 
   function adjustByButton(mark: Mark, adjustment: Adjustment) {
@@ -87,7 +91,7 @@ export function PlacementEditor({
   function addStamp() {
     const position = draft.stamps.length;
     const box = edit(current => withStamp(current, page)).stamps[position];
-    if (box) choose({ id: stampId(position), box });
+    if (box) turnTo(stampId(position), box);
     else
       onRefusal(position >= LIMITS.stamps ? fieldMessage('too_many_stamps', language) : t.noRoom);
   }
@@ -148,13 +152,22 @@ export function PlacementEditor({
             onRemove={() => removeStamp(selected)}
           />
         ) : (
-          <Button
-            compact
-            variant="tinted"
-            icon="enter-outline"
-            label={t.bringHere(page)}
-            onPress={() => adjustByButton(selected, broughtToPage(page))}
-          />
+          <View style={styles.choices}>
+            <Button
+              compact
+              variant="tinted"
+              label={t.bringHere}
+              onPress={() => adjustByButton(selected, broughtToPage(page))}
+              style={styles.choice}
+            />
+            <Button
+              compact
+              variant="tinted"
+              label={t.showOn(selected.box.page)}
+              onPress={() => turnTo(selected.id, selected.box)}
+              style={styles.choice}
+            />
+          </View>
         )}
       </View>
     </>
@@ -162,6 +175,8 @@ export function PlacementEditor({
 }
 
 const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', gap: gap.sm },
+  choice: { flexGrow: 1, flexShrink: 1 },
   // One height whatever it holds, so that the page does not jump under a finger that selects a mark.
   tools: {
     minHeight: size.target,
