@@ -11,7 +11,7 @@ const FILES = [
   'onnxruntime-web/ort-wasm-simd-threaded.wasm'
 ];
 
-/** Puts the four models and their runtime beside the bundle: 24 MB, of packages that weigh 200. */
+/** Puts the four models and their runtime beside the bundle: 23 MB, of packages that weigh 190. */
 export function copyFaceModels(outdir) {
   const folder = join(outdir, 'faces');
   const { resolve } = createRequire(import.meta.url);

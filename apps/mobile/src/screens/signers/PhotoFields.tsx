@@ -31,6 +31,7 @@ export function PhotoFields({ photos, problems, disabled, onTaken }: PhotoFields
 
   return (
     <>
+      {camera.isDenied && <CameraDenied />}
       <Card heading={t.photosHeading} footnote={t.photosNote} inset="badge">
         {SIGNER_PHOTOS.map(photo => (
           <Row
@@ -55,7 +56,6 @@ export function PhotoFields({ photos, problems, disabled, onTaken }: PhotoFields
           </Row>
         ))}
       </Card>
-      {camera.isDenied && <CameraDenied />}
       {taking && (
         <CameraSheet
           photo={taking}

@@ -6,12 +6,14 @@ import { describeFace, likeness, liveness } from './read-face';
 
 // docs/identity.md gives the measurements behind these.
 export const MIN_LIVENESS = 0.4;
-export const MIN_LIKENESS = 0.35;
+export const MIN_LIKENESS = 0.4;
 const MIN_FACE_PIXELS = 64;
 /** Against the largest face. Anything smaller is a passer-by, a poster or a card held up. */
 const SECOND_FACE_SHARE = 0.45;
 /** The detector finds a face that lies on its side too, but is less sure of it. */
 const SURE = 0.9997;
+/** Below this, a second face is more likely a blur in the background. */
+const FAIRLY_SURE = 0.95;
 const TURNS = [0, 1, 3, 2];
 
 export interface Comparison {
@@ -33,7 +35,7 @@ export async function selfieFaces(models: Models, selfie: Raster): Promise<Face[
     if (best.length === 0 || certainty(faces) > Math.max(certainty(best), SURE)) best = faces;
     if (turn === 0 && certainty(best) >= SURE) break;
   }
-  return largestFirst(best);
+  return largestFirst(best.filter((face, rank) => rank === 0 || face.confidence >= FAIRLY_SURE));
 }
 
 /** The card's portrait may be small and any way up. Of each way, only the largest face counts. */
