@@ -14,5 +14,6 @@ export function nextCertificateStep(
 ): 'verify' | 'request' | 'renew' | undefined {
   if (!signer || signer.verification === 'rejected') return 'verify';
   if (state === 'none' || state === 'revoked') return 'request';
+  if (state === 'expired') return 'renew';
   return validTo !== null && isDueForRenewal(validTo, now) ? 'renew' : undefined;
 }
