@@ -52,7 +52,7 @@ export const bulk = {
   final: 'Retrying will not help.',
   retry: 'Retry',
   retryOne: (title: string) => `Retry ${title}`,
-  retryAll: (count: number) => `Retry all ${count}`,
+  retryAll: (count: number) => `Retry ${documents(count)}`,
   whatNow: 'What can I do?',
   signMore: 'Sign more documents',
 

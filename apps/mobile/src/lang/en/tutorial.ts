@@ -23,8 +23,7 @@ export const tutorial = {
     limit: (limit: number) => `With a longer list, Select all takes the first ${limit}.`,
     hint: 'Select all ticks every row that you can sign.',
     more: 'Tick at least three to make it worth a batch.',
-    notYourTurn: (name: string) =>
-      `${name} signs that one before you. You can tick it once it is your turn.`,
+    notYourTurn: (name: string) => `${name} signs that one first. Then it will be your turn.`,
     outcome: (count: number) => `${count} selected. The row that is not your turn stays out.`
   },
   review: {

@@ -16,7 +16,7 @@ export const bulk: typeof english = {
   closePreview: 'Tutup pratinjau',
   previous: 'Dokumen sebelumnya',
   following: 'Dokumen berikutnya',
-  include: 'Ikut ditandatangani',
+  include: 'Sertakan dokumen ini',
   sign: count => `Tanda tangani ${count} dokumen`,
   selectFirst: 'Pilih dokumen dahulu',
   emptyTitle: 'Tidak ada yang perlu ditandatangani',
@@ -52,7 +52,7 @@ export const bulk: typeof english = {
   final: 'Mencoba lagi tidak akan membantu.',
   retry: 'Coba lagi',
   retryOne: title => `Coba lagi ${title}`,
-  retryAll: count => `Coba lagi semua (${count})`,
+  retryAll: count => `Coba lagi ${count} dokumen`,
   whatNow: 'Apa yang bisa dilakukan?',
   signMore: 'Tanda tangani dokumen lain',
 

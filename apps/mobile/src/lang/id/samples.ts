@@ -14,7 +14,7 @@ export const samples: typeof english = {
       inWords: 'Dua puluh enam juta rupiah'
     },
     freight: {
-      title: 'Faktur pengiriman',
+      title: 'Faktur ekspedisi',
       kind: 'Faktur',
       lines: ['Angkutan ke Surabaya', 'Gudang, per minggu'],
       inWords: 'Lima juta rupiah'

@@ -23,13 +23,12 @@ export const tutorial: typeof english = {
     limit: limit => `Jika daftarnya panjang, Pilih semua mengambil ${limit} dokumen teratas.`,
     hint: 'Pilih semua mencentang tiap dokumen yang bisa Anda tanda tangani.',
     more: 'Centang paling tidak tiga supaya terasa bedanya.',
-    notYourTurn: name =>
-      `${name} harus tanda tangan lebih dulu. Dokumen itu bisa dicentang saat giliran Anda tiba.`,
+    notYourTurn: name => `${name} tanda tangan lebih dulu. Setelah itu, baru giliran Anda.`,
     outcome: count => `${count} dipilih. Yang belum giliran Anda tidak ikut.`
   },
   review: {
     title: 'Baca dulu, baru tanda tangan',
-    instruction: 'Salah satu dari dua faktur ini keliru totalnya. Temukan, lalu hapus centangnya.',
+    instruction: 'Ada satu faktur yang keliru totalnya. Temukan, lalu hapus centangnya.',
     openHint: 'Ketuk ikon mata untuk melihat isi faktur.',
     addsUp: 'Yang ini sudah cocok. Periksa faktur berikutnya.',
     notAnInvoice: 'Yang ini aman. Tutup, lalu buka salah satu faktur.',
@@ -40,7 +39,7 @@ export const tutorial: typeof english = {
   },
   confirm: {
     title: 'Konfirmasi sekali saja',
-    instruction: 'Periksa perusahaan dan jumlahnya, lalu buktikan bahwa ini memang Anda.',
+    instruction: 'Periksa perusahaan dan jumlahnya, lalu konfirmasi identitas Anda.',
     confirmHint: 'Ketuk “Konfirmasi dan tanda tangani”. Tenang, ini hanya latihan.',
     simulated: 'Simulasi',
     prompt: method => `Konfirmasi dengan ${method}`,
@@ -52,8 +51,9 @@ export const tutorial: typeof english = {
     mail: 'Kode tanda tangan Anda',
     codeHint: 'Ketik enam angka dari email itu.',
     wrongCode: code => `Belum tepat, kodenya ${code}. Kode sungguhan boleh dicoba tiga kali.`,
-    confirmed: 'Terkonfirmasi',
-    covers: (count, minutes) => `Berlaku untuk ${count} dokumen selama ${minutes} menit.`,
+    confirmed: 'Beres',
+    covers: (count, minutes) =>
+      `Konfirmasi ini berlaku untuk ${count} dokumen selama ${minutes} menit.`,
     tryCode: 'Coba dengan kode',
     tryBiometrics: method => `Coba dengan ${method}`,
     outcome: 'Cukup sekali itu, sebanyak apa pun dokumennya.'
@@ -63,7 +63,7 @@ export const tutorial: typeof english = {
     instruction: 'Dokumen ditandatangani satu per satu. Jika ada yang gagal, sisanya jalan terus.',
     running: 'Tidak perlu mengetuk apa pun. Hasilnya muncul di tiap baris.',
     carryingOn: 'Ada yang gagal, tetapi prosesnya berlanjut.',
-    again: 'Lihat sekali lagi',
+    again: 'Putar ulang',
     outcome: 'Selesai. Berikutnya, kita urus yang gagal.'
   },
   recover: {

@@ -120,7 +120,12 @@ function RetryButton({ batch, document, needsConnection, onRetry }: BatchRowProp
 }
 
 const useStyles = defineStyles(() => ({
-  row: { minHeight: size.row, gap: gap.xs, paddingHorizontal: gap.lg, paddingVertical: gap.sm + 2 },
+  row: {
+    minHeight: size.row,
+    gap: gap.sm - 2,
+    paddingHorizontal: gap.lg,
+    paddingVertical: gap.sm + 2
+  },
   line: { flexDirection: 'row', gap: gap.md },
   mark: { width: MARK, height: MARK + gap.lg, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, gap: gap.xxs },
@@ -129,7 +134,7 @@ const useStyles = defineStyles(() => ({
     flexWrap: 'wrap',
     gap: gap.xs,
     paddingLeft: MARK,
-    paddingTop: gap.xs
+    paddingVertical: gap.xs
   },
   retry: { marginLeft: gap.md, maxWidth: '100%' }
 }));

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, defineStyles, IconBadge, ProgressBar, Text, type IconName } from '@/components';
 import { useStrings, type Strings } from '@/lang';
 import { gap, type Tone } from '@/theme';
@@ -35,6 +35,7 @@ function verdictOn(tally: BatchTally, t: Strings['bulk']): Verdict {
 export function BatchSummary({ batch, quiet }: { batch: Batch; quiet?: boolean }) {
   const styles = useStyles();
   const t = useStrings().bulk;
+  const { fontScale } = useWindowDimensions();
   const tally = useBatchTally(batch);
   const { icon, tone, title, detail } = verdictOn(tally, t);
   const settled = tone !== 'info';
@@ -44,8 +45,8 @@ export function BatchSummary({ batch, quiet }: { batch: Batch; quiet?: boolean }
     <Card padded>
       <View style={styles.top}>
         <IconBadge icon={icon} tone={tone} size={48} />
-        <View aria-live="polite" style={styles.words}>
-          <Text role="heading" variant="heading">
+        <View aria-live="polite" style={[styles.words, { flexBasis: 160 * fontScale }]}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
           {detail ? (
@@ -67,5 +68,5 @@ export function BatchSummary({ batch, quiet }: { batch: Batch; quiet?: boolean }
 
 const useStyles = defineStyles(() => ({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.md },
-  words: { flexGrow: 1, flexBasis: 160, gap: gap.xxs }
+  words: { flexGrow: 1, flexShrink: 1, gap: gap.xxs }
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Checkbox, defineStyles, RoundButton, Row, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
@@ -25,6 +25,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
   const { document, documents, selected, onToggle, onPreview, style, children } = props;
   const styles = useStyles();
   const t = useStrings().bulk;
+  const { fontScale } = useWindowDimensions();
   const place = documents.findIndex(({ id }) => id === document.id);
   const arrow = (neighbour: BulkDocument | undefined) => ({
     disabled: !neighbour,
@@ -35,10 +36,10 @@ export function PreviewPanel(props: PreviewPanelProps) {
     <View style={[styles.panel, style]}>
       <View style={styles.top}>
         <View style={styles.grow}>
-          <Text role="heading" variant="strong" numberOfLines={3}>
+          <Text role="heading" variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {document.title}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
             {useByline(document)}
           </Text>
         </View>
@@ -49,7 +50,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
       </View>
       {children}
       <View style={styles.controls}>
-        <View style={styles.choice}>
+        <View style={[styles.choice, { flexBasis: 170 * fontScale }]}>
           {document.canSign || selected ? (
             <Checkbox
               label={t.include}
@@ -100,7 +101,7 @@ const useStyles = defineStyles(palette => ({
     borderRadius: corner.card,
     backgroundColor: palette.card
   },
-  choice: { flexGrow: 1, flexBasis: 180 },
+  choice: { flexGrow: 1, flexShrink: 1 },
   tick: { paddingRight: gap.sm },
   arrows: { flexDirection: 'row', paddingRight: gap.xs }
 }));

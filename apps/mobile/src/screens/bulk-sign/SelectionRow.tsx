@@ -6,6 +6,8 @@ import { corner, gap } from '@/theme';
 import type { BulkDocument } from './selection';
 import { Spotlight } from './Spotlight';
 
+const NO_BREAK = '\u00A0';
+
 interface SelectionRowProps {
   document: BulkDocument;
   selected: boolean;
@@ -15,7 +17,8 @@ interface SelectionRowProps {
 }
 
 export function useByline({ senderName, pageCount }: BulkDocument) {
-  return `${senderName} · ${useStrings().bulk.pages(pageCount)}`;
+  const pages = useStrings().bulk.pages(pageCount);
+  return `${senderName} · ${pages.replace(' ', NO_BREAK)}`;
 }
 
 export const SelectionRow = memo(function SelectionRow(props: SelectionRowProps) {

@@ -25,14 +25,18 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
   const { requestProof, biometricMethod, proofSheet } = useProofPrompt();
 
   const authenticate = useMutation({
-    mutationFn: async (how: { byCode: boolean }) => {
-      const proof = await requestProof(
+    mutationFn: ({ byCode }: { byCode: boolean }) =>
+      requestProof(
         chosen.map(({ id }) => id),
-        how
-      );
-      if (proof) onAuthenticated(chosen, proof);
-    }
+        { byCode }
+      )
   });
+
+  function confirm(how: { byCode: boolean }) {
+    setConfirming(false);
+    // Given here, `onSuccess` is not called for a user who has left the screen meanwhile.
+    authenticate.mutate(how, { onSuccess: proof => proof && onAuthenticated(chosen, proof) });
+  }
 
   const renderRow = useCallback(
     (document: BulkDocument) => {
@@ -98,10 +102,7 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
           needsConnection
           count={count}
           offersCode={biometricMethod !== null}
-          onConfirm={how => {
-            setConfirming(false);
-            authenticate.mutate(how);
-          }}
+          onConfirm={confirm}
         />
       </Sheet>
       {proofSheet}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDocumentList } from '@/api/documents';
 import type { PagedQuery } from '@/api/queries';
 import { haptics } from '@/device/haptics';
@@ -17,6 +17,14 @@ export function useSelection() {
   const toSign = useDocumentList({ status: 'to_sign' });
   const waiting = useDocumentList({ status: 'waiting' });
 
+  // A cached list may hold what was signed a moment ago, so it is shown only when offline.
+  const [fetched, setFetched] = useState(false);
+  const { refetch } = toSign;
+  useEffect(() => {
+    void refetch({ cancelRefetch: false }).then(() => setFetched(true));
+  }, [refetch]);
+  if (toSign.isPaused && !fetched) setFetched(true);
+
   const signable = useMemo(
     () => withSelected(toSign.items ?? [], selection),
     [toSign.items, selection]
@@ -28,8 +36,8 @@ export function useSelection() {
   }, [signable, toSign.hasMore, waiting.items]);
 
   const list: PagedQuery<BulkDocument> = {
-    ...(toSign.hasMore || !toSign.items ? toSign : { ...waiting, error: toSign.error }),
-    items: toSign.items && rows,
+    ...(toSign.hasMore || !toSign.items || !fetched ? toSign : { ...waiting, error: toSign.error }),
+    items: fetched ? toSign.items && rows : undefined,
     refetch: () => {
       void waiting.refetch();
       return toSign.refetch();

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { defineStyles, Icon, Tappable, Text, usePalette, type IconName } from '@/components';
 import { useStrings } from '@/lang';
@@ -29,6 +29,9 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
   const backgroundColor = usePalette().tones[tone].wash;
   useAnnouncement(useSlide().active && mood !== 'waiting' ? words : null);
 
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = onShowMe && mood !== 'waiting' && width / fontScale < 360;
+
   const settled = useSharedValue(1);
   useEffect(() => {
     settled.set(0);
@@ -38,9 +41,11 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
 
   return (
     <View style={[styles.bubble, { backgroundColor }]}>
-      <Animated.View style={nodding}>
-        <Icon name={icon} tone={tone} />
-      </Animated.View>
+      {!cramped && (
+        <Animated.View style={nodding}>
+          <Icon name={icon} tone={tone} />
+        </Animated.View>
+      )}
       <Text
         aria-live="polite"
         variant="label"
@@ -52,7 +57,7 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
       </Text>
       {onShowMe && (
         <Tappable onPress={onShowMe} style={styles.button}>
-          <Text variant="label" tone="accent" maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
+          <Text variant="label" tone="accent" maxFontSizeMultiplier={1.15}>
             {t.showMe}
           </Text>
         </Tappable>
@@ -71,7 +76,7 @@ const useStyles = defineStyles(palette => ({
     paddingLeft: gap.md + 2,
     borderRadius: corner.card
   },
-  words: { flex: 1, paddingVertical: gap.xs },
+  words: { flex: 1, minWidth: 0, paddingVertical: gap.xs, paddingRight: gap.xs },
   button: {
     minHeight: size.target,
     justifyContent: 'center',

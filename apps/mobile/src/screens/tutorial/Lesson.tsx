@@ -15,8 +15,16 @@ import { useReveal } from './use-reveal';
 /** Tells the screen whether the page in view is done. */
 export const SolvedContext = createContext<(solved: boolean) => void>(() => undefined);
 
-/** Whether the coach is hinting, for content that gives the answer away. */
-export const HintingContext = createContext(false);
+interface LessonState {
+  /** The coach is hinting, so the content may give the answer away. */
+  hinting: boolean;
+  reveal: (view: View | null) => void;
+}
+
+export const LessonContext = createContext<LessonState>({
+  hinting: false,
+  reveal: () => undefined
+});
 
 interface LessonProps {
   title: string;
@@ -66,8 +74,10 @@ export function Lesson(props: LessonProps) {
   }, [active, scene]);
 
   const on = active && cue ? cue.on : null;
-  const { scroller, content, onLit } = useReveal(hinting);
-  const beam = useMemo(() => ({ on, onLit }), [on, onLit]);
+  const { scroller, content, onInstructionLayout, reveal } = useReveal(scene);
+  // Scrolling to the control before the hint would take the instruction away unread.
+  const beam = useMemo(() => ({ on, onLit: hinting ? reveal : undefined }), [hinting, on, reveal]);
+  const lesson = useMemo(() => ({ hinting, reveal }), [hinting, reveal]);
 
   function advice(): Advice {
     if (remark) return { mood: 'explaining', words: remark };
@@ -80,9 +90,14 @@ export function Lesson(props: LessonProps) {
 
   return (
     <>
-      <ScrollView {...scroller} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+      <ScrollView
+        {...scroller}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.tall}
+      >
         <View ref={content} collapsable={false} style={[column, styles.content]}>
-          <View style={styles.words}>
+          <View onLayout={onInstructionLayout} style={styles.words}>
             <Parallax lag={70}>
               <View
                 ref={heading}
@@ -92,7 +107,7 @@ export function Lesson(props: LessonProps) {
                 tabIndex={-1}
                 style={styles.unringed}
               >
-                <Text variant="headline" maxFontSizeMultiplier={1.5}>
+                <Text variant="headline" maxFontSizeMultiplier={1.6}>
                   {title}
                 </Text>
               </View>
@@ -102,7 +117,7 @@ export function Lesson(props: LessonProps) {
             </Parallax>
           </View>
           <SpotlightContext value={beam}>
-            <HintingContext value={hinting}>{children}</HintingContext>
+            <LessonContext value={lesson}>{children}</LessonContext>
           </SpotlightContext>
         </View>
       </ScrollView>
@@ -116,8 +131,9 @@ export function Lesson(props: LessonProps) {
 const useStyles = defineStyles(() => ({
   // Without `pan-y` a browser takes sideways touches in a scroller for itself.
   scroller: { touchAction: 'pan-y', userSelect: 'none' },
+  tall: { flexGrow: 1 },
   content: { flexGrow: 1, gap: gap.md, paddingTop: gap.xs, paddingBottom: gap.md },
-  words: { gap: gap.xs, paddingHorizontal: gap.xs },
+  words: { gap: gap.xs, paddingHorizontal: gap.xs, paddingBottom: gap.xs },
   unringed: { outlineStyle: 'solid', outlineWidth: 0 },
   dock: { paddingTop: gap.xs }
 }));

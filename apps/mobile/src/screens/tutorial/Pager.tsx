@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -25,7 +33,7 @@ interface Slide {
 const SlideContext = createContext<Slide | null>(null);
 
 export function useSlide(): Slide {
-  const slide = useContext(SlideContext);
+  const slide = use(SlideContext);
   if (!slide) throw new Error('useSlide needs a Pager above it');
   return slide;
 }
@@ -42,6 +50,7 @@ interface PagerProps {
 export function Pager({ pages, page, width, position, onSwipe }: PagerProps) {
   const lastPage = pages.length - 1;
   const aim = useSharedValue(page);
+  const settledPage = useDeferredValue(page);
 
   useEffect(() => {
     if (aim.get() === page) return;
@@ -79,7 +88,12 @@ export function Pager({ pages, page, width, position, onSwipe }: PagerProps) {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View testID="tutorial-pager" collapsable={false} style={styles.window}>
         {pages.map((content, index) => (
-          <SlideFrame key={index} {...{ index, position, width }} active={index === page}>
+          <SlideFrame
+            key={index}
+            {...{ index, position, width }}
+            active={index === page}
+            wanted={index === page || Math.abs(index - settledPage) <= 1}
+          >
             {content}
           </SlideFrame>
         ))}
@@ -88,8 +102,16 @@ export function Pager({ pages, page, width, position, onSwipe }: PagerProps) {
   );
 }
 
-function SlideFrame(props: Slide & { width: number; children: ReactNode }) {
-  const { index, active, position, width, children } = props;
+interface SlideFrameProps extends Slide {
+  width: number;
+  /** In view or next to it. A page is built when it is first wanted, and then kept. */
+  wanted: boolean;
+  children: ReactNode;
+}
+
+function SlideFrame({ index, active, position, width, wanted, children }: SlideFrameProps) {
+  const [built, setBuilt] = useState(wanted);
+  if (wanted && !built) setBuilt(true);
   const slide = useMemo(() => ({ index, active, position }), [index, active, position]);
   const sliding = useAnimatedStyle(() => {
     const offset = index - position.get();
@@ -101,7 +123,7 @@ function SlideFrame(props: Slide & { width: number; children: ReactNode }) {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, sliding]}>
       <View {...hiding} style={styles.window}>
-        <SlideContext value={slide}>{children}</SlideContext>
+        <SlideContext value={slide}>{built && children}</SlideContext>
       </View>
     </Animated.View>
   );

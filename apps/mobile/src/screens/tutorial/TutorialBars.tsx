@@ -16,12 +16,7 @@ export function TopBar({ onSkip }: { onSkip: () => void }) {
     <View style={[column, styles.bar, styles.top]}>
       <View style={styles.label}>
         <Icon name="school-outline" tone="info" size={16} />
-        <Text
-          variant="micro"
-          tone="info"
-          maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
-          style={styles.shrink}
-        >
+        <Text variant="micro" tone="info" maxFontSizeMultiplier={1.15} style={styles.shrink}>
           {t.practice}
         </Text>
       </View>

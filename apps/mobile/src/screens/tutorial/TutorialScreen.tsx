@@ -72,10 +72,10 @@ function Walkthrough({ start }: { start: Progress }) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+    <KeyboardAvoidingView behavior="padding" style={styles.middle}>
       <View
         style={[
-          styles.ground,
+          styles.stage,
           { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap.md) }
         ]}
       >
@@ -92,5 +92,8 @@ function Walkthrough({ start }: { start: Progress }) {
 }
 
 const useStyles = defineStyles(palette => ({
-  ground: { flex: 1, backgroundColor: palette.ground }
+  ground: { flex: 1, backgroundColor: palette.ground },
+  middle: { flex: 1, justifyContent: 'center' },
+  // On a tall tablet, the coach would otherwise end up far from what it speaks of.
+  stage: { flex: 1, maxHeight: 1000 }
 }));

@@ -10,4 +10,4 @@ export const column: ViewStyle = {
 };
 
 /** The bars and the coach stay on screen, so their text stops growing before it fills it. */
-export const DOCKED_TEXT_SCALE = 1.4;
+export const DOCKED_TEXT_SCALE = 1.3;

@@ -24,14 +24,14 @@ export function useCoaching(cue: Cue | null, solved: boolean, active: boolean) {
   if (overdueMove && overdueMove !== move) setOverdueMove(null);
 
   const perform = useEffectEvent(() => cue?.perform());
-  const delay = MOVE_MS * (cue?.slow ? 2.5 : 1);
+  const patience = cue?.slow ? 2.5 : 1;
   useEffect(() => {
     if (!move) return;
     const timer = showing
-      ? setTimeout(() => perform(), delay)
-      : setTimeout(() => setOverdueMove(move), HINT_AFTER_MS);
+      ? setTimeout(() => perform(), MOVE_MS * patience)
+      : setTimeout(() => setOverdueMove(move), HINT_AFTER_MS * patience);
     return () => clearTimeout(timer);
-  }, [move, showing, delay]);
+  }, [move, showing, patience]);
 
   const wasSolved = useRef(solved);
   useEffect(() => {

@@ -1,11 +1,12 @@
 import { PROOF_MINUTES } from '@esign/domain';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
-import { Button, Card, Hero, Text } from '@/components';
+import { Keyboard, View } from 'react-native';
+import { Button, Card, defineStyles, Hero, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { useBiometricWording } from '@/screens/authentication/biometric-wording';
 import { useDeviceBiometrics } from '@/screens/authentication/use-device-biometrics';
 import { BatchConfirmation } from '@/screens/bulk-sign/BatchConfirmation';
+import { corner, gap } from '@/theme';
 import { Lesson } from '../Lesson';
 import { usePractice } from '../practice/PracticeContext';
 import { PRACTICE_CODE, SimulatedCode, SimulatedSensor } from '../practice/SimulatedPrompts';
@@ -16,6 +17,7 @@ type Way = 'biometrics' | 'code';
 export function ConfirmPage() {
   const { tutorial, bulk } = useStrings();
   const t = tutorial.confirm;
+  const styles = useStyles();
   const { run, rehearsal, record } = usePractice();
   const { method } = useDeviceBiometrics();
   const { name, icon } = useBiometricWording(method);
@@ -84,12 +86,12 @@ export function ConfirmPage() {
       );
     }
     return (
-      <>
-        <Text role="heading" variant="heading" centered>
+      <View style={styles.sheet}>
+        <Text role="heading" variant="heading" style={styles.title}>
           {bulk.confirmTitle(count)}
         </Text>
         <BatchConfirmation count={count} offersCode={method !== null} onConfirm={confirm} />
-      </>
+      </View>
     );
   }
 
@@ -107,3 +109,17 @@ export function ConfirmPage() {
     </Lesson>
   );
 }
+
+const useStyles = defineStyles(palette => ({
+  // The real sheet would cover the practice label, so here it lies in the page.
+  sheet: {
+    gap: gap.md,
+    padding: gap.md + 2,
+    borderRadius: corner.sheet - 4,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.raised,
+    boxShadow: palette.lift
+  },
+  title: { paddingHorizontal: gap.xs, paddingTop: gap.xs }
+}));

@@ -50,7 +50,7 @@ export function IntroPage() {
 
 const useStyles = defineStyles(palette => ({
   stage: { flexGrow: 1, justifyContent: 'center' },
-  button: { alignSelf: 'center', alignItems: 'center', gap: gap.md, marginTop: -34 },
+  button: { alignSelf: 'center', alignItems: 'center', gap: gap.md, marginTop: -24 },
   disc: {
     width: 68,
     height: 68,

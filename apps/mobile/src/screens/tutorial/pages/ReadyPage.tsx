@@ -56,24 +56,26 @@ function Recap() {
 
   return (
     <Card padded>
-      <View style={styles.figures}>
+      <View style={styles.top}>
         <Parallax lag={60}>
           <Rosette />
         </Parallax>
-        {figures.map(([figure, caption]) => (
-          <View
-            key={caption}
-            accessible
-            aria-label={`${figure} ${caption}`}
-            role="group"
-            style={styles.figure}
-          >
-            <Text variant="headline">{figure}</Text>
-            <Text variant="micro" tone="muted">
-              {caption}
-            </Text>
-          </View>
-        ))}
+        <View style={styles.figures}>
+          {figures.map(([figure, caption]) => (
+            <View
+              key={caption}
+              accessible
+              aria-label={`${figure} ${caption}`}
+              role="group"
+              style={styles.figure}
+            >
+              <Text variant="headline">{figure}</Text>
+              <Text variant="micro" tone="muted">
+                {caption}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       {lessons.map(({ learnt, words }) => (
         <View key={words} style={styles.lesson}>
@@ -92,10 +94,12 @@ function Recap() {
 }
 
 const useStyles = defineStyles(() => ({
-  figures: {
+  figures: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
+  top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: gap.xs,
     margin: -gap.xs
   },

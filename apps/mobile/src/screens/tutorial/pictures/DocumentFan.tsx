@@ -39,8 +39,8 @@ export function DocumentFan({ tellings, label }: { tellings: number; label: stri
   const window = useWindowDimensions();
   const scale = Math.min(
     1.5,
-    (window.width - 24) / STAGE.width,
-    (window.height * 0.36) / STAGE.height
+    (window.width - 44) / STAGE.width,
+    Math.max(160, window.height - 410) / STAGE.height
   );
   const story = useSharedValue(0);
   const drift = useSharedValue(0);

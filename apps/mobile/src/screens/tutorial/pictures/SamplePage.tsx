@@ -5,7 +5,7 @@ import { Text } from '@/components';
 import { useCompany } from '@/contexts/CompanyContext';
 import { useFormat, useStrings } from '@/lang';
 import { corner, gap, paper, signerColour } from '@/theme';
-import { HintingContext } from '../Lesson';
+import { LessonContext } from '../Lesson';
 import { SAMPLES, WRONG_INVOICE } from '../practice/documents';
 
 function Print({ faint, style, ...text }: ComponentProps<typeof Text> & { faint?: boolean }) {
@@ -23,7 +23,7 @@ export function SamplePage({ id, found }: { id: string; found?: boolean }) {
   const t = useStrings().samples;
   const { number } = useFormat();
   const company = useCompany();
-  const hinting = use(HintingContext);
+  const { hinting } = use(LessonContext);
   const sample = SAMPLES.find(candidate => candidate.id === id);
   if (!sample) return null;
 

@@ -21,7 +21,7 @@ export const WRONG_INVOICE: SampleId = 'furniture';
 export const SAMPLES: readonly Sample[] = [
   {
     id: 'order',
-    senderName: 'Agus Salim',
+    senderName: 'Yusuf Hakim',
     issuer: 'Toko Cahaya Komputer',
     number: 'PO-0231',
     lines: [
@@ -65,7 +65,7 @@ export const SAMPLES: readonly Sample[] = [
   },
   {
     id: 'cleaning',
-    senderName: 'Agus Salim',
+    senderName: 'Yusuf Hakim',
     issuer: 'CV Bersih Selalu',
     number: 'KT-0145',
     lines: [
@@ -84,7 +84,7 @@ export const SAMPLES: readonly Sample[] = [
       [2, 500_000]
     ],
     total: 9_000_000,
-    waitingFor: 'Dewi Lestari'
+    waitingFor: 'Hendra Gunawan'
   }
 ];
 
