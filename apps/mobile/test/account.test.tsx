@@ -3,6 +3,7 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
+import { companyKey, queryClient } from '@/api';
 import { files } from '@/device/files';
 import { saveDraft } from '@/screens/wizard/drafts/draft-store';
 import {
@@ -372,6 +373,23 @@ describe('companies', () => {
     await see('Added by Agus Pratama');
     await see('+1,000');
   });
+});
+
+test('a screen that cannot draw its data offers another try', async () => {
+  await seedOffice();
+  await startApp({ as: AGUS, url: '/members' });
+  await see('Dewi Lestari');
+  const report = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const members = { queryKey: companyKey('members') };
+  await act(async () =>
+    queryClient.setQueriesData(members, { pages: [{ items: [{}] }], pageParams: [null] })
+  );
+  await see('Something went wrong. Try again.');
+  report.mockRestore();
+
+  queryClient.removeQueries(members);
+  await press('Try again');
+  await screen.findByRole('button', { name: 'Open menu' });
 });
 
 test('offline, lists stay readable after a restart, and the app finds its way back', async () => {

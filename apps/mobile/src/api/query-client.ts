@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions
 } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { sessionCache } from '@/device/session-cache';
 import { isOffline } from './failure';
 
@@ -60,6 +61,8 @@ const persister = createAsyncStoragePersister({
 export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   maxAge: KEPT_MS,
+  // Another version of the app may expect other shapes.
+  buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     shouldDehydrateQuery: query =>
       query.meta?.keptOffline === true && query.state.data !== undefined

@@ -43,6 +43,7 @@ export const account = {
   companies: {
     title: 'Choose a company',
     signedInAs: (email: string) => `Signed in as ${email}`,
+    current: (role: string) => `${role} · Current company`,
     none: 'No companies',
     askForInvite: (email: string) => `Ask an admin to invite ${email}.`,
     checkAgain: 'Check again'

@@ -45,6 +45,7 @@ export const account: typeof english = {
   companies: {
     title: 'Pilih perusahaan',
     signedInAs: email => `Masuk sebagai ${email}`,
+    current: role => `${role} · Perusahaan aktif`,
     none: 'Belum ada perusahaan',
     askForInvite: email => `Minta admin untuk mengundang ${email}.`,
     checkAgain: 'Periksa lagi'

@@ -58,12 +58,13 @@ export function CompanyPickerScreen() {
             <Card inset="badge">
               {list.map(membership => {
                 const active = membership.companyId === company?.companyId;
+                const role = t.common.roles[membership.role];
                 return (
                   <Row
                     key={membership.companyId}
                     strong
                     title={membership.name}
-                    subtitle={t.common.roles[membership.role]}
+                    subtitle={active ? t.account.companies.current(role) : role}
                     leading={<Avatar name={membership.name} />}
                     trailing={active ? <Icon name="checkmark-circle" tone="accent" /> : undefined}
                     // Switching offline would trade the saved lists for nothing.

@@ -1,9 +1,9 @@
 import type { DocumentCounts } from '@esign/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { refreshCompanyData } from '@/api';
+import { isOffline, refreshCompanyData } from '@/api';
 import { useDocumentCounts } from '@/api/documents';
-import { Button, Card, IconBadge, Loaded, Screen, Text } from '@/components';
+import { Button, Card, FailureNotice, IconBadge, Loaded, Screen, Text } from '@/components';
 import { useCan, useCompany } from '@/contexts/CompanyContext';
 import { useUser } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
@@ -50,6 +50,7 @@ export function HomeScreen() {
       <Loaded query={counts}>
         {data => (
           <>
+            {!isOffline(counts.error) && <FailureNotice error={counts.error} />}
             <Counts counts={data} />
             <StampCard />
           </>
