@@ -2,9 +2,8 @@ import { lastIndexOfWord } from '../syntax/bytes';
 import { decodeStream } from '../syntax/filters';
 import { Malformed } from '../syntax/malformed';
 import { listOf, numberOf, PdfRef, PdfStream } from '../syntax/objects';
-import type { PdfDict, Resolve } from '../syntax/objects';
+import type { PdfDict, Resolve, TableForm } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
-import type { TableForm } from '../syntax/writer';
 import { Refused } from './refusal';
 
 /** Several times what a tagged document of the most pages allowed has. */

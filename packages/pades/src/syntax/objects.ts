@@ -50,3 +50,6 @@ export function numberOf(value: PdfValue | undefined): number | undefined {
 
 export const listOf = (value: PdfValue): PdfValue[] =>
   Array.isArray(value) ? value : value === null ? [] : [value];
+
+/** How a file writes its cross-reference sections. */
+export type TableForm = 'table' | 'stream';

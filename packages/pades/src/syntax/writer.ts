@@ -1,8 +1,6 @@
 import { dictOf, PdfRef } from './objects';
-import type { PdfStream } from './objects';
+import type { PdfStream, TableForm } from './objects';
 import { serialize, serializeEntries } from './serialize';
-
-export type TableForm = 'table' | 'stream';
 
 interface Written {
   ref: PdfRef;
