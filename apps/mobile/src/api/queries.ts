@@ -1,5 +1,10 @@
 import type { ListPage } from '@esign/domain';
-import { useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type RefetchOptions,
+  type UseQueryOptions
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useCompany } from '@/contexts/CompanyContext';
@@ -68,12 +73,12 @@ export function useCompanyList<T>(
     error,
     isPaused,
     /** Starts again from the first page, rather than fetching in turn every page that was loaded. */
-    refetch: () => {
+    refetch: (options?: RefetchOptions) => {
       if (data && data.pages.length > 1 && online.get()) {
         const top = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
         queryClient.setQueryData(queryKey, top);
       }
-      return refetch();
+      return refetch(options);
     },
     hasMore: hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
