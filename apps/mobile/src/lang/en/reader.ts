@@ -1,7 +1,6 @@
 export const reader = {
   downloading: 'Downloading the document',
   pageOf: (page: number, count: number) => `Page ${page} of ${count}`,
-  pageNumber: (page: number) => `Page ${page}`,
   pageFailed: 'This page could not be shown.',
   allPages: 'Pages of the document',
   previousPage: 'Previous page',

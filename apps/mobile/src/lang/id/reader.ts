@@ -3,7 +3,6 @@ import type { reader as english } from '../en/reader';
 export const reader: typeof english = {
   downloading: 'Mengunduh dokumen',
   pageOf: (page, count) => `Halaman ${page} dari ${count}`,
-  pageNumber: page => `Halaman ${page}`,
   pageFailed: 'Halaman ini tidak dapat ditampilkan.',
   allPages: 'Halaman dokumen',
   previousPage: 'Halaman sebelumnya',
