@@ -38,7 +38,6 @@ test('a stamped document passes a member, an outsider and a copy recipient', asy
   demo
 }) => {
   const sender = await registerOutsider(demo);
-  const portal = await context.newPage();
 
   await test.step('it is sent, and the member signs', async () => {
     await signIn(page, demo.url, 'sender@demo.test');
@@ -57,6 +56,9 @@ test('a stamped document passes a member, an outsider and a copy recipient', asy
     await signOpenDocument(page, demo, MEMBER.email);
     await expect(page.getByText('Signs by email link')).toBeVisible();
   });
+
+  // Opened only now, since a tab in the background is slowed down.
+  const portal = await context.newPage();
 
   await test.step('the outsider reads it on the portal, which the app shows', async () => {
     await portal.goto(linkIn(await demo.mailTo(OUTSIDER.email, /Please sign/)));
