@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDocumentList } from '@/api/documents';
 import type { PagedQuery } from '@/api/queries';
 import { haptics } from '@/device/haptics';
@@ -19,10 +19,10 @@ export function useSelection() {
 
   // A cached list may hold what was signed a moment ago, so it is shown only when offline.
   const [fetched, setFetched] = useState(false);
-  const { refetch } = toSign;
+  const refetch = useEffectEvent(() => toSign.refetch({ cancelRefetch: false }));
   useEffect(() => {
-    void refetch({ cancelRefetch: false }).then(() => setFetched(true));
-  }, [refetch]);
+    void refetch().then(() => setFetched(true));
+  }, []);
   if (toSign.isPaused && !fetched) setFetched(true);
 
   const signable = useMemo(
