@@ -32,7 +32,7 @@ export const bulk: typeof english = {
   confirm: 'Konfirmasi dan tanda tangani',
   useCode: 'Pakai kode saja',
 
-  signing: 'Sedang menandatangani',
+  signing: 'Sedang diproses',
   allSigned: count => `${count} dokumen ditandatangani`,
   someSigned: (signed, total) => `${signed} dari ${total} ditandatangani`,
   failures: count => `${count} gagal ditandatangani`,
@@ -56,7 +56,7 @@ export const bulk: typeof english = {
   whatNow: 'Apa yang bisa dilakukan?',
   signMore: 'Tanda tangani dokumen lain',
 
-  leaveTitle: 'Berhenti menandatangani?',
+  leaveTitle: 'Hentikan proses?',
   leave: 'Yang sudah ditandatangani tetap tersimpan. Sisanya dapat Anda tanda tangani nanti.',
   stop: 'Berhenti dan keluar',
   stay: 'Lanjutkan'

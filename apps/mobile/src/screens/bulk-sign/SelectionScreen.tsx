@@ -1,6 +1,7 @@
 import { LIMITS, type Proof } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, EmptyState, FailureNotice, Notice, PagedList, Screen, Sheet } from '@/components';
 import { useStrings } from '@/lang';
 import { useProofPrompt } from '@/screens/authentication/use-proof-prompt';
@@ -51,18 +52,23 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
   const rows = list.items ?? [];
   const count = selection.size;
   const anyRows = rows.length > 0;
+  const bar = anyRows && (
+    <>
+      <SelectionBar {...{ count, complete }} onSelectAll={selectAll} onClear={clear} />
+      {count === LIMITS.bulkDocuments && leavesSome && <Notice message={t.full(count)} />}
+    </>
+  );
+  // In large text the bar scrolls away with the rows, or it would leave them no room.
+  const barStays = useWindowDimensions().fontScale <= 1.3;
   return (
     <Screen
       title={t.title}
       scroll={false}
       actions={<HelpButton />}
-      toolbar={
-        anyRows && <SelectionBar {...{ count, complete }} onSelectAll={selectAll} onClear={clear} />
-      }
+      toolbar={barStays && bar}
       footer={
         anyRows && (
           <>
-            {count === LIMITS.bulkDocuments && leavesSome && <Notice message={t.full(count)} />}
             <FailureNotice error={authenticate.error} />
             <Button
               needsConnection
@@ -78,6 +84,7 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
       <PagedList
         inset="icon"
         list={list}
+        header={!barStays && bar}
         keyOf={document => document.id}
         renderRow={renderRow}
         empty={
