@@ -129,7 +129,8 @@ describe('an external signer', () => {
 
     expect((await post('code', { consent: 'true' })).status).toBe(303);
     const code = codeIn(await server.mailTo(GUEST));
-    expect((await server.page(link)).body).toContain('name="code"');
+    const reopened = (await server.page(`${link}/sign`)).headers.get('location')!;
+    expect((await server.page(reopened)).body).toContain('name="code"');
     expect((await post('sign', { code: code === '000000' ? '000001' : '000000' })).body).toContain(
       'Tries left: 2'
     );

@@ -25,6 +25,9 @@ async function show(
   return signingView({ signer, path: `/s/${token}`, language, awaitsCode, ...refusal });
 }
 
+const backToPage = (token: string) =>
+  new Response(null, { status: 303, headers: { Location: `/s/${encodeURIComponent(token)}` } });
+
 /** A form that leads back to the page, so that a reload repeats nothing, or shows its refusal. */
 const step = (
   name: 'code' | 'sign' | 'reject',
@@ -37,7 +40,7 @@ const step = (
       const signer = await externalSigner(services, token);
       try {
         await act(services, signer, form);
-        return new Response(null, { status: 303, headers: { Location: `/s/${token}` } });
+        return backToPage(token);
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         const { code, message, fields } = error.describe(language);
@@ -72,6 +75,12 @@ export const signingPages = [
     path: '/s/{token}/signed.pdf',
     handle: async ({ services, params }) =>
       signedCopyResponse(services, (await externalSigner(services, params.token)).document)
+  }),
+  // A phone reopens a discarded tab at its last address, which after a refusal is a form's.
+  definePage({
+    method: 'get',
+    path: '/s/{token}/{step}',
+    handle: ({ params }) => backToPage(params.token)
   }),
   step('code', (services, signer, form) => {
     parseInput(consentForm, form);
