@@ -12,7 +12,7 @@ const SHARED_SOURCES = [
   'packages/domain/src',
   'packages/pades/src'
 ];
-const APP_SOURCES = ['src', 'assets', 'public', 'app.json', 'babel.config.js', 'metro.config.js'];
+const APP_SOURCES = ['src', 'assets', 'public', 'app.json', 'babel.config.js'];
 
 function fingerprint(sources) {
   const hash = createHash('sha256');

@@ -7,7 +7,8 @@ import { root } from './run.js';
 
 const PLATFORMS = ['android', 'ios'];
 const MOST_BYTES = 8_000_000;
-const WEB_ONLY = /node_modules\/(pdfjs-dist|react-native-web|react-dom|idb-keyval)\/|\.web\.tsx?$/;
+const WEB_ONLY =
+  /node_modules\/(pdfjs-dist|react-native-web|react-dom|idb-keyval)\/|^(?!.*node_modules).*\.web\.tsx?$/;
 
 const folder = join(root, '.cache/phone-bundles');
 const readJson = path => JSON.parse(readFileSync(join(folder, path), 'utf8'));
