@@ -43,7 +43,8 @@ export const see = async (text: Name) =>
   (await waitToFind(`The text ${text}`, () => screen.queryAllByText(text)))[0];
 
 export const seeNo = (text: Name) =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  // The count, because printing matched elements at every poll starves the app of time.
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export async function openFromDrawer(entry: string) {
   await press('Open menu');
