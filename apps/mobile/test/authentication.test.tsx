@@ -148,7 +148,7 @@ describe('biometrics', () => {
     expect(biometricSwitch()).not.toBeChecked();
     await press('Sign out');
     await see('Sign out?');
-    await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
+    await waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0));
     await press('Sign out');
 
     await press(/Sign in with (Face ID|fingerprint)/);

@@ -140,7 +140,7 @@ test('rows are live, an update renders only its own, and leaving midway asks and
 
   const rowRendered = jest.spyOn(batchHooks, 'useBatchItem');
   await releaseFirst();
-  await waitFor(() => expect(screen.getAllByText('Signed')).toHaveLength(5));
+  await waitFor(() => expect(screen.getAllByText('Signed').length).toBe(5));
   const rendered = new Set(rowRendered.mock.calls.map(([, id]) => id));
   rowRendered.mockRestore();
   expect(rendered).toEqual(new Set(documents.slice(0, 10).map(({ id }) => id)));

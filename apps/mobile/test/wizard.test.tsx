@@ -230,7 +230,7 @@ describe('sending', () => {
   test('it needs a connection, shows its progress, and a double tap sends once', async () => {
     await fillToReview();
     await network.goOffline();
-    await waitFor(() => expect(screen.getAllByText('Needs a connection')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Needs a connection').length).toBe(2));
     await network.goOnline();
 
     const release = network.delay('POST /documents', { afterServer: true });
