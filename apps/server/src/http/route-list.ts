@@ -20,7 +20,7 @@ export const routeList: Route[] = [
   ...companyRoutes,
   ...signerRoutes,
   ...certificateRoutes,
-  ...documentRoutes,
   ...signingRoutes,
+  ...documentRoutes,
   ...stampRoutes
 ];

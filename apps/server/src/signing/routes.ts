@@ -2,15 +2,19 @@ import {
   bulkSignAnswer,
   bulkSignRequest,
   documentDetailSchema,
+  documentIdsInput,
   rejectRequest,
+  signedByMeAnswer,
   signRequest,
   type ErrorCode
 } from '@esign/domain';
+import { z } from 'zod';
 import { describeDocument } from '../documents/describe-document';
 import { defineRoute } from '../http/route';
 import { rejectDocument } from './reject-document';
 import { bulkSign, signAsMember } from './sign-as-member';
 import { memberSignatory } from './signatory';
+import { signedByMember } from './signed-by-member';
 
 const OUT_OF_TURN: ErrorCode[] = [
   'not_a_signer',
@@ -20,7 +24,25 @@ const OUT_OF_TURN: ErrorCode[] = [
   'document_rejected'
 ];
 
+const idsQuery = z.object({
+  ids: z
+    .string()
+    .transform(ids => ids.split(','))
+    .pipe(documentIdsInput)
+});
+
 export const signingRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/documents/signed-by-me',
+    summary: 'Ask which of up to 50 documents, with commas between their ids, you have signed',
+    access: 'sign',
+    query: idsQuery,
+    response: signedByMeAnswer,
+    handle: async ({ services, caller, query }) => ({
+      documentIds: await signedByMember(services, caller, query.ids)
+    })
+  }),
   defineRoute({
     method: 'post',
     path: '/documents/bulk-sign',

@@ -97,6 +97,7 @@ const IN_A_COMPANY: Record<string, [Statuses, Target?]> = {
   'post /certificate/request': [[200, 200, 200, 403]],
   'get /documents': [EVERYONE],
   'get /documents/counts': [EVERYONE],
+  'get /documents/signed-by-me': [[422, 422, 422, 403]],
   'post /documents': [[201, 201, 403, 403], anUpload],
   'get /documents/by-key/{key}': [[200, 200, 403, 403], aSendKey],
   'get /documents/{id}': [[200, 200, 404, 200], () => aDocument('admin')],

@@ -274,3 +274,19 @@ it('notes each person’s first look, and not the sender’s', async () => {
     'viewed Putri'
   ]);
 });
+
+it('tells a signer which documents they have signed, and notes no look at them', async () => {
+  const { server, send, sign, detail, a, b, aId, bId } = await startOffice();
+  const both = { signerIds: [aId, bId], order: 'parallel' } as const;
+  const [byA, byB, untouched] = [await send(both), await send(both), await send(both)];
+  await sign(a, byA);
+  await sign(b, byB);
+  const path = `/documents/signed-by-me?ids=${[untouched, byB, byA.toUpperCase(), 'unknown']}`;
+  expect((await a.get(path)).body).toEqual({ documentIds: [byA] });
+  expect((await detail(untouched)).events).toMatchObject([{ type: 'sent' }]);
+
+  const elsewhere = await server.seed.company('CV Lain');
+  await server.seed.member(elsewhere.id, { email: 'signer1@demo.test', role: 'signer' });
+  const there = await server.signIn('signer1@demo.test', elsewhere.id);
+  expect((await there.get(path)).body).toEqual({ documentIds: [] });
+});

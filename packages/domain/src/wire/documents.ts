@@ -107,3 +107,7 @@ const bulkResultSchema = z.object({
 export type BulkResult = z.infer<typeof bulkResultSchema>;
 
 export const bulkSignAnswer = z.object({ results: z.array(bulkResultSchema) });
+
+/** GET /documents/signed-by-me?ids=a,b */
+export const signedByMeAnswer = z.object({ documentIds: z.array(z.string()) });
+export type SignedByMe = z.infer<typeof signedByMeAnswer>;
