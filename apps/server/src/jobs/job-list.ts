@@ -5,6 +5,7 @@ import { mailNoticesJob } from '../documents/notices/notices';
 import { sendMailJob, sendUrgentMailJob } from '../mail/send-mail-job';
 import { askRegistry } from '../signers/ask-registry';
 import { affixStampsJob } from '../stamps/affix-stamps';
+import { removeFileJob } from '../storage/new-file';
 import { sweepFiles } from '../storage/sweep-files';
 import type { Job } from './job';
 
@@ -13,6 +14,7 @@ export const jobList: Job[] = [
   sendMailJob,
   sendUrgentMailJob,
   forgetExpiredCredentials,
+  removeFileJob,
   sweepFiles,
   // Signers and certificates
   askRegistry,

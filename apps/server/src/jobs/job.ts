@@ -27,17 +27,17 @@ export async function enqueue<Payload>(
   tx: Tx,
   job: Job<Payload>,
   payload: Payload,
-  { delay = 0 } = {}
+  { id = newId(), delay = 0 } = {}
 ): Promise<void> {
   await tx.db
     .insertInto('jobs')
     .values({
-      id: newId(),
+      id,
       name: job.name,
       lane: job.lane,
       payload: JSON.stringify(payload ?? null),
       runAt: instant(tx.clock, delay)
     })
     .execute();
-  tx.afterCommit(() => tx.jobSignal.emit('queued', job.lane));
+  if (delay === 0) tx.afterCommit(() => tx.jobSignal.emit('queued', job.lane));
 }

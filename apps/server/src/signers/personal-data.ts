@@ -22,13 +22,13 @@ export function readNationalId({ vault }: Services, signer: SignerRow): string {
   return vault.open(`national-id:${signer.submissionId}`, signer.sealedNationalId).toString();
 }
 
-export function storePhoto(
-  { files, vault }: Services,
+export function sealPhoto(
+  { vault }: Services,
   submissionId: string,
   photo: SignerPhoto,
   jpeg: Uint8Array
-): Promise<string> {
-  return files.put(vault.seal(`${photo}:${submissionId}`, jpeg));
+): Buffer {
+  return vault.seal(`${photo}:${submissionId}`, jpeg);
 }
 
 export async function readPhoto({ files, vault }: Services, signer: SignerRow, photo: SignerPhoto) {

@@ -5,11 +5,12 @@ import { instant } from '../clock';
 import { ApiError, invalidInput } from '../http/api-error';
 import { enqueue } from '../jobs/job';
 import type { Services } from '../services';
+import { removeFileJob, withNewFile, type NewFile } from '../storage/new-file';
 import { newId } from '../storage/new-id';
 import { lock, transact, type Tx } from '../storage/transaction';
 import { askRegistry } from './ask-registry';
 import { signerByEmail } from './find-signer';
-import { personColumns, storePhoto, type Person } from './personal-data';
+import { personColumns, sealPhoto, type Person } from './personal-data';
 import { REGISTRY_TIMEOUT } from './registry';
 
 /** Whoever may sign may register themselves. */
@@ -32,24 +33,15 @@ export async function registerSigner(
   if (!verdict.usable) throw invalidInput(verdict.problems);
 
   const submissionId = newId();
-  // Until the record names the new photos they are the ones to remove, and then the old ones are.
-  let unwanted: (string | null | undefined)[] = [];
-  const store = async (photo: SignerPhoto) => {
-    const key = await storePhoto(services, submissionId, photo, verdict.photos[photo]);
-    unwanted.push(key);
-    return key;
-  };
-
-  let signerId: string;
-  try {
-    const photoKeys = { idPhotoKey: await store('idPhoto'), selfieKey: await store('selfie') };
-    const submission = { submissionId, person, photoKeys, rejectCode: verdict.rejectCode };
-    const { id, replaced } = await transact(services, tx => save(tx, caller, submission));
-    signerId = id;
-    unwanted = [replaced?.idPhotoKey, replaced?.selfieKey];
-  } finally {
-    await Promise.allSettled(unwanted.map(key => key && services.files.remove(key)));
-  }
+  const { photos, rejectCode } = verdict;
+  const sealed = (photo: SignerPhoto) => sealPhoto(services, submissionId, photo, photos[photo]);
+  const signerId = await withNewFile(services, sealed('idPhoto'), idPhoto =>
+    withNewFile(services, sealed('selfie'), selfie =>
+      transact(services, tx =>
+        save(tx, caller, { submissionId, person, idPhoto, selfie, rejectCode })
+      )
+    )
+  );
 
   if (services.registry) {
     await askRegistry
@@ -69,12 +61,13 @@ async function rejectedRecord(services: Services, { companyId }: Member, email: 
 interface Submission {
   submissionId: string;
   person: Person;
-  photoKeys: { idPhotoKey: string; selfieKey: string };
+  idPhoto: NewFile;
+  selfie: NewFile;
   rejectCode: RejectCode | null;
 }
 
 async function save(tx: Tx, caller: Member, submission: Submission) {
-  const { submissionId, person, photoKeys, rejectCode } = submission;
+  const { submissionId, person, idPhoto, selfie, rejectCode } = submission;
   await lock(tx, `signer-email:${caller.companyId}:${person.email}`);
   const replaced = await rejectedRecord(tx, caller, person.email);
 
@@ -82,7 +75,8 @@ async function save(tx: Tx, caller: Member, submission: Submission) {
   const verifier = tx.registry ? 'registry' : 'admin';
   const columns = {
     ...personColumns(tx, submissionId, person),
-    ...photoKeys,
+    idPhotoKey: idPhoto.key,
+    selfieKey: selfie.key,
     submittedBy: caller.userId,
     consentAt: now,
     verification: rejectCode ? 'rejected' : 'pending',
@@ -99,9 +93,14 @@ async function save(tx: Tx, caller: Member, submission: Submission) {
     .onConflict(conflict => conflict.column('id').doUpdateSet(columns))
     .execute();
 
+  for (const photo of [idPhoto, selfie]) await photo.keep(tx);
+  for (const key of [replaced?.idPhotoKey, replaced?.selfieKey]) {
+    if (key) await enqueue(tx, removeFileJob, key);
+  }
+
   if (columns.verifier === 'registry') {
     // The request itself asks first. This is for an outage, or a crash before the answer.
     await enqueue(tx, askRegistry, { signerId: id, submissionId }, { delay: 2 * REGISTRY_TIMEOUT });
   }
-  return { id, replaced };
+  return id;
 }

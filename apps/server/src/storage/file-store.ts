@@ -2,20 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { DAY } from '../clock';
+import { HOUR } from '../clock';
 
-/** Files that are written once. Each is whole and on the disk before its key is handed out. */
+/** Bytes, or a file at one of the store's temporary paths, which is moved and not copied. */
+export type FileContent = Uint8Array | { tempPath: string };
+
+/** Files that are written once. Use `withNewFile`, which ties each to the row that names it. */
 export interface FileStore {
-  /** Stores the bytes, or the parts one after another, and answers with their key. */
-  put(content: Uint8Array | Uint8Array[]): Promise<string>;
-  /** Moves a file from `tempPath()` into the store without copying it. */
-  adopt(tempPath: string): Promise<string>;
+  /** Answers once the file is whole and on the disk. */
+  put(key: string, content: FileContent): Promise<void>;
   read(key: string): Promise<Buffer>;
   stream(key: string): Promise<Readable>;
   remove(key: string): Promise<void>;
   /** A fresh name for work in progress, on the store's own disk. */
   tempPath(): string;
-  /** Clears the work in progress that a killed process left. */
+  /** Clears the work in progress that a killed process left: no live request takes an hour. */
   sweep(): Promise<void>;
 }
 
@@ -33,8 +34,7 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);
   const tempPath = () => join(tempFolder, randomUUID());
 
-  async function adopt(source: string) {
-    const key = randomUUID();
+  async function moveIn(key: string, source: string) {
     const folder = dirname(pathOf(key));
     const [created] = await Promise.all([
       mkdir(folder, { recursive: true, mode: 0o700 }),
@@ -42,28 +42,18 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
     ]);
     await rename(source, pathOf(key));
     await Promise.all([flush(folder, 'folder'), created && flush(root, 'folder')]);
-    return key;
   }
 
   return {
-    adopt,
     tempPath,
-    async put(content) {
+    async put(key, content) {
+      if ('tempPath' in content) return moveIn(key, content.tempPath);
       const path = tempPath();
       try {
-        const handle = await open(path, 'wx', 0o600);
-        // `writeFile` on a handle goes on from where the last part ended.
-        try {
-          for (const part of Array.isArray(content) ? content : [content]) {
-            await writeFile(handle, part);
-          }
-        } finally {
-          await handle.close();
-        }
-        return await adopt(path);
-      } catch (error) {
+        await writeFile(path, content, { mode: 0o600 });
+        await moveIn(key, path);
+      } finally {
         await rm(path, { force: true });
-        throw error;
       }
     },
     read: key => readFile(pathOf(key)),
@@ -74,7 +64,7 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
       for (const name of await readdir(tempFolder)) {
         const path = join(tempFolder, name);
         const found = await stat(path).catch(() => undefined);
-        if (found && found.mtimeMs < Date.now() - DAY) await rm(path, { force: true });
+        if (found && found.mtimeMs < Date.now() - HOUR) await rm(path, { force: true });
       }
     }
   };

@@ -4,6 +4,6 @@ import type { Job } from '../jobs/job';
 export const sweepFiles: Job = {
   name: 'sweep-files',
   lane: 'work',
-  every: 6 * HOUR,
+  every: HOUR,
   run: ({ files }) => files.sweep()
 };

@@ -1,13 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { connect } from '../../src/storage/database';
+import { shelvesOf } from '../../src/storage/file-store';
 import {
   atOnce,
   enterOffice,
   eventsOf,
+  filesUnder,
   freshDatabaseUrl,
   readOutbox,
   signaturesIn,
@@ -72,6 +75,32 @@ it(
     ).toHaveLength(30);
   }
 );
+
+it('keeps the files of the sends that were stored, and no others, when it is killed', async () => {
+  const options = { dataDir: tempFolder(), env: { ESIGN_DATABASE_URL: await freshDatabaseUrl() } };
+  const root = join(options.dataDir, 'files');
+  const storedKeys = async () =>
+    (await shelvesOf(root)).flatMap(shelf => filesUnder(join(root, shelf)).map(f => basename(f)));
+
+  const server = await spawnServer('demo', options);
+  const { trySend } = await enterOffice(server);
+  const { db } = await connect(options.env.ESIGN_DATABASE_URL, join(options.dataDir, 'esign.db'));
+  onTestFinished(() => db.destroy());
+
+  const enough = (await storedKeys()).length + 5;
+  const sends = atOnce(40, () => trySend().catch(() => undefined));
+  await vi.waitUntil(async () => (await storedKeys()).length >= enough, PATIENTLY);
+  await server.stop('SIGKILL');
+  const acknowledged = (await sends).flatMap(answer => answer?.body.id ?? []);
+
+  // As if the hour that a file waits for its row had passed.
+  await db.updateTable('jobs').set({ runAt: new Date().toISOString() }).execute();
+  const { file } = await enterOffice(await spawnServer('demo', options));
+  const rows = await db.selectFrom('documentFiles').select('fileKey').execute();
+  const named = rows.map(row => row.fileKey).sort();
+  await vi.waitFor(async () => expect((await storedKeys()).sort()).toEqual(named), PATIENTLY);
+  for (const id of acknowledged) expect((await file(id)).subarray(0, 5).toString()).toBe('%PDF-');
+});
 
 it('makes the whole demo after a first start that was killed half way', async () => {
   const dataDir = tempFolder();

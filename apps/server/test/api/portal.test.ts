@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY, MINUTE } from '../../src/clock';
-import { codeIn, formWith, linkIn, signaturesIn, startOffice } from '../support';
+import { codeIn, formOf, linkIn, signaturesIn, startOffice } from '../support';
 
 const HOSTILE = '<script>alert(1)</script> & "Co"';
 const GUEST = 'tamu@luar.test';
@@ -42,7 +42,7 @@ describe('the QR code’s page', () => {
     const unsigned = await file(id);
     const { verifyUrl } = (await sign(a, id)).body;
     const signed = await file(id);
-    const check = async (pdf: Uint8Array) => (await server.page(verifyUrl, formWith(pdf))).body;
+    const check = async (file: Uint8Array) => (await server.page(verifyUrl, formOf({ file }))).body;
 
     expect(await check(signed)).toContain('is this document, unchanged');
     expect(await check(unsigned)).toContain('an earlier version');

@@ -1,5 +1,4 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { connect, type Database } from '../../src/storage/database';
@@ -7,6 +6,7 @@ import {
   atOnce,
   enterOffice,
   eventsOf,
+  filesUnder,
   freshDatabaseUrl,
   readOutbox,
   signaturesIn,
@@ -127,10 +127,9 @@ const races: Record<string, (arena: Arena) => Promise<void>> = {
 
   async 'a repeated send: one document, and no file left over'({ one, two, db, fileFolder }) {
     expect(new Set(await atOnce(6, n => [one, two][n % 2].send({ key: 'same' }))).size).toBe(1);
-    const stored = readdirSync(fileFolder, { recursive: true, withFileTypes: true }).filter(entry =>
-      entry.isFile()
+    expect(filesUnder(fileFolder)).toHaveLength(
+      (await db.selectFrom('documents').select('id').execute()).length
     );
-    expect(stored).toHaveLength((await db.selectFrom('documents').select('id').execute()).length);
   }
 };
 

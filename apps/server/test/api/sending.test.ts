@@ -7,15 +7,9 @@ import {
   plainPdf,
   signedPdf
 } from '@esign/pades/testing';
-import { readdirSync } from 'node:fs';
 import { expect, it, vi } from 'vitest';
 import { DAY, HOUR, instant } from '../../src/clock';
-import { formWith, signaturesIn, startOffice, type TestServer } from '../support';
-
-const storedFiles = (server: TestServer) =>
-  readdirSync(server.services.settings.dataDir, { recursive: true, withFileTypes: true }).filter(
-    entry => entry.isFile()
-  );
+import { formOf, signaturesIn, startOffice } from '../support';
 
 it('sends a PDF, and answers with all that was asked for', async () => {
   const { server, trySend, aId, bId, file } = await startOffice();
@@ -95,16 +89,18 @@ it('names every bad field at once, whichever check finds it', async () => {
     'stamps.0',
     'title'
   ]);
-  expect(storedFiles(server)).toEqual([]);
+  expect(server.storedFiles()).toEqual([]);
 });
 
 it('refuses data of any other shape, and lists past their limits', async () => {
   const { server, sender, trySend } = await startOffice();
-  const fieldsOf = async (data: unknown) =>
-    Object.keys((await sender.post('/documents', formWith(await plainPdf(), data))).body.fields);
-  for (const data of [undefined, 'not json', 'null', '[]'])
-    expect(await fieldsOf(data)).toEqual(['data']);
-  expect(await fieldsOf({ signers: [null, 7], stamps: [null], qr: 1 })).toContain('stamps.0');
+  const file = await plainPdf();
+  const fieldsOf = async (parts: { data?: string }) =>
+    Object.keys((await sender.post('/documents', formOf({ ...parts, file }))).body.fields);
+  expect(await fieldsOf({})).toEqual(['data']);
+  for (const data of ['not json', 'null', '[]']) expect(await fieldsOf({ data })).toEqual(['data']);
+  const data = JSON.stringify({ signers: [null, 7], stamps: [null], qr: 1 });
+  expect(await fieldsOf({ data })).toContain('stamps.0');
 
   const { body } = await trySend({
     expiresAt: instant(server.clock, 90 * DAY + HOUR),
@@ -142,7 +138,7 @@ it('refuses a file with its cause, before anyone is invited', async () => {
 
   expect(await mailsTo('signer1@demo.test')).toEqual([]);
   expect(await quota()).toEqual({ remaining: 10, reserved: 0 });
-  expect(storedFiles(server)).toEqual([]);
+  expect(server.storedFiles()).toEqual([]);
 });
 
 it('leaves no document, reservation or file when the disk fills at the commit', async () => {
@@ -156,7 +152,7 @@ it('leaves no document, reservation or file when the disk fills at the commit', 
   });
   expect((await sender.get('/documents')).body.items).toEqual([]);
   expect(await quota()).toEqual({ remaining: 10, reserved: 0 });
-  expect(storedFiles(server)).toEqual([]);
+  expect(server.storedFiles()).toEqual([]);
 });
 
 it('makes one document per Idempotency-Key, and tells its sender which', async () => {
@@ -171,7 +167,7 @@ it('makes one document per Idempotency-Key, and tells its sender which', async (
   for (const other of [{ title: 'Another' }, { pdf: await plainPdf() }]) {
     expect((await trySend({ key: 'k/1', ...other })).body.code).toBe('idempotency_key_reused');
   }
-  expect(storedFiles(server)).toHaveLength(1);
+  expect(server.storedFiles()).toHaveLength(1);
   expect(await send({ key: 'k/1' }, admin)).not.toBe(id);
 
   // By now the expiry is too near for a new document.

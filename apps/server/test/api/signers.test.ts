@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { atOnce, NATIONAL_ID, registration, startWithCompany, tally } from '../support';
 
@@ -13,17 +12,12 @@ async function start() {
     await server.seed.member(company.id, { email, role });
     return server.signIn(email);
   }
-  function storedFiles() {
-    const folder = server.services.settings.dataDir;
-    const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
-    return names.filter(name => name.length > 36).map(name => readFileSync(join(folder, name)));
-  }
-  return { server, company, admin, member, storedFiles };
+  return { server, company, admin, member };
 }
 
 describe('registering', () => {
   it('tidies what was typed, masks the national ID, and stores nothing readable', async () => {
-    const { server, admin, member, storedFiles } = await start();
+    const { server, admin, member } = await start();
     const typed = {
       fullName: '  Budi   Santoso ',
       email: ' Budi@Mitra.TEST',
@@ -46,7 +40,10 @@ describe('registering', () => {
     const row = await server.services.db.selectFrom('signers').selectAll().executeTakeFirst();
     expect(row!.submittedBy).toBe(admin.session.user.id);
     expect(Object.values(row!).join()).not.toContain(NATIONAL_ID);
-    expect(storedFiles().map(file => file.includes('the '))).toEqual([false, false]);
+    expect(server.storedFiles().map(file => readFileSync(file).includes('the '))).toEqual([
+      false,
+      false
+    ]);
     const selfie = await admin.get(`/signers/${body.id}/photos/selfie`);
     expect(selfie.body.toString()).toBe('the selfie');
     expect(selfie.headers.get('cache-control')).toBe('no-store');
@@ -79,7 +76,7 @@ describe('registering', () => {
   });
 
   it('words a rejection in either language, and replaces only a rejected record', async () => {
-    const { admin, storedFiles } = await start();
+    const { server, admin } = await start();
     const first = await admin.post('/signers', registration(FAILING), { 'accept-language': 'en' });
     expect(first.body).toMatchObject({ verification: 'rejected', rejectCode: 'faces_differ' });
     expect(first.body.rejectReason).toMatch(/does not match/);
@@ -99,14 +96,15 @@ describe('registering', () => {
     expect(await takeOver()).toBe('signer_exists');
     await admin.post(`/signers/${first.body.id}/review`, approve);
     expect(await takeOver()).toBe('signer_exists');
-    expect(storedFiles()).toHaveLength(2);
+    await server.runJobs();
+    expect(server.storedFiles()).toHaveLength(2);
   });
 
   it('makes one record of simultaneous registrations', async () => {
-    const { admin, storedFiles } = await start();
+    const { server, admin } = await start();
     const answers = await atOnce(5, () => admin.post('/signers', registration()));
     expect(tally(answers)).toEqual({ 201: 1, 409: 4 });
-    expect(storedFiles()).toHaveLength(2);
+    expect(server.storedFiles()).toHaveLength(2);
   });
 
   it('lets the signer role register and see only itself', async () => {

@@ -1,10 +1,8 @@
 import { expect, it } from 'vitest';
 import { freshDatabaseUrl } from '../support';
-import { rehearseRestore } from './restore';
+import { rehearseRestore, WHOLE_AND_VALID } from './restore';
 
-it('a document restored as the manual says keeps its bytes, and can be signed on', async () => {
+it('a document restored to PostgreSQL as the manual says can be signed on, and validates', async () => {
   const databases = [(await freshDatabaseUrl())!, (await freshDatabaseUrl())!];
-  const { halfSigned, pdf } = await rehearseRestore('PostgreSQL', databases);
-  expect(pdf.length).toBeGreaterThan(halfSigned.length);
-  expect(pdf.subarray(0, halfSigned.length).equals(halfSigned)).toBe(true);
+  expect(await rehearseRestore('PostgreSQL', databases)).toEqual(WHOLE_AND_VALID);
 });

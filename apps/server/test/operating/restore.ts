@@ -1,3 +1,4 @@
+import { validatePdfs } from '@esign/pades/testing';
 import { execFile } from 'node:child_process';
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -39,5 +40,18 @@ export async function rehearseRestore(kind: 'SQLite' | 'PostgreSQL', databaseUrl
   const restored = await enterOffice(server);
   expect((await restored.sign(restored.b, id)).body.status).toBe('completed');
   expect((await restored.trySend()).status).toBe(201);
-  return { halfSigned, pdf: await restored.file(id), root };
+
+  const pdf = await restored.file(id);
+  const [{ problems, signatures }] = await validatePdfs([pdf], root);
+  return {
+    keptItsBytes: pdf.subarray(0, halfSigned.length).equals(halfSigned),
+    problems,
+    trustedSigners: signatures.filter(({ trusted }) => trusted).map(({ signer }) => signer)
+  };
 }
+
+export const WHOLE_AND_VALID = {
+  keptItsBytes: true,
+  problems: [],
+  trustedSigners: ['Dewi Lestari', 'Budi Santoso']
+};

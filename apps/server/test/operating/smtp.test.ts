@@ -12,15 +12,15 @@ import {
   startWithCompany,
   type SentMail
 } from '../support';
+import { loopbackCertificate } from '../support/tls';
 
-async function startSmtp() {
+async function startSmtp(tls?: { cert: string; key: string | Buffer }) {
   const received: SentMail[] = [];
   const state = { down: false, recipientsTried: 0 };
   const refusal = (responseCode: number, text: string) =>
     Object.assign(new Error(text), { responseCode });
   const server = new SMTPServer({
-    allowInsecureAuth: true,
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { allowInsecureAuth: true, disabledCommands: ['STARTTLS'] }),
     onConnect: (_, done) => done(state.down ? refusal(421, 'Down for repairs') : undefined),
     onAuth: ({ username, password }, _, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(refusal(535, 'Wrong password')),
@@ -33,6 +33,8 @@ async function startSmtp() {
       done();
     }
   });
+  // A client that distrusts the certificate hangs up, which the server reports as an error.
+  server.on('error', () => undefined);
   await new Promise<void>(done => server.listen(0, '127.0.0.1', done));
   onTestFinished(() => new Promise<void>(done => server.close(done)));
 
@@ -47,6 +49,17 @@ async function startWithSmtp(query = '') {
   const invite = (email: string) =>
     admin.post(`/companies/${company.id}/members`, { email, role: 'viewer' });
   return { app, invite, received, state };
+}
+
+/** A new installation whose first mail has failed to go. */
+async function failToMail(ESIGN_SMTP_URL: string) {
+  const dataDir = tempFolder();
+  const company = ['company', 'create', '--name', 'A', '--tax-id', '1', '--admin', 'new@a.test'];
+  await runCli(company, { ESIGN_DATA_DIR: dataDir });
+  const server = await spawnServer('serve', { dataDir, env: { ESIGN_SMTP_URL } });
+  await server.page('/forgot', { email: 'new@a.test' });
+  await vi.waitUntil(() => server.output().includes('job failed'), 20 * SECOND);
+  return { server, dataDir };
 }
 
 describe('mail over SMTP', () => {
@@ -76,19 +89,28 @@ describe('mail over SMTP', () => {
 
   it('that was queued when the process was killed goes after a restart', async () => {
     const { url, received, state } = await startSmtp();
-    const options = { dataDir: tempFolder(), env: { ESIGN_SMTP_URL: url } };
-    const company = ['company', 'create', '--name', 'A', '--tax-id', '1', '--admin', 'new@a.test'];
-    await runCli(company, { ESIGN_DATA_DIR: options.dataDir });
-
     state.down = true;
-    const killed = await spawnServer('serve', options);
-    await killed.page('/forgot', { email: 'new@a.test' });
-    await vi.waitUntil(() => killed.output().includes('job failed'), 20 * SECOND);
-    await killed.stop('SIGKILL');
-    expect(killed.output()).not.toMatch(/p@ss|p%40ss/);
+    const { server, dataDir } = await failToMail(url);
+    await server.stop('SIGKILL');
+    expect(server.output()).not.toMatch(/p@ss|p%40ss/);
 
     state.down = false;
-    await spawnServer('serve', options);
+    await spawnServer('serve', { dataDir, env: { ESIGN_SMTP_URL: url } });
+    await vi.waitFor(() => expect(received).toMatchObject([{ to: 'new@a.test' }]), 30 * SECOND);
+  });
+
+  it('goes over STARTTLS, and only to a server whose certificate is trusted', async () => {
+    const certificate = await loopbackCertificate();
+    const { url, received, state } = await startSmtp(certificate);
+    // What a mail server on another machine gets by default.
+    const ESIGN_SMTP_URL = `${url}?requireTLS=true&tls.rejectUnauthorized=true`;
+    const { server, dataDir } = await failToMail(ESIGN_SMTP_URL);
+    await server.stop();
+    expect(server.output()).toContain('self-signed certificate');
+    expect(state.recipientsTried).toBe(0);
+
+    const env = { ESIGN_SMTP_URL, NODE_EXTRA_CA_CERTS: certificate.certFile };
+    await spawnServer('serve', { dataDir, env });
     await vi.waitFor(() => expect(received).toMatchObject([{ to: 'new@a.test' }]), 30 * SECOND);
   });
 

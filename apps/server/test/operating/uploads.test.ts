@@ -1,17 +1,16 @@
 import { LIMITS } from '@esign/domain';
 import { sizedPdf } from '@esign/pades/testing';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it, vi } from 'vitest';
-import { formOf, spawnServer, type SpawnedServer } from '../support';
+import { filesUnder, formOf, spawnServer, type SpawnedServer } from '../support';
 import { demoSender } from '../support/demo';
 
 const MEGABYTE = 1024 * 1024;
 const filesOf = ({ dataDir }: SpawnedServer, folder = '') =>
-  readdirSync(join(dataDir, 'files', folder), { recursive: true }).filter(name => name.length > 3);
+  filesUnder(join(dataDir, 'files', folder));
 
 /** Begins a POST /documents of which the test writes the body itself. */
 async function begin(server: SpawnedServer, headers: Record<string, string>, form: FormData) {

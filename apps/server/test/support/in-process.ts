@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 import { createInMemoryServer, type InMemoryOptions } from '../../src/in-memory';
 import { createClient } from './api-client';
 import { createDatabase } from './scratch';
+import { filesUnder } from './stored-files';
 
 /** The in-memory server with a client for it. The caller closes it. */
 export async function openServer(options: InMemoryOptions = {}) {
@@ -19,6 +20,7 @@ export async function openServer(options: InMemoryOptions = {}) {
   return {
     ...server,
     ...createClient(server.services.settings.publicUrl, server.fetch, mailTo),
+    storedFiles: () => filesUnder(server.services.settings.dataDir),
     async close() {
       await server.close();
       await database?.drop();

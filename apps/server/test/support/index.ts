@@ -7,3 +7,4 @@ export * from './company';
 export * from './forms';
 export * from './office';
 export * from './registration';
+export * from './stored-files';

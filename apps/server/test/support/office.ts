@@ -3,16 +3,10 @@ import { systemClock, type Clock } from '../../src/clock';
 import { documentRequest, samplePdf, type SeededDocument } from '../../src/documents/seeding';
 import type { InMemoryOptions } from '../../src/in-memory';
 import type { Api, Client } from './api-client';
+import { formOf } from './forms';
 import { startServer } from './in-process';
 
 export type Sending = SeededDocument & { pdf?: Uint8Array; key?: string };
-
-export function formWith(pdf: Uint8Array, data?: unknown) {
-  const form = new FormData();
-  if (data !== undefined) form.set('data', typeof data === 'string' ? data : JSON.stringify(data));
-  form.set('file', new Blob([pdf]), 'upload.pdf');
-  return form;
-}
 
 export const signaturesIn = (pdf: Buffer) => pdf.toString('latin1').split('/ByteRange').length - 1;
 export const eventsOf = (detail: { events: { type: string }[] }) =>
@@ -33,9 +27,9 @@ export async function enterOffice(client: Client, clock: Clock = systemClock) {
 
   /** By default a one-page PDF, to `a`. */
   async function trySend({ pdf, key, ...document }: Sending = {}, from: Api = sender) {
-    const data = documentRequest(clock, { signerIds: [aId], ...document });
+    const data = JSON.stringify(documentRequest(clock, { signerIds: [aId], ...document }));
     const headers = key ? { 'idempotency-key': key } : undefined;
-    return from.post('/documents', formWith(pdf ?? (await samplePdf()), data), headers);
+    return from.post('/documents', formOf({ data, file: pdf ?? (await samplePdf()) }), headers);
   }
 
   return {

@@ -4,6 +4,7 @@ import { sealIdentity } from '../../certificates/signing-identity';
 import { ApiError, InvalidInput } from '../../http/api-error';
 import { newToken } from '../../keys/tokens';
 import type { Services } from '../../services';
+import { withNewFile } from '../../storage/new-file';
 import { newId } from '../../storage/new-id';
 import { lock, transact } from '../../storage/transaction';
 import type { Document } from '../document';
@@ -39,27 +40,16 @@ export async function sendDocument(
   // What has just expired gives its stamps back first.
   if (request.stamps.length > 0) await expireOverdue(services, sender.companyId);
 
-  const fileKey = await services.files.adopt(path);
-  let document: Document | undefined;
-  try {
-    document = await transact(services, async tx => {
+  return withNewFile(services, { tempPath: path }, file =>
+    transact(services, async tx => {
       if (sendKey) await lock(tx, `send:${sendKey.key}`);
       const quicker = sendKey && (await earlierSend(tx, sendKey));
       if (quicker) return loadCurrent(tx, quicker);
-      return insertDocument(tx, sender, {
-        id,
-        qrToken,
-        request,
-        prepared,
-        fileKey,
-        qrSeal,
-        sendKey
-      });
-    });
-    return document;
-  } finally {
-    if (document?.id !== id) await discardUnlessUsed(services, id, fileKey);
-  }
+      await file.keep(tx);
+      const sending = { id, qrToken, request, prepared, fileKey: file.key, qrSeal, sendKey };
+      return insertDocument(tx, sender, sending);
+    })
+  );
 }
 
 async function checkAndPrepare(services: Services, sender: Member, upload: Upload, url: string) {
@@ -86,14 +76,4 @@ async function sealQr(services: Services, pdfState: string, box: Box, url: strin
   const signer = await sealIdentity(services);
   const appearance = { kind: 'qr', url, box } as const;
   return appendSignature(pdfState, { signer, time: services.clock.now(), appearance });
-}
-
-/** A commit whose answer was lost may still have happened, so the database has the last word. */
-async function discardUnlessUsed({ db, files, log }: Services, id: string, fileKey: string) {
-  try {
-    const stored = await db.selectFrom('documents').select('id').where('id', '=', id).execute();
-    if (stored.length === 0) await files.remove(fileKey);
-  } catch (err) {
-    log.warn({ err, fileKey }, 'kept the file of a failed send');
-  }
 }
