@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { OperatorError } from '../operator-error';
+import { explainAs, OperatorError } from '../operator-error';
 import { dataPaths } from '../settings/data-paths';
 import { readSettings } from '../settings/settings';
 import { systemErrorCode } from '../storage/error-code';
@@ -51,12 +51,10 @@ export async function backup(given: string): Promise<void> {
 
   // A backup that is cut short never bears the name of a whole one.
   const partial = `${folder}.partial-${process.pid}`;
-  try {
-    await copyData(dataDir, partial, !masterKeyFile);
-    await rename(partial, folder);
-  } finally {
-    await rm(partial, { recursive: true, force: true });
-  }
+  await copyData(dataDir, partial, !masterKeyFile)
+    .then(() => rename(partial, folder))
+    .finally(() => rm(partial, { recursive: true, force: true }))
+    .catch(explainAs(`The backup to ${folder} failed`));
   const aboutKey = masterKeyFile
     ? `It is useless without ${masterKeyFile}, which was not copied.`
     : 'It holds the master key, so guard it as you do the server.';

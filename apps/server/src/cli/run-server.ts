@@ -9,6 +9,7 @@ import { closeServices, openServices } from '../open-services';
 import type { Services } from '../services';
 import { checkExposure } from '../settings/check-exposure';
 import { dataPaths } from '../settings/data-paths';
+import { unknownSettings } from '../settings/schema';
 import { localUrl, readSettings, type Mode } from '../settings/settings';
 import { startUp } from '../start-up';
 import { writeFact } from '../storage/installation';
@@ -43,6 +44,9 @@ export async function runServer(mode: Mode): Promise<void> {
 
 function announce({ log, settings, dialect }: Services, url: string) {
   const { publicUrl, dataDir, smtpUrl } = settings;
+  for (const name of unknownSettings(process.env)) {
+    log.warn(`${name} is not a setting, and is ignored. "esign --help" lists them.`);
+  }
   if (!smtpUrl) {
     const { outbox } = dataPaths(dataDir);
     log.warn(`ESIGN_SMTP_URL is not set, so no mail is sent. It is written to ${outbox} instead.`);

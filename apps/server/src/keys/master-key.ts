@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { OperatorError } from '../operator-error';
+import { explainAs, OperatorError } from '../operator-error';
 import { dataPaths } from '../settings/data-paths';
 import type { Settings } from '../settings/settings';
 import type { Database } from '../storage/database';
@@ -24,9 +24,12 @@ export async function unlockVault(db: Database, settings: Settings): Promise<Vau
         'to them, or check ESIGN_DATABASE_URL.'
     );
   }
-  if (isNew) await createKeyUnlessPresent(keyFile);
+  const unusable = explainAs(
+    `The master key ${keyFile} cannot be used (see ESIGN_MASTER_KEY_FILE)`
+  );
+  if (isNew) await createKeyUnlessPresent(keyFile).catch(unusable);
 
-  const vault = createVault(await readKey(keyFile));
+  const vault = createVault(await readKey(keyFile).catch(unusable));
   const check = vault.fingerprint('key-check', '');
   if ((await settleFact(db, 'keyCheck', check)) !== check) {
     throw new OperatorError(

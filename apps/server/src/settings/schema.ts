@@ -57,9 +57,12 @@ export const environmentSchema = z.object({
     .describe('The folder for database, files and keys. Default ./data, or ./demo-data for demo.'),
   ESIGN_DATABASE_URL: z
     .string()
-    .refine(url => /^postgres(ql)?:\/\//.test(url))
+    .refine(url => /^postgres(ql)?:\/\/[^#]*$/.test(url))
     .optional()
-    .describe('PostgreSQL instead of the embedded SQLite: postgres://user:password@host/database.'),
+    .describe(
+      'PostgreSQL instead of the embedded SQLite: postgres://user:password@host/database, with ' +
+        'the password percent-encoded.'
+    ),
   ESIGN_MASTER_KEY_FILE: z
     .string()
     .optional()
@@ -68,8 +71,8 @@ export const environmentSchema = z.object({
     .url({ protocol: /^smtps?$/, hostname: /./ })
     .optional()
     .describe(
-      'The mail server: smtp://user:password@host:587 or smtps://user:password@host:465. ' +
-        'Without it, mail is written to outbox/*.eml in the data folder.'
+      'The mail server: smtp://user:password@host:587 or smtps://user:password@host:465, with ' +
+        'the password percent-encoded. Without it, mail is written to outbox/*.eml in the data folder.'
     ),
   ESIGN_MAIL_FROM: z
     .string()
@@ -120,3 +123,9 @@ export const environmentSchema = z.object({
 export const settingDescriptions = Object.entries(environmentSchema.shape).map(
   ([name, schema]) => ({ name, description: schema.description ?? '' })
 );
+
+/** Likely misspellings. They are no reason to stop, since a container's host may add such names. */
+export const unknownSettings = (environment: object) =>
+  Object.keys(environment).filter(
+    name => name.startsWith('ESIGN_') && !(name in environmentSchema.shape)
+  );

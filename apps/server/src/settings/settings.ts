@@ -44,6 +44,9 @@ export function readSettings(environment: Environment, mode: Mode) {
   if (!certFile !== !keyFile) {
     throw new OperatorError('HTTPS needs both ESIGN_TLS_CERT and ESIGN_TLS_KEY. Only one is set.');
   }
+  if (given.ESIGN_REGISTRY_TOKEN && !given.ESIGN_REGISTRY_URL) {
+    throw new OperatorError('ESIGN_REGISTRY_TOKEN is set, but ESIGN_REGISTRY_URL is not.');
+  }
   const tls = certFile && keyFile ? { certFile, keyFile } : undefined;
   const publicUrl = given.ESIGN_PUBLIC_URL ?? localUrl(host, port, tls !== undefined);
 

@@ -34,17 +34,23 @@ describe('esign', () => {
     const file = join(tempFolder(), 'file');
     writeFileSync(file, '');
     await expectRefusal(['serve'], { ESIGN_DATA_DIR: file }, 'ESIGN_DATA_DIR must be a folder');
+    for (const ESIGN_MASTER_KEY_FILE of [tempFolder(), join(file, 'key')]) {
+      const env = { ESIGN_DATA_DIR: tempFolder(), ESIGN_MASTER_KEY_FILE };
+      await expectRefusal(['serve'], env, 'cannot be used (see ESIGN_MASTER_KEY_FILE)');
+    }
     await expectRefusal(create('nobody'), {}, '--admin: Enter an email address');
   });
 
   it('takes an empty folder to a signed-in admin, and logs no secret', async () => {
-    const server = await spawnServer('serve');
+    const server = await spawnServer('serve', { env: { ESIGN_SMPT_URL: 'smtp://mail' } });
     const env = { ESIGN_DATA_DIR: server.dataDir };
     expect(server.output()).toContain('ESIGN_SMTP_URL is not set');
+    expect(server.output()).toContain('ESIGN_SMPT_URL is not a setting');
     expect((await server.page('/demo/inbox')).status).toBe(404);
     await expect(server.signIn('admin@demo.test')).rejects.toThrow('wrong_credentials');
     await expectRefusal(['serve'], { ...env, PORT: new URL(server.url).port }, 'already in use');
     await expectRefusal(['demo'], env, 'holds real data');
+    await expectRefusal(['backup', join(server.dataDir, 'esign.db/copy')], env, 'The backup to');
 
     await runCli(create('sri@baru.test'), env);
     const link = /http\S+/.exec((await runCli(create('Sri@Baru.test'), env)).stdout)![0];

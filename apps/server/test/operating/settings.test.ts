@@ -27,6 +27,8 @@ describe('settings', () => {
     ['ESIGN_PUBLIC_URL', 'a.test', 'https://'],
     ['ESIGN_PUBLIC_URL', 'https://example.com/esign', 'no path'],
     ['ESIGN_DATABASE_URL', 'mysql://me:hunter2@db/esign', 'postgres://'],
+    ['ESIGN_DATABASE_URL', 'postgres://me:hunter#2@db/esign', 'percent-encoded'],
+    ['ESIGN_SMTP_URL', 'smtp://me:hunter#2@mail', 'percent-encoded'],
     ['ESIGN_SMTP_URL', 'https://me:hunter2@mail', 'smtp://'],
     ['ESIGN_MAIL_FROM', 'eSign', 'Name <'],
     ['ESIGN_TRUSTED_PROXIES', 'yes', '10.0.0.0/8'],
@@ -41,6 +43,7 @@ describe('settings', () => {
   it.each([
     [everywhere, 'Plain HTTP is allowed only on loopback'],
     [{ ESIGN_TLS_CERT: 'cert.pem' }, 'needs both'],
+    [{ ESIGN_REGISTRY_TOKEN: 'abc' }, 'ESIGN_REGISTRY_URL is not'],
     [{ ESIGN_HOST: '::', ...tls }, 'Set ESIGN_PUBLIC_URL'],
     [{ ESIGN_TRUSTED_PROXIES: '127.0.0.1' }, 'Set ESIGN_PUBLIC_URL'],
     [{ ESIGN_PUBLIC_URL: 'http://sign.example.com' }, 'must start with https://']

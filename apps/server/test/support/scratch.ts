@@ -9,18 +9,18 @@ async function administer(statement: string) {
 }
 
 /** An empty PostgreSQL database, or nothing when the tests run on SQLite. */
-export async function createDatabase() {
+export async function createDatabase(options = '') {
   if (!process.env.ESIGN_TEST_DATABASE_URL) return undefined;
   const name = `esign_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${options}`);
   const url = new URL(process.env.ESIGN_TEST_DATABASE_URL);
   url.pathname = name;
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
 /** The same, dropped when the test ends. */
-export async function freshDatabaseUrl(): Promise<string | undefined> {
-  const database = await createDatabase();
+export async function freshDatabaseUrl(options?: string): Promise<string | undefined> {
+  const database = await createDatabase(options);
   if (database) onTestFinished(database.drop);
   return database?.url;
 }
