@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { prepareUpload } from './documents/sending/prepare-upload';
 import { createApp } from './http/app';
 import { jobList } from './jobs/job-list';
-import { runDueJobs } from './jobs/job-runner';
+import { runDueJobs, scheduleRecurringJobs } from './jobs/job-runner';
 import { JobSignal } from './jobs/job-signal';
 import { hashToken } from './keys/tokens';
 import { createVault } from './keys/vault';
@@ -20,7 +20,6 @@ import { platformStampIssuer } from './stamps/platform-stamp-issuer';
 import { connect } from './storage/database';
 import { openFileStore } from './storage/file-store';
 import { migrate } from './storage/migrate';
-import { startUp } from './start-up';
 
 export { SEED_PASSWORD } from './seeding';
 
@@ -65,7 +64,7 @@ export async function createInMemoryServer(options: InMemoryOptions = {}) {
     photoChecker: scriptedPhotoChecker,
     ...options.services
   };
-  await startUp(services);
+  await scheduleRecurringJobs(services, jobList);
   const app = createApp(services);
 
   return {

@@ -8,6 +8,7 @@ export * from './rules/biometric-message';
 export * from './rules/boxes';
 export * from './rules/certificate';
 export * from './rules/expiry';
+export * from './rules/file-name';
 export * from './rules/layout';
 export * from './rules/national-id';
 export * from './rules/password';

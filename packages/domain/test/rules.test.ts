@@ -8,6 +8,7 @@ import {
   findLayoutProblems,
   freeQrCorner,
   isExpiryInRange,
+  pdfFileName,
   shiftDay,
   squareSize,
   statusFromProgress
@@ -132,4 +133,21 @@ test('a biometric message is bound to its purpose and documents, in any order', 
   expect(biometricMessage({ ...terms, documentIds: ['b', 'a'] })).toBe(biometricMessage(terms));
   expect(biometricMessage({ ...terms, documentIds: ['a'] })).not.toBe(biometricMessage(terms));
   expect(biometricMessage({ ...terms, purpose: 'login' })).not.toBe(biometricMessage(terms));
+});
+
+test('any title makes a file name that stays in its folder and fits in 255 bytes', () => {
+  const awkward = fc.constantFrom(...'./\\:#% \n\0', '..', '.pdf', '𝒜', 'é');
+  const titles = fc.oneof(
+    fc.string({ unit: awkward, maxLength: 200, size: 'max' }),
+    fc.string({ unit: 'binary', maxLength: 200, size: 'max' })
+  );
+  fc.assert(
+    fc.property(titles, title => {
+      const name = pdfFileName(title, ' (signed)');
+      expect(name).toMatch(/^[^. ][^/\\:#%\p{C}]*\.pdf$/u);
+      expect(name).not.toContain('..');
+      expect(new TextEncoder().encode(name).length).toBeLessThanOrEqual(255);
+    }),
+    { seed: 7 }
+  );
 });

@@ -6,7 +6,7 @@ import { explainAs, OperatorError } from '../operator-error';
 import { dataPaths } from '../settings/data-paths';
 import { readSettings } from '../settings/settings';
 import { systemErrorCode } from '../storage/error-code';
-import { flushToDisk, shelvesOf } from '../storage/file-store';
+import { flushToDisk, keyPrefixesIn } from '../storage/file-store';
 import { openSqlite } from '../storage/sqlite';
 
 async function copyDurably(source: string, target: string) {
@@ -23,9 +23,9 @@ async function copyData(dataDir: string, folder: string, withKey: boolean) {
   await sql`vacuum into ${to.database}`.execute(db).finally(() => db.destroy());
   await flushToDisk(to.database, 'file');
 
-  for (const shelf of await shelvesOf(from.files)) {
-    for (const name of await readdir(join(from.files, shelf))) {
-      await copyDurably(join(from.files, shelf, name), join(to.files, shelf, name)).catch(
+  for (const prefix of await keyPrefixesIn(from.files)) {
+    for (const name of await readdir(join(from.files, prefix))) {
+      await copyDurably(join(from.files, prefix, name), join(to.files, prefix, name)).catch(
         (error: unknown) => {
           // The running server has just removed it.
           if (systemErrorCode(error) !== 'ENOENT') throw error;

@@ -4,14 +4,13 @@ import { createApp } from '../http/app';
 import { listen } from '../http/listener';
 import { createWebApp } from '../http/web-app';
 import { jobList } from '../jobs/job-list';
-import { startJobRunner } from '../jobs/job-runner';
+import { scheduleRecurringJobs, startJobRunner } from '../jobs/job-runner';
 import { closeServices, openServices } from '../open-services';
 import type { Services } from '../services';
 import { checkExposure } from '../settings/check-exposure';
 import { dataPaths } from '../settings/data-paths';
 import { unknownSettings } from '../settings/schema';
 import { localUrl, readSettings, type Mode } from '../settings/settings';
-import { startUp } from '../start-up';
 import { writeFact } from '../storage/installation';
 import { claimData } from './claim-data';
 
@@ -25,7 +24,7 @@ export async function runServer(mode: Mode): Promise<void> {
   const settings = readSettings({ ...process.env, PORT: String(listener.port) }, mode);
   const services = await openServices(settings);
   await claimData(services);
-  await startUp(services);
+  await scheduleRecurringJobs(services, jobList);
   await writeFact(services.db, 'publicUrl', settings.publicUrl);
 
   const demo = mode === 'demo' ? await import('./demo') : undefined;

@@ -1,8 +1,7 @@
+import { DEFAULT_TIME_ZONE } from '@esign/domain';
 import { instant } from '../clock';
 import type { Services } from '../services';
 import { newId } from '../storage/new-id';
-
-export const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
 
 export interface NewCompany {
   name: string;

@@ -1,12 +1,9 @@
-import { foldForSearch } from '@esign/domain';
+import { foldForSearch, pdfFileName } from '@esign/domain';
 import contentDisposition from 'content-disposition';
 import { Readable } from 'node:stream';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import type { Document } from './document';
-
-/** Leaves room for the suffix within the 255 bytes that file systems allow. */
-const NAME_CHARACTERS = 60;
 
 /** The file at the document's revision: the prepared upload, then what each signature appended. */
 export async function streamPdf({ db, files }: Services, { id, revision }: Document) {
@@ -32,13 +29,6 @@ export async function streamPdf({ db, files }: Services, { id, revision }: Docum
   // A download dropped before its first byte never starts the generator, which would close the file.
   stream.once('close', () => prepared.destroy());
   return { stream, size: revisions.at(-1)?.size ?? 0 };
-}
-
-/** A title as a file name that names no folder, on any system. */
-export function pdfFileName(title: string, suffix = ''): string {
-  const words = title.replace(/\.pdf$/i, '').replace(/[\p{C}\\/:*?"<>|%;\s]+/gu, ' ');
-  const name = [...words].slice(0, NAME_CHARACTERS).join('');
-  return `${name.replace(/\.{2,}/g, '.').replace(/^[. ]+|[. ]+$/g, '') || 'document'}${suffix}.pdf`;
 }
 
 async function pdfResponse(services: Services, document: Document, type: string, suffix?: string) {

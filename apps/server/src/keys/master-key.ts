@@ -6,7 +6,7 @@ import { dataPaths } from '../settings/data-paths';
 import type { Settings } from '../settings/settings';
 import type { Database } from '../storage/database';
 import { systemErrorCode } from '../storage/error-code';
-import { flushToDisk, shelvesOf } from '../storage/file-store';
+import { flushToDisk, keyPrefixesIn } from '../storage/file-store';
 import { readFact, settleFact } from '../storage/installation';
 import { createVault, type Vault } from './vault';
 
@@ -16,7 +16,7 @@ export async function unlockVault(db: Database, settings: Settings): Promise<Vau
   const keyFile = settings.masterKeyFile ?? paths.masterKey;
 
   // Another process may be starting too. It writes key, check, files; so read files, check, key.
-  const hasFiles = (await shelvesOf(paths.files)).length > 0;
+  const hasFiles = (await keyPrefixesIn(paths.files)).length > 0;
   const isNew = (await readFact(db, 'keyCheck')) === undefined;
   if (isNew && hasFiles) {
     throw new OperatorError(

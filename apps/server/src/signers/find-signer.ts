@@ -11,7 +11,7 @@ export type LinkedSigner = SignerRow & {
 };
 
 /** Signers with their `userId`. The link is worked out on reading, so it cannot go stale. */
-export function linkedSigners(db: Database) {
+function linkedSigners(db: Database) {
   return db
     .selectFrom('signers')
     .leftJoin('memberships', join =>

@@ -71,6 +71,6 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
 }
 
 /** The folders that hold stored files, each named by the first two characters of their keys. */
-export async function shelvesOf(root: string): Promise<string[]> {
+export async function keyPrefixesIn(root: string): Promise<string[]> {
   return (await readdir(root)).filter(name => name.length === 2);
 }

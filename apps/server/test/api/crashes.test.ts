@@ -5,7 +5,7 @@ import { basename, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { connect } from '../../src/storage/database';
-import { shelvesOf } from '../../src/storage/file-store';
+import { keyPrefixesIn } from '../../src/storage/file-store';
 import {
   atOnce,
   enterOffice,
@@ -80,7 +80,9 @@ it('keeps the files of the sends that were stored, and no others, when it is kil
   const options = { dataDir: tempFolder(), env: { ESIGN_DATABASE_URL: await freshDatabaseUrl() } };
   const root = join(options.dataDir, 'files');
   const storedKeys = async () =>
-    (await shelvesOf(root)).flatMap(shelf => filesUnder(join(root, shelf)).map(f => basename(f)));
+    (await keyPrefixesIn(root)).flatMap(prefix =>
+      filesUnder(join(root, prefix)).map(f => basename(f))
+    );
 
   const server = await spawnServer('demo', options);
   const { trySend } = await enterOffice(server);

@@ -12,7 +12,7 @@ import { streamPdf } from '../../src/documents/document-file';
 import { loadCurrent } from '../../src/documents/expire-documents';
 import { createInMemoryServer } from '../../src/in-memory';
 import { createVault } from '../../src/keys/vault';
-import { shelvesOf } from '../../src/storage/file-store';
+import { keyPrefixesIn } from '../../src/storage/file-store';
 import { migrations } from '../../src/storage/migrations';
 import { writeSnapshot, type Snapshot } from './snapshot';
 
@@ -49,9 +49,9 @@ for (const { name } of (await names.execute(services.db)).rows) {
 
 const files: Snapshot['files'] = {};
 const root = services.settings.dataDir;
-for (const shelf of await shelvesOf(root)) {
-  for (const key of readdirSync(join(root, shelf))) {
-    files[`${shelf}/${key}`] = readFileSync(join(root, shelf, key));
+for (const prefix of await keyPrefixesIn(root)) {
+  for (const key of readdirSync(join(root, prefix))) {
+    files[`${prefix}/${key}`] = readFileSync(join(root, prefix, key));
   }
 }
 

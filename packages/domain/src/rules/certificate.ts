@@ -1,6 +1,6 @@
 import type { Certificate } from '../wire/signers';
 
-export const RENEWAL_WINDOW_DAYS = 30;
+const RENEWAL_WINDOW_DAYS = 30;
 const RENEWAL_WINDOW = RENEWAL_WINDOW_DAYS * 24 * 60 * 60 * 1000;
 
 export function isDueForRenewal(validTo: string, now: Date): boolean {

@@ -3,7 +3,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addHours } from 'date-fns/addHours';
 
 export const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
-export const EXPIRY_DAYS = { min: 1, max: 90 } as const;
+const EXPIRY_DAYS = { min: 1, max: 90 } as const;
 
 /** A calendar day, written `2027-02-01`. */
 export type Day = string;

@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-export const PASSWORD_MAX_AGE_DAYS = 180;
+const PASSWORD_MAX_AGE_DAYS = 180;
 
 /** Patterns, so that a portal page can carry them to the browser. */
 export const PASSWORD_PATTERNS = {

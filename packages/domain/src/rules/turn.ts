@@ -18,7 +18,7 @@ export const DOCUMENT_STATUSES = [
 ] as const;
 export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
-export const OPEN_STATUSES = ['sent', 'in_progress'] as const satisfies DocumentStatus[];
+const OPEN_STATUSES = ['sent', 'in_progress'] as const satisfies DocumentStatus[];
 
 /** An open document can still be signed, rejected, cancelled or expire. */
 export function isOpen(status: DocumentStatus): boolean {

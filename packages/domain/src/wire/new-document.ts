@@ -12,7 +12,7 @@ export const spotSchema = z.object({
 });
 export const boxSchema = spotSchema.extend({ w: z.number(), h: z.number() });
 
-export const titleInput = lineInput(LIMITS.titleLength);
+const titleInput = lineInput(LIMITS.titleLength);
 
 const addressedSigner = z
   .object({ signerId: idInput, hidden: z.boolean().default(false), box: boxSchema.nullish() })

@@ -11,7 +11,7 @@ type ShelfName = DocumentFilter | 'all' | 'open';
 
 export const shelf = (ownerId: string, name: ShelfName) => `${ownerId}:${name}`;
 
-export function shelvesOf({ companyId, status, fields }: Document): string[] {
+function shelvesOf({ companyId, status, fields }: Document): string[] {
   const shelves = (ownerId: string, whileOpen: ShelfName) => {
     const names: ShelfName[] = isOpen(status) ? ['all', status, whileOpen] : ['all', status];
     return names.map(name => shelf(ownerId, name));

@@ -23,9 +23,6 @@ function fragments(companyId: string, text: string, lengths: number[]): number[]
   return [...found];
 }
 
-export const fragmentsOfTitle = (companyId: string, searchTitle: string): number[] =>
-  fragments(companyId, searchTitle, RUN_LENGTHS);
-
 /** The query's longest runs, spread evenly from its first to its last. */
 export function fragmentsOfQuery(companyId: string, query: string): number[] {
   const longest = RUN_LENGTHS.filter(length => length <= [...query].length).slice(-1);
@@ -35,6 +32,9 @@ export function fragmentsOfQuery(companyId: string, query: string): number[] {
 }
 
 export async function indexTitle({ db }: Tx, { companyId, searchTitle, number }: Document) {
-  const rows = fragmentsOfTitle(companyId, searchTitle).map(fragment => ({ fragment, number }));
+  const rows = fragments(companyId, searchTitle, RUN_LENGTHS).map(fragment => ({
+    fragment,
+    number
+  }));
   if (rows.length > 0) await db.insertInto('titleFragments').values(rows).execute();
 }
