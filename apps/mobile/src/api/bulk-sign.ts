@@ -1,11 +1,18 @@
-import { ERRORS, type BulkResult } from '@esign/domain';
+import { ERRORS, type BulkResult, type SignedByMe } from '@esign/domain';
 import { api } from './client';
-import { fetchDocument, isSignedByMe } from './documents';
 import { ApiFailure } from './failure';
 
-/** Whether the user's signature is on the document, or `null` when the server does not say. */
-export function askIfSigned(documentId: string): Promise<boolean | null> {
-  return fetchDocument(documentId).then(isSignedByMe, () => null);
+/**
+ * Those of these documents that bear the user's signature, or `null` when the server does not say.
+ * Not from their details, since fetching one tells its timeline that the user has read it.
+ */
+export function askWhichSigned(documentIds: string[]): Promise<string[] | null> {
+  return api
+    .get<SignedByMe>('/documents/signed-by-me', { params: { ids: documentIds.join() } })
+    .then(
+      answer => answer.documentIds,
+      () => null
+    );
 }
 
 /** One result per document, also when the whole call is refused, or `null` when no answer came. */
@@ -23,11 +30,13 @@ export async function signInBulk(
     // A server that broke down may have signed some of them first.
     const brokeDown = status >= 500;
     const retryable = brokeDown || (code in ERRORS && ERRORS[code].retryable === true);
-    return Promise.all(
-      documentIds.map(async documentId => {
-        const ok = brokeDown && (await askIfSigned(documentId)) === true;
-        return { documentId, ok, code, message, retryable };
-      })
-    );
+    const signed = brokeDown ? await askWhichSigned(documentIds) : null;
+    return documentIds.map(documentId => ({
+      documentId,
+      ok: signed?.includes(documentId) ?? false,
+      code,
+      message,
+      retryable
+    }));
   }
 }

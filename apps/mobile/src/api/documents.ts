@@ -9,7 +9,8 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
 import { isOffline } from './failure';
-import { companyKey, refreshCompanyData, useCompanyList, useCompanyQuery } from './queries';
+import { useCompanyList } from './lists';
+import { companyKey, refreshCompanyData, useCompanyQuery } from './queries';
 import { queryClient } from './query-client';
 
 /** Bulk sign's Select all takes a full batch from the first page. */
@@ -40,7 +41,7 @@ export function useDocumentCounts() {
   );
 }
 
-export function fetchDocument(id: string, signal?: AbortSignal) {
+function fetchDocument(id: string, signal?: AbortSignal) {
   return api.get<DocumentDetail>(pathOf(id), { signal });
 }
 

@@ -1,10 +1,5 @@
 export { api } from './client';
 export { ApiFailure, isOffline, refusalOf } from './failure';
-export {
-  companyKey,
-  refreshCompanyData,
-  useCompanyList,
-  useCompanyQuery,
-  type PagedQuery
-} from './queries';
+export { useCompanyList, type PagedQuery } from './lists';
+export { companyKey, refreshCompanyData, useCompanyQuery } from './queries';
 export { queryClient } from './query-client';

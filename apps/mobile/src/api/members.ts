@@ -2,7 +2,8 @@ import type { Member, Role } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useCompany } from '@/contexts/CompanyContext';
 import { api } from './client';
-import { refreshCompanyData, useCompanyList } from './queries';
+import { useCompanyList } from './lists';
+import { refreshCompanyData } from './queries';
 import { MEMBERSHIPS_KEY, queryClient } from './query-client';
 
 const useMembersPath = () => `/companies/${useCompany().companyId}/members`;

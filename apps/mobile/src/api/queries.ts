@@ -1,16 +1,7 @@
-import type { ListPage } from '@esign/domain';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type RefetchOptions,
-  type UseQueryOptions
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
 import { useCompany } from '@/contexts/CompanyContext';
-import { api } from './client';
 import { COMPANY_DATA, keptOffline, queryClient } from './query-client';
-import { online } from './reachability';
 import { sessionState } from './session';
 
 type Key = readonly unknown[];
@@ -43,50 +34,4 @@ export function useCompanyQuery<T>(
     ...(keepOffline && keptOffline),
     ...options
   });
-}
-
-export type PagedQuery<T> = ReturnType<typeof useCompanyList<T>>;
-
-/** A paged `{items, nextCursor}` list of the active company, kept offline unless it is a search. */
-export function useCompanyList<T>(
-  key: Key,
-  path: string,
-  filters: Record<string, string | number | undefined> = {},
-  { enabled = true } = {}
-) {
-  const params = Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
-  const queryKey = [COMPANY_DATA, useCompany().companyId, ...key, params];
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      api.get<ListPage<T>>(path, { params: { ...params, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    subscribed: useIsFocused(),
-    enabled,
-    ...(!params.q && keptOffline)
-  });
-  const { data, error, isPaused, refetch, hasNextPage, fetchNextPage } = query;
-  return {
-    /** Undefined until the first page has come. */
-    items: useMemo(() => data?.pages.flatMap(page => page.items), [data]),
-    error,
-    isPaused,
-    /** Starts again from the first page, rather than fetching in turn every page that was loaded. */
-    refetch: (options?: RefetchOptions) => {
-      if (data && data.pages.length > 1 && online.get()) {
-        const top = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-        queryClient.setQueryData(queryKey, top);
-      }
-      return refetch(options);
-    },
-    hasMore: hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
-    /** Waits for a refresh that is under way, then asks for the next page. */
-    loadMore: async () => {
-      if (!hasNextPage || query.isFetchingNextPage) return;
-      if (query.isRefetching) await refetch({ cancelRefetch: false });
-      await fetchNextPage({ cancelRefetch: false });
-    }
-  };
 }

@@ -41,6 +41,11 @@ export const sessionState = createStore(SIGNED_OUT);
 let tokens: Tokens | undefined;
 let renewal: Promise<void> | undefined;
 
+// A refresh token works once. Spending one that another tab has spent would end the session for both.
+secureStore.follow(TOKEN_KEY, kept => {
+  if (tokens) Object.assign(tokens, { attempt: undefined }, JSON.parse(kept) as Tokens);
+});
+
 export async function updateSession(change: Partial<SessionState>) {
   sessionState.set({ ...sessionState.get(), ...change });
   await sessionCache.setItem(STATE_KEY, JSON.stringify(sessionState.get()));

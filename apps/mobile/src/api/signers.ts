@@ -14,7 +14,8 @@ import { useRef } from 'react';
 import { cameraPhotos } from '@/device/camera-photos';
 import { api } from './client';
 import { isOffline, refusalOf } from './failure';
-import { refreshCompanyData, useCompanyList, useCompanyQuery } from './queries';
+import { useCompanyList } from './lists';
+import { refreshCompanyData, useCompanyQuery } from './queries';
 
 const WHILE_PENDING_MS = 10_000;
 
@@ -23,8 +24,8 @@ const pathOf = (id: string) => `/signers/${encodeURIComponent(id)}`;
 const refreshSigners = () =>
   Promise.all([refreshCompanyData('signers'), refreshCompanyData('certificate')]);
 
-export function useSigners(q: string, verification?: Verification) {
-  return useCompanyList<Signer>(['signers', 'list'], '/signers', { q, verification });
+export function useSigners(q: string, verification?: Verification, options?: { enabled: boolean }) {
+  return useCompanyList<Signer>(['signers', 'list'], '/signers', { q, verification }, options);
 }
 
 /** Not kept on the device, since it holds the phone number and part of the national ID. */

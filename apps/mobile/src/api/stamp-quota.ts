@@ -1,7 +1,8 @@
 import type { LedgerEntry, StampQuota } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
-import { refreshCompanyData, useCompanyList, useCompanyQuery } from './queries';
+import { useCompanyList } from './lists';
+import { refreshCompanyData, useCompanyQuery } from './queries';
 
 export function useStampQuota() {
   return useCompanyQuery(

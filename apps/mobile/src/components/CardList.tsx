@@ -1,8 +1,14 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View, type ListRenderItem } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  FlatList,
+  View,
+  type ListRenderItem,
+  type ViewToken
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isOffline } from '@/api/failure';
-import type { PagedQuery } from '@/api/queries';
+import type { PagedQuery } from '@/api/lists';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import { Hairline, type Inset } from './Card';
@@ -12,9 +18,14 @@ import { usePullToRefresh } from './PullToRefresh';
 import { PendingState } from './States';
 import { defineStyles, usePalette } from './styles';
 
+const idOf = ({ id }: { id: string }) => id;
+
+/** Rows that only fly past have not been in view. */
+const ONCE_SETTLED = { minimumViewTime: 150, itemVisiblePercentThreshold: 1 };
+
 interface ListProps<T> {
   renderRow: (item: T, index: number) => ReactElement;
-  keyOf: (item: T) => string;
+
   /** Scrolls with the rows. */
   header?: ReactNode;
   empty?: ReactElement;
@@ -29,14 +40,24 @@ interface CardListProps<T> extends ListProps<T> {
   footer?: ReactElement;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  onRowsInView?: (rows: T[]) => void;
 }
 
 /** Rows that look like one grouped card, of which only those in view are drawn. */
-export function CardList<T>(props: CardListProps<T>) {
-  const { items, renderRow, header, inset, bottomRoom = 0 } = props;
+export function CardList<T extends { id: string }>(props: CardListProps<T>) {
+  const { items, renderRow, header, inset, bottomRoom = 0, onRowsInView } = props;
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + gap.lg + bottomRoom;
   const last = items.length - 1;
+
+  // A browser's FlatList refuses a listener that changes.
+  const listener = useRef(onRowsInView);
+  useEffect(() => void (listener.current = onRowsInView), [onRowsInView]);
+  const noteViewable = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<T>[] }) =>
+      listener.current?.(viewableItems.map(({ item }) => item)),
+    []
+  );
 
   const renderItem: ListRenderItem<T> = useCallback(
     ({ item, index }) => (
@@ -53,7 +74,7 @@ export function CardList<T>(props: CardListProps<T>) {
       {...keyboardScrollable}
       testID={props.testID}
       data={items}
-      keyExtractor={props.keyOf}
+      keyExtractor={idOf}
       renderItem={renderItem}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={props.empty}
@@ -61,6 +82,8 @@ export function CardList<T>(props: CardListProps<T>) {
       refreshControl={usePullToRefresh(props.onRefresh)}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1}
+      viewabilityConfig={ONCE_SETTLED}
+      onViewableItemsChanged={noteViewable}
       initialNumToRender={14}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
@@ -71,7 +94,7 @@ export function CardList<T>(props: CardListProps<T>) {
 }
 
 /** A `CardList` fed by `useCompanyList`, with its paging, refresh, loading and error states. */
-export function PagedList<T>({
+export function PagedList<T extends { id: string }>({
   list,
   empty,
   header,
@@ -102,6 +125,7 @@ export function PagedList<T>({
       }
       onRefresh={list.refetch}
       onEndReached={list.loadMore}
+      onRowsInView={list.noteInView}
     />
   );
 }

@@ -24,6 +24,9 @@ const NativePage = memo(function NativePage({ uri, page, onLoad, onFailed }: Nat
       singlePage
       fitPolicy={0}
       spacing={0}
+      // iOS refits a resized page within the limits of its old size, which by default are 1x to 3x.
+      minScale={0.01}
+      maxScale={100}
       trustAllCerts={false}
       enableTextSelection={false}
       renderActivityIndicator={() => <View />}

@@ -13,6 +13,7 @@ export const bulk = {
   notYourTurn: (name: string | null) =>
     name ? `Not your turn: waiting for ${name}` : 'Everyone has signed: waiting for stamps',
   preview: (title: string) => `Preview ${title}`,
+  place: (position: number, count: number) => `${position} of ${count}`,
   closePreview: 'Close preview',
   previous: 'Previous document',
   following: 'Next document',

@@ -18,7 +18,7 @@ export const documents = {
   drafts: 'Drafts',
   draftsHere: (count: number) => (count === 1 ? '1 not sent yet' : `${count} not sent yet`),
 
-  yourTurn: 'Your turn to sign',
+  yourTurn: (sender: string) => `Your turn · from ${sender}`,
   nextSigner: (name: string) => `Next: ${name}`,
   sentBy: (name: string) => `From ${name}`,
   expires: (day: string) => `Expires ${day}`,

@@ -10,6 +10,16 @@ export const home = {
     count === 1 ? 'document needs your signature' : 'documents need your signature',
   bulkSign: 'Bulk sign',
   newDocument: 'New document',
+  nextSteps: 'Next steps',
+  steps: {
+    review: { title: 'Review identities', subtitle: 'Nobody signs until they are verified' },
+    invite: { title: 'Invite your colleagues', subtitle: 'To send, sign or follow documents' },
+    register: { title: 'Register your first signer', subtitle: 'With their ID card and a selfie' },
+    certify: {
+      title: 'Get ready to sign',
+      subtitle: 'You need a verified identity and a certificate'
+    }
+  },
   stamps: {
     heading: 'Duty stamps',
     remaining: 'Stamps remaining',

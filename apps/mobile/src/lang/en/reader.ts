@@ -15,6 +15,7 @@ export const reader = {
   zoomOut: 'Zoom out',
   stamp: 'Stamp',
   signHere: 'You sign here',
+  youSignOn: (page: number) => `You sign on page ${page}`,
   fieldStates: { waiting: 'Waiting', ready: 'To sign', signed: 'Signed', rejected: 'Rejected' },
   notSigned: 'Not signed'
 };

@@ -13,6 +13,7 @@ export const bulk: typeof english = {
   notYourTurn: name =>
     name ? `Bukan giliran Anda: menunggu ${name}` : 'Semua sudah tanda tangan: menunggu meterai',
   preview: title => `Pratinjau ${title}`,
+  place: (position, count) => `${position} dari ${count}`,
   closePreview: 'Tutup pratinjau',
   previous: 'Dokumen sebelumnya',
   following: 'Dokumen berikutnya',

@@ -19,7 +19,7 @@ export const documents: typeof english = {
   drafts: 'Draf',
   draftsHere: count => `${count} belum dikirim`,
 
-  yourTurn: 'Giliran Anda menandatangani',
+  yourTurn: sender => `Giliran Anda · dari ${sender}`,
   nextSigner: name => `Berikutnya: ${name}`,
   sentBy: name => `Dari ${name}`,
   expires: day => `Batas ${day}`,

@@ -11,6 +11,22 @@ export const home: typeof english = {
   yourTurn: () => 'dokumen menunggu tanda tangan Anda',
   bulkSign: 'Tanda tangan massal',
   newDocument: 'Dokumen baru',
+  nextSteps: 'Langkah berikutnya',
+  steps: {
+    review: {
+      title: 'Tinjau identitas',
+      subtitle: 'Tanpa verifikasi, mereka belum bisa tanda tangan'
+    },
+    invite: {
+      title: 'Undang rekan kerja',
+      subtitle: 'Untuk mengirim, menandatangani, atau memantau'
+    },
+    register: { title: 'Daftarkan penanda tangan', subtitle: 'Dengan foto KTP dan swafoto' },
+    certify: {
+      title: 'Siapkan tanda tangan Anda',
+      subtitle: 'Perlu identitas terverifikasi dan sertifikat'
+    }
+  },
   stamps: {
     heading: 'Meterai',
     remaining: 'Sisa meterai',

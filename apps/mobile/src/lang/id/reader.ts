@@ -17,6 +17,7 @@ export const reader: typeof english = {
   zoomOut: 'Perkecil tampilan',
   stamp: 'Meterai',
   signHere: 'Tanda tangan Anda',
+  youSignOn: page => `Tanda tangan Anda di hlm. ${page}`,
   fieldStates: {
     waiting: 'Menunggu',
     ready: 'Gilirannya',

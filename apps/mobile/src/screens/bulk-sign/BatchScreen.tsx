@@ -80,7 +80,6 @@ export function BatchScreen({ batch, documents, onSignMore }: BatchScreenProps) 
       <CardList
         inset="icon"
         items={rows}
-        keyOf={document => document.id}
         renderRow={renderRow}
         header={
           <>

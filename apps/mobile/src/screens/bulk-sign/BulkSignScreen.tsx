@@ -1,6 +1,6 @@
 import type { Proof } from '@esign/domain';
 import { useEffect, useState } from 'react';
-import { askIfSigned, signInBulk } from '@/api/bulk-sign';
+import { askWhichSigned, signInBulk } from '@/api/bulk-sign';
 import { EmptyState, Screen } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
 import { useStrings } from '@/lang';
@@ -13,7 +13,7 @@ import type { BulkDocument } from './selection';
 import { SelectionScreen } from './SelectionScreen';
 
 /** Runs of five keep the rows live, and cost a full batch only ten round trips. */
-const server: BatchSource = { runLength: 5, sign: signInBulk, isSigned: askIfSigned };
+const server: BatchSource = { runLength: 5, sign: signInBulk, whichSigned: askWhichSigned };
 
 export function BulkSignScreen() {
   const t = useStrings().bulk;

@@ -40,7 +40,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
             {document.title}
           </Text>
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
-            {useByline(document)}
+            {`${t.place(place + 1, documents.length)} · ${useByline(document)}`}
           </Text>
         </View>
         <View>

@@ -85,7 +85,6 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
         inset="icon"
         list={list}
         header={!barStays && bar}
-        keyOf={document => document.id}
         renderRow={renderRow}
         empty={
           <EmptyState icon="checkmark-done" tone="good" title={t.emptyTitle} message={t.empty} />

@@ -6,8 +6,8 @@ export interface BatchSource {
   runLength: number;
   /** One result per document, or `null` when no answer came, so that any of them may be signed. */
   sign(documentIds: string[], proof: string): Promise<BulkResult[] | null>;
-  /** Whether the user's signature is on the document, or `null` when that cannot be found out. */
-  isSigned(documentId: string): Promise<boolean | null>;
+  /** Those that bear the user's signature, or `null` when that cannot be found out. */
+  whichSigned(documentIds: string[]): Promise<string[] | null>;
 }
 
 export type ItemState =
@@ -133,15 +133,14 @@ export class Batch {
 
   private async findOut(documentIds: string[]): Promise<boolean> {
     this.mark(documentIds, { step: 'checking' });
-    const answers = await Promise.all(
-      documentIds.map(async id => {
-        const signed = await this.source.isSigned(id);
-        if (signed === null) this.mark([id], { step: 'unconfirmed' });
-        else this.mark([id], { step: signed ? 'signed' : 'dropped' });
-        return signed;
-      })
-    );
-    return answers.some(answer => answer !== null);
+    const signed = await this.source.whichSigned(documentIds);
+    if (!signed) {
+      this.mark(documentIds, { step: 'unconfirmed' });
+      return false;
+    }
+    for (const id of documentIds)
+      this.mark([id], { step: signed.includes(id) ? 'signed' : 'dropped' });
+    return true;
   }
 
   private async exclusively(work: () => Promise<unknown>): Promise<void> {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDocumentList } from '@/api/documents';
-import type { PagedQuery } from '@/api/queries';
+import type { PagedQuery } from '@/api/lists';
 import { haptics } from '@/device/haptics';
 import {
   filledFrom,
@@ -38,6 +38,7 @@ export function useSelection() {
   const list: PagedQuery<BulkDocument> = {
     ...(toSign.hasMore || !toSign.items || !fetched ? toSign : { ...waiting, error: toSign.error }),
     items: fetched ? toSign.items && rows : undefined,
+    noteInView: inView => [toSign, waiting].forEach(each => each.noteInView(inView)),
     refetch: () => {
       void waiting.refetch();
       return toSign.refetch();

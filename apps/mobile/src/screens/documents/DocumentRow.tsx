@@ -17,7 +17,7 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
   return (
     <Row strong title={title} onPress={() => router.push(`/documents/${id}`)}>
       <Text variant={canSign ? 'label' : 'caption'} tone={canSign ? 'accent' : 'muted'}>
-        {canSign ? t.yourTurn : whose}
+        {canSign ? t.yourTurn(senderName) : whose}
       </Text>
       <View style={styles.standing}>
         <DocumentStatusPill status={status} />

@@ -14,7 +14,6 @@ import { NoDocuments } from './NoDocuments';
 import { useShortcuts } from './use-shortcuts';
 
 const renderRow = (document: DocumentSummary) => <DocumentRow document={document} />;
-const keyOf = ({ id }: DocumentSummary) => id;
 const chooseFilter = (filter: Filter) =>
   router.setParams({ status: filter === 'all' ? undefined : filter });
 
@@ -65,7 +64,6 @@ export function DocumentsScreen() {
           testID="documents"
           list={list}
           renderRow={renderRow}
-          keyOf={keyOf}
           header={term ? undefined : shortcuts}
           empty={<NoDocuments tab={tab} term={term} onShowAll={() => chooseFilter('all')} />}
         />

@@ -9,6 +9,7 @@ import { useUser } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
 import { CountRow } from './CountRow';
+import { NextSteps } from './NextSteps';
 import { StampCard } from './StampCard';
 import { ToSignCard } from './ToSignCard';
 
@@ -51,6 +52,7 @@ export function HomeScreen() {
         {data => (
           <>
             {!isOffline(counts.error) && <FailureNotice error={counts.error} />}
+            <NextSteps counts={data} />
             <Counts counts={data} />
             <StampCard />
           </>

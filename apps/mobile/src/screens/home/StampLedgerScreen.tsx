@@ -18,7 +18,6 @@ export function StampLedgerScreen() {
       <PagedList
         list={ledger}
         inset="badge"
-        keyOf={entry => entry.id}
         renderRow={entry => <LedgerRow entry={entry} />}
         empty={
           <EmptyState

@@ -49,7 +49,6 @@ export function MembersScreen() {
       <PagedList
         list={members}
         inset="badge"
-        keyOf={member => member.id}
         renderRow={member => <MemberRow member={member} onPress={() => setOpen(member)} />}
       />
       {open === 'invitation' ? (

@@ -3,8 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { Button } from '@/components';
 import { useStrings } from '@/lang';
-import { gap } from '@/theme';
+import { gap, size } from '@/theme';
 import type { FileKey } from '@/types/files';
 import { DocumentPage } from './DocumentPage';
 import { pageInView, stackPages, type PageRow } from './page-fit';
@@ -25,6 +26,9 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
   const { zoom, zoomTo, pinching, gesture, stretchStyle, down, across, noteScroll, arrive } =
     useScrollZoom(room);
   const [page, setPage] = useState(1);
+  const myPage = document.canSign
+    ? document.signatures.find(({ isMine }) => isMine)?.box?.page
+    : undefined;
   const rows = useMemo(
     () => stackPages(document.pages, (room.width - gap.lg * 2) * zoom, gap.md * zoom),
     [document.pages, room.width, zoom]
@@ -90,6 +94,16 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
           </Animated.View>
         </View>
       </GestureDetector>
+      {myPage !== undefined && page < myPage && (
+        <View style={styles.shortcut}>
+          <Button
+            compact
+            icon="arrow-down"
+            label={t.reader.youSignOn(myPage)}
+            onPress={() => turnTo(myPage)}
+          />
+        </View>
+      )}
       <PageControls page={page} count={rows.length} onPage={turnTo} zoom={zoom} onZoom={zoomTo} />
     </View>
   );
@@ -99,5 +113,11 @@ const styles = StyleSheet.create({
   reader: { flex: 1, gap: gap.sm },
   window: { flex: 1, overflow: 'hidden' },
   fill: StyleSheet.absoluteFill,
+  shortcut: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: size.target + gap.lg,
+    maxWidth: '90%'
+  },
   row: { alignItems: 'center', justifyContent: 'center' }
 });

@@ -2,6 +2,7 @@ import type { DocumentDetail } from '@esign/domain';
 import {
   Button,
   Card,
+  Docked,
   FailureNotice,
   Hero,
   LabelledValue,
@@ -54,13 +55,15 @@ function ConfirmActions({
   const hasFailed = Boolean(failure) || phase === 'notReceived';
   return (
     <>
-      <FailureNotice error={failure} />
-      {phase === 'notReceived' && <Notice tone="bad" message={t.sign.notReceived} />}
-      {!hasFailed && (
-        <Text variant="caption" tone="muted" centered>
-          {biometricMethod ? t.sign.byBiometrics(biometrics.name) : t.sign.byCode}
-        </Text>
-      )}
+      <Docked>
+        <FailureNotice error={failure} />
+        {phase === 'notReceived' && <Notice tone="bad" message={t.sign.notReceived} />}
+        {!hasFailed && (
+          <Text variant="caption" tone="muted" centered>
+            {biometricMethod ? t.sign.byBiometrics(biometrics.name) : t.sign.byCode}
+          </Text>
+        )}
+      </Docked>
       <Button
         icon={biometricMethod ? biometrics.icon : undefined}
         label={phase === 'signing' ? t.sign.signing : t.sign.confirmAndSign}

@@ -1,7 +1,7 @@
 import type { DocumentDetail } from '@esign/domain';
 import { useState } from 'react';
 import { isSignedByMe } from '@/api/documents';
-import { PendingState, Screen } from '@/components';
+import { PendingState, Screen, StepBack } from '@/components';
 import { useRoutedDocument } from '../document-detail/use-routed-document';
 import { ConfirmStep } from './ConfirmStep';
 import { FindingOut, NotSigned } from './OtherOutcomes';
@@ -30,10 +30,19 @@ export function SignScreen() {
 function SignFlow({ document }: { document: DocumentDetail }) {
   const attempt = useSignAttempt(document.id);
   const [hasRead, setHasRead] = useState(false);
+  const readAgain = () => setHasRead(false);
 
   if (isSignedByMe(document)) return <SignedResult document={document} />;
   if (attempt.phase === 'findingOut') return <FindingOut />;
   if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
-  if (!hasRead) return <ReadStep document={document} onContinue={() => setHasRead(true)} />;
-  return <ConfirmStep document={document} attempt={attempt} onBack={() => setHasRead(false)} />;
+  return (
+    <>
+      <StepBack onBack={hasRead ? readAgain : undefined} />
+      {hasRead ? (
+        <ConfirmStep document={document} attempt={attempt} onBack={readAgain} />
+      ) : (
+        <ReadStep document={document} onContinue={() => setHasRead(true)} />
+      )}
+    </>
+  );
 }

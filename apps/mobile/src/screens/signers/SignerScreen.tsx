@@ -1,6 +1,7 @@
 import { SIGNER_PHOTOS, type SignerDetail, type SignerPhoto } from '@esign/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Image } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Image, type ScrollView } from 'react-native';
 import { useSigner, useSignerPhoto } from '@/api/signers';
 import { Button, Card, LabelledValue, Loaded, Notice, Screen } from '@/components';
 import { useFormat, useStrings } from '@/lang';
@@ -12,6 +13,10 @@ export function SignerScreen() {
   const t = useStrings().signers;
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSigner(id);
+  const scroller = useRef<ScrollView>(null);
+  const verification = query.data?.verification;
+  // The verdict is given at the bottom, and shows at the top.
+  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [verification]);
   const resubmit = query.data?.canResubmit && (
     <Button
       label={t.submitAgain}
@@ -20,7 +25,7 @@ export function SignerScreen() {
     />
   );
   return (
-    <Screen title={t.detailTitle} onRefresh={query.refetch} footer={resubmit}>
+    <Screen title={t.detailTitle} scrollRef={scroller} onRefresh={query.refetch} footer={resubmit}>
       <Loaded query={query}>{signer => <SignerDetails signer={signer} />}</Loaded>
     </Screen>
   );

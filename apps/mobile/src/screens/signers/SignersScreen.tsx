@@ -1,5 +1,5 @@
 import { VERIFICATIONS, type Signer, type Verification } from '@esign/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSigners } from '@/api/signers';
@@ -23,7 +23,10 @@ import { VerificationPill } from './Verification';
 export function SignersScreen() {
   const { menu, signers: t } = useStrings();
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState<Verification | 'all'>('all');
+  const { verification } = useLocalSearchParams<{ verification?: string }>();
+  const [filter, setFilter] = useState<Verification | 'all'>(
+    VERIFICATIONS.find(known => known === verification) ?? 'all'
+  );
   const term = useSearchTerm(typed);
   const list = useSigners(term, filter === 'all' ? undefined : filter);
   const registers = useCan('registerSigners');
@@ -59,7 +62,6 @@ export function SignersScreen() {
       <PagedList
         list={list}
         inset="badge"
-        keyOf={signer => signer.id}
         renderRow={signer => <SignerRow signer={signer} />}
         empty={
           term || filter !== 'all' ? (

@@ -1,7 +1,16 @@
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { defineStyles, Icon, Tappable, Text, usePalette, type IconName } from '@/components';
+import {
+  defineStyles,
+  Docked,
+  Icon,
+  Tappable,
+  Text,
+  useLargeText,
+  usePalette,
+  type IconName
+} from '@/components';
 import { useStrings } from '@/lang';
 import { useAnnouncement } from '@/screens/bulk-sign/use-announcement';
 import { corner, gap, size, type Tone } from '@/theme';
@@ -30,7 +39,8 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
   useAnnouncement(useSlide().active && mood !== 'waiting' ? words : null);
 
   const { width, fontScale } = useWindowDimensions();
-  const cramped = onShowMe && mood !== 'waiting' && width / fontScale < 360;
+  const largeText = useLargeText();
+  const cramped = largeText || (onShowMe && mood !== 'waiting' && width / fontScale < 360);
 
   const settled = useSharedValue(1);
   useEffect(() => {
@@ -40,24 +50,29 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
   const nodding = useAnimatedStyle(() => ({ transform: [{ scale: 0.5 + 0.5 * settled.get() }] }));
 
   return (
-    <View style={[styles.bubble, { backgroundColor }]}>
+    <View style={[styles.bubble, largeText && styles.stacked, { backgroundColor }]}>
       {!cramped && (
         <Animated.View style={nodding}>
           <Icon name={icon} tone={tone} />
         </Animated.View>
       )}
-      <Text
-        aria-live="polite"
-        variant="label"
-        tone={tone}
-        maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
-        style={styles.words}
-      >
-        {words}
-      </Text>
+      {/* In large text, "Your move" is not worth the room that it would take from the page. */}
+      {!(largeText && mood === 'waiting' && onShowMe) && (
+        <Docked style={!largeText && styles.beside}>
+          <Text
+            aria-live="polite"
+            variant="label"
+            tone={tone}
+            maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
+            style={styles.words}
+          >
+            {words}
+          </Text>
+        </Docked>
+      )}
       {onShowMe && (
         <Tappable onPress={onShowMe} style={styles.button}>
-          <Text variant="label" tone="accent" maxFontSizeMultiplier={1.15}>
+          <Text variant="label" tone="accent" centered maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
             {t.showMe}
           </Text>
         </Tappable>
@@ -71,12 +86,14 @@ const useStyles = defineStyles(palette => ({
     minHeight: size.target + gap.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: gap.sm + 2,
+    gap: gap.sm - 2,
     padding: gap.sm - 2,
     paddingLeft: gap.md + 2,
     borderRadius: corner.card
   },
-  words: { flex: 1, minWidth: 0, paddingVertical: gap.xs, paddingRight: gap.xs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: gap.xs, paddingLeft: gap.sm - 2 },
+  beside: { flex: 1, flexGrow: 1 },
+  words: { paddingVertical: gap.xs, paddingHorizontal: gap.xs },
   button: {
     minHeight: size.target,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { defineStyles, Icon, RoundButton, Tappable, Text } from '@/components';
+import { defineStyles, Icon, RoundButton, Tappable, Text, useLargeText } from '@/components';
 import { useStrings } from '@/lang';
 import { Spotlight, SpotlightContext } from '@/screens/bulk-sign/Spotlight';
 import { corner, gap, size } from '@/theme';
@@ -9,22 +9,35 @@ import { column, DOCKED_TEXT_SCALE } from './layout';
 import { PageDots } from './PageDots';
 import { PAGES } from './practice/rehearsal';
 
+function SkipButton({ onPress }: { onPress: () => void }) {
+  return (
+    <Tappable onPress={onPress} style={useStyles().skip}>
+      <Text variant="strong" tone="accent" maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
+        {useStrings().tutorial.skip}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** In large text the label needs the whole width, and Skip moves to the bottom bar. */
 export function TopBar({ onSkip }: { onSkip: () => void }) {
   const styles = useStyles();
   const t = useStrings().tutorial;
+  const largeText = useLargeText();
   return (
     <View style={[column, styles.bar, styles.top]}>
       <View style={styles.label}>
-        <Icon name="school-outline" tone="info" size={16} />
-        <Text variant="micro" tone="info" maxFontSizeMultiplier={1.15} style={styles.shrink}>
+        {!largeText && <Icon name="school-outline" tone="info" size={16} />}
+        <Text
+          variant="micro"
+          tone="info"
+          maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
+          style={styles.shrink}
+        >
           {t.practice}
         </Text>
       </View>
-      <Tappable onPress={onSkip} style={styles.skip}>
-        <Text variant="strong" tone="accent" maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
-          {t.skip}
-        </Text>
-      </Tappable>
+      {!largeText && <SkipButton onPress={onSkip} />}
     </View>
   );
 }
@@ -35,11 +48,13 @@ interface BottomBarProps {
   /** The page's step is done, which makes Next the control to point at. */
   solved: boolean;
   onTurn: (page: number) => void;
+  onSkip: () => void;
 }
 
-export function BottomBar({ page, position, solved, onTurn }: BottomBarProps) {
+export function BottomBar({ page, position, solved, onTurn, onSkip }: BottomBarProps) {
   const styles = useStyles();
   const t = useStrings();
+  const largeText = useLargeText();
   const beam = useMemo(() => ({ on: solved ? ('next' as const) : null }), [solved]);
   return (
     <View style={[column, styles.bar, styles.bottom]}>
@@ -50,10 +65,11 @@ export function BottomBar({ page, position, solved, onTurn }: BottomBarProps) {
         onPress={() => onTurn(page - 1)}
       />
       <View style={styles.place}>
-        <PageDots count={PAGES.length} position={position} />
+        {!largeText && <PageDots count={PAGES.length} position={position} />}
         <Text variant="micro" tone="muted" maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
           {t.tutorial.place(page + 1, PAGES.length)}
         </Text>
+        {largeText && <SkipButton onPress={onSkip} />}
       </View>
       <View>
         <RoundButton

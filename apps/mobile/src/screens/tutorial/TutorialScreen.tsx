@@ -53,6 +53,7 @@ function Walkthrough({ start }: { start: Progress }) {
   const [solved, setSolved] = useState(false);
   const focused = useIsFocused();
   const afterSkip = useCan('sign') ? '/bulk-sign' : '/documents';
+  const skip = () => void leaveFor(afterSkip);
 
   useEffect(() => {
     if (focused) return watchArrowKeys(direction => turnTo(page + direction));
@@ -79,13 +80,13 @@ function Walkthrough({ start }: { start: Progress }) {
           { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap.md) }
         ]}
       >
-        <TopBar onSkip={() => void leaveFor(afterSkip)} />
+        <TopBar onSkip={skip} />
         <PracticeProvider rehearsal={rehearsal} record={record}>
           <SolvedContext value={setSolved}>
             <Pager {...{ pages, page, width, position }} onSwipe={turnTo} />
           </SolvedContext>
         </PracticeProvider>
-        <BottomBar {...{ page, position, solved }} onTurn={turnTo} />
+        <BottomBar {...{ page, position, solved }} onTurn={turnTo} onSkip={skip} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -9,5 +9,5 @@ export const column: ViewStyle = {
   paddingHorizontal: gap.lg
 };
 
-/** The bars and the coach stay on screen, so their text stops growing before it fills it. */
-export const DOCKED_TEXT_SCALE = 1.3;
+/** The bars and the coach stay on screen, so their text stops at 200%, before it fills it. */
+export const DOCKED_TEXT_SCALE = 2;

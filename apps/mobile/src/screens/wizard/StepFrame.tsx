@@ -1,7 +1,17 @@
-import { Stack, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
-import { Button, defineStyles, goBack, Notice, Screen } from '@/components';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  defineStyles,
+  Docked,
+  goBack,
+  Notice,
+  RoundButton,
+  Screen,
+  StepBack,
+  useLargeText,
+  type IconName
+} from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import { STEPS } from './drafts/draft';
@@ -18,7 +28,7 @@ interface StepFrameProps extends Pick<
   /** Replaces Next. */
   forward?: Omit<ComponentProps<typeof Button>, 'style'>;
   /** Replaces going to the step before. */
-  backward?: { label: string; onPress: () => void };
+  backward?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 /** What every step shares: the title, the progress, the way back and on, and the way out. */
@@ -38,22 +48,12 @@ export function StepFrame({
   const onBack = backward?.onPress ?? wizard.back;
   const counter = `${position + 1}/${STEPS.length}`;
   const closeSheet = () => setSheet(undefined);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack])
-  );
+  const largeText = useLargeText();
+  const backLabel = backward?.label ?? t.common.goBack;
 
   return (
     <>
-      {/* A drag that starts at the page's left edge must move a box, not leave the screen. */}
-      <Stack.Screen options={{ gestureEnabled: position === 0 }} />
+      <StepBack onBack={onBack} />
       <Screen
         {...screen}
         title={t.wizard.steps[draft.step]}
@@ -82,15 +82,18 @@ export function StepFrame({
         }
         footer={
           <>
-            {status}
+            {status ? <Docked>{status}</Docked> : null}
             <View style={styles.buttons}>
-              {onBack && (
-                <Button
-                  variant="tinted"
-                  label={backward?.label ?? t.common.goBack}
-                  onPress={onBack}
-                />
-              )}
+              {onBack &&
+                (largeText ? (
+                  <RoundButton
+                    icon={backward?.icon ?? 'chevron-back'}
+                    label={backLabel}
+                    onPress={onBack}
+                  />
+                ) : (
+                  <Button variant="tinted" label={backLabel} onPress={onBack} />
+                ))}
               <Button
                 {...(forward ?? { label: t.common.next, onPress: wizard.next })}
                 style={styles.forward}

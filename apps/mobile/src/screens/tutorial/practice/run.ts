@@ -78,9 +78,9 @@ export class PracticeRun implements BatchSource {
     );
   }
 
-  async isSigned() {
+  async whichSigned() {
     await this.pause();
-    return false;
+    return [];
   }
 
   private async pause() {

@@ -26,7 +26,6 @@ import { STEPS, type Draft } from './draft';
 import { deleteDraft } from './draft-store';
 import { useDrafts } from './use-drafts';
 
-const keyOf = (draft: Draft) => draft.id;
 const nameOf = (draft: Draft) => draft.title.trim() || (draft.file?.name ?? '');
 
 /** The drafts on this device, for the Documents screen. */
@@ -44,7 +43,6 @@ export function DraftList({ search = '' }: { search?: string }) {
     <>
       <CardList
         items={drafts.filter(draft => foldForSearch(nameOf(draft)).includes(term))}
-        keyOf={keyOf}
         inset="badge"
         renderRow={draft => <DraftRow draft={draft} onDelete={() => setDoomed(draft)} />}
         empty={

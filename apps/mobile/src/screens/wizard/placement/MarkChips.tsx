@@ -1,6 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button, defineStyles, Icon, Tappable, Text } from '@/components';
+import {
+  Button,
+  defineStyles,
+  Icon,
+  RoundButton,
+  Tappable,
+  Text,
+  useLargeText
+} from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap, size } from '@/theme';
 import type { Mark } from './marks';
@@ -28,6 +36,7 @@ export function MarkChips({
   const styles = useStyles();
   const { wizard, reader } = useStrings();
   const t = wizard.placement;
+  const largeText = useLargeText();
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<string, number>());
 
@@ -86,14 +95,18 @@ export function MarkChips({
           })}
         </View>
       </ScrollView>
-      <Button
-        compact
-        variant="tinted"
-        icon="add"
-        label={reader.stamp}
-        spokenLabel={t.addStamp}
-        onPress={onAddStamp}
-      />
+      {largeText ? (
+        <RoundButton icon="ribbon-outline" tone="accent" label={t.addStamp} onPress={onAddStamp} />
+      ) : (
+        <Button
+          compact
+          variant="tinted"
+          icon="add"
+          label={reader.stamp}
+          spokenLabel={t.addStamp}
+          onPress={onAddStamp}
+        />
+      )}
     </View>
   );
 }
@@ -120,5 +133,5 @@ const useStyles = defineStyles(palette => ({
     justifyContent: 'center',
     borderRadius: corner.round
   },
-  name: { maxWidth: 130 }
+  name: { maxWidth: 150 }
 }));

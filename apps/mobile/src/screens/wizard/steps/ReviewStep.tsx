@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useStore } from '@/api/store';
-import { FailureNotice, Notice, ProgressBar, Text } from '@/components';
+import { Button, FailureNotice, Notice, ProgressBar, Text } from '@/components';
+import { useCan } from '@/contexts/CompanyContext';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
+import { AddStampsSheet } from '../../home/AddStampsSheet';
 import { StepFrame } from '../StepFrame';
 import { useQuotaShortfall } from '../use-quota-shortfall';
 import type { Sending } from '../use-sending';
@@ -16,9 +18,12 @@ import { ExpiryCard } from './ExpiryCard';
 const SETTLE_MS = 400;
 
 export function ReviewStep({ wizard }: { wizard: Wizard }) {
-  const t = useStrings().wizard.review;
+  const { home, wizard: words } = useStrings();
+  const t = words.review;
   const { draft, sending } = wizard;
   const quota = useQuotaShortfall(draft.stamps.length);
+  const managesQuota = useCan('manageQuota');
+  const [addingStamps, setAddingStamps] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const [settled, setSettled] = useState(false);
   const hasProblem = Object.keys(wizard.problems).length > 0;
@@ -42,7 +47,16 @@ export function ReviewStep({ wizard }: { wizard: Wizard }) {
   const status = sending.isSending ? (
     <UploadProgress progress={sending.progress} />
   ) : quota.message ? (
-    <Notice tone="bad" message={quota.message} />
+    <Notice tone="bad" message={quota.message}>
+      {managesQuota && (
+        <Button
+          compact
+          label={home.stamps.add}
+          needsConnection
+          onPress={() => setAddingStamps(true)}
+        />
+      )}
+    </Notice>
   ) : sending.error ? (
     <FailureNotice error={sending.error} />
   ) : (
@@ -54,7 +68,9 @@ export function ReviewStep({ wizard }: { wizard: Wizard }) {
       wizard={wizard}
       scrollRef={scroller}
       status={status}
-      backward={sending.isSending ? { label: t.stop, onPress: sending.stop } : undefined}
+      backward={
+        sending.isSending ? { label: t.stop, icon: 'stop', onPress: sending.stop } : undefined
+      }
       forward={{
         label: t.send,
         icon: 'paper-plane-outline',
@@ -68,6 +84,7 @@ export function ReviewStep({ wizard }: { wizard: Wizard }) {
       {draft.file && (
         <DraftSummary wizard={wizard} file={draft.file} stampsLeft={quota.remaining} />
       )}
+      {addingStamps && <AddStampsSheet onClose={() => setAddingStamps(false)} />}
     </StepFrame>
   );
 }

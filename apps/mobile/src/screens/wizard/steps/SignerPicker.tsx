@@ -21,7 +21,6 @@ import { withoutSigner, withSigner } from '../signer-edits';
 import { StepFrame } from '../StepFrame';
 import type { Wizard } from '../use-wizard';
 
-const keyOf = (signer: Signer) => signer.id;
 const register = () => router.push('/signers/new');
 
 export function SignerPicker({ wizard, onDone }: { wizard: Wizard; onDone: () => void }) {
@@ -86,7 +85,6 @@ export function SignerPicker({ wizard, onDone }: { wizard: Wizard; onDone: () =>
     >
       <PagedList
         list={list}
-        keyOf={keyOf}
         renderRow={renderRow}
         inset="icon"
         empty={

@@ -121,7 +121,7 @@ function ChosenSigner({ wizard: { draft, edit, problems }, signer, position }: C
           </Text>
         </Tappable>
         {hasTurns && (
-          <>
+          <View style={styles.arrows}>
             <RoundButton
               variant="bare"
               tone="accent"
@@ -138,7 +138,7 @@ function ChosenSigner({ wizard: { draft, edit, problems }, signer, position }: C
               disabled={position === draft.signers.length - 1}
               onPress={() => move(1)}
             />
-          </>
+          </View>
         )}
       </View>
     </View>
@@ -150,16 +150,20 @@ const styles = StyleSheet.create({
   person: { paddingRight: gap.xs, paddingBottom: 0 },
   options: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingLeft: gap.lg + 4,
     paddingRight: gap.xs,
     paddingBottom: gap.xs
   },
   hide: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: gap.md + 4
   },
+  arrows: { flexDirection: 'row' },
   hideLabel: { flexShrink: 1 }
 });
