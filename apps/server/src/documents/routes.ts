@@ -71,6 +71,7 @@ export const documentRoutes = [
       'pdf_encrypted',
       'pdf_certified',
       'pdf_damaged',
+      'pdf_signature_broken',
       'pdf_dynamic_form',
       'pdf_too_complex',
       'too_many_pages',

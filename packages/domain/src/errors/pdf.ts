@@ -27,6 +27,11 @@ export const pdfErrors = {
     en: 'This PDF is damaged. Export it again from the program that made it.',
     id: 'PDF ini rusak. Ekspor ulang dari program pembuatnya.'
   },
+  pdf_signature_broken: {
+    status: 422,
+    en: 'This PDF was changed or damaged after it was signed, so its signature is no longer valid. Ask for the signed original, or send an unsigned copy.',
+    id: 'PDF ini diubah atau rusak setelah ditandatangani, sehingga tanda tangannya tidak lagi sah. Minta berkas asli yang bertanda tangan, atau kirim salinan tanpa tanda tangan.'
+  },
   pdf_dynamic_form: {
     status: 422,
     en: 'This PDF is a dynamic form whose pages only Adobe Reader can show. Print it to PDF from there, then try again.',
