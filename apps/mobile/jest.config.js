@@ -7,7 +7,13 @@ const project = platform => {
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/setup/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)': '<rootDir>/src/$1', '^@assets/(.*)': '<rootDir>/assets/$1' },
+    moduleNameMapper: {
+      '^@/(.*)': '<rootDir>/src/$1',
+      '^@assets/(.*)': '<rootDir>/assets/$1',
+      // The source, as Metro takes it. In the compiled copy Babel cannot find all of the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable'
+    },
     // @noble ships only ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', '(?!(@noble|')
@@ -23,5 +29,7 @@ const project = platform => {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/test/setup/bundle-backstage.js',
+  // One fewer than the cores, which is the default, would leave half of a small machine idle.
+  maxWorkers: '100%',
   testTimeout: 240_000
 };

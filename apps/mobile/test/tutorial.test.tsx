@@ -6,18 +6,23 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { nextStep } from '@/screens/tutorial/next-step';
 import {
   act,
+  AGUS,
+  BUDI,
+  button,
   currentUrl,
+  DEWI,
+  enlargeText,
   fillIn,
   network,
   openFromDrawer,
   press,
   screen,
   see,
-  server,
+  seedCompany,
+  seedOffice,
   startApp,
   waitFor
 } from './support';
-import { AGUS, BUDI, DEWI, seedOffice } from './support/signing';
 
 // As on a phone set to reduce motion, which also spares these tests every animation frame.
 jest.mock('react-native-reanimated', () => {
@@ -106,7 +111,7 @@ describe('the rehearsal', () => {
     await see('You caught the wrong invoice.');
     await see('Verified');
     await see('Active');
-    expect(screen.getByRole('button', { name: /Biometrics/ })).toBeEnabled();
+    expect(button(/Biometrics/)).toBeEnabled();
     await see('Practice: nothing is signed');
     await press('Sign your 2 documents');
     await waitFor(() => expect(currentUrl()).toBe('/bulk-sign'));
@@ -185,8 +190,8 @@ describe('the rehearsal', () => {
 
 test('it opens by itself once per user, across companies and sign-outs, and skipping counts', async () => {
   await seedOffice();
-  const other = await server.seed.company('CV Sinar Baru');
-  await server.seed.member(other.id, { email: DEWI, role: 'viewer' });
+  const other = await seedCompany('CV Sinar Baru');
+  await other.join('Dewi Lestari', 'viewer');
 
   await openTutorial(DEWI, '/bulk-sign');
   await press('Skip');
@@ -195,7 +200,7 @@ test('it opens by itself once per user, across companies and sign-outs, and skip
 
   await openTutorial(BUDI, '/bulk-sign');
 
-  await startApp({ as: DEWI, companyId: other.id, url: '/bulk-sign' });
+  await startApp({ as: DEWI, companyId: other.companyId, url: '/bulk-sign' });
   await see('Your role does not sign');
   await press('Back');
   expect(currentUrl()).toBe('/');
@@ -203,6 +208,20 @@ test('it opens by itself once per user, across companies and sign-outs, and skip
   await openFromDrawer('Tutorial');
   await see(/your role does not sign/);
   await see('1 of 7');
+});
+
+test('at 200% text the bars and the coach grow with it, and keep every control', async () => {
+  await seedOffice();
+  enlargeText();
+  await openTutorial();
+  for (const words of [/^Practice/, 'Skip', '1 of 7', 'Show me']) {
+    expect((await see(words)).props.maxFontSizeMultiplier).toBe(2);
+  }
+  await press('Show me');
+  expect((await see(/five separate signatures/)).props.maxFontSizeMultiplier).toBe(2);
+  await turn(1);
+  await press('Skip');
+  await waitFor(() => expect(currentUrl()).toBe('/bulk-sign'));
 });
 
 test('an interrupted run resumes on its page, with its ticks', async () => {
@@ -218,8 +237,7 @@ test('an interrupted run resumes on its page, with its ticks', async () => {
 });
 
 test('someone with no certificate can take it, and its last button is their next step', async () => {
-  const { companyId } = await seedOffice();
-  await server.seed.signer({ companyId, email: AGUS, fullName: 'Agus Pratama' });
+  await (await seedOffice()).register('Agus Pratama');
   await openTutorial(AGUS, '/tutorial?page=ready');
   await see('None yet');
   await press('Request a certificate');

@@ -5,6 +5,9 @@ globalThis.FormData = require('react-native/Libraries/Network/FormData').default
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://esign.test';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+// The preset's clock is a mock function, which would keep a record of React's every look at it.
+globalThis.performance.now = () => Date.now();
+
 const mockDefaults = new Map();
 const mockUsually = implementation => {
   const fn = jest.fn(implementation);

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
+import { Profiler } from 'react';
 import { queryClient } from '@/api/query-client';
 import { online } from '@/api/reachability';
 import { adoptSession, endSession, updateSession } from '@/api/session';
 import { http } from '@/api/transport';
 import { files } from '@/device/files';
+import { find, noteCommit } from './gestures';
 import { adapterFor } from './network';
 
 const routes = requireContext(join(__dirname, '../../src/app'));
@@ -55,8 +57,14 @@ export async function startApp({ as, companyId, url = '/' }: Start = {}) {
       company: items.find(item => item.companyId === member.companyId) ?? null
     });
   }
-  render(<ExpoRoot context={routes} location={url} />);
-  await screen.findAllByRole('button');
+  render(
+    <Profiler id="app" onRender={noteCommit}>
+      <ExpoRoot context={routes} location={url} />
+    </Profiler>
+  );
+  await find(/./);
 }
+
+export const restart = () => startApp({ url: currentUrl() });
 
 export const currentUrl = () => store.getRouteInfo().pathnameWithParams;

@@ -2,8 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
+let commits = 0;
+export const noteCommit = () => void (commits += 1);
+
+/** Searching the whole tree is slow, so it is done again only once React has changed something. */
+function untilNextCommit<T>(query: () => T) {
+  let seen: { commits: number; result: T };
+  return () => (seen?.commits === commits ? seen : (seen = { commits, result: query() })).result;
+}
+
 /** Waits for a match. A failure lists the words on screen, not the whole tree. */
-function waitToFind<T>(what: string, query: () => T[]) {
+function waitToFind<T>(what: string, search: () => T[]) {
+  const query = untilNextCommit(search);
   const onTimeout = (error: Error) => {
     const words = screen.queryAllByText(/\S/).map(text => text.children.join(''));
     const message = `${what} is not on screen, which shows: ${words.join(' | ')}`;
@@ -18,23 +28,30 @@ function waitToFind<T>(what: string, query: () => T[]) {
       if (found.length === 0) throw new Error(what);
       return found;
     },
-    { onTimeout, interval: 20 }
+    { onTimeout, interval: 10 }
   );
 }
 
-/** Waits for an enabled control with that name and presses it. Of several, the topmost, as in a sheet. */
-export async function press(name: Name, role = 'button') {
-  const controls = await waitToFind(`An enabled ${role} ${name}`, () =>
-    screen.queryAllByRole(role, { name, disabled: false })
-  );
-  await act(async () => void fireEvent.press(controls.at(-1)));
+/** Waits for an enabled control with that name. Of several, the topmost, as in a sheet. */
+export async function find(name: Name, role = 'button') {
+  const search = () => screen.queryAllByRole(role, { name, disabled: false });
+  return (await waitToFind(`An enabled ${role} ${name}`, search)).at(-1);
 }
+
+export async function press(name: Name, role = 'button') {
+  const control = await find(name, role);
+  await act(async () => void fireEvent.press(control));
+}
+
+/** The button with that name as it is now, or null. */
+export const button = (name: Name) => screen.queryByRole('button', { name });
+
+export const seeLabel = async (label: Name) =>
+  (await waitToFind(`The label ${label}`, () => screen.queryAllByLabelText(label))).at(-1);
 
 /** Replaces what the field with that label holds, and leaves the field. */
 export async function fillIn(label: Name, text: string) {
-  const field = (
-    await waitToFind(`The field ${label}`, () => screen.queryAllByLabelText(label))
-  ).at(-1);
+  const field = await seeLabel(label);
   await act(async () => void fireEvent.changeText(field, text));
   await act(async () => void fireEvent(field, 'blur'));
 }
@@ -42,9 +59,10 @@ export async function fillIn(label: Name, text: string) {
 export const see = async (text: Name) =>
   (await waitToFind(`The text ${text}`, () => screen.queryAllByText(text)))[0];
 
-export const seeNo = (text: Name) =>
-  // The count, because printing matched elements at every poll starves the app of time.
-  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export function seeNo(text: Name) {
+  const count = untilNextCommit(() => screen.queryAllByText(text).length);
+  return waitFor(() => expect(count()).toBe(0));
+}
 
 export async function openFromDrawer(entry: string) {
   await press('Open menu');

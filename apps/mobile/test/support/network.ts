@@ -14,7 +14,6 @@ const matches = (pattern: Pattern, name: string) =>
 
 let rules = [];
 let calls = [];
-let serverIsDown = false;
 
 function interfere(pattern: Pattern, times: number, play) {
   const rule = { pattern, times, play };
@@ -67,10 +66,8 @@ export const network = {
   /** The device loses its network, or regains it. */
   goOffline: () => act(async () => globalThis.phone.setNetwork(false)),
   goOnline: () => act(async () => globalThis.phone.setNetwork(true)),
-  /** The device keeps its network, and no call gets through. */
-  setServerDown: (down: boolean) => void (serverIsDown = down),
 
-  /** What the app has asked for, oldest first: `{ name, url, params, headers, body }`. */
+  /** What the app has asked for, oldest first: `{ name, url, params, headers, body }`, and `move(fraction)` for a transfer. */
   calls: (pattern: Pattern = /./) => calls.filter(call => matches(pattern, call.name))
 };
 
@@ -105,15 +102,16 @@ async function deliver(server, config, path: string) {
 export function adapterFor(server) {
   rules = [];
   calls = [];
-  serverIsDown = false;
 
   return async config => {
     const url = axios.getUri(config);
     const path = url.replace(/^\w+:\/\/[^/]+/, '');
     const name = `${config.method.toUpperCase()} ${path.replace(/^\/api\/v1|\?.*/g, '')}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    calls.push({ name, url, params: config.params, headers: config.headers.toJSON(), body });
-    if (serverIsDown || !globalThis.phone.hasNetwork) throw silence(config);
+    const move = (progress: number) =>
+      act(async () => (config.onUploadProgress ?? config.onDownloadProgress)({ progress }));
+    calls.push({ name, url, params: config.params, headers: config.headers.toJSON(), body, move });
+    if (!globalThis.phone.hasNetwork) throw silence(config);
 
     const rule = rules.find(({ pattern, times }) => times > 0 && matches(pattern, name));
     if (rule) rule.times -= 1;

@@ -1,33 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { server, startApp } from './app';
-import { fillIn, press, see } from './gestures';
+import { fillIn, press, see, seeLabel } from './gestures';
 
 const { codeIn, SEED_PASSWORD } = globalThis.backstage;
 
-export const AGUS = 'agus@nusantara.test';
-export const DEWI = 'dewi@nusantara.test';
-export const BUDI = 'budi@nusantara.test';
-
-/** A company whose admin, Agus, sends to Dewi and Budi. Both are verified and hold certificates. */
-export async function seedOffice() {
-  const { id: companyId } = await server.seed.company();
-  const join = (email, fullName, role) => server.seed.member(companyId, { email, fullName, role });
-  const certified = async (email, fullName) => ({
-    ...(await join(email, fullName, 'signer')),
-    signerId: await server.seed.signer({ companyId, email, fullName, withCertificate: true })
-  });
-  const agus = await join(AGUS, 'Agus Pratama', 'admin');
-  const dewi = await certified(DEWI, 'Dewi Lestari');
-  const budi = await certified(BUDI, 'Budi Santoso');
-  /** To Dewi alone, unless `signerIds` says otherwise. */
-  const send = (document = {}) =>
-    server.seed.document(agus, { signerIds: [dewi.signerId], ...document });
-  return { companyId, agus, dewi, budi, join, send };
-}
-
 /** Waits for the code sheet, and answers with the code that it is waiting for. */
 export async function mailedCode(email: string): Promise<string> {
-  await screen.findByLabelText('6-digit code');
+  await seeLabel('6-digit code');
   return codeIn(await server.mailTo(email, /^\d{6}\b/));
 }
 

@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { currentUrl } from './app';
+import { currentUrl, startApp } from './app';
 import { fillIn, press, see } from './gestures';
+import { AGUS } from './office';
 
 interface NewDocument {
   title: string;
@@ -15,6 +16,10 @@ interface NewDocument {
   pdf?: Uint8Array;
 }
 
+export const LEASE = { title: 'Lease', signers: ['Dewi Lestari'] };
+
+export const openWizard = () => startApp({ as: AGUS, url: '/documents/new' });
+
 /** Picks a file as the system's picker would: by leaving a copy in the cache. */
 export async function choosePdf(bytes: Uint8Array, name = 'contract.pdf') {
   const copy = new File(Paths.cache, 'DocumentPicker', 'picked.pdf');
@@ -26,11 +31,12 @@ export async function choosePdf(bytes: Uint8Array, name = 'contract.pdf') {
   await press(/^Choose (a|another) PDF$/);
 }
 
-/** From the open wizard's first step to Place fields. */
+/** Opens the wizard as Agus, and fills it in as far as Place fields. */
 export async function fillToPlacement(document: NewDocument) {
   const signers = document.signers.map(signer =>
     typeof signer === 'string' ? { name: signer, hidden: false } : signer
   );
+  await openWizard();
   await choosePdf(document.pdf ?? (await globalThis.backstage.plainPdf()));
   await fillIn('Title', document.title);
   await press('Next');
@@ -56,10 +62,14 @@ export async function sentDocumentId() {
   return currentUrl().split('/').pop();
 }
 
-/** Walks the open wizard to its end. Returns the document's id. */
-export async function sendThroughWizard(document: NewDocument) {
+export async function fillToReview(document: NewDocument = LEASE) {
   await fillToPlacement(document);
   await press('Next');
+}
+
+/** Walks the wizard to its end. Returns the document's id. */
+export async function sendThroughWizard(document: NewDocument) {
+  await fillToReview(document);
   await press('Send');
   return sentDocumentId();
 }

@@ -1,39 +1,43 @@
 import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { companyKey, queryClient } from '@/api';
 import {
   act,
+  AGUS,
+  BUDI,
+  button,
   currentUrl,
+  DEWI,
   fillIn,
   fireEvent,
+  LEASE,
   network,
   press,
+  redrawnBy,
   screen,
   see,
+  seedOffice,
   seeNo,
+  sendThroughWizard,
   server,
+  signOpenDocument,
   startApp,
   waitFor
-} from './support';
-import { AGUS, BUDI, DEWI, seedOffice, signOpenDocument } from './support/signing';
-import { sendThroughWizard } from './support/wizard';
+} from '../support';
 
 const MINUTE = 60 * 1000;
 const DAY = 24 * 60 * MINUTE;
 const BOTH = ['Dewi Lestari', 'Budi Santoso'];
 
-const button = (name: string) => screen.queryByRole('button', { name });
 const open = (id: string, as: string) => startApp({ as, url: `/documents/${id}` });
 
-async function agusSends(document) {
-  await startApp({ as: AGUS, url: '/documents/new' });
-  return sendThroughWizard({ title: 'Supply agreement', ...document });
-}
+const agusSends = document => sendThroughWizard({ ...LEASE, ...document });
 
 let office;
 beforeEach(async () => void (office = await seedOffice()));
 
-describe('acceptance checks', () => {
-  test('4. Serial order: B has no Sign until A has signed', async () => {
+describe('from sending to the end', () => {
+  test('acceptance check 4: Serial order: B has no Sign until A has signed', async () => {
     const id = await agusSends({ signers: BOTH, order: 'serial' });
     await open(id, BUDI);
     await see(/Waiting for Dewi Lestari/);
@@ -49,7 +53,7 @@ describe('acceptance checks', () => {
     expect(button('Sign')).toBeEnabled();
   });
 
-  test('5. Parallel order: both can sign at once, and it completes after both', async () => {
+  test('acceptance check 5: Parallel order: both can sign at once, and it completes after both', async () => {
     const id = await agusSends({ signers: BOTH, order: 'parallel' });
     await open(id, DEWI);
     await see('Your turn');
@@ -63,7 +67,7 @@ describe('acceptance checks', () => {
     await see('Completed');
   });
 
-  test('6. Expiry: after the job the status is expired and Sign is hidden', async () => {
+  test('acceptance check 6: Expiry: after the job the status is expired and Sign is hidden', async () => {
     const { id } = await office.send();
     server.clock.advance(8 * DAY);
     await server.runJobs();
@@ -75,7 +79,7 @@ describe('acceptance checks', () => {
     await see('Expired before it was completed');
   });
 
-  test('9. Hidden signature: the copy has no box for it, and the timeline lists it', async () => {
+  test('acceptance check 9: Hidden signature: the copy has no box for it, and the timeline lists it', async () => {
     const id = await agusSends({
       signers: ['Dewi Lestari', { name: 'Budi Santoso', hidden: true }]
     });
@@ -98,7 +102,7 @@ describe('acceptance checks', () => {
     expect(widgetAreas.map(area => area > 0)).toEqual([true, false]);
   });
 
-  test('11. Offline: Sign is disabled under the banner, and comes back by itself', async () => {
+  test('acceptance check 11: Offline: Sign is disabled under the banner, and comes back by itself', async () => {
     await open((await office.send()).id, DEWI);
     await see('Your turn');
     await network.goOffline();
@@ -111,7 +115,7 @@ describe('acceptance checks', () => {
     expect(button('Sign')).toBeEnabled();
   });
 
-  test('12. Copy recipients: one message goes to the address on completion', async () => {
+  test('acceptance check 12: Copy recipients: one message goes to the address on completion', async () => {
     const copies = () => server.mails.filter(({ to }) => to === 'legal@example.test');
     const id = await agusSends({ signers: ['Dewi Lestari'], copyTo: ['legal@example.test'] });
     await see('Gets a copy on completion');
@@ -127,7 +131,7 @@ describe('acceptance checks', () => {
   });
 });
 
-describe('Documents', () => {
+describe('the list', () => {
   test('filters, searches and opens a document', async () => {
     const lease = await office.send({ title: 'Warehouse lease' });
     await server.seed.cancel(office.agus, (await office.send({ title: 'Coffee order' })).id);
@@ -159,9 +163,41 @@ describe('Documents', () => {
     await act(async () => fireEvent(list(), 'endReached'));
     await waitFor(() => expect(list().props.data.at(-1).title).toBe('Invoice 1'));
   });
+
+  test('with 5,000 loaded, draws a screenful, and a change renders only its own row', async () => {
+    await office.send({ title: 'Lease' });
+    await office.send({ title: 'Order' });
+    await startApp({ as: AGUS, url: '/documents' });
+    await see('Lease');
+    const [[queryKey, { pages }]] = queryClient.getQueriesData({
+      queryKey: companyKey('documents', 'list')
+    });
+    const [order, lease] = pages[0].items;
+    const load = second =>
+      act(async () => {
+        const archive = Array.from({ length: 4998 }, (_, n) => ({
+          ...order,
+          id: `${n}`,
+          title: `Invoice ${n}`
+        }));
+        queryClient.setQueryData(queryKey, {
+          pages: [{ items: [order, second, ...archive], nextCursor: null }],
+          pageParams: [null]
+        });
+      });
+    await load(lease);
+    await waitFor(() => expect(screen.getByTestId('documents').props.data.length).toBe(5000));
+    expect(screen.getAllByText(/^Invoice/).length).toBeLessThan(20);
+
+    const redrawn = await redrawnBy(async () => {
+      await load({ ...lease, status: 'completed', nextSigner: null });
+      await see('From Agus Pratama');
+    });
+    expect(redrawn.filter(words => /^(Lease|Order|Invoice)/.test(words))).toEqual(['Lease']);
+  });
 });
 
-describe('Document detail', () => {
+describe('the detail', () => {
   test('rejects only with a reason, which the sender then reads', async () => {
     const { id } = await office.send();
     await open(id, DEWI);

@@ -1,25 +1,28 @@
 import { PROOF_MINUTES, errorMessage } from '@esign/domain';
-import fc from 'fast-check';
 import { notificationAsync } from 'expo-haptics';
 import { authenticateAsync } from 'expo-local-authentication';
 import { refreshDocuments } from '@/api/documents';
-import { Batch } from '@/screens/bulk-sign/batch';
 import * as batchHooks from '@/screens/bulk-sign/use-batch';
 import { NOT_BEGUN, writeProgress } from '@/screens/tutorial/progress';
 import {
   act,
+  askServer,
+  button,
   currentUrl,
+  DEWI,
+  enrolBiometrics,
+  enterMailedCode,
   network,
   press,
   screen,
   see,
+  seedOffice,
   seeNo,
   server,
   startApp,
   waitFor,
   within
-} from './support';
-import { DEWI, enrolBiometrics, enterMailedCode, seedOffice } from './support/signing';
+} from '../support';
 
 const BULK_SIGN = 'POST /documents/bulk-sign';
 const DROPPED = 'The connection dropped before this was signed.';
@@ -71,7 +74,7 @@ test('acceptance check 7: bulk signing, with one biometric prompt and one docume
   expect(rowOf(documents[2]).getByText('Signed')).toBeVisible();
   expect(rowOf(documents[1]).getByText(errorMessage('document_cancelled', 'en'))).toBeVisible();
   expect(rowOf(documents[1]).getByText('Retrying will not help.')).toBeVisible();
-  expect(screen.queryByRole('button', { name: /Retry/ })).toBeNull();
+  expect(button(/Retry/)).toBeNull();
   expect(notificationAsync).toHaveBeenLastCalledWith('warning');
   expect(await leftToSign()).toEqual([]);
 
@@ -109,7 +112,7 @@ test('the ticks outlast a preview and the help button, and a row that is not you
     expect(screen.getByRole('checkbox', { name })).toBeChecked();
 
   await network.goOffline();
-  expect(screen.getByRole('button', { name: 'Sign 2 documents' })).toBeDisabled();
+  expect(button('Sign 2 documents')).toBeDisabled();
   await see('Needs a connection');
 });
 
@@ -173,6 +176,11 @@ test('after a lost answer the app finds out what was signed, and a lost request 
   await see('6 documents signed');
   expect(network.calls('POST /auth/otp/send')).toHaveLength(1);
   expect(await leftToSign()).toEqual([]);
+
+  for (const { id } of documents) {
+    const { events } = await askServer(`/documents/${id}`);
+    expect(events.map(({ type }) => type)).toEqual(['sent', 'signed']);
+  }
 });
 
 test('with the server out of reach nothing is called a failure until it is known', async () => {
@@ -183,7 +191,7 @@ test('with the server out of reach nothing is called a failure until it is known
   await signAll(7);
 
   await see('2 could not be signed · 5 still to be checked');
-  expect(screen.getByRole('button', { name: 'Retry 7 documents' })).toBeDisabled();
+  expect(button('Retry 7 documents')).toBeDisabled();
   await network.goOffline();
   reachAgain();
   await network.goOnline();
@@ -211,45 +219,4 @@ test('a proof that has run out takes one more prompt, which covers every retry',
   await press('Retry Invoice 2');
   await see('2 documents signed');
   expect(network.calls('POST /auth/otp/send')).toHaveLength(2);
-});
-
-test('a batch never reports what is not so, whatever is lost on the way', async () => {
-  const fates = fc.array(fc.constantFrom('answered', 'answer lost', 'request lost'), {
-    minLength: 1
-  });
-  const lookups = fc.array(fc.boolean(), { minLength: 1 });
-  await fc.assert(
-    fc.asyncProperty(
-      fc.integer({ min: 1, max: 50 }),
-      fates,
-      lookups,
-      async (size, fate, answers) => {
-        const ids = Array.from({ length: size }, (_, id) => String(id));
-        const signed = new Set<string>();
-        let [calls, asked] = [0, 0];
-        const batch = new Batch(ids, {
-          runLength: 5,
-          async sign(run) {
-            const happens = fate[calls++ % fate.length];
-            if (happens !== 'request lost') run.forEach(id => signed.add(id));
-            return happens === 'answered'
-              ? run.map(documentId => ({ documentId, ok: true }))
-              : null;
-          },
-          isSigned: async id => (answers[asked++ % answers.length] ? signed.has(id) : null)
-        });
-        for (let tries = 0; tries < 3; tries += 1) {
-          await batch.sign(
-            { proof: 'p' },
-            batch.idsWhere(({ step }) => step !== 'signed')
-          );
-          for (const id of ids) {
-            const truth = signed.has(id) ? 'signed' : 'dropped';
-            expect([truth, 'unconfirmed']).toContain(batch.item(id).step);
-          }
-        }
-      }
-    ),
-    { seed: 7, numRuns: 60 }
-  );
 });

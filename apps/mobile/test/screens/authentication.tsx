@@ -2,25 +2,25 @@ import * as Clipboard from 'expo-clipboard';
 import * as LocalAuthentication from 'expo-local-authentication';
 import {
   backstage,
-  fillIn,
-  network,
-  press,
-  screen,
-  see,
-  seeNo,
-  server,
-  startApp,
-  waitFor
-} from './support';
-import {
   BUDI,
+  button,
   DEWI,
   enrolBiometrics,
   enterMailedCode,
+  fillIn,
   mailedCode,
+  network,
+  press,
   readAndConfirm,
-  seedOffice
-} from './support/signing';
+  screen,
+  see,
+  seedOffice,
+  seeNo,
+  server,
+  signOut,
+  startApp,
+  waitFor
+} from '../support';
 
 const prompt = jest.mocked(LocalAuthentication.authenticateAsync);
 const codesSent = () => network.calls('POST /auth/otp/send').length;
@@ -49,7 +49,7 @@ describe('the emailed code', () => {
     await startApp({ as: DEWI, url });
     await readAndConfirm();
     const first = await mailedCode(DEWI);
-    expect(screen.getByRole('button', { name: /New code in \d+ s/ })).toBeDisabled();
+    expect(button(/New code in \d+ s/)).toBeDisabled();
 
     for (const message of [/Tries left: 2/, /Tries left: 1/, /has no tries left/]) {
       await fillIn('6-digit code', otherThan(first));
@@ -146,10 +146,7 @@ describe('biometrics', () => {
     await startApp({ as: BUDI, url: '/settings' });
     await see(/Sign in and sign documents with (Face ID|fingerprint)/);
     expect(biometricSwitch()).not.toBeChecked();
-    await press('Sign out');
-    await see('Sign out?');
-    await waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0));
-    await press('Sign out');
+    await signOut();
 
     await press(/Sign in with (Face ID|fingerprint)/);
     await press(/PT Nusantara Jaya/);

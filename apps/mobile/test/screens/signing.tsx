@@ -1,12 +1,31 @@
 import * as Haptics from 'expo-haptics';
 import JailMonkey from 'jail-monkey';
-import { currentUrl, network, press, screen, see, server, startApp } from './support';
-import { AGUS, DEWI, enterMailedCode, readAndConfirm, seedOffice } from './support/signing';
+import { BackHandler, Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+import { certificate } from '@/lang/en';
+import {
+  act,
+  AGUS,
+  askServer,
+  button,
+  currentUrl,
+  DEWI,
+  enterMailedCode,
+  find,
+  network,
+  press,
+  readAndConfirm,
+  screen,
+  see,
+  seedOffice,
+  server,
+  startApp
+} from '../support';
 
 const SIGN = 'POST /documents/:id/sign';
 const felt = () => jest.mocked(Haptics.notificationAsync).mock.calls.flat();
 const signingsOf = async (id: string) => {
-  const { events } = (await (await server.signIn(AGUS)).get(`/documents/${id}`)).body;
+  const { events } = await askServer(`/documents/${id}`);
   return events.filter(({ type }) => type === 'signed').length;
 };
 
@@ -26,7 +45,7 @@ describe('the sign flow', () => {
     await openAs(DEWI);
     await press('Sign');
     await see('Read before you sign');
-    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+    expect(button('Continue')).toBeDisabled();
     await showFile();
 
     await press('Continue');
@@ -39,6 +58,26 @@ describe('the sign flow', () => {
     await see('Another');
     expect(screen.getByRole('tab', { name: 'To sign' })).toBeSelected();
     expect(felt()).toEqual(['success']);
+  });
+
+  test('the system’s Back goes from Confirm to the document, not out of the flow', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const swipesBack = () =>
+      screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
+    await openAs(DEWI);
+    await press('Sign');
+    await press('Continue');
+    await find('Confirm and sign');
+
+    if (Platform.OS === 'android') {
+      await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+    } else {
+      expect(swipesBack()).toBe(false);
+      await press('Back');
+      expect(swipesBack()).toBe(true);
+    }
+    await see('Read before you sign');
+    listen.mockRestore();
   });
 
   test('asks the server what happened after a lost answer', async () => {
@@ -87,22 +126,21 @@ describe('the sign flow', () => {
     await openAs(DEWI);
     await press('Sign');
     await see(/rooted or jailbroken/);
-    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+    expect(button('Continue')).toBeNull();
     await press('Got it');
     await see('Agus Pratama asks you to sign.');
   });
 });
 
 describe('Certificate', () => {
-  const CITRA = { email: 'citra@nusantara.test', fullName: 'Citra Ayu' };
-
+  const CITRA = 'citra@nusantara.test';
   async function register(details = {}) {
-    await office.join(CITRA.email, CITRA.fullName, 'signer');
-    return server.seed.signer({ companyId: office.companyId, ...CITRA, ...details });
+    await office.join('Citra Ayu', 'signer');
+    return office.register('Citra Ayu', details);
   }
 
   test('takes a signer who has none to request one, then back to their document', async () => {
-    await openAs(CITRA.email, { signerIds: [await register()] });
+    await openAs(CITRA, { signerIds: [await register()] });
     await press('Sign');
     await see('No certificate');
     await press('Request certificate');
@@ -111,24 +149,24 @@ describe('Certificate', () => {
     await press('Continue to signing');
     await press('Continue');
     await press('Confirm and sign');
-    await enterMailedCode(CITRA.email);
+    await enterMailedCode(CITRA);
     await see('Document signed');
   });
 
   test('holds a request until the identity is verified, and lets nothing be signed', async () => {
-    await openAs(CITRA.email, { signerIds: [await register({ verification: 'pending' })] });
+    await openAs(CITRA, { signerIds: [await register({ verification: 'pending' })] });
     await press('Sign');
     await press('Request certificate');
     await see('Requested');
     await see('Your identity is being checked');
-    expect(screen.queryByRole('button', { name: /Continue/ })).toBeNull();
+    expect(button(/Continue/)).toBeNull();
   });
 
   test('renews one that has expired, under a new serial', async () => {
-    await server.seed.signer({ companyId: office.companyId, ...CITRA, withCertificate: true });
+    await office.register('Citra Ayu', { withCertificate: true });
     server.clock.advance(370 * 24 * 60 * 60 * 1000);
-    await office.join(CITRA.email, CITRA.fullName, 'signer');
-    await startApp({ as: CITRA.email, url: '/certificate' });
+    await office.join('Citra Ayu', 'signer');
+    await startApp({ as: CITRA, url: '/certificate' });
     await see('Expired');
     const serial = async () => (await see(/^([\dA-F]{4} ){3}/)).props.children;
     const expired = await serial();
@@ -136,6 +174,25 @@ describe('Certificate', () => {
     await press('Renew certificate');
     await see('Active');
     expect(await serial()).not.toBe(expired);
+  });
+
+  test('gives the reason for a rejected identity, and the way to try again', async () => {
+    await register({ verification: 'rejected' });
+    const { signer } = (await (await server.signIn(CITRA)).get('/certificate')).body;
+    await startApp({ as: CITRA, url: '/certificate' });
+    await see(certificate.situations.identityRejected.title);
+    await see(signer.rejectReason);
+    expect(button('Request certificate')).toBeNull();
+    await press('Verify my identity');
+    expect(currentUrl()).toBe('/signers/new?self=1');
+  });
+
+  test('tells a viewer that their role needs none, and offers nothing', async () => {
+    await office.join('Citra Ayu', 'viewer');
+    await startApp({ as: CITRA, url: '/certificate' });
+    await see(certificate.situations.viewer.title);
+    expect(button(/Verify|Request|Renew/)).toBeNull();
+    expect(screen.queryByText('Three steps, once')).toBeNull();
   });
 
   test('sends someone with no record to verify their identity', async () => {

@@ -1,9 +1,11 @@
 import * as camera from 'expo-camera';
-import { Directory, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { AppState, Linking } from 'react-native';
 import {
   act,
+  button,
   currentUrl,
+  filesIn,
   fillIn,
   fireEvent,
   network,
@@ -11,26 +13,18 @@ import {
   press,
   screen,
   see,
+  seedCompany,
   seeNo,
-  server,
   startApp,
   waitFor
-} from './support';
-
-let companyId: string;
+} from '../support';
 
 beforeEach(async () => {
-  companyId = (await server.seed.company()).id;
-  for (const role of ['admin', 'sender', 'signer']) {
-    await server.seed.member(companyId, { email: `${role}@x.test`, role });
-  }
+  const { join } = await seedCompany();
+  for (const role of ['admin', 'sender', 'signer']) await join(role, role);
 });
 
-const submitButton = () => screen.getByRole('button', { name: 'Submit' });
-const cachedPhotos = () => {
-  const folder = new Directory(Paths.cache, 'Camera');
-  return folder.exists ? folder.list().length : 0;
-};
+const cachedPhotos = () => filesIn(Paths.cache, 'Camera').length;
 
 async function takePhotos(selfie = 'a face') {
   await press(/ID card photo/);
@@ -50,14 +44,14 @@ async function fillInBudi(nationalId = '3171 0101 9000 0001', selfie?: string) {
 }
 
 test('acceptance check 3: a 15-digit national ID shows an inline error and Submit stays disabled', async () => {
-  await startApp({ as: 'sender@x.test' });
+  await startApp({ as: 'sender@nusantara.test' });
   await openFromDrawer('Signers');
   await see('No signers registered');
   await press('Add signer');
 
   await fillInBudi('317101019000001');
   await see('The national ID must be exactly 16 digits.');
-  expect(submitButton()).toBeDisabled();
+  expect(button('Submit')).toBeDisabled();
   expect(network.calls('POST /signers')).toHaveLength(0);
 
   await fillIn('National ID', '3171.0101.9000.0001');
@@ -74,25 +68,25 @@ test('acceptance check 3: a 15-digit national ID shows an inline error and Submi
 });
 
 test('a rejection shows its reason, and submitting again keeps what was typed', async () => {
-  await startApp({ as: 'sender@x.test', url: '/signers/new' });
+  await startApp({ as: 'sender@nusantara.test', url: '/signers/new' });
   await fillInBudi(undefined, 'reject:selfie_not_live');
   await press('Submit');
   await see('Rejected');
   await see(/a photo of a print or a screen/);
 
   await press('Submit again');
-  expect(submitButton()).toBeDisabled();
+  expect(button('Submit')).toBeDisabled();
   await takePhotos();
   await press('Submit');
   await see('Pending');
 });
 
 test('offline disables Submit, and a lost answer does not end in "already registered"', async () => {
-  await startApp({ as: 'sender@x.test', url: '/signers/new' });
+  await startApp({ as: 'sender@nusantara.test', url: '/signers/new' });
   await fillInBudi();
   await network.goOffline();
   await see('Needs a connection');
-  expect(submitButton()).toBeDisabled();
+  expect(button('Submit')).toBeDisabled();
   await network.goOnline();
 
   network.dropAnswer('POST /signers');
@@ -107,7 +101,7 @@ test('a denied camera asks for the settings, and leaving asks before it discards
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const listen = jest.spyOn(AppState, 'addEventListener');
   jest.mocked(camera.permission).mockResolvedValue('denied');
-  await startApp({ as: 'sender@x.test', url: '/signers' });
+  await startApp({ as: 'sender@nusantara.test', url: '/signers' });
   await press('Add signer');
   await press(/ID card photo/);
   await press('Open settings');
@@ -135,7 +129,7 @@ test('a denied camera asks for the settings, and leaving asks before it discards
 });
 
 test('a member verifies their own identity, and an admin rejects and then approves it', async () => {
-  await startApp({ as: 'signer@x.test', url: '/certificate' });
+  await startApp({ as: 'signer@nusantara.test', url: '/certificate' });
   await press('Verify my identity');
   await fillIn('National ID', '3171010190000002');
   await takePhotos();
@@ -144,8 +138,8 @@ test('a member verifies their own identity, and an admin rejects and then approv
   await press('Done');
   await waitFor(() => expect(currentUrl()).toBe('/certificate'));
 
-  await startApp({ as: 'admin@x.test', url: '/signers' });
-  await press(/signer@x.test/);
+  await startApp({ as: 'admin@nusantara.test', url: '/signers' });
+  await press(/signer@nusantara.test/);
   await screen.findByRole('img', { name: 'ID card photo' });
   await screen.findByRole('img', { name: 'Selfie' });
   await press('Reject');
