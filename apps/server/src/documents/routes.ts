@@ -19,7 +19,7 @@ import { countDocuments } from './listing/count-documents';
 import { HIGHEST_NUMBER, listDocuments } from './listing/list-documents';
 import { openDocument } from './open-document';
 import { sendDocument } from './sending/send-document';
-import { documentIdByKey } from './sending/send-keys';
+import { documentIdByKey, sendKeyFor } from './sending/send-keys';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -81,17 +81,11 @@ export const documentRoutes = [
     ],
     async handle({ services, caller, body, files, header, language }) {
       const headers = parseInput(sendHeaders, { 'Idempotency-Key': header('idempotency-key') });
-      const upload = {
-        data: body,
-        path: files.file.path,
-        idempotencyKey: headers['Idempotency-Key']
-      };
-      return describeDocument(
-        services,
-        caller,
-        await sendDocument(services, caller, upload),
-        language
-      );
+      const key = headers['Idempotency-Key'];
+      const { path, sha256 } = files.file;
+      const sendKey = key ? sendKeyFor(caller, key, body, sha256) : undefined;
+      const document = await sendDocument(services, caller, { data: body, path, sendKey });
+      return describeDocument(services, caller, document, language);
     }
   }),
   defineRoute({

@@ -1,6 +1,5 @@
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
-import { hashFile } from '../storage/hash-file';
 import type { Document } from './document';
 import { loadCurrent } from './expire-documents';
 
@@ -26,10 +25,7 @@ export async function fileHashes({ db }: Services, { id, revision }: Document): 
   return rows.map(row => row.sha256);
 }
 
-export type Comparison = 'same' | 'earlier' | 'different';
-
-export async function compareFile(hashes: string[], path: string): Promise<Comparison> {
-  const hash = await hashFile(path);
+export function compareHash(hashes: string[], hash: string): 'same' | 'earlier' | 'different' {
   if (hash === hashes.at(-1)) return 'same';
   return hashes.includes(hash) ? 'earlier' : 'different';
 }

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@esign/domain';
 import busboy from 'busboy';
+import { createHash } from 'node:crypto';
 import { open, rm, writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { text as readAll } from 'node:stream/consumers';
@@ -18,8 +19,8 @@ export interface UploadRule<FileName extends string = string> {
 
 export interface UploadedFile {
   path: string;
-  size: number;
-  fileName: string;
+  /** In hexadecimal. */
+  sha256: string;
 }
 
 export interface Upload {
@@ -72,12 +73,12 @@ async function receive(c: AppContext, rule: UploadRule, { fields, files }: Uploa
     if (valueTruncated) fail(new ApiError('request_too_large'));
     fields[name] = value;
   });
-  parser.on('file', (name, stream, { filename = '' }) => {
+  parser.on('file', (name, stream) => {
     // The parser reports its own errors, and passes them to this stream too.
     stream.on('error', () => undefined);
     const limit = limits.get(name);
     if (limit !== undefined && !files[name]) {
-      const file = { path: c.var.services.files.tempPath(), size: 0, fileName: filename };
+      const file = { path: c.var.services.files.tempPath(), sha256: '' };
       files[name] = file;
       const saved = save(stream, file, limit).then(fits => fits || fail(tooLarge), fail);
       parts.push(saved.finally(() => stream.resume()));
@@ -109,13 +110,19 @@ async function receive(c: AppContext, rule: UploadRule, { fields, files }: Uploa
 
 async function save(stream: Readable, file: UploadedFile, limit: number): Promise<boolean> {
   const handle = await open(file.path, 'wx', 0o600);
+  const hash = createHash('sha256');
+  let size = 0;
   try {
     // The parser waits for this stream, so a failure must leave it alive to be drained.
     for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-      file.size += chunk.length;
-      if (file.size > limit) return false;
-      await writeFile(handle, chunk);
+      size += chunk.length;
+      if (size > limit) return false;
+      // The disk writes on another thread while this one hashes.
+      const written = writeFile(handle, chunk);
+      hash.update(chunk);
+      await written;
     }
+    file.sha256 = hash.digest('hex');
     return true;
   } finally {
     await handle.close();

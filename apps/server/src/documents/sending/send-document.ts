@@ -12,22 +12,21 @@ import { expireOverdue, loadCurrent } from '../expire-documents';
 import { verifyUrl } from '../links';
 import { checkRequest } from './check-request';
 import { insertDocument } from './insert-document';
-import { earlierSend, sendKeyFor } from './send-keys';
+import { earlierSend, type SendKey } from './send-keys';
 
 export interface Upload {
   /** The request's JSON, not yet checked. */
   data: unknown;
   /** The PDF, at one of the file store's temporary paths. */
   path: string;
-  idempotencyKey?: string;
+  sendKey?: SendKey;
 }
 
 export async function sendDocument(
   services: Services,
   sender: Member,
-  { data, path, idempotencyKey }: Upload
+  { data, path, sendKey }: Upload
 ): Promise<Document> {
-  const sendKey = idempotencyKey ? await sendKeyFor(sender, idempotencyKey, data, path) : undefined;
   const repeated = sendKey && (await earlierSend(services, sendKey));
   if (repeated) return loadCurrent(services, repeated);
 

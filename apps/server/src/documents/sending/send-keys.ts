@@ -3,7 +3,6 @@ import { createHash } from 'node:crypto';
 import type { Member } from '../../accounts/caller';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
-import { hashFile } from '../../storage/hash-file';
 
 /** An Idempotency-Key, and what was sent under it. */
 export interface SendKey {
@@ -14,14 +13,14 @@ export interface SendKey {
 /** Keys are each sender's own, in each company. */
 const scoped = ({ companyId, userId }: Member, key: string) => `${companyId}:${userId}:${key}`;
 
-export async function sendKeyFor(member: Member, key: string, data: unknown, path: string) {
+export function sendKeyFor(member: Member, key: string, data: unknown, fileHash: string): SendKey {
   // The expiry is left out, since a caller may work it out afresh for each try.
   const request = { ...newDocumentRequest.safeParse(data).data, expiresAt: null };
   const requestHash = createHash('sha256')
     .update(JSON.stringify(request))
-    .update(await hashFile(path))
+    .update(fileHash)
     .digest('hex');
-  return { key: scoped(member, key), requestHash } satisfies SendKey;
+  return { key: scoped(member, key), requestHash };
 }
 
 const readKey = ({ db }: Services, key: string) =>

@@ -1,6 +1,6 @@
 import { LIMITS, type Language } from '@esign/domain';
 import { html } from 'hono/html';
-import { compareFile, documentByQr, fileHashes } from '../../documents/verify-document';
+import { compareHash, documentByQr, fileHashes } from '../../documents/verify-document';
 import type { Services } from '../../services';
 import type { View } from '../layout';
 import { definePage } from '../page';
@@ -15,12 +15,12 @@ async function verifyView(
   services: Services,
   qrToken: string,
   language: Language,
-  heldFile?: string
+  heldHash?: string
 ): Promise<View> {
   const text = TEXT[language];
   const document = await documentByQr(services, qrToken);
   const hashes = await fileHashes(services, document);
-  const comparison = heldFile === undefined ? undefined : await compareFile(hashes, heldFile);
+  const comparison = heldHash === undefined ? undefined : compareHash(hashes, heldHash);
   return {
     title: document.title,
     body: html`${headline(document, language)}
@@ -51,6 +51,6 @@ export const verifyPages = [
     // Signatures can take a file past the limit for uploads.
     upload: { files: { file: 2 * LIMITS.pdfBytes }, tooLarge: 'request_too_large' },
     handle: ({ services, params, language, files }) =>
-      verifyView(services, params.token, language, files.file.path)
+      verifyView(services, params.token, language, files.file.sha256)
   })
 ];
