@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { button, field, openFromDrawer, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
 test('no link, reload or Back gets around an overdue password', async ({ page, demo }) => {
   await page.goto(demo.url);
@@ -22,7 +19,7 @@ test('no link, reload or Back gets around an overdue password', async ({ page, d
   await field(page, 'Current password').fill('Demo-2027!');
   await field(page, 'New password').fill('Baru-2028#');
   await field(page, 'Confirm new password').fill('Baru-2028#');
-  await button(page, 'Change password').click();
+  await press(page, 'Change password');
   await expect(button(page, 'Waiting on others 12')).toBeVisible();
 });
 
@@ -32,8 +29,7 @@ test('a reload stays put, with the lists that were saved, until the company chan
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await signIn(page, demo.url, 'admin@demo.test');
-  await button(page, 'Open menu').click();
-  await button(page, 'Members').click();
+  await openFromDrawer(page, 'Members');
   await expect(page.getByText('viewer@demo.test')).toBeVisible();
   await expect.poll(() => page.evaluate(() => sessionStorage['server-data'])).toContain('viewer@');
 
@@ -46,12 +42,28 @@ test('a reload stays put, with the lists that were saved, until the company chan
   await page.unroute('**/api/**');
   await expect(button(page, 'Invite member')).toBeEnabled();
 
-  await button(page, 'Open menu').click();
-  await button(page, /Switch company/).click();
-  await button(page, /CV Sinar Baru/).click();
+  await openFromDrawer(page, /Switch company/);
+  await press(page, /CV Sinar Baru/);
   await expect(button(page, 'Waiting on others 0')).toBeVisible();
   await expect(page).toHaveURL(`${demo.url}/`);
   await expect
     .poll(() => page.evaluate(() => sessionStorage['server-data']))
     .not.toContain('viewer@');
+});
+
+test('a duplicated tab and its original both stay signed in', async ({ page, demo }) => {
+  await signIn(page, demo.url, 'sender@demo.test');
+  // A window that the page opens gets a copy of its storage, as a duplicate does.
+  const [copy] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.evaluate(() => void window.open('/'))
+  ]);
+  await expect(button(copy, 'Waiting on others 12')).toBeVisible();
+
+  // Each load spends the refresh token.
+  for (const tab of [page, copy, page]) {
+    const [refresh] = await Promise.all([tab.waitForResponse('**/auth/refresh'), tab.reload()]);
+    expect(refresh.status()).toBe(200);
+    await tab.waitForResponse('**/documents/counts');
+  }
 });

@@ -8,10 +8,11 @@ import { linkIn } from '../apps/server/test/support/api-client';
 import { cardWith, onScreen, selfieOfMan } from '../apps/server/test/support/photos';
 import { runCliOn, spawnServerOn } from '../apps/server/test/support/processes';
 import { chromiumLaunch } from './support/browser';
+import { field, openFromDrawer, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
 import { downloadSignedCopy, openDocument, signOpenDocument } from './support/signing';
-import { press, sendDocument } from './support/wizard';
+import { sendDocument } from './support/wizard';
 
 // Chromium reads this file afresh each time its fake camera starts.
 const lens = join(tmpdir(), `esign-camera-${process.pid}.mjpeg`);
@@ -43,11 +44,6 @@ async function acceptInvitation(page: Page, link: string, fullName: string) {
   await expect(page.locator('form')).toHaveCount(0);
 }
 
-async function openFromDrawer(page: Page, entry: string) {
-  await press(page, 'Open menu');
-  await press(page, entry);
-}
-
 test('a new company goes from an empty folder to its first signed document', async ({
   page,
   host
@@ -70,7 +66,7 @@ test('a new company goes from an empty folder to its first signed document', asy
     await signInAs('ratna@fajar.test');
     await openFromDrawer(page, 'Members');
     await press(page, 'Invite member');
-    await page.getByLabel('Email', { exact: true }).fill('budi@fajar.test');
+    await field(page, 'Email').fill('budi@fajar.test');
     await page.getByRole('radio', { name: /^Signer/ }).click();
     await press(page, 'Send invitation');
   });

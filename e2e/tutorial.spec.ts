@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { commitsDuring, watchCommits } from './support/commits';
+import { press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
 import { dragByTouch } from './support/touch';
-import { press } from './support/wizard';
 
 const expectPage = (page: Page, place: number) =>
   expect(page.getByRole('heading', { name: `, ${place} of 7` })).toBeFocused();
@@ -18,15 +19,7 @@ async function arriveAt(page: Page, place: number) {
 const swipeOn = (page: Page) => dragByTouch(page, { x: 330, y: 300 }, { x: 60, y: 306 });
 
 test.beforeEach(async ({ page, demo }) => {
-  // React tells its developer tools of every commit, which lets a test count renders.
-  await page.addInitScript(() => {
-    window.commits = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => (window.commits += 1)
-    };
-  });
+  await watchCommits(page);
   await signIn(page, demo.url, 'signer1@demo.test');
   await page.goto(`${demo.url}/bulk-sign`);
   await arriveAt(page, 1);
@@ -99,11 +92,11 @@ test('buttons, arrow keys and a reload, on a short screen that scrolls', async (
   // A drag that is held halfway: the page follows it, and React renders nothing for the frames.
   await page.mouse.move(300, 300);
   await page.mouse.down();
-  const commitsBefore = await page.evaluate(() => window.commits);
-  await page.mouse.move(160, 300, { steps: 40 });
-  await expect.poll(async () => (await heading.boundingBox())?.x).toBeLessThan(-50);
-  expect(commitsBefore).toBeGreaterThan(0);
-  expect((await page.evaluate(() => window.commits)) - commitsBefore).toBeLessThan(8);
+  const commits = await commitsDuring(page, async () => {
+    await page.mouse.move(160, 300, { steps: 40 });
+    await expect.poll(async () => (await heading.boundingBox())?.x).toBeLessThan(-50);
+  });
+  expect(commits).toBeLessThan(8);
   await page.mouse.move(40, 300, { steps: 4 });
   await page.mouse.up();
   await arriveAt(page, 3);

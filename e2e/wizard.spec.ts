@@ -7,6 +7,8 @@ import {
   landscapePdf
 } from '@esign/pades/testing';
 import type { Page } from '@playwright/test';
+import { commitsDuring, watchCommits } from './support/commits';
+import { press, visit } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
 import { dragByTouch, pinchOpen, type Point } from './support/touch';
@@ -14,7 +16,6 @@ import {
   choosePdf,
   fillToPlacement,
   openWizard,
-  press,
   reviewAndSend,
   sendDocument
 } from './support/wizard';
@@ -22,7 +23,10 @@ import {
 const [DEWI, BUDI] = ['Dewi Lestari', 'Budi Santoso'];
 type Area = { x: number; y: number; w: number; h: number };
 
-test.beforeEach(({ page, demo }) => signIn(page, demo.url, 'sender@demo.test'));
+test.beforeEach(async ({ page, demo }) => {
+  await watchCommits(page);
+  await signIn(page, demo.url, 'sender@demo.test');
+});
 
 const sheet = (page: Page) => page.locator('[data-testid^=pdf-page-] canvas');
 const mark = (page: Page, name: string) => page.getByRole('img', { name }).getByTestId('mark-face');
@@ -162,17 +166,29 @@ test('a finger reaches all four corners of a landscape page, and the draft survi
   const [budi, qr] = [await seenAt(page, BUDI), await seenAt(page, 'QR code')];
   expect(budi.y + budi.h < qr.y || qr.y + qr.h < budi.y).toBe(true);
 
+  // A box that is held follows the pointer, and React renders nothing until it is let go.
+  const grip = await centreOf(mark(page, DEWI));
+  await page.mouse.move(grip.x, grip.y);
+  await page.mouse.down();
+  await expect(page.getByRole('radio', { name: DEWI })).toBeChecked();
+  const commits = await commitsDuring(page, async () => {
+    await page.mouse.move(grip.x - 60, grip.y, { steps: 30 });
+    expect((await centreOf(mark(page, DEWI))).x).toBeCloseTo(grip.x - 60, 0);
+  });
+  expect(commits).toBeLessThan(3);
+  await page.mouse.up();
+
   const { width } = (await sheet(page).boundingBox())!;
   await pinchOpen(page, await pointOnPage(page, 0.25, 0.4));
   await expect
-    .poll(async () => (await sheet(page).boundingBox())!.width)
+    .poll(async () => (await sheet(page).boundingBox())?.width ?? 0)
     .toBeGreaterThan(width * 1.3);
 
   await page.reload();
   await expect(sheet(page)).toBeVisible();
   expect((await seenAt(page, BUDI)).y).toBeCloseTo(budi.y, 2);
 
-  await page.goto(new URL('/documents?status=draft', page.url()).href);
+  await visit(page, '/documents?status=draft');
   const row = await centreOf(page.getByRole('button', { name: /^Floor plan/ }));
   await dragByTouch(page, row, { x: row.x - 140, y: row.y });
   await press(page, 'Delete draft');

@@ -7,8 +7,9 @@ import { spawnServerOn } from '../apps/server/test/support/processes';
 import { PHONE, chromiumLaunch } from '../e2e/support/browser';
 import { builtServerHost } from '../e2e/support/built-server';
 import { bulkSignAll } from '../e2e/support/bulk-sign';
+import { press } from '../e2e/support/controls';
 import { signIn } from '../e2e/support/session';
-import { fillToPlacement, press } from '../e2e/support/wizard';
+import { fillToPlacement } from '../e2e/support/wizard';
 
 const FOLDER = 'docs/screenshots';
 const SIGNER = 'signer1@demo.test';

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { field, press } from './controls';
 
 /** Signs in through the screens as a new visitor, and ends on Home in the named company. */
 export async function signIn(
@@ -9,9 +10,9 @@ export async function signIn(
 ) {
   if (page.url().startsWith(serverUrl)) await page.evaluate(() => sessionStorage.clear());
   await page.goto(serverUrl);
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign in');
   await page.getByRole('button', { name: company }).click();
   await expect(page.getByRole('button', { name: 'Waiting on others' })).toBeVisible();
 }

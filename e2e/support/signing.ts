@@ -1,14 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { codeIn, type Client } from '../../apps/server/test/support/api-client';
+import { press, visit } from './controls';
 
 type Mailbox = Pick<Client, 'mailTo'>;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 /** Finds a document by its title in Documents, and opens it. */
 export async function openDocument(page: Page, title: string) {
-  await page.goto(new URL('/documents', page.url()).href);
+  await visit(page, '/documents');
   await page.getByRole('searchbox').fill(title);
   await page.getByRole('button', { name: title }).click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
@@ -22,19 +21,19 @@ export async function enterMailedCode(page: Page, server: Mailbox, email: string
 
 /** From a document's detail, through the sign flow, and back to the detail. */
 export async function signOpenDocument(page: Page, server: Mailbox, email: string) {
-  await button(page, 'Sign').click();
-  await button(page, 'Continue').click();
-  await button(page, 'Confirm and sign').click();
+  await press(page, 'Sign');
+  await press(page, 'Continue');
+  await press(page, 'Confirm and sign');
   await enterMailedCode(page, server, email);
   await expect(page.getByRole('heading', { name: 'Document signed' })).toBeVisible();
-  await button(page, 'Done').click();
+  await press(page, 'Done');
 }
 
 /** From a document's detail. Waits for it to be completed. */
 export async function downloadSignedCopy(page: Page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    button(page, 'Download signed copy').click()
+    press(page, 'Download signed copy')
   ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { field, press, visit } from './controls';
 
 /** A path, or a file made by the test. */
 export type Upload = string | { name: string; bytes: Uint8Array };
@@ -14,10 +15,7 @@ interface NewDocument {
   stamps?: number;
 }
 
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-export const openWizard = (page: Page) => page.goto(new URL('/documents/new', page.url()).href);
+export const openWizard = (page: Page) => visit(page, '/documents/new');
 
 export async function choosePdf(page: Page, file: Upload) {
   const chooser = page.waitForEvent('filechooser');
@@ -36,7 +34,7 @@ export async function fillToPlacement(page: Page, document: NewDocument) {
   );
   await openWizard(page);
   await choosePdf(page, document.file);
-  if (document.title) await page.getByLabel('Title', { exact: true }).fill(document.title);
+  if (document.title) await field(page, 'Title').fill(document.title);
   await press(page, 'Next');
 
   for (const { name } of signers) await page.getByRole('checkbox', { name }).click();

@@ -1,4 +1,4 @@
-import { tidyLine, type DocumentDetail } from '@esign/domain';
+import { pdfFileName, type DocumentDetail } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { files } from '@/device/files';
 import type { FileKey } from '@/types/files';
@@ -41,15 +41,6 @@ export function useDocumentFile({ id, revision }: Pick<DocumentDetail, 'id' | 'r
       placeholderData: earlier => (earlier?.startsWith(revisionsOf(id)) ? earlier : undefined)
     }
   );
-}
-
-/** A name that every file system takes: no separators, no leading dot, under 255 bytes. */
-export function pdfFileName(title: string) {
-  const words = tidyLine(title.replace(/[\\/:*?"<>|%#[\]{}^`]/g, ' ')).replace(
-    /^[. ]+|\.pdf$/gi,
-    ''
-  );
-  return `${[...words].slice(0, 60).join('').trim() || 'document'}.pdf`;
 }
 
 /** Hands the completed PDF to the share sheet, or to a browser's downloads. */

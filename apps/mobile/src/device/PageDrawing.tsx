@@ -8,6 +8,9 @@ import { fileUri } from './files';
 /** Android's renderer leaves out many signature appearances. */
 export const drawsSignatures = Platform.OS !== 'android';
 
+/** A phone's renderer is always at hand. */
+export const prepareToDraw = () => undefined;
+
 interface NativePageProps {
   uri: string;
   page: number;

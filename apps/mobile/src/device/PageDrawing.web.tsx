@@ -1,9 +1,12 @@
 import type { RenderTask } from 'pdfjs-dist';
 import { useEffect, useRef } from 'react';
 import type { PageDrawingProps } from '@/types/files';
-import { borrowPdf } from './pdfjs.web';
+import { borrowPdf, startRenderer } from './pdfjs.web';
 
 export const drawsSignatures = true;
+
+/** Spares the first page the wait for its renderer. After a failure, that page tries again. */
+export const prepareToDraw = () => void startRenderer().catch(() => undefined);
 
 /** Under what a phone's browser allows one canvas. */
 const MAX_PIXELS = 12_000_000;

@@ -27,10 +27,16 @@ async function importLibrary(): Promise<typeof PdfJs> {
   }
 }
 
-async function startLoading(file: FileKey) {
-  const [pdfjs, blob] = await Promise.all([importLibrary(), fileBlob(file)]);
+/** Fetches the library and starts its worker, the first time. */
+export async function startRenderer() {
+  const pdfjs = await importLibrary();
   pdfjs.GlobalWorkerOptions.workerSrc = `${ASSETS}pdf.worker.js`;
   worker ??= new pdfjs.PDFWorker();
+  return pdfjs;
+}
+
+async function startLoading(file: FileKey) {
+  const [pdfjs, blob] = await Promise.all([startRenderer(), fileBlob(file)]);
   return pdfjs.getDocument({
     data: await blob.arrayBuffer(),
     worker,

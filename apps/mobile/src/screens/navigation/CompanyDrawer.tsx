@@ -1,9 +1,11 @@
 import { Stack, usePathname } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
+import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePalette } from '@/components';
 import { CompanyProvider, useCan } from '@/contexts/CompanyContext';
 import { useSession } from '@/contexts/SessionContext';
+import { prepareToDraw } from '@/device/PageDrawing';
 import { useStrings } from '@/lang';
 import { corner } from '@/theme';
 import { DrawerMenu } from './DrawerMenu';
@@ -43,6 +45,7 @@ export function CompanyDrawer() {
 export function CompanyStack() {
   const managesMembers = useCan('manageMembers');
   const managesQuota = useCan('manageQuota');
+  useEffect(() => prepareToDraw(), []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
