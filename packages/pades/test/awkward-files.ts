@@ -84,6 +84,21 @@ export async function withAttachedPdf() {
   return pdf.save({ useObjectStreams: false });
 }
 
+/** Signed, then given validation data in a revision that no signature covers, as Acrobat does. */
+export async function signedThenUpdated(store = '<</Certs[]>>') {
+  const signed = textOf(await signedPdf(spelledPdf(onePage()), 'hidden'));
+  const last = (pattern: RegExp) => [...signed.matchAll(pattern)].at(-1)[1];
+  const id = Number(last(/\/Size (\d+)/g));
+  const catalog = `1 0 obj\n${last(/\n1 0 obj\n(.*)>>/g)}/DSS ${id} 0 R>>\nendobj\n`;
+  const body = `${signed}${catalog}${id} 0 obj\n${store}\nendobj\n`;
+  const row = (offset: number) => `${String(offset).padStart(10, '0')} 00000 n \n`;
+  return bytesOf(
+    `${body}xref\n1 1\n${row(signed.length)}${id} 1\n${row(signed.length + catalog.length)}` +
+      `trailer\n<</Root 1 0 R/Size ${id + 1}/Prev ${last(/startxref\n(\d+)/g)}>>\n` +
+      `startxref\n${body.length}\n%%EOF\n`
+  );
+}
+
 type Maker = () => Uint8Array | Promise<Uint8Array>;
 
 /** Files that are accepted, and are each a way to get a signature misplaced or invalid. */
@@ -145,6 +160,7 @@ export const signedFiles: Record<string, Maker> = {
   'signed, with wide table fields and space before the table': () =>
     signedPdf(packedPdf({ offsetWidth: 8, gap: '\r\n' })),
   'signed, with a hybrid table': () => signedPdf(packedPdf({ hybrid: true })),
+  'signed, then given validation data': () => signedThenUpdated(),
   'signed, with bytes after the end': async () =>
     bytesOf(`${textOf(await signedPdf())}${'\0'.repeat(100)}`)
 };

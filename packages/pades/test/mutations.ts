@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formPdf, signedPdf } from '../src/testing';
-import { bytesOf, formWithNames, packedPdf, textOf } from './awkward-files';
+import { bytesOf, formWithNames, packedPdf, signedThenUpdated, textOf } from './awkward-files';
 import { onePage, spelledPdf } from '../src/testing/spelled';
 
 const SYNTAX = [
@@ -31,14 +31,16 @@ const edit = fc.record({
   insert: fc.oneof(fc.constantFrom(...SYNTAX), fc.nat(255).map(String.fromCharCode))
 });
 
-/** The same damaged files for the same seed. */
-export async function mutatedFiles(count: number, seed: number, { signed = false } = {}) {
+/** The same edits for the same seed, to unsigned and signed files in turn. */
+export async function mutatedFiles(count: number, seed: number) {
   const originals = [
     spelledPdf(onePage({ page: '/Rotate 90/CropBox[10 10 500 700]/UserUnit 1' })),
     formWithNames('(a.b)', '(c)'),
     packedPdf({ hybrid: true }),
     await formPdf(),
-    ...(signed ? [await signedPdf(packedPdf())] : [])
+    await signedPdf(packedPdf(), 'hidden'),
+    await signedPdf(formWithNames('(c)'), 'hidden'),
+    await signedThenUpdated()
   ].map(textOf);
   const edits = fc.noBias(fc.array(edit, { minLength: 1, maxLength: 3 }));
   return fc.sample(edits, { numRuns: count, seed }).map((list, index) =>

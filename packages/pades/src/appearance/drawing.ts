@@ -1,6 +1,7 @@
 import { dictOf, PdfStream } from '../syntax/objects';
 import type { PdfDict, PdfRef } from '../syntax/objects';
-import { decimals, textString } from '../syntax/serialize';
+import { decimals } from '../syntax/serialize';
+import { textString } from '../syntax/strings';
 import type { Lettering } from './lettering';
 
 export const Colour = {

@@ -1,13 +1,14 @@
 import { LIMITS } from '@esign/domain';
 import { randomBytes } from 'node:crypto';
-import { MAX_UNPACKED_BYTES } from '../reading/cross-reference';
+import { MAX_UNPACKED_BYTES, readCrossReference } from '../reading/cross-reference';
 import { findHeader } from '../reading/open';
-import type { PdfFile } from '../reading/pdf-file';
+import { PdfFile } from '../reading/pdf-file';
 import { Refused } from '../reading/refusal';
 import { latin1 } from '../syntax/bytes';
 import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
+import { byteString } from '../syntax/strings';
 import { PdfWriter } from '../syntax/writer';
 
 /** Streams that overlap in a file would each be written out in full. */
@@ -17,14 +18,18 @@ const MAX_REWRITTEN_BYTES = LIMITS.pdfBytes + MAX_UNPACKED_BYTES;
  * Writes out everything that the catalog leads to as one revision with one plain table, whatever
  * form the file had. Streams are copied as they are.
  */
-export function rewrite(file: PdfFile): Uint8Array {
+export function rewrite(file: PdfFile): PdfFile {
   const version = latin1(file.bytes.subarray(findHeader(file.bytes)), 5, 6) === '2' ? '2.0' : '1.7';
   const writer = new PdfWriter();
   writer.text(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
 
+  const root = file.trailer.get('Root');
+  const oldRoot = root instanceof PdfRef ? root.id : undefined;
   const newIds = new Map<number, number>();
   const objects: PdfValue[] = [];
   const writeRef = (ref: PdfRef) => {
+    // Validators take a form that is reached by a second path for tampered with, once it changes.
+    if (ref.id === oldRoot) return 'null';
     let id = newIds.get(ref.id);
     if (id === undefined) {
       const value = file.resolve(ref);
@@ -43,17 +48,20 @@ export function rewrite(file: PdfFile): Uint8Array {
     }
     const data = value instanceof PdfStream ? value.data : undefined;
     writer.object(new PdfRef(index + 1), serialize(value, writeRef), data);
-    if (writer.length > MAX_REWRITTEN_BYTES)
+    if (writer.length > MAX_REWRITTEN_BYTES) {
       throw new Refused('file_too_large', 'It grows too much');
+    }
   }
-  return writer.close('table', trailer, objects.length + 1).bytes;
+  const { bytes } = writer.close('table', trailer, objects.length + 1);
+  const tables = readCrossReference(bytes, 0);
+  return new PdfFile(bytes, tables, tables.lastSection);
 }
 
 function trailerOf(file: PdfFile) {
-  const thisVersion = new PdfString(`<${randomBytes(16).toString('hex')}>`);
+  const thisVersion = byteString(randomBytes(16));
   const original = file.resolve(file.array(file.trailer.get('ID'))[0]);
   const trailer = dictOf({
-    Root: file.indirect(file.trailer.get('Root') ?? null),
+    Root: file.add(file.catalog),
     ID: [original instanceof PdfString ? original : thisVersion, thisVersion]
   });
   const info = file.dict(file.trailer.get('Info'));

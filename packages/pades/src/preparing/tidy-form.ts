@@ -2,7 +2,7 @@ import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { dictOf, PdfString } from '../syntax/objects';
 import type { PdfDict, PdfRef, PdfValue } from '../syntax/objects';
-import { readFieldName } from './field-name';
+import { byteString, stringBytes, textString } from '../syntax/strings';
 
 const SIGNED_AND_APPEND_ONLY = 3;
 const MAX_FIELD_DEPTH = 64;
@@ -14,7 +14,7 @@ const MAX_FIELD_DEPTH = 64;
  */
 export function tidyForm(file: PdfFile, pages: Page[]): void {
   const form = new Map(file.dict(file.catalog.get('AcroForm')));
-  const fields = new FieldTree(file).tidy(form.get('Fields'), undefined, false, 0);
+  const fields = new FieldTree(file).tidy(form.get('Fields'), undefined, undefined, 0);
   form.set('Fields', fields).set('SigFlags', SIGNED_AND_APPEND_ONLY);
   file.catalog.set('AcroForm', file.add(form));
 
@@ -46,7 +46,12 @@ class FieldTree {
 
   constructor(private readonly file: PdfFile) {}
 
-  tidy(list: PdfValue | undefined, parent: PdfRef | undefined, typed: boolean, depth: number) {
+  tidy(
+    list: PdfValue | undefined,
+    parent: PdfRef | undefined,
+    inheritedType: string | undefined,
+    depth: number
+  ) {
     const { file } = this;
     const family = familyOf(parent);
     for (const item of file.array(list)) {
@@ -55,17 +60,20 @@ class FieldTree {
       this.seen.add(field);
       const ref = file.indirect(item);
 
-      for (const key of ['T', 'FT']) {
-        if (file.resolve(field.get(key)) === null) field.delete(key);
-        else field.set(key, file.resolve(field.get(key)));
-      }
-      const hasType = typed || field.has('FT');
+      const [title, ownType] = [file.resolve(field.get('T')), file.resolve(field.get('FT'))];
+      if (title instanceof PdfString) field.set('T', title);
+      else field.delete('T');
+      if (typeof ownType === 'string') field.set('FT', ownType);
+      else field.delete('FT');
+      const type = typeof ownType === 'string' ? ownType : inheritedType;
+      // The file is unsigned, so this is a blank or no signature at all.
+      if (type === 'Sig') field.delete('V');
       if (field.has('Kids') && depth < MAX_FIELD_DEPTH) {
-        field.set('Kids', this.tidy(field.get('Kids'), ref, hasType, depth + 1));
+        field.set('Kids', this.tidy(field.get('Kids'), ref, type, depth + 1));
       }
       this.tidyAppearances(field);
       // With neither a type nor children, it is not a field.
-      if (hasType || file.array(field.get('Kids')).length > 0) this.join(family, field, ref);
+      if (type || file.array(field.get('Kids')).length > 0) this.join(family, field, ref);
     }
     return family.members;
   }
@@ -114,4 +122,14 @@ function takeName({ names }: Family, name: string): string {
   for (let number = 2; names.has(unique); number++) unique = `${name} (${number})`;
   names.add(unique);
   return unique;
+}
+
+/** A field's partial name, and a way to spell another in the same encoding. */
+function readFieldName(title: PdfString) {
+  const bytes = stringBytes(title);
+  if (bytes[0] === 0xfe && bytes[1] === 0xff && bytes.length % 2 === 0) {
+    return { name: bytes.swap16().toString('utf16le', 2), spell: textString };
+  }
+  const spell = (name: string) => byteString(Buffer.from(name, 'latin1'));
+  return { name: bytes.toString('latin1'), spell };
 }

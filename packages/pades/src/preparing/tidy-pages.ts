@@ -1,6 +1,6 @@
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
-import { dictOf } from '../syntax/objects';
+import { dictOf, PdfReal } from '../syntax/objects';
 import type { PdfRef, PdfValue } from '../syntax/objects';
 
 /**
@@ -11,7 +11,7 @@ export function tidyPages(file: PdfFile, pages: Page[]): Page[] {
   const kids: PdfValue[] = [];
   const root = file.add(dictOf({ Type: 'Pages', Count: pages.length, Kids: kids }));
   file.catalog.set('Pages', root);
-  const sharedResources = new Map<PdfValue, PdfRef>();
+  const inheritedResources = new Map<PdfValue, PdfRef>();
 
   return pages.map(page => {
     const { attributes, frame, media } = page;
@@ -19,16 +19,21 @@ export function tidyPages(file: PdfFile, pages: Page[]): Page[] {
     const ref = page.ref ?? file.add(dict);
     kids.push(ref);
 
-    const resources = attributes.get('Resources') ?? new Map();
-    const resourcesRef = sharedResources.get(resources) ?? file.indirect(resources);
-    sharedResources.set(resources, resourcesRef);
-    dict.set('Type', 'Page').set('Parent', root).set('Resources', resourcesRef);
-    dict.set('MediaBox', media);
-    if (attributes.has('CropBox')) dict.set('CropBox', frame.visible);
+    if (file.resolve(dict.get('Resources')) === null) {
+      const resources = attributes.get('Resources') ?? new Map();
+      const shared = inheritedResources.get(resources) ?? file.indirect(resources);
+      inheritedResources.set(resources, shared);
+      dict.set('Resources', shared);
+    }
+    dict.set('Type', 'Page').set('Parent', root);
+    dict.set('MediaBox', media.map(unrounded));
+    if (attributes.has('CropBox')) dict.set('CropBox', frame.visible.map(unrounded));
     if (attributes.has('Rotate')) dict.set('Rotate', frame.rotation);
 
     if (dict.has('Annots')) {
-      const annotations = file.array(dict.get('Annots')).filter(item => file.dict(item));
+      const annotations = file
+        .array(dict.get('Annots'))
+        .filter(item => file.dict(item)?.has('Rect'));
       dict.set(
         'Annots',
         annotations.map(annotation => file.indirect(annotation))
@@ -37,3 +42,7 @@ export function tidyPages(file: PdfFile, pages: Page[]): Page[] {
     return { ...page, ref, dict };
   });
 }
+
+/** Even a millionth of a point can move a page's text by a pixel. Smaller would need an exponent. */
+const unrounded = (coordinate: number) =>
+  Math.abs(coordinate) < 1e-6 ? 0 : new PdfReal(String(coordinate));

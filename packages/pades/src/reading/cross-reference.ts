@@ -1,9 +1,11 @@
-import { lastIndexOfWord } from '../syntax/bytes';
+import { isWhiteSpace, lastIndexOfWord } from '../syntax/bytes';
 import { decodeStream } from '../syntax/filters';
+import { Byte } from '../syntax/lexer';
 import { Malformed } from '../syntax/malformed';
 import { listOf, numberOf, PdfRef, PdfStream } from '../syntax/objects';
 import type { PdfDict, Resolve, TableForm } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
+import type { Flaw } from '../syntax/parser';
 import { Refused } from './refusal';
 
 /** Several times what a tagged document of the most pages allowed has. */
@@ -12,11 +14,13 @@ const MAX_OBJECTS = 1_000_000;
 export const MAX_UNPACKED_BYTES = 96 * 1024 * 1024;
 
 /** Where an object is: at a position in the bytes, inside an object stream, or deleted. */
-export type Location = { position: number } | { containerId: number } | null;
+export type Location = { position: number; generation: number } | { containerId: number } | null;
 
 export interface ObjectIndex {
   locations: Map<number, Location>;
   trailer: PdfDict;
+  /** Of the cross-reference sections, by their position. */
+  flaws?: Map<number, Flaw>;
 }
 
 /** What an appended revision has to chain on to. */
@@ -36,13 +40,17 @@ export function readCrossReference(bytes: Uint8Array, origin: number) {
   const newest = new Parser(bytes, keyword + 'startxref'.length).unsigned();
   if (keyword < 0 || newest === undefined) throw new Malformed('There is no startxref');
 
-  const index: ObjectIndex = { locations: new Map(), trailer: new Map() };
+  const flaws = new Map<number, Flaw>();
+  const index: ObjectIndex = { locations: new Map(), trailer: new Map(), flaws };
   const seen = new Set<number>();
   for (let offset: number | undefined = newest; offset !== undefined;) {
     if (seen.has(offset)) throw new Malformed('The cross-reference sections form a loop');
     seen.add(offset);
-    const section = readSection(bytes, origin, offset);
-    addMissing(index.locations, section.locations);
+    const parser: Parser = new Parser(bytes, origin + offset);
+    const section = readSection(parser, origin);
+    if (parser.flaw) flaws.set(origin + offset, parser.flaw);
+    if (index.locations.size === 0) index.locations = section.locations;
+    else addMissing(index.locations, section.locations);
     addMissing(index.trailer, section.trailer);
     checkObjectCount(index.locations.size);
     const previous = section.trailer.get('Prev');
@@ -64,15 +72,15 @@ function addMissing<Key, Value>(target: Map<Key, Value>, older: Map<Key, Value>)
   });
 }
 
-function readSection(bytes: Uint8Array, origin: number, offset: number): ObjectIndex {
-  const parser = new Parser(bytes, origin + offset);
+function readSection(parser: Parser, origin: number): ObjectIndex {
   if (!parser.takes('xref')) return readStream(parser, origin);
 
   const table = readTable(parser, origin);
   // Office's hybrid form lists as deleted the objects that only its stream can locate.
   const hybrid = numberOf(table.trailer.get('XRefStm'));
   if (hybrid !== undefined) {
-    readStream(new Parser(bytes, origin + hybrid), origin).locations.forEach((location, id) => {
+    parser.position = origin + hybrid;
+    readStream(parser, origin).locations.forEach((location, id) => {
       if (!table.locations.get(id)) table.locations.set(id, location);
     });
   }
@@ -80,8 +88,8 @@ function readSection(bytes: Uint8Array, origin: number, offset: number): ObjectI
 }
 
 /** macOS lists unused objects as in use at offset 0. */
-const locate = (origin: number, offset: number): Location =>
-  offset === 0 ? null : { position: origin + offset };
+const locate = (origin: number, offset: number, generation: number): Location =>
+  offset === 0 ? null : { position: origin + offset, generation };
 
 function readTable(parser: Parser, origin: number): ObjectIndex {
   const locations = new Map<number, Location>();
@@ -90,18 +98,33 @@ function readTable(parser: Parser, origin: number): ObjectIndex {
     const count = parser.unsigned();
     if (first === undefined || count === undefined) throw new Malformed('A table has no heading');
     for (let id = first; id < first + count; id++) {
+      parser.peek();
+      const start = parser.position;
       const offset = parser.unsigned();
-      parser.unsigned();
+      const generation = parser.unsigned() ?? 0;
       const inUse = parser.takes('n');
       if (offset === undefined || !(inUse || parser.takes('f'))) {
         throw new Malformed('A cross-reference entry is unreadable');
       }
-      locations.set(id, inUse ? locate(origin, offset) : null);
+      if (!isWholeRow(parser, start)) parser.forgive('a misshapen entry');
+      locations.set(id, inUse ? locate(origin, offset, generation) : null);
     }
   }
   const trailer = parser.value();
   if (!(trailer instanceof Map)) throw new Malformed('A trailer is unreadable');
+  checkSize(parser, trailer);
   return { locations, trailer };
+}
+
+/** `0000000123 00000 n` and the end of the line, for readers that take rows by their length. */
+const isWholeRow = ({ bytes, position }: Parser, start: number) =>
+  position - start === 18 &&
+  bytes[start + 10] === Byte.space &&
+  bytes[start + 16] === Byte.space &&
+  isWhiteSpace(bytes[position]);
+
+function checkSize(parser: Parser, trailer: PdfDict): void {
+  if (typeof trailer.get('Size') !== 'number') parser.forgive('no Size');
 }
 
 function readStream(parser: Parser, origin: number): ObjectIndex {
@@ -109,6 +132,8 @@ function readStream(parser: Parser, origin: number): ObjectIndex {
   if (!(stream instanceof PdfStream) || !stream.dict.has('W')) {
     throw new Malformed('There is no cross-reference section where the file says');
   }
+  checkSize(parser, stream.dict);
+  if (stream.dict.get('Type') !== 'XRef') parser.forgive('no Type');
   const numbers = (key: string) =>
     listOf(stream.dict.get(key) ?? null).map(value => numberOf(value) ?? 0);
   const [kindWidth = 0, placeWidth = 0, lastWidth = 0] = numbers('W');
@@ -131,8 +156,9 @@ function readStream(parser: Parser, origin: number): ObjectIndex {
     for (let id = first; id < first + count; id++, at += rowLength) {
       const kind = kindWidth === 0 ? 1 : field(at, kindWidth);
       const place = field(at + kindWidth, placeWidth);
+      const generation = field(at + kindWidth + placeWidth, lastWidth);
       if (kind === 2) locations.set(id, { containerId: place });
-      else locations.set(id, kind === 1 ? locate(origin, place) : null);
+      else locations.set(id, kind === 1 ? locate(origin, place, generation) : null);
     }
   }
   return { locations, trailer: stream.dict };

@@ -26,6 +26,8 @@ export function openPdf(bytes: Uint8Array): PdfFile {
 }
 
 function openByTables(bytes: Uint8Array, header: number): PdfFile | undefined {
+  // The last revision has lost its startxref, and the one before it would open without it.
+  if (hasObjectsAfter(bytes, 'startxref')) return undefined;
   // With bytes before the header, offsets count from the header in some files and from 0 in others.
   const tables =
     unlessMalformed(() => readCrossReference(bytes, header)) ??
@@ -50,15 +52,18 @@ function misplacedIds(bytes: Uint8Array, { locations }: ObjectIndex): number[] {
   locations.forEach((location, id) => {
     if (!location || !('position' in location)) return;
     lexer.position = location.position;
-    if (lexer.objectHeader() !== id) ids.push(id);
+    if (lexer.objectHeader()?.id !== id) ids.push(id);
   });
   return ids;
 }
 
 /** Objects after the last trailer are the start of a revision whose end never arrived. */
 function isCutShort(bytes: Uint8Array): boolean {
-  return ['%%EOF', 'startxref', 'trailer'].every(ending => {
-    const position = lastIndexOfWord(bytes, ending);
-    return position < 0 || findObjectHeader(bytes, position) >= 0;
-  });
+  return ['%%EOF', 'startxref', 'trailer'].every(ending => hasObjectsAfter(bytes, ending));
+}
+
+/** True too of a file that does not have the word at all. */
+function hasObjectsAfter(bytes: Uint8Array, word: string): boolean {
+  const position = lastIndexOfWord(bytes, word);
+  return position < 0 || findObjectHeader(bytes, position) >= 0;
 }

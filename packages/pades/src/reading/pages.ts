@@ -58,6 +58,20 @@ export function readPages(file: PdfFile, maxPages = Infinity): Page[] {
   return pages;
 }
 
+export function pageNumbered<T>(pages: T[], number: number): T {
+  const page = pages[number - 1];
+  if (!page) throw new RangeError(`There is no page ${number} in a file of ${pages.length}`);
+  return page;
+}
+
+/** One page of a file as we write it, whose tree is one list of pages that inherit nothing. */
+export function readFlatPage(file: PdfFile, number: number): Page {
+  const ref = pageNumbered(file.array(file.dict(file.catalog.get('Pages'))?.get('Kids')), number);
+  const dict = file.dict(ref);
+  if (!(ref instanceof PdfRef && dict)) throw new Malformed('A page is missing');
+  return { ref, dict, attributes: dict, ...readGeometry(file, dict, dict) };
+}
+
 /** A rectangle with some area, whichever two opposite corners it is given by. */
 export function readRect(file: PdfFile, value: PdfValue | undefined): Rect | undefined {
   const [x1 = NaN, y1 = NaN, x2 = NaN, y2 = NaN] = file.array(value).map(item => file.number(item));

@@ -2,8 +2,9 @@ import { unlessMalformed } from '../syntax/malformed';
 import { numberOf, PdfRef, PdfStream } from '../syntax/objects';
 import type { PdfDict, PdfValue, Resolve } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
+import type { Flaw } from '../syntax/parser';
 import { MAX_UNPACKED_BYTES } from './cross-reference';
-import type { LastSection, ObjectIndex } from './cross-reference';
+import type { LastSection, Location, ObjectIndex } from './cross-reference';
 import { unpackObjects } from './object-stream';
 import type { UnpackedObjects } from './object-stream';
 import { Refused } from './refusal';
@@ -15,6 +16,8 @@ export class PdfFile {
   readonly trailer: PdfDict;
   /** The lowest object number that no revision has used. */
   nextId: number;
+  /** Of the objects read so far, by their id. */
+  readonly flaws = new Map<number, Flaw>();
   private readonly objects = new Map<number, PdfValue | undefined>();
   private readonly containers = new Map<number, UnpackedObjects | undefined>();
   private unpackedBytes = 0;
@@ -24,7 +27,7 @@ export class PdfFile {
 
   constructor(
     readonly bytes: Uint8Array,
-    private readonly index: ObjectIndex,
+    readonly index: ObjectIndex,
     /** Absent when the objects were found by repair, and so nothing can be appended. */
     readonly lastSection?: LastSection
   ) {
@@ -80,29 +83,34 @@ export class PdfFile {
   }
 
   private object(id: number): PdfValue | undefined {
-    if (!this.objects.has(id)) {
-      // Marked first, so that an object that needs itself in order to be read finds nothing.
-      this.objects.set(id, undefined);
-      this.objects.set(
-        id,
-        unlessMalformed(() => this.parse(id))
-      );
-    }
-    return this.objects.get(id);
+    const known = this.objects.get(id);
+    if (known !== undefined || this.objects.has(id)) return known;
+    // Marked first, so that an object that needs itself in order to be read finds nothing.
+    this.objects.set(id, undefined);
+    const value = unlessMalformed(() => this.parse(id));
+    this.objects.set(id, value);
+    return value;
   }
 
   private parse(id: number): PdfValue | undefined {
     const location = this.index.locations.get(id);
-    if (!location) return undefined;
-    if ('position' in location) {
-      const parser = new Parser(this.bytes, location.position);
-      return parser.objectHeader() === id ? parser.objectBody(this.resolve) : undefined;
+    const parser = location && this.parserAtBody(id, location);
+    if (!parser) return undefined;
+    const value = 'position' in location ? parser.objectBody(this.resolve) : parser.value();
+    if (parser.flaw) this.flaws.set(id, parser.flaw);
+    return value;
+  }
+
+  private parserAtBody(id: number, location: NonNullable<Location>): Parser | undefined {
+    if ('containerId' in location) {
+      const container = this.container(location.containerId);
+      const position = container?.positions.get(id);
+      return container && position !== undefined ? new Parser(container.data, position) : undefined;
     }
-    const container = this.container(location.containerId);
-    const position = container?.positions.get(id);
-    return container && position !== undefined
-      ? new Parser(container.data, position).value()
-      : undefined;
+    const parser = new Parser(this.bytes, location.position);
+    const header = parser.objectHeader();
+    if (header?.generation !== location.generation) parser.forgive('a wrong generation');
+    return header?.id === id ? parser : undefined;
   }
 
   private container(id: number): UnpackedObjects | undefined {

@@ -47,10 +47,10 @@ export function scanObjects(bytes: Uint8Array): ObjectIndex {
     if (position < 0) break;
 
     parser.position = position;
-    const id = parser.objectHeader() ?? 0;
+    const { id = 0, generation = 0 } = parser.objectHeader() ?? {};
     const body = parser.position;
     const value = unlessMalformed(() => parser.objectBody(directOnly));
-    index.locations.set(id, { position });
+    index.locations.set(id, { position, generation });
     if (value === undefined) {
       if (++unreadable > MAX_UNREADABLE) throw new Malformed('Many objects are unreadable');
       parser.position = body;

@@ -1,5 +1,8 @@
 import type { Box } from '@esign/domain';
 import { displayedArea } from '../geometry';
+import { Byte } from '../syntax/lexer';
+import { Malformed } from '../syntax/malformed';
+import { PdfString } from '../syntax/objects';
 import type { PdfDict, PdfValue } from '../syntax/objects';
 import { readRect } from './pages';
 import type { Page } from './pages';
@@ -12,18 +15,33 @@ export const QR_RECTS_KEY = 'XXeSignQrRects';
 const MAX_FIELD_DEPTH = 32;
 const HIDDEN_ANNOTATION = 2;
 
+/** A signature covers the file from its start to `end`, but for the gap that holds its value. */
+export interface Coverage {
+  gapStart: number;
+  gapEnd: number;
+  end: number;
+}
+
+export interface Signature {
+  /** The name of its format. */
+  subFilter: PdfValue;
+  value: PdfString;
+  /** Absent when the file was saved anew after signing, which leaves the signature void. */
+  coverage: Coverage | undefined;
+}
+
 /** Finds the signatures a file has, and refuses it if one of them forbids adding another. */
 export function readSignatures(file: PdfFile, pages: Page[]) {
   if (file.dict(file.dict(file.catalog.get('Perms'))?.get('DocMDP'))) {
     throw new Refused('pdf_certified', 'The catalog has DocMDP');
   }
-  let signed = false;
+  const found = new Map<PdfDict, Signature | undefined>();
   const isSigned = (field: PdfDict) => {
     const signature = file.dict(inherited(file, field, 'V'));
-    if (!signature?.has('ByteRange')) return false;
-    refuseIfLocking(file, field, signature);
-    signed = true;
-    return true;
+    if (!signature?.has('ByteRange') && !signature?.has('SubFilter')) return false;
+    if (!found.has(signature)) found.set(signature, readSignature(file, signature));
+    if (found.get(signature)) refuseIfLocking(file, field, signature);
+    return found.get(signature) !== undefined;
   };
 
   const fields = new Set(dicts(file, file.dict(file.catalog.get('AcroForm'))?.get('Fields')));
@@ -44,7 +62,27 @@ export function readSignatures(file: PdfFile, pages: Page[]) {
       return area ? [{ page: index + 1, ...area }] : [];
     });
   });
-  return { signed, takenAreas };
+  const signatures = [...found.values()].filter(signature => signature !== undefined);
+  signatures.sort((one, other) => (other.coverage?.end ?? 0) - (one.coverage?.end ?? 0));
+  return { signatures, takenAreas };
+}
+
+/** Gives nothing for a blank, which a program set aside for a signature that never came. */
+function readSignature(file: PdfFile, dict: PdfDict): Signature | undefined {
+  const value = file.resolve(dict.get('Contents'));
+  if (value instanceof PdfString && /^[<(][0\0]*[>)]$/.test(value.spelling)) return undefined;
+  const range = file.array(dict.get('ByteRange'));
+  if (!(value instanceof PdfString) || range.length === 0) {
+    throw new Malformed('A signature has no Contents or no ByteRange');
+  }
+  const [start, gapStart = 0, gapEnd = 0, rest = 0] = range.map(item => file.number(item));
+  const isInPlace =
+    range.length === 4 &&
+    start === 0 &&
+    file.bytes[gapStart] === Byte.less &&
+    file.bytes.indexOf(Byte.greater, gapStart) === gapEnd - 1;
+  const coverage = isInPlace ? { gapStart, gapEnd, end: gapEnd + rest } : undefined;
+  return { subFilter: file.resolve(dict.get('SubFilter')), value, coverage };
 }
 
 const dicts = (file: PdfFile, list: PdfValue | undefined) =>

@@ -1,7 +1,7 @@
 import type { PageFrame } from '../geometry';
 import type { LastSection } from '../reading/cross-reference';
 import { openPdf } from '../reading/open';
-import { readPages } from '../reading/pages';
+import { pageNumbered, readPages } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { Malformed } from '../syntax/malformed';
@@ -22,13 +22,13 @@ export interface OpenList {
   after: string;
 }
 
-export interface PageState {
+interface PageState {
   number: number;
   frame: PageFrame;
   annotations: OpenList;
 }
 
-export interface SigningState {
+interface SigningState {
   format: string;
   size: number;
   sha256: string;
@@ -39,6 +39,13 @@ export interface SigningState {
   trailer: string;
   fields: OpenList;
   pages: PageState[];
+}
+
+/** A file as it is stored, and the pages that will get a box. */
+export interface SignableFile {
+  file: PdfFile;
+  pageNumbers: number[];
+  pageAt: (number: number) => Page;
 }
 
 /** Page 1 is always kept, because hidden signatures are attached to it. */
@@ -58,14 +65,16 @@ export function revisionOf(bytes: Uint8Array, state: SigningState): Revision {
 }
 
 /** The state of a stored file with all its revisions, for signatures on the given pages. */
-export async function rebuildState(wholeFile: Uint8Array, pages: number[]): Promise<string> {
-  return (await readState(openPdf(wholeFile), pages)).state;
+export async function rebuildState(wholeFile: Uint8Array, pageNumbers: number[]): Promise<string> {
+  const file = openPdf(wholeFile);
+  const pages = readPages(file);
+  return (await readState({ file, pageNumbers, pageAt: number => pageNumbered(pages, number) }))
+    .state;
 }
 
-export async function readState(file: PdfFile, pageNumbers: number[]): Promise<Revision> {
+export async function readState({ file, pageNumbers, pageAt }: SignableFile): Promise<Revision> {
   const { bytes, lastSection, trailer } = file;
   if (!lastSection) throw new Malformed('Nothing can be appended to a file with wrong tables');
-  const pages = readPages(file);
   const { saved, sha256 } = await continueHash(undefined, bytes);
   return revisionOf(bytes, {
     format: FORMAT,
@@ -81,24 +90,16 @@ export async function readState(file: PdfFile, pageNumbers: number[]): Promise<R
     pages: [...new Set([HIDDEN_SIGNATURE_PAGE, ...pageNumbers])]
       .sort((one, other) => one - other)
       .map(number => {
-        const { ref, dict, frame } = pageNumbered(pages, number);
+        const { ref, dict, frame } = pageAt(number);
         return { number, frame, annotations: openList(file, ref, dict, 'Annots') };
       })
   });
 }
 
-export function pageNumbered(pages: Page[], number: number): Page {
-  const page = pages[number - 1];
-  if (!page) throw new RangeError(`There is no page ${number} in a file of ${pages.length}`);
-  return page;
-}
-
 const entry = (key: string, value: PdfValue | undefined): [string, PdfValue][] =>
   value ? [[key, value]] : [];
 
-function entriesExcept(dict: PdfDict, key: string): string {
-  return serializeEntries(new Map([...dict].filter(([other]) => other !== key)));
-}
+const entriesExcept = (dict: PdfDict, key: string) => serializeEntries(dict, undefined, key);
 
 /** The list is always written inside its owner: as an object of its own, it may be shared. */
 function openList(file: PdfFile, ref: PdfValue | undefined, dict: PdfDict, key: string): OpenList {

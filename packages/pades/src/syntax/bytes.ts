@@ -8,7 +8,8 @@ export const isWhiteSpace = (byte: number | undefined) =>
   byte !== undefined && kinds[byte] === WHITE_SPACE;
 
 /** Whether the byte can be part of a name, a number or a keyword. */
-export const isRegular = (byte: number | undefined) => byte !== undefined && kinds[byte] === 0;
+export const isRegular = (byte: number | undefined): byte is number =>
+  byte !== undefined && kinds[byte] === 0;
 
 export const isDigit = (byte: number | undefined): byte is number =>
   byte !== undefined && byte >= 0x30 && byte <= 0x39;

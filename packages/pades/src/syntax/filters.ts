@@ -29,7 +29,7 @@ export function decodeStream(stream: PdfStream, resolve: Resolve, limit: number)
   }, stream.data);
 }
 
-export function decodeHex(text: string): Uint8Array {
+function decodeHex(text: string): Uint8Array {
   const [digits = ''] = text.split('>', 1);
   const pairs = digits.replace(/[^\da-f]/gi, '').match(/..?/g) ?? [];
   return Uint8Array.from(pairs, pair => parseInt(pair.padEnd(2, '0'), 16));

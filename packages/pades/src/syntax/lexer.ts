@@ -1,9 +1,11 @@
 import { hasWordAt, isDigit, isRegular, isWhiteSpace, latin1 } from './bytes';
 import { Malformed } from './malformed';
+import { PdfRef } from './objects';
 
 export const Byte = {
   lineFeed: 0x0a,
   carriageReturn: 0x0d,
+  space: 0x20,
   percent: 0x25,
   openString: 0x28,
   closeString: 0x29,
@@ -14,6 +16,10 @@ export const Byte = {
   backslash: 0x5c,
   closeArray: 0x5d
 } as const;
+
+/** A file is the same few names over and over, and making each anew is much of reading it. */
+const recentWords = new Array<string | undefined>(4096).fill(undefined);
+const MAX_RECENT_LENGTH = 24;
 
 /** A cursor over PDF syntax, shared by the readers of objects, tables and page content. */
 export class Lexer {
@@ -59,9 +65,16 @@ export class Lexer {
   }
 
   word(): string {
-    const start = this.position;
-    this.skipWord();
-    return latin1(this.bytes, start, this.position);
+    const { bytes, position: start } = this;
+    let slot = 0;
+    for (let byte = bytes[start]; isRegular(byte); byte = bytes[++this.position]) {
+      slot = (slot * 31 + byte) & (recentWords.length - 1);
+    }
+    const recent = recentWords[slot];
+    if (recent?.length === this.position - start && hasWordAt(bytes, recent, start)) return recent;
+    const word = latin1(bytes, start, this.position);
+    if (word.length <= MAX_RECENT_LENGTH) recentWords[slot] = word;
+    return word;
   }
 
   /** Moves past the literal or hexadecimal string that starts here. */
@@ -83,9 +96,11 @@ export class Lexer {
     } while (depth > 0);
   }
 
-  /** Takes `12 0 obj` and gives the 12. */
-  objectHeader(): number | undefined {
+  /** Takes `12 0 obj`. */
+  objectHeader(): PdfRef | undefined {
     const id = this.unsigned();
-    return id !== undefined && this.unsigned() !== undefined && this.takes('obj') ? id : undefined;
+    const generation = this.unsigned();
+    if (id === undefined || generation === undefined || !this.takes('obj')) return undefined;
+    return new PdfRef(id, generation);
   }
 }

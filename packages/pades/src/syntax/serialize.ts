@@ -1,7 +1,6 @@
+import { isRegular } from './bytes';
 import { PdfReal, PdfRef, PdfStream, PdfString } from './objects';
 import type { PdfDict, PdfValue } from './objects';
-
-const NEEDS_ESCAPE = /[^!-~]|[#%()/<>[\]{}]/g;
 
 type WriteRef = (ref: PdfRef) => string;
 
@@ -12,29 +11,37 @@ export const decimal = (number: number) => String(Math.round(number * 1e5) / 1e5
 
 export const decimals = (...numbers: number[]) => numbers.map(decimal).join(' ');
 
-/** Any Unicode text, in a form where no character can be taken for syntax. */
-export const textString = (text: string) =>
-  new PdfString(`<feff${Buffer.from(text, 'utf16le').swap16().toString('hex')}>`);
-
 /** Gives one character for each byte. A stream's data is left to the caller. */
 export function serialize(value: PdfValue, writeRef = refAsItIs): string {
-  if (typeof value === 'string') return `/${value.replace(NEEDS_ESCAPE, escapeInName)}`;
+  if (typeof value === 'string') return serializeName(value);
   if (typeof value === 'number') return Number.isInteger(value) ? String(value) : decimal(value);
   if (value === null || typeof value === 'boolean') return String(value);
   if (value instanceof PdfRef) return writeRef(value);
   if (value instanceof PdfReal || value instanceof PdfString) return value.spelling;
   if (Array.isArray(value)) return `[${value.map(item => serialize(item, writeRef)).join(' ')}]`;
-  const dict =
-    value instanceof PdfStream ? new Map(value.dict).set('Length', value.data.length) : value;
-  return `<<${serializeEntries(dict, writeRef)}>>`;
+  if (value instanceof Map) return `<<${serializeEntries(value, writeRef)}>>`;
+  return `<<${serializeEntries(value.dict, writeRef, 'Length')}/Length ${value.data.length}>>`;
 }
 
-export function serializeEntries(dict: PdfDict, writeRef = refAsItIs): string {
+export function serializeEntries(dict: PdfDict, writeRef = refAsItIs, except?: string): string {
   let text = '';
-  for (const [key, value] of dict) text += `${serialize(key)} ${serialize(value, writeRef)}`;
+  dict.forEach((value, key) => {
+    if (key !== except) text += `${serializeName(key)} ${serialize(value, writeRef)}`;
+  });
   return text;
 }
 
+const isPlainInName = (code: number) =>
+  code > 0x20 && code < 0x7f && code !== 0x23 && isRegular(code);
+
+function serializeName(name: string): string {
+  for (let at = 0; at < name.length; at++) {
+    if (!isPlainInName(name.charCodeAt(at))) return `/${name.replace(/./gs, escapeInName)}`;
+  }
+  return `/${name}`;
+}
+
 function escapeInName(character: string): string {
-  return `#${character.charCodeAt(0).toString(16).padStart(2, '0')}`;
+  const code = character.charCodeAt(0);
+  return isPlainInName(code) ? character : `#${code.toString(16).padStart(2, '0')}`;
 }

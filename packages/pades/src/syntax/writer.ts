@@ -9,10 +9,11 @@ interface Written {
 
 const STREAM_FIELD_WIDTHS = [1, 4, 2];
 const STREAM_ROW_LENGTH = 7;
+const MAX_PENDING = 8192;
 
 /** Writes a run of objects and the cross-reference section that closes it. */
 export class PdfWriter {
-  private readonly parts: (string | Uint8Array)[] = [];
+  private readonly parts: Uint8Array[] = [];
   private readonly written: Written[] = [];
   private pending = '';
   length = 0;
@@ -23,6 +24,8 @@ export class PdfWriter {
   text(text: string): void {
     this.pending += text;
     this.length += text.length;
+    // Text that is built piece by piece takes many times its length until it is encoded.
+    if (this.pending.length > MAX_PENDING) this.flush();
   }
 
   /** Gives the position of the body among the bytes written here. */
@@ -32,8 +35,8 @@ export class PdfWriter {
     const position = this.length - body.length;
     if (streamData) {
       this.text('\nstream\n');
-      this.parts.push(this.pending, streamData);
-      this.pending = '';
+      this.flush();
+      this.parts.push(streamData);
       this.length += streamData.length;
       this.text('\nendstream');
     }
@@ -52,7 +55,8 @@ export class PdfWriter {
     if (form === 'table') this.table(`${trailer}/Size ${nextId}`);
     else this.tableStream(trailer, { ref: new PdfRef(nextId++), offset });
     this.text(`startxref\n${offset}\n%%EOF\n`);
-    return { bytes: this.bytes(), tableOffset: offset, nextId };
+    this.flush();
+    return { bytes: Buffer.concat(this.parts), tableOffset: offset, nextId };
   }
 
   private table(trailer: string): void {
@@ -86,15 +90,8 @@ export class PdfWriter {
     this.object(itself.ref, `<<${trailer}${serializeEntries(dict)}>>`, rows);
   }
 
-  private bytes(): Buffer {
-    // Outside Node's shared pool, so that a worker can transfer it.
-    const bytes = Buffer.allocUnsafeSlow(this.length);
-    let at = 0;
-    for (const part of [...this.parts, this.pending]) {
-      if (typeof part === 'string') bytes.write(part, at, 'latin1');
-      else bytes.set(part, at);
-      at += part.length;
-    }
-    return bytes;
+  private flush(): void {
+    this.parts.push(Buffer.from(this.pending, 'latin1'));
+    this.pending = '';
   }
 }

@@ -112,12 +112,12 @@ export async function encryptedPdf() {
   return spelledPdf([...onePage(), encryption], '/Encrypt 5 0 R/ID[<01><01>]');
 }
 
-/** Has the structure of a certified file. The signature's value is blank. */
+/** Has the structure of a certified file. The signature's value means nothing. */
 export async function certifiedPdf() {
   return spelledPdf([
     ...onePage({ catalog: '/Perms<</DocMDP 6 0 R>>/AcroForm<</Fields[5 0 R]>>' }),
     '<</FT/Sig/T(Author)/V 6 0 R>>',
-    '<</Type/Sig/ByteRange[0 1 2 3]/Contents<00>/Reference[<</TransformMethod/DocMDP>>]>>'
+    '<</Type/Sig/ByteRange[0 1 2 3]/Contents<01>/Reference[<</TransformMethod/DocMDP>>]>>'
   ]);
 }
 
@@ -127,15 +127,15 @@ export async function damagedPdf() {
   return whole.slice(0, whole.length / 2);
 }
 
-/** Signed once, visibly, at the bottom left of page 1, under a root that nobody else has. */
-export async function signedPdf(unsigned?: Uint8Array) {
+/** Signed once, at the bottom left of page 1, under a root that nobody else has. */
+export async function signedPdf(unsigned?: Uint8Array, kind: 'person' | 'hidden' = 'person') {
   const bytes = unsigned ?? (await plainPdf());
   const name = 'Earlier Signer';
   const box = { page: 1, x: 0.08, y: 0.88, w: 0.3, h: 0.07 };
   const revision = await appendSignature(await rebuildState(bytes, []), {
     signer: await (await testAuthority()).issue(name),
     time: new Date(),
-    appearance: { kind: 'person', name, timeZone: 'UTC', box }
+    appearance: { kind, name, timeZone: 'UTC', box }
   });
   return new Uint8Array(Buffer.concat([bytes, revision.bytes]));
 }
