@@ -125,6 +125,17 @@ const races: Record<string, (arena: Arena) => Promise<void>> = {
     expect(await two.quota()).toEqual({ remaining: 0, reserved: remaining });
   },
 
+  async 'simultaneous guesses at a code: only three are judged'({ one, two }) {
+    const { body: challenge } = await one.admin.post('/auth/otp/send', { documentIds: ['any'] });
+    const answers = await atOnce(12, n =>
+      [one, two][n % 2].admin.post('/auth/otp/verify', { ...challenge, code: '000000' })
+    );
+    expect(answers.map(({ body }) => body.code).sort()).toEqual([
+      ...Array(9).fill('otp_spent'),
+      ...Array(3).fill('otp_wrong')
+    ]);
+  },
+
   async 'a repeated send: one document, and no file left over'({ one, two, db, fileFolder }) {
     expect(new Set(await atOnce(6, n => [one, two][n % 2].send({ key: 'same' }))).size).toBe(1);
     expect(filesUnder(fileFolder)).toHaveLength(
