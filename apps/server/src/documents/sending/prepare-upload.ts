@@ -15,7 +15,8 @@ import {
   type PdfRefusal,
   type Revision
 } from '@esign/pades';
-import { readFile, writeFile } from 'node:fs/promises';
+import { closeSync, constants, openSync, readFileSync, writeFile } from 'node:fs';
+import { promisify } from 'node:util';
 
 export type Problems = Record<string, FieldProblem>;
 
@@ -65,16 +66,24 @@ function plan(
   };
 }
 
+/** One call takes the bytes all the way to the disk, so this thread can hash them meanwhile. */
+async function writeThrough(path: string, bytes: Uint8Array) {
+  const file = openSync(path, constants.O_WRONLY | constants.O_TRUNC | constants.O_SYNC);
+  await promisify(writeFile)(file, bytes).finally(() => closeSync(file));
+}
+
 /** Checks the PDF and what is placed on it, and writes the file that is stored for good. */
 export async function prepareUpload(task: UploadTask): Promise<UploadResult> {
-  const upload = await readFile(task.path);
   let planned: PdfPlan | undefined;
   try {
-    const prepared = await preparePdf(upload, inspection => (planned = plan(task, inspection)));
+    const prepared = await preparePdf(
+      readFileSync(task.path),
+      inspection => (planned = plan(task, inspection)),
+      bytes => writeThrough(task.path, bytes)
+    );
     if (!prepared.ok) return prepared;
 
-    const { bytes, state, sha256, size, inspection, needsQrSeal } = prepared;
-    if (bytes !== upload) await writeFile(task.path, bytes);
+    const { state, sha256, size, inspection, needsQrSeal } = prepared;
     const qrSealBox = needsQrSeal && planned ? planned.qr.box : null;
     return { ok: true, state, sha256, size, pages: inspection.pages, qrSealBox };
   } catch (error) {
