@@ -22,3 +22,10 @@ export async function drawAppearance(
   else drawStamp(drawing, font, appearance.serial, shown);
   return drawing;
 }
+
+/** A process's first box costs a quarter of a second. This pays that before a signer is waiting. */
+export async function loadLettering(): Promise<void> {
+  const box = { page: 1, x: 0, y: 0, w: 1, h: 1 };
+  const sample = { kind: 'person', name: 'Siti Rahayu', timeZone: 'Asia/Jakarta', box } as const;
+  await drawAppearance(sample, new Date(), { width: 180, height: 60 });
+}
