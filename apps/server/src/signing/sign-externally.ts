@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import type { ExternalSigner } from './external-signer';
 import { signDocument } from './sign-documents';
 import { requireTurn } from './signatory';
+import { warmUpSigning } from './warm-up';
 
 const holderOf = ({ field }: ExternalSigner) => `signer:${field.signerId}`;
 
@@ -16,6 +17,7 @@ export async function sendSigningCode(services: Services, signer: ExternalSigner
   const { document, field, email } = signer;
   requireTurn(document, field, services.clock.now());
   if (!signer.isVerified) throw new ApiError('signer_not_verified');
+  warmUpSigning(services);
   await sendOtp(services, {
     holder: holderOf(signer),
     purpose: 'sign',

@@ -11,6 +11,7 @@ import {
   startEnrolmentRequest
 } from '@esign/domain';
 import { defineRoute } from '../../http/route';
+import { warmUpSigning } from '../../signing/warm-up';
 import { challengeDevice, loginWithDevice, proveWithDevice } from './challenges';
 import { enrolDevice, removeDevice, startEnrolment } from './devices';
 
@@ -76,8 +77,10 @@ export const biometricRoutes = [
     body: signingChallengeRequest,
     response: biometricChallengeSchema,
     errors: ['biometric_rejected'],
-    handle: ({ services, caller, body: { deviceId, documentIds } }) =>
-      challengeDevice(services, deviceId, { member: caller, documentIds })
+    handle({ services, caller, body: { deviceId, documentIds } }) {
+      warmUpSigning(services);
+      return challengeDevice(services, deviceId, { member: caller, documentIds });
+    }
   }),
   defineRoute({
     method: 'post',

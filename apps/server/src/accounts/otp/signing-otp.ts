@@ -1,5 +1,6 @@
 import type { OtpChallenge, Proof } from '@esign/domain';
 import type { Services } from '../../services';
+import { warmUpSigning } from '../../signing/warm-up';
 import type { Member } from '../caller';
 import { issueProof, type SigningScope } from '../proofs';
 import { userKey } from '../users';
@@ -12,6 +13,7 @@ export function sendSigningOtp(
   { userId, email, companyId, companyName }: Member,
   documentIds: string[]
 ): Promise<OtpChallenge> {
+  warmUpSigning(services);
   const count = new Set(documentIds).size;
   return sendOtp(services, {
     holder: userKey(userId),
