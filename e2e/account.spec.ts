@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { button, field, openFromDrawer, press } from './support/controls';
 import { expect, test } from './support/fixtures';

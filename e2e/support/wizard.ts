@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { field, press, visit } from './controls';
 
 /** A path, or a file made by the test. */
-export type Upload = string | { name: string; bytes: Uint8Array };
+type Upload = string | { name: string; bytes: Uint8Array };
 
 interface NewDocument {
   file: Upload;

@@ -26,7 +26,7 @@ export const size = {
   column: 720
 };
 
-export const typeface = {
+const typeface = {
   medium: 'Montserrat_500Medium',
   semibold: 'Montserrat_600SemiBold',
   bold: 'Montserrat_700Bold'

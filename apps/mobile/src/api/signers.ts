@@ -47,7 +47,7 @@ export function useSignerPhoto({ id, submissionId }: SignerDetail, photo: Signer
   );
 }
 
-export interface Registration {
+interface Registration {
   person: RegisterSignerRequest;
   photos: Record<SignerPhoto, string>;
 }

@@ -23,7 +23,6 @@ export interface ButtonProps {
   /** A fuller name for screen readers. It must contain the label. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 function coloursOf(
@@ -54,7 +53,7 @@ export function Button(props: ButtonProps) {
         aria-busy={busy}
         disabled={inert || busy}
         onPress={() => onPress()}
-        testID={props.testID}
+
         style={[styles.button, compact && styles.compact, { backgroundColor: wash }]}
       >
         {busy ? (

@@ -1,29 +1,18 @@
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  View,
-  type ListRenderItem,
-  type ViewToken
-} from 'react-native';
+import { FlatList, View, type ListRenderItem, type ViewToken } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isOffline } from '@/api/failure';
-import type { PagedQuery } from '@/api/lists';
-import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import { Hairline, type Inset } from './Card';
 import { keyboardScrollable } from './keyboard-scroll';
-import { FailureNotice } from './Notice';
 import { usePullToRefresh } from './PullToRefresh';
-import { PendingState } from './States';
-import { defineStyles, usePalette } from './styles';
+import { defineStyles } from './styles';
 
 const idOf = ({ id }: { id: string }) => id;
 
 /** Rows that only fly past have not been in view. */
 const ONCE_SETTLED = { minimumViewTime: 150, itemVisiblePercentThreshold: 1 };
 
-interface ListProps<T> {
+export interface ListProps<T> {
   renderRow: (item: T, index: number) => ReactElement;
 
   /** Scrolls with the rows. */
@@ -93,48 +82,10 @@ export function CardList<T extends { id: string }>(props: CardListProps<T>) {
   );
 }
 
-/** A `CardList` fed by `useCompanyList`, with its paging, refresh, loading and error states. */
-export function PagedList<T extends { id: string }>({
-  list,
-  empty,
-  header,
-  ...rest
-}: ListProps<T> & { list: PagedQuery<T> }) {
-  const styles = useStyles();
-  const t = useStrings();
-  const { accent } = usePalette();
-  // Rows that are showing stay, with the reason why they may be out of date.
-  const staleBecause = list.items && !isOffline(list.error) ? list.error : null;
-  return (
-    <CardList
-      {...rest}
-      items={list.items ?? []}
-      header={
-        header || staleBecause ? (
-          <>
-            {header}
-            <FailureNotice error={staleBecause} />
-          </>
-        ) : undefined
-      }
-      empty={list.items ? empty : <PendingState query={list} />}
-      footer={
-        list.isLoadingMore ? (
-          <ActivityIndicator aria-label={t.common.loading} color={accent} style={styles.more} />
-        ) : undefined
-      }
-      onRefresh={list.refetch}
-      onEndReached={list.loadMore}
-      onRowsInView={list.noteInView}
-    />
-  );
-}
-
 const useStyles = defineStyles(palette => ({
   content: { flexGrow: 1, paddingHorizontal: gap.lg, paddingTop: gap.sm },
   header: { gap: gap.md, paddingBottom: gap.md },
   cell: { backgroundColor: palette.card, overflow: 'hidden' },
   first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
-  last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
-  more: { padding: gap.lg }
+  last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card }
 }));

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useFailureText } from '@/lang';
 import { corner, gap, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { defineStyles, usePalette } from './styles';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const icons: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -28,10 +29,7 @@ export function Notice({ message, title, tone = 'info', icon, children }: Notice
   const backgroundColor = usePalette().tones[tone].wash;
   const isOutcome = tone === 'bad' || tone === 'good';
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (isOutcome && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [isOutcome, message]);
+  useAnnouncement(isOutcome ? message : null);
 
   return (
     <View style={[styles.notice, { backgroundColor }]}>

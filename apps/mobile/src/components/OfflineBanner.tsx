@@ -11,7 +11,7 @@ export function OfflineBanner() {
   const t = useStrings();
   if (useOnline()) return null;
   return (
-    <View accessible role="alert" aria-live="polite" testID="offline-banner" style={styles.banner}>
+    <View accessible role="alert" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" tone="caution" size={20} />
       <View style={styles.words}>
         <Text variant="label" tone="caution" maxFontSizeMultiplier={1.5}>

@@ -14,18 +14,17 @@ interface RoundButtonProps {
   /** `bare` has no disc, for use inside a row or a field. */
   variant?: 'glass' | 'filled' | 'bare';
   disabled?: boolean;
-  testID?: string;
 }
 
 export function RoundButton(props: RoundButtonProps) {
-  const { icon, label, onPress, tone = 'ink', variant = 'glass', disabled, testID } = props;
+  const { icon, label, onPress, tone = 'ink', variant = 'glass', disabled } = props;
   const styles = useStyles();
   const button = (
     <Tappable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      testID={testID}
+
       style={[styles.target, variant === 'filled' && styles.filled, disabled && styles.disabled]}
     >
       <Icon name={icon} tone={variant === 'filled' ? 'onSolid' : tone} />

@@ -58,7 +58,7 @@ export function Row(props: RowProps) {
   ) : (
     <View
       style={[styles.row, style]}
-      testID={pressable.testID}
+
       {...(spoken && {
         accessible: true,
         role: 'group',

@@ -53,7 +53,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () =>
   );
 }
 
-export interface QueryStatus {
+interface QueryStatus {
   error: unknown;
   isPaused: boolean;
   refetch: () => Promise<unknown>;

@@ -9,7 +9,7 @@ import type { Scheme } from '@/theme';
 
 const STORAGE_KEY = 'preferences';
 
-export type Appearance = Scheme | 'system';
+type Appearance = Scheme | 'system';
 
 interface Choices {
   /** Absent until the user chooses, so that the app follows the device. */

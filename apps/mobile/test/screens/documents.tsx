@@ -12,11 +12,11 @@ import {
   fireEvent,
   LEASE,
   network,
+  officeInEachTest,
   press,
   redrawnBy,
   screen,
   see,
-  seedOffice,
   seeNo,
   sendThroughWizard,
   server,
@@ -33,8 +33,7 @@ const open = (id: string, as: string) => startApp({ as, url: `/documents/${id}` 
 
 const agusSends = document => sendThroughWizard({ ...LEASE, ...document });
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 describe('from sending to the end', () => {
   test('acceptance check 4: Serial order: B has no Sign until A has signed', async () => {

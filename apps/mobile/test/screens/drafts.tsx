@@ -8,18 +8,17 @@ import {
   fillToReview,
   LEASE,
   network,
+  officeInEachTest,
   press,
   restart,
   screen,
   see,
   seedCompany,
-  seedOffice,
   sentDocumentId,
   startApp
 } from '../support';
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 test('a draft is listed for its owner alone, resumes where it was left, and can be deleted', async () => {
   await fillToPlacement(LEASE);

@@ -13,12 +13,12 @@ import {
   LEASE,
   nativePages,
   network,
+  officeInEachTest,
   press,
   redrawnBy,
   restart,
   screen,
   see,
-  seedOffice,
   seeLabel,
   sendThroughWizard,
   server,
@@ -26,8 +26,7 @@ import {
   waitFor
 } from '../support';
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 test('a document of 500 pages draws only those in view, from a file that is downloaded once', async () => {
   const id = await sendThroughWizard({ ...LEASE, pdf: await backstage.plainPdf({ pages: 500 }) });

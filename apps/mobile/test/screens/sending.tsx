@@ -8,20 +8,19 @@ import {
   fireEvent,
   LEASE,
   network,
+  officeInEachTest,
   press,
   redrawnBy,
   restart,
   screen,
   see,
-  seedOffice,
   seeNo,
   sentDocumentId,
   server,
   waitFor
 } from '../support';
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 const sentTitles = async () => (await askServer('/documents')).items.map(item => item.title);
 

@@ -13,11 +13,11 @@ import {
   enterMailedCode,
   find,
   network,
+  officeInEachTest,
   press,
   readAndConfirm,
   screen,
   see,
-  seedOffice,
   server,
   startApp
 } from '../support';
@@ -29,8 +29,7 @@ const signingsOf = async (id: string) => {
   return events.filter(({ type }) => type === 'signed').length;
 };
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 async function openAs(email: string, document = {}) {
   const { id } = await office.send(document);

@@ -20,11 +20,11 @@ import {
   LEASE,
   nativePages,
   network,
+  officeInEachTest,
   openWizard,
   press,
   screen,
   see,
-  seedOffice,
   seeLabel,
   seeNo,
   sentDocumentId,
@@ -33,8 +33,7 @@ import {
   waitFor
 } from '../support';
 
-let office;
-beforeEach(async () => void (office = await seedOffice()));
+const office = officeInEachTest();
 
 test('a file that cannot be signed is refused at once with its reason, and nothing is kept', async () => {
   await openWizard();

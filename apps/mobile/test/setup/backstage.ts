@@ -1,11 +1,5 @@
 // What the tests need from plain Node, outside React Native's sandbox.
-export {
-  plainPdf,
-  encryptedPdf,
-  landscapePdf,
-  rotatedPdf,
-  mixedSizesPdf
-} from '@esign/pades/testing';
+export { plainPdf, encryptedPdf, landscapePdf, mixedSizesPdf } from '@esign/pades/testing';
 export { codeIn, linkIn } from '../../../server/test/support/api-client';
 export { openServer } from '../../../server/test/support/in-process';
 export { SEED_PASSWORD } from '../../../server/src/seeding';

@@ -35,5 +35,12 @@ export async function seedOffice() {
   return { ...company, agus, dewi, budi, send };
 }
 
+/** Seeds an office before each test of the suite that calls it. */
+export function officeInEachTest() {
+  const office = {};
+  beforeEach(async () => void Object.assign(office, await seedOffice()));
+  return office;
+}
+
 /** What the server tells Agus. */
 export const askServer = async (path: string) => (await (await server.signIn(AGUS)).get(path)).body;

@@ -41,7 +41,7 @@ export const bulk: typeof english = {
   progress: 'Kemajuan penandatanganan',
   steps: {
     queued: 'Menunggu',
-    signing: 'Menandatangani',
+    signing: 'Diproses',
     checking: 'Memeriksa hasilnya',
     signed: 'Ditandatangani',
     refused: 'Gagal',

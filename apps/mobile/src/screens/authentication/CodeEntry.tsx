@@ -9,7 +9,7 @@ import { CodeCells } from './CodeCells';
 import { digitsAfterEdit, findCode } from './typed-code';
 import { useSecondsUntil } from './use-seconds-until';
 
-export interface CodeEntryProps {
+interface CodeEntryProps {
   /** Called with the sixth digit. The cells empty themselves once it has finished. */
   onComplete: (code: string) => unknown;
   busy?: boolean;

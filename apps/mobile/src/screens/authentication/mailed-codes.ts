@@ -5,7 +5,7 @@ import { clamp } from 'date-fns/clamp';
 import { companyKey, queryClient } from '@/api';
 
 /** A code that is in the user's mailbox. Its times are on this device's clock, which may be off. */
-export interface MailedCode {
+interface MailedCode {
   challengeId: string;
   /** What the code allows. It is of no use for anything else. */
   scope: string;

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { refreshDocuments, useDocumentCounts } from '@/api/documents';
-import { Button, CardList, ConfirmDialog, FailureNotice, goBack, Screen } from '@/components';
+import { Button, CardList, FailureNotice, goBack, LeaveGuard, Screen } from '@/components';
 import { useOnline } from '@/contexts/ConnectionContext';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
@@ -88,7 +87,13 @@ export function BatchScreen({ batch, documents, onSignMore }: BatchScreenProps) 
           </>
         }
       />
-      <LeaveGuard running={running} />
+      <LeaveGuard
+        active={running}
+        title={t.bulk.leaveTitle}
+        message={t.bulk.leave}
+        confirmLabel={t.bulk.stop}
+        cancelLabel={t.bulk.stay}
+      />
       {proofSheet}
     </Screen>
   );
@@ -131,25 +136,5 @@ function Afterwards(props: {
         onPress={goBack}
       />
     </>
-  );
-}
-
-function LeaveGuard({ running }: { running: boolean }) {
-  const t = useStrings().bulk;
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(running, ({ data }) => setLeaving(data.action));
-  if (leaving && !running) setLeaving(null);
-  return (
-    <ConfirmDialog
-      destructive
-      visible={leaving !== null}
-      title={t.leaveTitle}
-      message={t.leave}
-      confirmLabel={t.stop}
-      cancelLabel={t.stay}
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(null)}
-    />
   );
 }

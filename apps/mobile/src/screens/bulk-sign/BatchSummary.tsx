@@ -1,9 +1,16 @@
 import { useWindowDimensions, View } from 'react-native';
-import { Card, defineStyles, IconBadge, ProgressBar, Text, type IconName } from '@/components';
+import {
+  Card,
+  defineStyles,
+  IconBadge,
+  ProgressBar,
+  Text,
+  useAnnouncement,
+  type IconName
+} from '@/components';
 import { useStrings, type Strings } from '@/lang';
 import { gap, type Tone } from '@/theme';
 import type { Batch, BatchTally } from './batch';
-import { useAnnouncement } from './use-announcement';
 import { useBatchTally } from './use-batch';
 
 interface Verdict {

@@ -62,7 +62,7 @@ function Ring({ radius = corner.sheet, reach = 4, onLit }: Omit<SpotlightProps &
     <View
       ref={ring}
       aria-hidden
-      testID="spotlight"
+
       style={[styles.ring, { inset: -reach, borderRadius }]}
     >
       <Animated.View style={[styles.glow, { borderRadius }, glowing]} />

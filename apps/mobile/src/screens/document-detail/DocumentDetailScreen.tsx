@@ -13,7 +13,7 @@ import { QrCard } from './QrCard';
 import { RejectDialog } from './RejectDialog';
 import { SignerActions } from './SignerActions';
 import { SignersCard } from './SignersCard';
-import { StampsCard } from './StampsCard';
+import { RetryStamps, StampsCard } from './StampsCard';
 import { standingOf } from './standing';
 import { Timeline } from './Timeline';
 import { useRoutedDocument } from './use-routed-document';
@@ -33,16 +33,17 @@ export function DocumentDetailScreen() {
     );
   }
 
-  const { status, canSign } = document;
-  const signerActions = canSign && (
-    <SignerActions documentId={document.id} onReject={() => setRejecting(true)} />
-  );
+  const { id, status, canSign, canRetryStamps } = document;
+  const mainAction =
+    status === 'completed' ? (
+      <DownloadAction document={document} />
+    ) : canRetryStamps ? (
+      <RetryStamps documentId={id} />
+    ) : (
+      canSign && <SignerActions documentId={id} onReject={() => setRejecting(true)} />
+    );
   return (
-    <Screen
-      title={t.detail.title}
-      onRefresh={query.refetch}
-      footer={status === 'completed' ? <DownloadAction document={document} /> : signerActions}
-    >
+    <Screen title={t.detail.title} onRefresh={query.refetch} footer={mainAction}>
       <FailureNotice error={isOffline(query.error) ? null : query.error} />
       <Hero
         icon="document-text"
@@ -63,11 +64,7 @@ export function DocumentDetailScreen() {
         ]}
       />
       {tab === 'overview' ? <Overview document={document} /> : <Timeline document={document} />}
-      <RejectDialog
-        documentId={document.id}
-        visible={rejecting}
-        onClose={() => setRejecting(false)}
-      />
+      <RejectDialog documentId={id} visible={rejecting} onClose={() => setRejecting(false)} />
     </Screen>
   );
 }

@@ -22,43 +22,46 @@ function progressOf({ state }: Stamp, document: DocumentDetail): Progress {
 
 export function StampsCard({ document }: { document: DocumentDetail }) {
   const t = useStrings().detail;
-  const retry = useRetryStamps(document.id);
+  return (
+    <Card inset="badge" heading={t.stamps}>
+      {document.stamps.map((stamp, position) => {
+        const progress = progressOf(stamp, document);
+        const detail = progress === 'failed' ? stamp.failure : stamp.serial;
+        return (
+          <Row
+            key={position}
+            strong
+            leading={<IconBadge icon="ribbon" tone={TONES[progress]} />}
+            title={t.stampOn(stamp.page)}
+          >
+            <Text variant="label" tone={TONES[progress]}>
+              {t.stampProgress[progress]}
+            </Text>
+            {detail ? (
+              <Text variant="caption" tone="muted" selectable>
+                {detail}
+              </Text>
+            ) : null}
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+export function RetryStamps({ documentId }: { documentId: string }) {
+  const t = useStrings().detail;
+  const retry = useRetryStamps(documentId);
   return (
     <>
-      <Card inset="badge" heading={t.stamps}>
-        {document.stamps.map((stamp, position) => {
-          const progress = progressOf(stamp, document);
-          const detail = progress === 'failed' ? stamp.failure : stamp.serial;
-          return (
-            <Row
-              key={position}
-              strong
-              leading={<IconBadge icon="ribbon" tone={TONES[progress]} />}
-              title={t.stampOn(stamp.page)}
-            >
-              <Text variant="label" tone={TONES[progress]}>
-                {t.stampProgress[progress]}
-              </Text>
-              {detail ? (
-                <Text variant="caption" tone="muted" selectable>
-                  {detail}
-                </Text>
-              ) : null}
-            </Row>
-          );
-        })}
-      </Card>
       <FailureNotice error={retry.error} />
-      {document.canRetryStamps && (
-        <Button
-          variant="tinted"
-          icon="refresh"
-          label={t.retryStamps}
-          needsConnection
-          busy={retry.isPending}
-          onPress={() => retry.mutate()}
-        />
-      )}
+      <Button
+        icon="refresh"
+        label={t.retryStamps}
+        needsConnection
+        busy={retry.isPending}
+        onPress={() => retry.mutate()}
+      />
     </>
   );
 }

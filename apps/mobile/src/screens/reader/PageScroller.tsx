@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { Button } from '@/components';
+import { Button, defineStyles } from '@/components';
 import { useStrings } from '@/lang';
 import { gap, size } from '@/theme';
 import type { FileKey } from '@/types/files';
@@ -21,6 +21,7 @@ function layoutOf(rows: ArrayLike<PageRow> | null | undefined, index: number) {
 
 /** The pages one under another. Only those in view, and their neighbours, are drawn. */
 export function PageScroller({ document, file }: { document: DocumentDetail; file: FileKey }) {
+  const styles = useStyles();
   const t = useStrings();
   const { room, onLayout } = useRoom();
   const { zoom, zoomTo, pinching, gesture, stretchStyle, down, across, noteScroll, arrive } =
@@ -46,7 +47,7 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
         />
       </View>
     ),
-    [document, file]
+    [document, file, styles]
   );
 
   function turnTo(wanted: number) {
@@ -98,6 +99,7 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
         <View style={styles.shortcut}>
           <Button
             compact
+            variant="tinted"
             icon="arrow-down"
             label={t.reader.youSignOn(myPage)}
             onPress={() => turnTo(myPage)}
@@ -109,7 +111,7 @@ export function PageScroller({ document, file }: { document: DocumentDetail; fil
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(palette => ({
   reader: { flex: 1, gap: gap.sm },
   window: { flex: 1, overflow: 'hidden' },
   fill: StyleSheet.absoluteFill,
@@ -117,7 +119,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     bottom: size.target + gap.lg,
-    maxWidth: '90%'
+    maxWidth: '90%',
+    borderRadius: size.target / 2,
+    boxShadow: palette.lift
   },
   row: { alignItems: 'center', justifyContent: 'center' }
-});
+}));

@@ -10,13 +10,13 @@ import {
   Checkbox,
   FailureNotice,
   FormField,
+  LeaveGuard,
   Screen,
   showFieldErrors
 } from '@/components';
 import { useUser } from '@/contexts/SessionContext';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
-import { DiscardGuard } from './DiscardGuard';
 import { PhotoFields } from './PhotoFields';
 import { RegistrationOutcome } from './RegistrationOutcome';
 import { usePhotos } from './use-photos';
@@ -142,7 +142,13 @@ export function RegistrationForm({ title, known }: RegistrationFormProps) {
           onChange={setConsents}
         />
       </Card>
-      <DiscardGuard active={isDirty || Boolean(idPhoto ?? selfie)} />
+      <LeaveGuard
+        title={t.discardTitle}
+        message={t.discardMessage}
+        confirmLabel={t.discard}
+        cancelLabel={t.keepEditing}
+        active={isDirty || Boolean(idPhoto ?? selfie)}
+      />
     </Screen>
   );
 }

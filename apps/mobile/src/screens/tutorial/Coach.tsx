@@ -7,12 +7,12 @@ import {
   Icon,
   Tappable,
   Text,
+  useAnnouncement,
   useLargeText,
   usePalette,
   type IconName
 } from '@/components';
 import { useStrings } from '@/lang';
-import { useAnnouncement } from '@/screens/bulk-sign/use-announcement';
 import { corner, gap, size, type Tone } from '@/theme';
 import { DOCKED_TEXT_SCALE } from './layout';
 import { useSlide } from './Pager';
@@ -56,20 +56,21 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
           <Icon name={icon} tone={tone} />
         </Animated.View>
       )}
-      {/* In large text, "Your move" is not worth the room that it would take from the page. */}
-      {!(largeText && mood === 'waiting' && onShowMe) && (
-        <Docked style={!largeText && styles.beside}>
-          <Text
-            aria-live="polite"
-            variant="label"
-            tone={tone}
-            maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
-            style={styles.words}
-          >
-            {words}
-          </Text>
-        </Docked>
-      )}
+      <Docked share={1 / 4} style={!largeText && styles.beside}>
+        <View aria-live="polite">
+          {/* In large text, "Your move" is not worth the room that it would take from the page. */}
+          {!(largeText && mood === 'waiting' && onShowMe) && (
+            <Text
+              variant="label"
+              tone={tone}
+              maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
+              style={styles.words}
+            >
+              {words}
+            </Text>
+          )}
+        </View>
+      </Docked>
       {onShowMe && (
         <Tappable onPress={onShowMe} style={styles.button}>
           <Text variant="label" tone="accent" centered maxFontSizeMultiplier={DOCKED_TEXT_SCALE}>
@@ -91,7 +92,7 @@ const useStyles = defineStyles(palette => ({
     paddingLeft: gap.md + 2,
     borderRadius: corner.card
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: gap.xs, paddingLeft: gap.sm - 2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingLeft: gap.sm - 2 },
   beside: { flex: 1, flexGrow: 1 },
   words: { paddingVertical: gap.xs, paddingHorizontal: gap.xs },
   button: {

@@ -86,7 +86,7 @@ export function Pager({ pages, page, width, position, onSwipe }: PagerProps) {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View testID="tutorial-pager" collapsable={false} style={styles.window}>
+      <View collapsable={false} style={styles.window}>
         {pages.map((content, index) => (
           <SlideFrame
             key={index}

@@ -11,7 +11,7 @@ export const DESTINATIONS = {
   renew: '/certificate'
 } satisfies Record<string, Href>;
 
-export type NextStep = keyof typeof DESTINATIONS;
+type NextStep = keyof typeof DESTINATIONS;
 
 /** The first thing between this user and a real batch. Offline, the last two may be unknown. */
 export function nextStep(signs: boolean, certificate?: Certificate, toSign?: number): NextStep {

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useStrings } from '@/lang';
-import { PreviewPanel } from '@/screens/bulk-sign/PreviewPanel';
 import type { BulkDocument } from '@/screens/bulk-sign/selection';
 import { Lesson } from '../Lesson';
-import { SamplePage } from '../pictures/SamplePage';
 import { RIGHT_INVOICE, WRONG_INVOICE } from '../practice/documents';
 import { usePractice } from '../practice/PracticeContext';
 import { PracticeList, usePracticeTicks } from '../practice/PracticeList';
@@ -65,19 +63,13 @@ export function ReviewPage() {
       outcome={next ? null : t.outcome}
       remark={remark}
     >
-      {previewed ? (
-        <PreviewPanel
-          document={previewed}
-          documents={signable}
-          selected={ticks.selection.has(previewed.id)}
-          onToggle={ticks.toggle}
-          onPreview={preview}
-        >
-          <SamplePage id={previewed.id} found={caught} />
-        </PreviewPanel>
-      ) : (
-        <PracticeList {...ticks} documents={signable} onPreview={preview} />
-      )}
+      <PracticeList
+        {...ticks}
+        documents={signable}
+        previewed={previewed}
+        found={caught}
+        onPreview={preview}
+      />
     </Lesson>
   );
 }

@@ -1,10 +1,8 @@
 import { LIMITS } from '@esign/domain';
 import { useState } from 'react';
 import { useStrings } from '@/lang';
-import { PreviewPanel } from '@/screens/bulk-sign/PreviewPanel';
 import type { BulkDocument } from '@/screens/bulk-sign/selection';
 import { Lesson } from '../Lesson';
-import { SamplePage } from '../pictures/SamplePage';
 import { usePractice } from '../practice/PracticeContext';
 import { PracticeList, usePracticeTicks } from '../practice/PracticeList';
 import type { Cue } from '../use-coaching';
@@ -42,24 +40,13 @@ export function SelectPage() {
       outcome={count >= ENOUGH ? t.outcome(count) : null}
       remark={remark}
     >
-      {previewed ? (
-        <PreviewPanel
-          document={previewed}
-          documents={documents}
-          selected={ticks.selection.has(previewed.id)}
-          onToggle={ticks.toggle}
-          onPreview={preview}
-        >
-          <SamplePage id={previewed.id} />
-        </PreviewPanel>
-      ) : (
-        <PracticeList
-          {...ticks}
-          documents={documents}
-          footnote={t.limit(LIMITS.bulkDocuments)}
-          onPreview={preview}
-        />
-      )}
+      <PracticeList
+        {...ticks}
+        documents={documents}
+        footnote={t.limit(LIMITS.bulkDocuments)}
+        previewed={previewed}
+        onPreview={preview}
+      />
     </Lesson>
   );
 }

@@ -1,5 +1,6 @@
 import { Card } from '@/components';
 import { haptics } from '@/device/haptics';
+import { PreviewPanel } from '@/screens/bulk-sign/PreviewPanel';
 import {
   filledFrom,
   toggled,
@@ -8,6 +9,7 @@ import {
 } from '@/screens/bulk-sign/selection';
 import { SelectionBar } from '@/screens/bulk-sign/SelectionBar';
 import { SelectionRow } from '@/screens/bulk-sign/SelectionRow';
+import { SamplePage } from '../pictures/SamplePage';
 import { usePractice } from './PracticeContext';
 import { withTicks } from './rehearsal';
 
@@ -41,11 +43,29 @@ export function usePracticeTicks(
 type PracticeListProps = ReturnType<typeof usePracticeTicks> & {
   documents: readonly BulkDocument[];
   footnote?: string;
-  onPreview: (document: BulkDocument) => void;
+  /** Shows in the list's place. */
+  previewed: BulkDocument | null;
+  /** Whether the wrong total has been found, on the page that asks for it. */
+  found?: boolean;
+  onPreview: (document: BulkDocument | null) => void;
 };
 
 export function PracticeList(props: PracticeListProps) {
   const { documents, selection, complete, footnote, toggle, selectAll, clear, onPreview } = props;
+  const { previewed, found } = props;
+  if (previewed) {
+    return (
+      <PreviewPanel
+        document={previewed}
+        documents={documents}
+        selected={selection.has(previewed.id)}
+        onToggle={toggle}
+        onPreview={onPreview}
+      >
+        <SamplePage id={previewed.id} found={found} />
+      </PreviewPanel>
+    );
+  }
   return (
     <>
       <SelectionBar

@@ -1,7 +1,7 @@
 import type { Strings } from '@/lang';
 import type { BulkDocument } from '@/screens/bulk-sign/selection';
 
-export type SampleId = keyof Strings['samples']['documents'];
+type SampleId = keyof Strings['samples']['documents'];
 
 interface Sample {
   id: SampleId;

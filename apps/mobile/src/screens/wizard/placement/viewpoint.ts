@@ -8,7 +8,7 @@ export interface Viewpoint {
   zoom: number;
 }
 
-export interface Stage {
+interface Stage {
   room: PageSize;
   /** The page's size on screen at zoom 1. */
   fit: PageSize;

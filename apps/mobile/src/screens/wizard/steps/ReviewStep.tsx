@@ -51,6 +51,8 @@ export function ReviewStep({ wizard }: { wizard: Wizard }) {
       {managesQuota && (
         <Button
           compact
+          variant="tinted"
+          icon="add"
           label={home.stamps.add}
           needsConnection
           onPress={() => setAddingStamps(true)}
