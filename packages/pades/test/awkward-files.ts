@@ -85,7 +85,7 @@ export async function withAttachedPdf() {
 }
 
 /** Signed, then given validation data in a revision that no signature covers, as Acrobat does. */
-export async function signedThenUpdated(store = '<</Certs[]>>') {
+export async function signedThenUpdated(store = '<<>>') {
   const signed = textOf(await signedPdf(spelledPdf(onePage()), 'hidden'));
   const last = (pattern: RegExp) => [...signed.matchAll(pattern)].at(-1)[1];
   const id = Number(last(/\/Size (\d+)/g));
@@ -138,6 +138,11 @@ export const unsignedFiles: Record<string, Maker> = {
     spelledPdf([
       ...onePage({ catalog: '/Metadata 5 0 R/Lang(C:\\Root)' }),
       spelledStream('<a>R&D</a>')
+    ]),
+  'an annotation that is the catalog, and a signature that never came': () =>
+    spelledPdf([
+      ...onePage({ catalog: '/AcroForm<</Fields[5 0 R]>>/Self 1 0 R', page: '/Annots[1 0 R]' }),
+      '<</FT/Sig/T(blank)/V<</SubFilter/adbe.pkcs7.detached/ByteRange[0 0 0 0]/Contents<0000>>>>>'
     ]),
   'a hybrid table': () => packedPdf({ hybrid: true }),
   'bytes before the header and after the end': () =>

@@ -10,7 +10,7 @@ const OTHER_WORDS = new Set(
 const END_OF_IMAGE = /^([\s\0>]EI(\s|$)|.EI\s+Q(\s|$))[ -~\t\r\n]*$/s;
 const FIRST_LETTER = 'A'.charCodeAt(0);
 
-export interface Balance {
+interface Balance {
   /** Operators that end whatever the content left open. */
   closers: string;
   /** The position of each Q that restores a state the content never saved. */

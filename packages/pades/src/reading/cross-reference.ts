@@ -1,4 +1,4 @@
-import { isWhiteSpace, lastIndexOfWord } from '../syntax/bytes';
+import { isDigit, isWhiteSpace, lastIndexOfWord } from '../syntax/bytes';
 import { decodeStream } from '../syntax/filters';
 import { Byte } from '../syntax/lexer';
 import { Malformed } from '../syntax/malformed';
@@ -121,6 +121,8 @@ const isWholeRow = ({ bytes, position }: Parser, start: number) =>
   position - start === 18 &&
   bytes[start + 10] === Byte.space &&
   bytes[start + 16] === Byte.space &&
+  isDigit(bytes[start + 11]) &&
+  isDigit(bytes[start + 15]) &&
   isWhiteSpace(bytes[position]);
 
 function checkSize(parser: Parser, trailer: PdfDict): void {

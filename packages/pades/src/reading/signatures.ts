@@ -38,7 +38,7 @@ export function readSignatures(file: PdfFile, pages: Page[]) {
   const found = new Map<PdfDict, Signature | undefined>();
   const isSigned = (field: PdfDict) => {
     const signature = file.dict(inherited(file, field, 'V'));
-    if (!signature?.has('ByteRange') && !signature?.has('SubFilter')) return false;
+    if (!signature || !looksLikeSignature(signature)) return false;
     if (!found.has(signature)) found.set(signature, readSignature(file, signature));
     if (found.get(signature)) refuseIfLocking(file, field, signature);
     return found.get(signature) !== undefined;
@@ -66,6 +66,9 @@ export function readSignatures(file: PdfFile, pages: Page[]) {
   signatures.sort((one, other) => (other.coverage?.end ?? 0) - (one.coverage?.end ?? 0));
   return { signatures, takenAreas };
 }
+
+const looksLikeSignature = (dict: PdfDict) =>
+  dict.has('ByteRange') || (dict.has('SubFilter') && dict.has('Contents'));
 
 /** Gives nothing for a blank, which a program set aside for a signature that never came. */
 function readSignature(file: PdfFile, dict: PdfDict): Signature | undefined {

@@ -24,8 +24,8 @@ export function checkNothingDrawnIsLost(file: PdfFile, pages: Page[]): void {
 
 /**
  * A signed file cannot be mended, and once it has a second signature validators read all of it, to
- * see what changed after the first. So it must have nothing that stops them. Minor flaws
- * are let through in the first `signedLength` bytes, which are as a signer left them.
+ * see what changed after the first. So it must have nothing that stops them. Minor flaws are let
+ * through in the first `signedLength` bytes, which are as a signer left them.
  */
 export function checkSignableAsItIs(file: PdfFile, pages: Page[], signedLength: number): void {
   const { bytes, index, trailer } = file;
@@ -43,6 +43,11 @@ export function checkSignableAsItIs(file: PdfFile, pages: Page[], signedLength: 
     }
   };
   index.flaws?.forEach((flaw, position) => check('A cross-reference section', flaw, position));
+
+  const fields = file.array(file.dict(file.catalog.get('AcroForm'))?.get('Fields'));
+  if (fields.some(field => !file.dict(field) && file.resolve(field) !== null)) {
+    check('The form', { cause: 'a field that is no dictionary' }, 0);
+  }
 
   walkReferences(file, [trailer], ref => {
     const own = index.locations.get(ref.id);

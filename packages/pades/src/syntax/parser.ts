@@ -91,6 +91,9 @@ export class Parser extends Lexer {
     }
     const generation = this.unsigned();
     if (generation !== undefined && this.takes('R')) {
+      if (this.bytes[end] === 0 || this.bytes[this.position - 2] === 0) {
+        this.forgive('a zero byte in a reference', true);
+      }
       if (number > 0) return new PdfRef(number, generation);
       this.forgive('a reference to object 0');
       return null;

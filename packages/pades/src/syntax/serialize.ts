@@ -1,5 +1,5 @@
 import { isRegular } from './bytes';
-import { PdfReal, PdfRef, PdfStream, PdfString } from './objects';
+import { PdfReal, PdfRef, PdfString } from './objects';
 import type { PdfDict, PdfValue } from './objects';
 
 type WriteRef = (ref: PdfRef) => string;

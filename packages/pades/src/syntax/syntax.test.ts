@@ -15,6 +15,7 @@ test.each([
   ['[(a(b)\\)c) <4 1>%comment\n/A#20#2fb/]', '[(a(b)\\)c) <41> /A#20#2fb /]'],
   ['[1e-5 0.0-1 junk true]', '[0.000010 0.000000 null true]'],
   ['(C:\\Root\\\\a\\n)', '(C:Root\\\\a\\n)'],
+  ['(\\18\\777\\1018)', '(\\0018\\377\\1018)'],
   ['<</A 1 stray/B>>', '<</A 1/B null>>'],
   ['<</A[1 2 endobj', '<</A [1 2]>>']
 ])('%s is written back as %s', (text, written) => {

@@ -6,7 +6,7 @@ const corpusFolder = fileURLToPath(new URL('../../../../../shared/pdf-corpus', i
 
 const EXPECTATIONS = ['accept', 'either', 'refuse-encrypted', 'refuse-certified'] as const;
 
-export interface CorpusFile {
+interface CorpusFile {
   name: string;
   path: string;
   bytes: Uint8Array;

@@ -7,7 +7,7 @@ import { appendSignature } from '../signing/append';
 import { testAuthority } from './authority';
 import { onePage, spelledPdf } from './spelled';
 
-export interface PageOptions {
+interface PageOptions {
   size?: [number, number];
   rotate?: number;
   /** Left, bottom, right and top. */
@@ -56,7 +56,6 @@ export async function plainPdf(options: PageOptions & { pages?: number; title?: 
 
 export const landscapePdf = () => plainPdf({ size: [A4[1], A4[0]] });
 export const rotatedPdf = (rotate = 90) => plainPdf({ rotate });
-export const croppedPdf = () => plainPdf({ cropBox: [60, 100, 540, 780] });
 
 /** A4, Letter on its side, and A5 turned by 90 degrees. */
 export async function mixedSizesPdf() {

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export interface ToolResult {
+interface ToolResult {
   status: number;
   stdout: Buffer;
   stderr: string;

@@ -36,6 +36,16 @@ def judge(signature):
     }
 
 
+def judge_or_fail(signature):
+    try:
+        return judge(signature)
+    except TimeoutError:
+        raise
+    except Exception as error:
+        unsound = dict.fromkeys(['intact', 'trusted', 'laterChangesAllowed'], False)
+        return {'field': signature.field_name, 'signer': '', 'summary': repr(error), **unsound}
+
+
 def give_up(*_):
     raise TimeoutError('no verdict in time')
 
@@ -48,7 +58,7 @@ def judge_file(path):
     try:
         with open(path, 'rb') as file:
             for signature in PdfFileReader(file, strict=False).embedded_signatures:
-                signatures.append(judge(signature))
+                signatures.append(judge_or_fail(signature))
     except Exception as error:
         return {'signatures': signatures, 'error': repr(error)}
     return {'signatures': signatures}

@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { inTemporaryFolder, outputOf, runTool } from './tools';
 
-export interface SignatureVerdict {
+interface SignatureVerdict {
   field: string;
   /** The certificate's common name. */
   signer: string;
@@ -14,7 +14,7 @@ export interface SignatureVerdict {
   summary: string;
 }
 
-export interface Validation {
+interface Validation {
   /** pyHanko's verdicts, oldest signature first. */
   signatures: SignatureVerdict[];
   /**

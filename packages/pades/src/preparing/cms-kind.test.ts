@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { cadesSigner } from '../signing/cms';
+import { testAuthority } from '../testing';
+import { cmsKind } from './cms-kind';
+
+const signer = await (await testAuthority()).issue('Signer');
+const hex = Buffer.from(await cadesSigner(signer).sign(new Uint8Array(32))).toString('hex');
+
+test.each([
+  ['DER, padded as in a PDF', `${hex}000000`, 'with digest'],
+  ['BER with no stated length, as Java writes it', `3080${hex.slice(8)}0000`, 'with digest'],
+  ['an unknown digest', hex.replaceAll('608648016503040201', '60864801650304027f'), 'other'],
+  ['more values than asn1js reads', `3080${'0500'.repeat(20_000)}0000`, 'other'],
+  ['cut short', hex.slice(0, -20), 'unreadable'],
+  ['a length that is wrong', `30820100${hex.slice(8)}`, 'unreadable'],
+  ['another type of content', hex.replace('2a864886f70d010702', '2a864886f70d010703'), 'unreadable']
+])('%s', (_, cms, kind) => {
+  expect(cmsKind(Buffer.from(cms, 'hex'))).toBe(kind);
+});
