@@ -1,3 +1,5 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
 const project = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -14,6 +16,7 @@ const project = platform => {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable'
     },
+    transform: { [SCRIPTS]: ['<rootDir>/test/setup/transformer.js', preset.transform[SCRIPTS][1]] },
     // @noble ships only ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', '(?!(@noble|')

@@ -7,6 +7,12 @@ configure({ asyncUtilTimeout: 45_000 });
 // React records a stack for each element that it makes, and Jest asks for a hundred frames of each.
 Error.stackTraceLimit = 8;
 
+// Each look at one of React Native's exports is a `require`, which Jest resolves afresh.
+const reactNative = require('react-native');
+for (const name of ['Platform', 'StyleSheet', 'Text', 'View']) {
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
+}
+
 let complaints;
 console.error = (...words) => complaints.push(format(...words));
 

@@ -6,7 +6,7 @@ process.env.EXPO_PUBLIC_SERVER_URL = 'https://esign.test';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 // The preset's clock is a mock function, which would keep a record of React's every look at it.
-globalThis.performance.now = () => Date.now();
+globalThis.performance.now = Date.now;
 
 const mockDefaults = new Map();
 const mockUsually = implementation => {
