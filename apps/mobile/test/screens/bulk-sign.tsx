@@ -102,6 +102,7 @@ test('the ticks outlast a preview and the help button, and a row that is not you
 
   await press('Preview Invoice 2');
   await press('Next document');
+  await see('3 of 3 · Agus Pratama · 1 page');
   await press('Include in this batch', 'checkbox');
   await press('Close preview');
   await press('How bulk signing works');

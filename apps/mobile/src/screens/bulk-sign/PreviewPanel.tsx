@@ -27,6 +27,9 @@ export function PreviewPanel(props: PreviewPanelProps) {
   const t = useStrings().bulk;
   const { fontScale } = useWindowDimensions();
   const place = documents.findIndex(({ id }) => id === document.id);
+  const signable = documents.filter(({ canSign }) => canSign);
+  const turn = signable.findIndex(({ id }) => id === document.id) + 1;
+  const byline = useByline(document);
   const arrow = (neighbour: BulkDocument | undefined) => ({
     disabled: !neighbour,
     onPress: () => neighbour && onPreview(neighbour)
@@ -40,7 +43,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
             {document.title}
           </Text>
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
-            {`${t.place(place + 1, documents.length)} · ${useByline(document)}`}
+            {turn > 0 ? `${t.place(turn, signable.length)} · ${byline}` : byline}
           </Text>
         </View>
         <View>

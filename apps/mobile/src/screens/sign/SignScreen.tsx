@@ -32,17 +32,21 @@ function SignFlow({ document }: { document: DocumentDetail }) {
   const [hasRead, setHasRead] = useState(false);
   const readAgain = () => setHasRead(false);
 
-  if (isSignedByMe(document)) return <SignedResult document={document} />;
-  if (attempt.phase === 'findingOut') return <FindingOut />;
-  if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
+  const isFindingOut = attempt.phase === 'findingOut';
+  const isConfirming = hasRead && document.canSign && !isFindingOut;
+
+  function step() {
+    if (isSignedByMe(document)) return <SignedResult document={document} />;
+    if (isFindingOut) return <FindingOut />;
+    if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
+    if (!hasRead) return <ReadStep document={document} onContinue={() => setHasRead(true)} />;
+    return <ConfirmStep document={document} attempt={attempt} onBack={readAgain} />;
+  }
+
   return (
     <>
-      <StepBack onBack={hasRead ? readAgain : undefined} />
-      {hasRead ? (
-        <ConfirmStep document={document} attempt={attempt} onBack={readAgain} />
-      ) : (
-        <ReadStep document={document} onContinue={() => setHasRead(true)} />
-      )}
+      <StepBack onBack={isConfirming ? readAgain : undefined} />
+      {step()}
     </>
   );
 }
