@@ -134,6 +134,7 @@ export const unsignedFiles: Record<string, Maker> = {
   'a filled form': formPdf,
   'field names repeated or with periods, drawn by the viewer': () =>
     formWithNames('(a.b)', '(a\\056c)', '(name)', '<feff006e0061006d0065>', '(Signature1)'),
+  'field names that are not text': () => formWithNames('<9f41>', '<feffd800>', '<feff004100>'),
   'metadata that is not XML, and a lone backslash': () =>
     spelledPdf([
       ...onePage({ catalog: '/Metadata 5 0 R/Lang(C:\\Root)' }),

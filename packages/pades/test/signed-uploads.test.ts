@@ -16,6 +16,7 @@ describe('syntax that stops a validator', () => {
     ['[1 2', 'an early endobj'],
     ['<</BaseFont/Arial Bold/A 1>>', 'a key that is no name'],
     ['<12x4>', 'a bad hexadecimal string'],
+    ['<12\xa034>', 'a bad hexadecimal string'],
     ['[0 0 R]', 'a reference to object 0'],
     ['<</Length 1>>stream\nabc\nendstream', 'a wrong stream length'],
     ['(unending', 'no readable value']
@@ -52,13 +53,15 @@ describe('syntax that stops a validator', () => {
 test.each<[string, string | RegExp, string]>([
   ['its page is changed', '280 380', '290 380'],
   ['its value is no CMS', '/Contents <30', '/Contents <31'],
+  ['its value and its format are both damaged', /<30(.*)CAdES/, '<31$1CAdEx'],
   ['its value is longer than it says', /Contents <30820./, 'Contents <308201']
 ])('a signature is broken when %s', async (_, from, to) => {
   expect(await prepare(edited(signed, from, to))).toMatchObject({ code: 'pdf_signature_broken' });
 });
 
 test('a signature in a format that we cannot check is kept', async () => {
-  const other = edited(edited(signed, 'ETSI.CAdES.detached', 'adbe.x509.rsa_sha1 '), '<30', '<04');
+  const renamed = edited(signed, 'ETSI.CAdES.detached', 'adbe.x509.rsa_sha1 ');
+  const other = edited(renamed, /<30.{30}/, `<04${'1'.repeat(30)}`);
   expect((await prepareAccepted(other)).bytes).toBe(other);
 });
 

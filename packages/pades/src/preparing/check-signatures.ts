@@ -11,6 +11,8 @@ const CMS_FORMATS = new Set<unknown>([
   'ETSI.CAdES.detached',
   'ETSI.RFC3161'
 ]);
+/** Gives a signature away as CMS even when the name of its format is damaged too. */
+const SIGNED_DATA_IN_DER = Buffer.from('06092a864886f70d010702', 'hex');
 
 /**
  * Refuses a file that is not as its last signer left it, which is the only way to learn of damage
@@ -20,7 +22,8 @@ export function checkSignatures(bytes: Uint8Array, signatures: Signature[]): voi
   for (const [index, { subFilter, value, coverage }] of signatures.entries()) {
     const cms = stringBytes(value);
     const kind = cmsKind(cms);
-    if (kind === 'unreadable' && CMS_FORMATS.has(subFilter)) {
+    const shouldBeCms = CMS_FORMATS.has(subFilter) || cms.includes(SIGNED_DATA_IN_DER);
+    if (kind === 'unreadable' && shouldBeCms) {
       throw new Refused('pdf_signature_broken', 'A signature is unreadable');
     }
     // The last signature covers the others, and all that they cover.

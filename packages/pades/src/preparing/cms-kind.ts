@@ -27,7 +27,8 @@ const IDENTIFIED = /^seq oid/;
 /** Says whether CMS SignedData spells out the file's digest, by an algorithm that is known here. */
 export function cmsKind(cms: Uint8Array): 'with digest' | 'other' | 'unreadable' {
   const result = readBer(cms);
-  if (!result) return 'other';
+  // Long revocation lists take a sound signature past asn1js's limit on size.
+  if (result?.error.includes('node count')) return 'other';
   const [type, content] = membersOf(result, CONTENT_INFO);
   const signedData = membersOf(membersOf(content, EXPLICIT_SEQUENCE)[0], SIGNED_DATA_SHAPE);
   const [signer] = membersOf(signedData.at(-1), SET_OF_ONE);
@@ -38,14 +39,10 @@ export function cmsKind(cms: Uint8Array): 'with digest' | 'other' | 'unreadable'
   return digest in DIGESTS && attributes?.idBlock.tagNumber === 0 ? 'with digest' : 'other';
 }
 
-/**
- * Gives nothing where the fault may be asn1js's: past its limit on size, which long revocation lists
- * pass, or when it throws at a value that validators never read, such as an odd date.
- */
+/** asn1js reports most faults, but throws at some, such as a time that is no time. */
 function readBer(cms: Uint8Array) {
   try {
-    const { result } = fromBER(cms);
-    return result.error.includes('node count') ? undefined : result;
+    return fromBER(cms).result;
   } catch {
     return undefined;
   }

@@ -6,6 +6,8 @@ import { byteString, stringBytes, textString } from '../syntax/strings';
 
 const SIGNED_AND_APPEND_ONLY = 3;
 const MAX_FIELD_DEPTH = 64;
+/** The bytes that PDFDocEncoding gives a meaning. */
+const PDF_DOC_TEXT = /^[\t\n\r -~\x80-\x9e\xa0-\xac\xae-\xff]*$/;
 
 /**
  * Gives the file a form that signatures can join. Validators compare the form before and after
@@ -78,17 +80,20 @@ class FieldTree {
     return family.members;
   }
 
-  /** A name with periods becomes the nesting that it stands for. A repeated one gets a number. */
+  /**
+   * A name with periods becomes the nesting that it stands for. A repeated one gets a number,
+   * and one that is text in no encoding of PDF's is spelled as Unicode.
+   */
   private join(family: Family, field: PdfDict, ref: PdfRef): void {
     const title = field.get('T');
     let home = family;
     if (title instanceof PdfString) {
-      const { name, spell } = readFieldName(title);
+      const { name, spell, isText } = readFieldName(title);
       const path = name.split('.');
       const own = path.pop() ?? '';
       for (const step of path) home = home.groups.get(step) ?? this.addGroup(home, step, spell);
       const unique = takeName(home, own);
-      if (unique !== name) field.set('T', spell(unique));
+      if (unique !== name || !isText) field.set('T', spell(unique));
     }
     if (home !== family && home.parent) field.set('Parent', home.parent);
     home.members.push(ref);
@@ -127,9 +132,12 @@ function takeName({ names }: Family, name: string): string {
 /** A field's partial name, and a way to spell another in the same encoding. */
 function readFieldName(title: PdfString) {
   const bytes = stringBytes(title);
-  if (bytes[0] === 0xfe && bytes[1] === 0xff && bytes.length % 2 === 0) {
-    return { name: bytes.swap16().toString('utf16le', 2), spell: textString };
+  const raw = bytes.toString('latin1');
+  if (raw.startsWith('\xfe\xff')) {
+    const name = new TextDecoder('utf-16be').decode(bytes);
+    return { name, spell: textString, isText: !name.includes('\ufffd') };
   }
+  if (!PDF_DOC_TEXT.test(raw)) return { name: raw, spell: textString, isText: false };
   const spell = (name: string) => byteString(Buffer.from(name, 'latin1'));
-  return { name: bytes.toString('latin1'), spell };
+  return { name: raw, spell, isText: true };
 }

@@ -68,7 +68,8 @@ export class Parser extends Lexer {
     this.skipString();
     const spelling = latin1(this.bytes, start, this.position);
     if (spelling.startsWith('<')) {
-      if (/[^\da-f\s]/i.test(spelling.slice(1, -1))) this.forgive('a bad hexadecimal string');
+      if (/[^\da-f\0\t\n\f\r ]/i.test(spelling.slice(1, -1)))
+        this.forgive('a bad hexadecimal string');
       return new PdfString(`<${spelling.replace(/[^\da-f]/gi, '')}>`);
     }
     return new PdfString(spelling.includes('\\') ? this.withSoundEscapes(spelling) : spelling);
