@@ -218,6 +218,22 @@ test('the reader draws only the pages in view of 500, at any page and zoom', asy
   await expect(page.getByText(/^25[1-9]\/500$/)).toBeVisible();
 });
 
+test('pages are drawn after an outage that cut off the renderer as it loaded', async ({
+  page,
+  context
+}) => {
+  const worker = /pdf\.worker\.js/;
+  await context.route(worker, route => route.abort());
+  const file = { name: 'lease.pdf', bytes: await plainPdf() };
+  await openWizard(page);
+  await choosePdf(page, file);
+  await expect(page.getByText('This page could not be shown.')).toBeVisible();
+
+  await context.unroute(worker);
+  await choosePdf(page, file);
+  await expect(sheet(page)).toBeVisible();
+});
+
 test('step 1 gives each corpus file the verdict in its manifest, and draws those it accepts', async ({
   page
 }) => {

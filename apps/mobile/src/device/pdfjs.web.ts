@@ -13,30 +13,31 @@ interface OpenPdf {
 }
 
 const openPdfs = new Map<FileKey, OpenPdf>();
-let worker: PdfJs.PDFWorker | undefined;
-let failedImports = 0;
+let renderer: ReturnType<typeof fetchRenderer> | undefined;
+let failures = 0;
 
-async function importLibrary(): Promise<typeof PdfJs> {
-  // A browser remembers that an import failed, so each new try needs a new address.
-  const address = `${ASSETS}pdf.js?try=${failedImports}`;
-  try {
-    return await import(/* @metro-ignore */ address);
-  } catch (error) {
-    failedImports += 1;
-    throw error;
-  }
+async function fetchRenderer() {
+  // The browser and pdf.js both remember a failure, so each new try needs new addresses.
+  const addressOf = (file: string) => `${ASSETS}${file}?try=${failures}`;
+  const address = addressOf('pdf.js');
+  const pdfjs: typeof PdfJs = await import(/* @metro-ignore */ address);
+  pdfjs.GlobalWorkerOptions.workerSrc = addressOf('pdf.worker.js');
+  const worker = new pdfjs.PDFWorker();
+  await worker.promise;
+  return { pdfjs, worker };
 }
 
-/** Fetches the library and starts its worker, the first time. */
-export async function startRenderer() {
-  const pdfjs = await importLibrary();
-  pdfjs.GlobalWorkerOptions.workerSrc = `${ASSETS}pdf.worker.js`;
-  worker ??= new pdfjs.PDFWorker();
-  return pdfjs;
+/** Fetches the library and starts its worker, unless that is done or under way. */
+export function startRenderer() {
+  return (renderer ??= fetchRenderer().catch((error: unknown) => {
+    renderer = undefined;
+    failures += 1;
+    throw error;
+  }));
 }
 
 async function startLoading(file: FileKey) {
-  const [pdfjs, blob] = await Promise.all([startRenderer(), fileBlob(file)]);
+  const [{ pdfjs, worker }, blob] = await Promise.all([startRenderer(), fileBlob(file)]);
   return pdfjs.getDocument({
     data: await blob.arrayBuffer(),
     worker,
