@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import { instant, SECOND } from '../clock';
 import type { Services } from '../services';
 import { LANES, type Job, type Lane } from './job';
@@ -6,6 +6,9 @@ import { runNextJob } from './run-next-job';
 
 /** Finds retries, and jobs that other processes queued. */
 const POLL_INTERVAL = SECOND / 2;
+
+/** Milliseconds for the request that queued a job to answer, before the job takes the thread. */
+const HEAD_START = 10;
 
 /** Makes each recurring job due now, so that it catches up after downtime. */
 export async function scheduleRecurringJobs({ db, clock }: Services, jobs: Job[]): Promise<void> {
@@ -37,6 +40,7 @@ export function startJobRunner(services: Services, jobs: Job[]): () => Promise<v
   let stopped = false;
 
   async function work(lane: Lane) {
+    await pause(HEAD_START);
     try {
       do {
         woken.delete(lane);

@@ -17,6 +17,7 @@ import {
 } from '@esign/pades';
 import { closeSync, constants, openSync, readFileSync, writeFile } from 'node:fs';
 import { promisify } from 'node:util';
+import { freeNow } from './free-now';
 
 export type Problems = Record<string, FieldProblem>;
 
@@ -74,14 +75,16 @@ async function writeThrough(path: string, bytes: Uint8Array) {
 
 /** Checks the PDF and what is placed on it, and writes the file that is stored for good. */
 export async function prepareUpload(task: UploadTask): Promise<UploadResult> {
+  const upload = readFileSync(task.path);
   let planned: PdfPlan | undefined;
   try {
     const prepared = await preparePdf(
-      readFileSync(task.path),
+      upload,
       inspection => (planned = plan(task, inspection)),
       bytes => writeThrough(task.path, bytes)
     );
     if (!prepared.ok) return prepared;
+    freeNow(upload, prepared.bytes);
 
     const { state, sha256, size, inspection, needsQrSeal } = prepared;
     const qrSealBox = needsQrSeal && planned ? planned.qr.box : null;
