@@ -3,8 +3,8 @@ import type { ErrorDefinitions } from './definition';
 export const documentErrors = {
   stamp_quota_exceeded: {
     status: 409,
-    en: 'Not enough stamps: this document needs {needed}, and the company has {remaining} left. Remove a stamp or ask an admin to add quota.',
-    id: 'Kuota meterai tidak cukup: dokumen ini memerlukan {needed}, sedangkan sisa kuota perusahaan {remaining}. Hapus meterai atau minta admin menambah kuota.'
+    en: 'Not enough stamps: this document needs {needed}, and the company has {remaining} left. Remove a stamp, or send it once an admin has added quota.',
+    id: 'Kuota meterai tidak cukup: dokumen ini memerlukan {needed}, sedangkan sisa kuota perusahaan {remaining}. Hapus meterai, atau kirim setelah admin menambah kuota.'
   },
   document_cancelled: {
     status: 409,
