@@ -55,10 +55,11 @@ function writeAnew({ file, pages }: Upload, plan: PdfPlan): SignableFile {
   // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
   file.catalog.delete('Perms');
   drawQr(file, pageNumbered(tidied, plan.qr.box.page), plan.qr);
-  const written = rewrite(file);
+  const { written, hashShortcutAt } = rewrite(file);
   return {
     file: written,
     pageNumbers: plan.pages,
-    pageAt: number => readFlatPage(written, number)
+    pageAt: number => readFlatPage(written, number),
+    hashShortcutAt
   };
 }

@@ -9,7 +9,7 @@ import { PdfRef } from '../syntax/objects';
 import type { PdfDict, PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import type { Revision } from '../types';
-import { continueHash } from './running-hash';
+import { startHash } from './running-hash';
 
 /** Ours, then hash-wasm's: a saved hash belongs to the version that saved it. */
 const FORMAT = '1/4.13.0';
@@ -46,6 +46,8 @@ export interface SignableFile {
   file: PdfFile;
   pageNumbers: number[];
   pageAt: (number: number) => Page;
+  /** Only a file that we wrote has one. */
+  hashShortcutAt?: number;
 }
 
 /** Page 1 is always kept, because hidden signatures are attached to it. */
@@ -72,10 +74,11 @@ export async function rebuildState(wholeFile: Uint8Array, pageNumbers: number[])
     .state;
 }
 
-export async function readState({ file, pageNumbers, pageAt }: SignableFile): Promise<Revision> {
+export async function readState(signable: SignableFile): Promise<Revision> {
+  const { file, pageNumbers, pageAt, hashShortcutAt } = signable;
   const { bytes, lastSection, trailer } = file;
   if (!lastSection) throw new Malformed('Nothing can be appended to a file with wrong tables');
-  const { saved, sha256 } = await continueHash(undefined, bytes);
+  const { saved, sha256 } = await startHash(bytes, hashShortcutAt);
   return revisionOf(bytes, {
     format: FORMAT,
     size: bytes.length,
