@@ -22,7 +22,7 @@ function misbehavingWorkers(time: number) {
   );
   const workers = createPdfWorkers(pathToFileURL(script), { time, heapMegabytes: 32 });
   onTestFinished(workers.close);
-  return (path: string) => workers.prepareUpload({ path } as any);
+  return (path: string) => workers.prepareUpload({ path });
 }
 
 it('stops files that take too long, and does not count the wait against the next', async () => {

@@ -10,7 +10,7 @@ const BIT_COUNT_BYTES = 8;
 export const SHORTCUT_BYTES = BLOCK_BYTES + BIT_COUNT_BYTES;
 
 /** A hash that has taken in a whole number of blocks. */
-export interface Midstate {
+interface Midstate {
   length: number;
   /** Its eight words, big-endian. */
   words: Buffer;
