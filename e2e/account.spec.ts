@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { button, field, openFromDrawer, press } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -50,19 +51,54 @@ test('a reload stays put, with the lists that were saved, until the company chan
     .not.toContain('viewer@');
 });
 
-test('a duplicated tab and its original both stay signed in', async ({ page, demo }) => {
-  await signIn(page, demo.url, 'sender@demo.test');
-  // A window that the page opens gets a copy of its storage, as a duplicate does.
+/** A window that the page opens gets a copy of its storage, as a duplicate does. */
+async function duplicate(page: Page) {
   const [copy] = await Promise.all([
     page.waitForEvent('popup'),
     page.evaluate(() => void window.open('/'))
   ]);
-  await expect(button(copy, 'Waiting on others 12')).toBeVisible();
+  return copy;
+}
 
-  // Each load spends the refresh token.
-  for (const tab of [page, copy, page]) {
-    const [refresh] = await Promise.all([tab.waitForResponse('**/auth/refresh'), tab.reload()]);
-    expect(refresh.status()).toBe(200);
-    await tab.waitForResponse('**/documents/counts');
-  }
+const tokenIn = (tab: Page) => tab.evaluate(() => sessionStorage.getItem('refresh-token'));
+
+/** Each load spends the refresh token, and the other tab has to hear of the new one. */
+async function expectLoadRenews(tab: Page, other: Page, url: string) {
+  const [refresh] = await Promise.all([
+    tab.waitForResponse('**/auth/refresh'),
+    tab.waitForResponse('**/documents/counts'),
+    tab.goto(url)
+  ]);
+  expect(refresh.status()).toBe(200);
+  const { refreshToken } = await refresh.json();
+  await expect.poll(() => tokenIn(other)).toContain(refreshToken);
+}
+
+test('a duplicated tab and its original both stay signed in, though one was away for a refresh', async ({
+  page,
+  context,
+  demo
+}) => {
+  await signIn(page, demo.url, 'sender@demo.test');
+  const first = await tokenIn(page);
+
+  // The original hears that the copy's refresh has begun, and leaves before it is answered.
+  await context.route(
+    '**/auth/refresh',
+    async route => {
+      await expect.poll(() => tokenIn(page)).not.toBe(first);
+      await page.goto('about:blank');
+      await route.continue();
+    },
+    { times: 1 }
+  );
+  const [copy] = await Promise.all([
+    duplicate(page),
+    context.waitForEvent('response', response => response.url().endsWith('/auth/refresh'))
+  ]);
+  await expect.poll(() => tokenIn(copy)).not.toContain(JSON.parse(first!).refresh);
+
+  await expectLoadRenews(page, copy, demo.url);
+  await expectLoadRenews(copy, page, demo.url);
+  await expectLoadRenews(page, copy, demo.url);
 });
