@@ -13,7 +13,7 @@ export const unbundled = [...Object.keys(dependencies), 'pg-native'];
 export function serverBundleOptions(outdir) {
   const workers = readdirSync(source, { recursive: true }).filter(f => f.endsWith('.worker.ts'));
   return {
-    entryPoints: ['esign.ts', ...workers].map(file => join(source, file)),
+    entryPoints: ['start/esign.ts', ...workers].map(file => join(source, file)),
     entryNames: '[name]',
     outdir,
     bundle: true,

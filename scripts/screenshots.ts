@@ -2,7 +2,7 @@
 import { chromium, type Page } from '@playwright/test';
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { samplePdf } from '../apps/server/src/documents/seeding';
+import { samplePdf } from '../apps/server/src/start/document-seeding';
 import { spawnServerOn } from '../apps/server/test/support/processes';
 import { PHONE, chromiumLaunch } from '../e2e/support/browser';
 import { builtServerHost } from '../e2e/support/built-server';

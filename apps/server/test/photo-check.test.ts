@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { locate } from '../src/signers/faces/raster';
-import { fitView } from '../src/signers/faces/read-face';
-import { createWorkerPhotoChecker } from '../src/signers/worker-photo-checker';
+import { locate } from '../src/features/signers/faces/raster';
+import { fitView } from '../src/features/signers/faces/read-face';
+import { createWorkerPhotoChecker } from '../src/features/signers/worker-photo-checker';
 import { registration, startWithCompany, tempFolder } from './support';
 import {
   blankPhoto,

@@ -2,7 +2,7 @@
 export { plainPdf, encryptedPdf, landscapePdf, mixedSizesPdf } from '@esign/pades/testing';
 export { codeIn, linkIn } from '../../../server/test/support/api-client';
 export { openServer } from '../../../server/test/support/in-process';
-export { SEED_PASSWORD } from '../../../server/src/seeding';
+export { SEED_PASSWORD } from '../../../server/src/start/seeding';
 
 type Part = [name: string, value: string | { bytes: Uint8Array; name?: string; type?: string }];
 

@@ -1,7 +1,7 @@
 import { DOCUMENT_FILTERS } from '@esign/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { DAY, instant, MINUTE } from '../../src/clock';
+import { DAY, instant, MINUTE } from '../../src/platform/clock';
 import { signaturesIn, startOffice } from '../support';
 
 // The rules as the spec words them, written apart from the server's own so that they can differ.

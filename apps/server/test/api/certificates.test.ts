@@ -2,14 +2,11 @@ import { X509Certificate as ParsedCertificate, X509Crl } from '@peculiar/x509';
 import fc from 'fast-check';
 import { verify, X509Certificate } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { loadAuthority } from '../../src/certificates/authority';
-import { declareCompromised } from '../../src/certificates/revocation';
-import {
-  consentingIdentity,
-  memberIdentity,
-  sealIdentity
-} from '../../src/certificates/signing-identity';
-import { DAY, instant, SECOND } from '../../src/clock';
+import { loadAuthority } from '../../src/features/certificates/authority';
+import { declareCompromised } from '../../src/features/certificates/revocation';
+import { consentingIdentity, memberIdentity } from '../../src/features/signing/signer-identity';
+import { sealIdentity } from '../../src/features/certificates/signing-identity';
+import { DAY, instant, SECOND } from '../../src/platform/clock';
 import { atOnce, registration, startWithCompany } from '../support';
 
 const refusal = (code: string) => expect.objectContaining({ code });

@@ -4,8 +4,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { connect } from '../../src/storage/database';
-import { keyPrefixesIn } from '../../src/storage/file-store';
+import { connect } from '../../src/platform/storage/connect';
+import { keyPrefixesIn } from '../../src/platform/storage/file-store';
 import {
   atOnce,
   enterOffice,

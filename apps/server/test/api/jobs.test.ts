@@ -1,12 +1,16 @@
 import { describe, expect, it, vi } from 'vitest';
-import { DAY, MINUTE, SECOND } from '../../src/clock';
-import { enqueue, type Job } from '../../src/jobs/job';
-import { jobList } from '../../src/jobs/job-list';
-import { runDueJobs, scheduleRecurringJobs, startJobRunner } from '../../src/jobs/job-runner';
-import { LEASE } from '../../src/jobs/run-next-job';
-import type { Mail } from '../../src/mail/mailer';
-import { queueMail, type MailRequest } from '../../src/mail/queue-mail';
-import { transact } from '../../src/storage/transaction';
+import { DAY, MINUTE, SECOND } from '../../src/platform/clock';
+import { enqueue, type Job } from '../../src/platform/jobs/job';
+import { jobList } from '../../src/start/job-list';
+import {
+  runDueJobs,
+  scheduleRecurringJobs,
+  startJobRunner
+} from '../../src/platform/jobs/job-runner';
+import { LEASE } from '../../src/platform/jobs/run-next-job';
+import type { Mail } from '../../src/platform/mail/mailer';
+import { queueMail, type MailRequest } from '../../src/platform/mail/queue-mail';
+import { transact } from '../../src/platform/storage/transaction';
 import { atOnce, startServer } from '../support';
 
 async function start(overrides: Partial<Job<number>> = {}) {

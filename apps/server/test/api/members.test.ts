@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY } from '../../src/clock';
+import { DAY } from '../../src/platform/clock';
 import { atOnce, linkIn, startWithCompany, tally } from '../support';
 
 const email = 'new@a.test';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { HOUR } from '../../src/clock';
-import { withNewFile, type NewFile } from '../../src/storage/new-file';
-import { transact } from '../../src/storage/transaction';
+import { HOUR } from '../../src/platform/clock';
+import { withNewFile, type NewFile } from '../../src/platform/storage/new-file';
+import { transact } from '../../src/platform/storage/transaction';
 import { startServer } from '../support';
 
 async function start() {

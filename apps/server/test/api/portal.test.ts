@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DAY, MINUTE } from '../../src/clock';
+import { DAY, MINUTE } from '../../src/platform/clock';
 import { codeIn, formOf, linkIn, signaturesIn, startOffice } from '../support';
 
 const HOSTILE = '<script>alert(1)</script> & "Co"';

@@ -1,9 +1,9 @@
 import { biometricMessage } from '@esign/domain';
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { WRONG_CODES_PER_HOUR } from '../../src/accounts/otp/challenges';
-import { requireProof } from '../../src/accounts/proofs';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
+import { WRONG_CODES_PER_HOUR } from '../../src/features/accounts/otp/challenges';
+import { requireProof } from '../../src/features/accounts/proofs';
+import { DAY, HOUR, MINUTE } from '../../src/platform/clock';
 import { atOnce, codeIn, SEED_PASSWORD, startWithCompany, tally } from '../support';
 
 const email = 'signer@a.test';

@@ -1,7 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { connect, type Database } from '../../src/storage/database';
+import { connect } from '../../src/platform/storage/connect';
+import type { Database } from '../../src/platform/storage/database';
 import {
   atOnce,
   enterOffice,

@@ -3,9 +3,9 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
-import { HOUR } from '../../src/clock';
-import { readSettings } from '../../src/settings/settings';
-import { createHttpRegistry } from '../../src/signers/registry';
+import { HOUR } from '../../src/platform/clock';
+import { readSettings } from '../../src/platform/settings/settings';
+import { createHttpRegistry } from '../../src/features/signers/registry';
 import { NATIONAL_ID, registration, startWithCompany } from '../support';
 
 type Reply = (response: ServerResponse) => void;

@@ -1,10 +1,10 @@
 import { ROLES, type Role } from '@esign/domain';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import type { Member } from '../../src/accounts/caller';
-import { MINUTE } from '../../src/clock';
-import { documentRequest, samplePdf } from '../../src/documents/seeding';
-import { routeList } from '../../src/http/route-list';
+import type { Member } from '../../src/platform/http/caller';
+import { MINUTE } from '../../src/platform/clock';
+import { documentRequest, samplePdf } from '../../src/start/document-seeding';
+import { routeList } from '../../src/start/route-list';
 import { formOf, openServer, registration, type Api, type TestServer } from '../support';
 
 let server: TestServer;

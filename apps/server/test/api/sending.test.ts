@@ -8,7 +8,7 @@ import {
   signedPdf
 } from '@esign/pades/testing';
 import { expect, it, vi } from 'vitest';
-import { DAY, HOUR, instant } from '../../src/clock';
+import { DAY, HOUR, instant } from '../../src/platform/clock';
 import { formOf, signaturesIn, startOffice } from '../support';
 
 it('sends a PDF, and answers with all that was asked for', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY, MINUTE } from '../../src/clock';
+import { DAY, MINUTE } from '../../src/platform/clock';
 import {
   atOnce,
   linkIn,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { DAY, MINUTE } from '../../src/clock';
+import { DAY, MINUTE } from '../../src/platform/clock';
 import { eventsOf, signaturesIn, startOffice } from '../support';
 
 const refusal = ({ status, body }) => `${status} ${body.code}`;

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
-import { RETRY_DELAYS } from '../../src/stamps/affix-stamps';
-import { platformStampIssuer } from '../../src/stamps/platform-stamp-issuer';
-import { StampRefused } from '../../src/stamps/stamp-issuer';
+import { RETRY_DELAYS } from '../../src/features/stamps/affix-stamps';
+import { platformStampIssuer } from '../../src/features/stamps/platform-stamp-issuer';
+import { StampRefused } from '../../src/features/stamps/stamp-issuer';
 import { eventsOf, signaturesIn, startOffice } from '../support';
 
 async function startWithIssuer() {

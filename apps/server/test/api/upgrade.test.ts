@@ -3,11 +3,13 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { argon2Hasher } from '../../src/accounts/password-hasher';
-import { createVault } from '../../src/keys/vault';
-import { connect, type Connection } from '../../src/storage/database';
-import { openFileStore } from '../../src/storage/file-store';
-import { migrate } from '../../src/storage/migrate';
+import { argon2Hasher } from '../../src/features/accounts/password-hasher';
+import { createVault } from '../../src/platform/keys/vault';
+import { connect } from '../../src/platform/storage/connect';
+import type { Connection } from '../../src/platform/storage/database';
+import { openFileStore } from '../../src/platform/storage/file-store';
+import { migrate } from '../../src/platform/storage/migrate';
+import { migrations } from '../../src/start/migrations';
 import { readSnapshot, type Snapshot } from '../releases/snapshot';
 import { freshDatabaseUrl, startServer, tempFolder } from '../support';
 import { signWithCode } from '../support/demo';
@@ -22,7 +24,7 @@ async function emptyDatabase() {
 }
 
 async function load(connection: Connection, snapshot: Snapshot) {
-  await migrate(connection, snapshot.lastMigration);
+  await migrate(connection, migrations, snapshot.lastMigration);
   for (const [table, rows] of Object.entries(snapshot.tables)) {
     for (const row of rows)
       await connection.db
@@ -45,7 +47,7 @@ it.each(releases)("today's server carries on from the data in %s", async release
   const snapshot = readSnapshot(join(folder, release));
   const connection = await emptyDatabase();
   const files = await load(connection, snapshot);
-  await migrate(connection);
+  await migrate(connection, migrations);
   const vault = createVault(snapshot.masterKey);
   const clock = { now: () => new Date(snapshot.takenAt) };
   const server = await startServer({
@@ -65,7 +67,7 @@ it.each(releases)("today's server carries on from the data in %s", async release
 
 it('refuses a database that a later version has migrated', async () => {
   const connection = await emptyDatabase();
-  await migrate(connection);
+  await migrate(connection, migrations);
   await sql`insert into kysely_migration values ('999-later', '2099')`.execute(connection.db);
-  await expect(migrate(connection)).rejects.toThrow('a later version');
+  await expect(migrate(connection, migrations)).rejects.toThrow('a later version');
 });

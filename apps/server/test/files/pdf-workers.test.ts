@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, it, onTestFinished } from 'vitest';
-import { createPdfWorkers } from '../../src/documents/sending/pdf-workers';
+import { createPdfWorkers } from '../../src/features/documents/sending/pdf-workers';
 import { tempFolder } from '../support';
 
 /** Workers that do to themselves what a hostile file would, as the task's `path` says. */

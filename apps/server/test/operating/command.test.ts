@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { settingDescriptions } from '../../src/settings/schema';
+import { settingDescriptions } from '../../src/platform/settings/schema';
 import { linkIn, runCli, spawnServer, tempFolder } from '../support';
 
 const create = (admin: string) => [

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { MINUTE } from '../../src/clock';
-import { createApp } from '../../src/http/app';
-import { ALLOWANCE, REFUSAL_COST } from '../../src/http/rate-limit';
-import { routeList } from '../../src/http/route-list';
-import { createWebApp } from '../../src/http/web-app';
-import { readSettings } from '../../src/settings/settings';
+import { MINUTE } from '../../src/platform/clock';
+import { createApp } from '../../src/start/app';
+import { ALLOWANCE, REFUSAL_COST } from '../../src/platform/http/rate-limit';
+import { routeList } from '../../src/start/route-list';
+import { createWebApp } from '../../src/platform/http/web-app';
+import { readSettings } from '../../src/platform/settings/settings';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';

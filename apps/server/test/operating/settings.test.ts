@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { checkExposure } from '../../src/settings/check-exposure';
-import { readSettings, type Environment, type Mode } from '../../src/settings/settings';
+import { checkExposure } from '../../src/platform/settings/check-exposure';
+import { readSettings, type Environment, type Mode } from '../../src/platform/settings/settings';
 
 const check = (env: Environment, mode: Mode = 'live') => checkExposure(readSettings(env, mode));
 const tls = { ESIGN_TLS_CERT: 'cert.pem', ESIGN_TLS_KEY: 'key.pem' };

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { MINUTE, SECOND } from '../../src/clock';
-import { createSmtpMailer } from '../../src/mail/smtp-mailer';
+import { MINUTE, SECOND } from '../../src/platform/clock';
+import { createSmtpMailer } from '../../src/platform/mail/smtp-mailer';
 import {
   linkIn,
   parseMail,

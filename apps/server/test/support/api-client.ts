@@ -1,4 +1,4 @@
-import { SEED_PASSWORD } from '../../src/seeding';
+import { SEED_PASSWORD } from '../../src/start/seeding';
 
 export type Fetch = (request: Request) => Promise<Response>;
 export interface SentMail {

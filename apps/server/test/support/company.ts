@@ -1,5 +1,5 @@
 import { startServer } from './in-process';
-import type { InMemoryOptions } from '../../src/in-memory';
+import type { InMemoryOptions } from '../../src/start/in-memory';
 
 /** A server with one company and its admin, `admin@a.test`, signed in. */
 export async function startWithCompany(options?: InMemoryOptions) {

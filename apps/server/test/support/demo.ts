@@ -1,5 +1,5 @@
-import { systemClock } from '../../src/clock';
-import { documentRequest, samplePdf, type SeededDocument } from '../../src/documents/seeding';
+import { systemClock } from '../../src/platform/clock';
+import { documentRequest, samplePdf, type SeededDocument } from '../../src/start/document-seeding';
 import type { Api, Client } from './api-client';
 import { formOf } from './forms';
 

@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { createInMemoryServer, type InMemoryOptions } from '../../src/in-memory';
+import { createInMemoryServer, type InMemoryOptions } from '../../src/start/in-memory';
 import { createClient } from './api-client';
 import { createDatabase } from './scratch';
 import { filesUnder } from './stored-files';

@@ -1,4 +1,4 @@
-export { SEED_PASSWORD } from '../../src/seeding';
+export { SEED_PASSWORD } from '../../src/start/seeding';
 export * from './api-client';
 export * from './in-process';
 export * from './scratch';

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { systemClock, type Clock } from '../../src/clock';
-import { documentRequest, samplePdf, type SeededDocument } from '../../src/documents/seeding';
-import type { InMemoryOptions } from '../../src/in-memory';
+import { systemClock, type Clock } from '../../src/platform/clock';
+import { documentRequest, samplePdf, type SeededDocument } from '../../src/start/document-seeding';
+import type { InMemoryOptions } from '../../src/start/in-memory';
 import type { Api, Client } from './api-client';
 import { formOf } from './forms';
 import { startServer } from './in-process';

@@ -1,0 +1,70 @@
+import { DAY, HOUR, instant, MINUTE } from '../../platform/clock';
+import type { Job } from '../../platform/jobs/job';
+import { OperatorError } from '../../platform/operator-error';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/storage/transaction';
+import { loadAuthority, openIssuer } from './authority';
+
+/** Destroys a holder's keys. The CRL stays silent, so their earlier signatures hold. */
+export async function destroyKeys(tx: Tx, signerId: string): Promise<void> {
+  await tx.db
+    .updateTable('certificates')
+    .set({ sealedKey: null, revokedAt: instant(tx.clock) })
+    .where('signerId', '=', signerId)
+    .where('sealedKey', 'is not', null)
+    .execute();
+}
+
+/** Destroys the key and lists it on the CRL. The serial may be spelt as any PDF reader shows it. */
+export async function declareCompromised({ db, clock }: Services, typed: string): Promise<string> {
+  const serial = typed.replace(/^\s*0x|[\s:]/gi, '').toUpperCase();
+  const now = instant(clock);
+  const listed = await db
+    .updateTable('certificates')
+    .set(({ fn, val }) => ({
+      sealedKey: null,
+      revokedAt: fn.coalesce('revokedAt', val(now)),
+      compromisedAt: fn.coalesce('compromisedAt', val(now))
+    }))
+    .where('serial', '=', serial)
+    .returning('serial')
+    .executeTakeFirst();
+  if (!listed) throw new OperatorError(`No certificate here has the serial number ${typed}.`);
+  return serial;
+}
+
+/** Written for each request, so it is never stale, whichever process took the declaration. */
+export async function currentCrl(services: Services): Promise<ArrayBuffer> {
+  const { writeCrl } = await import('./x509');
+  const now = services.clock.now().getTime();
+  const rows = await services.db
+    .selectFrom('certificates')
+    .select(['serial', 'compromisedAt'])
+    .where('compromisedAt', 'is not', null)
+    .$narrowType<{ compromisedAt: string }>()
+    .execute();
+  return writeCrl(
+    {
+      number: now,
+      thisUpdate: new Date(now - MINUTE),
+      nextUpdate: new Date(now + DAY),
+      compromised: rows.map(row => ({ serial: row.serial, since: new Date(row.compromisedAt) }))
+    },
+    openIssuer(services, await loadAuthority(services))
+  );
+}
+
+/** A key that can no longer sign is only a liability. */
+export const destroyExpiredKeys: Job = {
+  name: 'destroy-expired-keys',
+  lane: 'slow',
+  every: 6 * HOUR,
+  async run({ db, clock }) {
+    await db
+      .updateTable('certificates')
+      .set({ sealedKey: null })
+      .where('sealedKey', 'is not', null)
+      .where('validTo', '<', instant(clock, -DAY))
+      .execute();
+  }
+};

@@ -1,0 +1,52 @@
+import type { PdfSigner } from '@esign/pades';
+import { createPrivateKey, sign } from 'node:crypto';
+import { ApiError } from '../../platform/http/api-error';
+import type { Services } from '../../platform/services';
+import { transact } from '../../platform/storage/transaction';
+import { loadAuthority } from './authority';
+import {
+  currentCertificate,
+  isFresh,
+  issueUnlessFresh,
+  keyContext,
+  stateOf
+} from './certificate-store';
+import type { CertificateRow } from './tables';
+
+const SEAL = { id: null, fullName: 'eSign Business platform seal' };
+
+/** A key that is ready to sign any number of documents, and the name that it is certified for. */
+export interface SigningIdentity extends PdfSigner {
+  name: string;
+  serial: string;
+}
+
+export async function unlock(services: Services, name: string, certificate?: CertificateRow) {
+  if (!certificate?.sealedKey || stateOf(services, certificate) !== 'active') {
+    throw new ApiError('certificate_required');
+  }
+  const { serial, der, sealedKey } = certificate;
+  const pkcs8 = services.vault.open(keyContext(serial), sealedKey);
+  const key = createPrivateKey({ key: pkcs8, format: 'der', type: 'pkcs8' });
+  const { issuerDer, rootDer } = await loadAuthority(services);
+  return {
+    name,
+    serial,
+    certificates: [der, issuerDer, rootDer],
+    sign(data: Uint8Array) {
+      // It may run out in the middle of a batch.
+      if (stateOf(services, certificate) !== 'active') throw new ApiError('certificate_required');
+      return sign('sha256', data, key);
+    }
+  };
+}
+
+/** The platform's own identity, for stamps and QR seals. It renews itself. */
+export async function sealIdentity(services: Services): Promise<SigningIdentity> {
+  const current = await currentCertificate(services, SEAL.id);
+  const certificate =
+    current && isFresh(services, current)
+      ? current
+      : await transact(services, tx => issueUnlessFresh(tx, SEAL));
+  return unlock(services, SEAL.fullName, certificate);
+}

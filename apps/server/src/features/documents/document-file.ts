@@ -1,0 +1,56 @@
+import { foldForSearch, pdfFileName } from '@esign/domain';
+import contentDisposition from 'content-disposition';
+import { Readable } from 'node:stream';
+import { ApiError } from '../../platform/http/api-error';
+import type { Services } from '../../platform/services';
+import type { Document } from './document';
+
+/** The file at the document's revision: the prepared upload, then what each signature appended. */
+export async function streamPdf({ db, files }: Services, { id, revision }: Document) {
+  const { fileKey } = await db
+    .selectFrom('documentFiles')
+    .select('fileKey')
+    .where('documentId', '=', id)
+    .executeTakeFirstOrThrow();
+  const revisions = await db
+    .selectFrom('revisions')
+    .select(['bytes', 'size'])
+    .where('documentId', '=', id)
+    .where('revision', '<=', revision)
+    .orderBy('revision')
+    .execute();
+
+  const prepared = await files.stream(fileKey);
+  async function* parts() {
+    yield* prepared;
+    yield Buffer.concat(revisions.map(({ bytes }) => bytes));
+  }
+  const stream = Readable.from(parts(), { objectMode: false });
+  // A download dropped before its first byte never starts the generator, which would close the file.
+  stream.once('close', () => prepared.destroy());
+  return { stream, size: revisions.at(-1)?.size ?? 0 };
+}
+
+async function pdfResponse(services: Services, document: Document, type: string, suffix?: string) {
+  const { stream, size } = await streamPdf(services, document);
+  const name = pdfFileName(document.title, suffix);
+  const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
+  // The default mark counts thousands of chunks, and so a slow download would buffer the whole file.
+  const body = Readable.toWeb(stream, { strategy: { highWaterMark: 2 } });
+  return new Response(body as ReadableStream, {
+    headers: {
+      'Content-Type': 'application/pdf',
+      'Content-Length': String(size),
+      'Content-Disposition': contentDisposition(name, { type, fallback }),
+      'Cache-Control': 'no-store'
+    }
+  });
+}
+
+export const currentFileResponse = (services: Services, document: Document) =>
+  pdfResponse(services, document, 'inline');
+
+export function signedCopyResponse(services: Services, document: Document) {
+  if (document.status !== 'completed') throw new ApiError('document_not_completed');
+  return pdfResponse(services, document, 'attachment', ' (signed)');
+}

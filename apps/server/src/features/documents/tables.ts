@@ -1,0 +1,83 @@
+import type {
+  DocumentStatus,
+  EventType,
+  FieldState,
+  SigningOrder,
+  StampState
+} from '@esign/domain';
+import type { Generated } from 'kysely';
+
+export interface DocumentTables {
+  /** Kept narrow: a change rewrites the whole row, and a search reads many. */
+  documents: {
+    /** Rises with each document. The listings hold it instead of the longer id. */
+    number: Generated<number>;
+    id: string;
+    companyId: string;
+    senderId: string;
+    title: string;
+    searchTitle: string;
+    order: SigningOrder;
+    status: DocumentStatus;
+    pageCount: number;
+    revision: number;
+    qrToken: string;
+    rejectReason: string | null;
+    createdAt: string;
+    expiresAt: string;
+    /** `expiresAt` while the document is open, so that its index holds only what can expire. */
+    dueAt: string | null;
+  };
+  signatureFields: {
+    documentId: string;
+    sequence: number;
+    signerId: string;
+    /** JSON, or null for a hidden signature. */
+    box: string | null;
+    state: FieldState;
+    signedAt: string | null;
+  };
+  stampFields: {
+    id: string;
+    documentId: string;
+    position: number;
+    /** JSON. */
+    box: string;
+    state: StampState;
+    serial: string | null;
+    /** Failed attempts since the document was sent or the sender last retried. */
+    failures: number;
+    /** Why the last attempt failed, in each language (JSON). */
+    failure: string | null;
+    /** When the next automatic attempt is due. Null on a failed stamp once they are spent. */
+    retryAt: string | null;
+  };
+  stampQuotas: { companyId: string; remaining: number; reserved: number };
+  copyRecipients: { documentId: string; position: number; email: string };
+  auditEvents: {
+    id: string;
+    documentId: string;
+    type: EventType;
+    /** A user, an external signer, or null for the platform. */
+    actorId: string | null;
+    actorName: string | null;
+    /** How a signer confirmed. */
+    method: 'otp' | 'biometric' | null;
+    at: string;
+  };
+  /** An emailed link: an external signer's, or with no signer a copy recipient's. */
+  documentLinks: { hash: string; documentId: string; signerId: string | null; expiresAt: string };
+  /** The Idempotency-Key that a document was sent under. */
+  sendKeys: { key: string; documentId: string; requestHash: string };
+
+  /** The prepared file and its page sizes (JSON). Never changes. */
+  documentFiles: { documentId: string; fileKey: string; pages: string };
+  /** The bytes that each step appended, with the hash and size of the whole file after it. */
+  revisions: { documentId: string; revision: number; sha256: string; size: number; bytes: Buffer };
+  /** What the next signature needs to know of an open document's file. Only a cache. */
+  pdfStates: { documentId: string; state: string };
+
+  shelfEntries: { shelf: string; number: number };
+  shelfCounts: { shelf: string; count: number };
+  titleFragments: { fragment: number; number: number };
+}

@@ -1,0 +1,53 @@
+import { ERRORS, type BulkResult, type Language } from '@esign/domain';
+import type { Member } from '../../platform/http/caller';
+import { requireProof } from '../accounts/proofs';
+import { memberIdentity } from './signer-identity';
+import { loadDocument, visibleTo } from '../documents/load-documents';
+import { toApiError } from '../../platform/http/api-error';
+import type { Services } from '../../platform/services';
+import { signDocument, signDocuments, type ConfirmedSignatory } from './sign-documents';
+import { memberSignatory } from './signatory';
+
+async function confirm(
+  services: Services,
+  member: Member,
+  proof: string
+): Promise<ConfirmedSignatory> {
+  return {
+    ...memberSignatory(member),
+    ...(await requireProof(services, member, proof)),
+    identity: (tx, field) => memberIdentity(tx, field.signerId)
+  };
+}
+
+export async function signAsMember(services: Services, member: Member, id: string, proof: string) {
+  const signatory = await confirm(services, member, proof).catch(async (error: unknown) => {
+    // Another company's document is a 404 whatever the proof.
+    visibleTo(member, await loadDocument(services, id));
+    throw error;
+  });
+  return signDocument(services, signatory, id);
+}
+
+export async function bulkSign(
+  services: Services,
+  member: Member,
+  { documentIds, proof }: { documentIds: string[]; proof: string },
+  language: Language
+): Promise<BulkResult[]> {
+  const outcomes = await signDocuments(
+    services,
+    await confirm(services, member, proof),
+    documentIds
+  );
+  return documentIds.map(documentId => {
+    const outcome = outcomes.get(documentId);
+    if (outcome?.ok) return { documentId, ok: true, code: null, message: null, retryable: false };
+
+    const error = toApiError(outcome?.error);
+    const { status, retryable = false } = ERRORS[error.code];
+    if (status >= 500) services.log.error({ err: outcome?.error, documentId }, 'could not sign');
+    const { code, message } = error.describe(language);
+    return { documentId, ok: false, code, message, retryable };
+  });
+}

@@ -1,0 +1,31 @@
+import type { Member } from '../../platform/http/caller';
+import { fieldOf, requireOpen, type Document, type Field } from '../documents/document';
+import { visibleTo } from '../documents/load-documents';
+import { ApiError } from '../../platform/http/api-error';
+
+/** Someone who signs or rejects: a member through the API, or an external signer on the portal. */
+export interface Signatory {
+  email: string;
+  /** What the audit trail knows them by: a user's id, or an external signer's. */
+  actorId: string;
+  /** Throws unless they may act on this document. */
+  admit(document: Document | undefined): Document;
+}
+
+export const memberSignatory = (member: Member): Signatory => ({
+  email: member.email,
+  actorId: member.userId,
+  admit: document => visibleTo(member, document)
+});
+
+export function requireField(document: Document, signatory: Signatory): Field {
+  const field = fieldOf(document, signatory);
+  if (!field) throw new ApiError('not_a_signer');
+  return field;
+}
+
+export function requireTurn(document: Document, field: Field, now: Date): void {
+  requireOpen(document, now);
+  if (field.state === 'signed') throw new ApiError('already_signed');
+  if (field.state !== 'ready') throw new ApiError('not_your_turn');
+}

@@ -1,0 +1,59 @@
+import { emailInput, fieldMessage, lineInput, nameInput } from '@esign/domain';
+import { z } from 'zod';
+import { INVITATION_DAYS } from '../../features/accounts/links/account-links';
+import { foundCompany } from '../../features/companies/found-company';
+import { problemsOf } from '../../platform/http/api-error';
+import { closeServices, openServices } from '../open-services';
+import { OperatorError } from '../../platform/operator-error';
+import { dataPaths } from '../../platform/settings/data-paths';
+import { isLoopback } from '../../platform/settings/loopback';
+import { readSettings } from '../../platform/settings/settings';
+import { readFact, settleFact } from '../../platform/storage/installation';
+import { transact } from '../../platform/storage/transaction';
+
+const optionsSchema = z.object({
+  name: nameInput,
+  taxId: lineInput(40),
+  admin: emailInput,
+  timeZone: z.string().optional()
+});
+
+function canonicalZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    throw new OperatorError('--time-zone: Give a zone such as Asia/Jakarta or Asia/Makassar.');
+  }
+}
+
+function readOptions(options: unknown) {
+  const { data, error } = optionsSchema.safeParse(options);
+  if (data) return { ...data, timeZone: data.timeZone ? canonicalZone(data.timeZone) : undefined };
+  const lines = Object.entries(problemsOf(error)).map(
+    ([name, problem]) => `--${name.replace('taxId', 'tax-id')}: ${fieldMessage(problem, 'en')}`
+  );
+  throw new OperatorError(lines.join('\n'));
+}
+
+export async function companyCreate(options: unknown): Promise<void> {
+  const { admin, ...details } = readOptions(options);
+  const services = await openServices(readSettings(process.env, 'live'));
+  const { db, settings } = services;
+  await settleFact(db, 'kind', 'live');
+  // Run beside the server but without its settings, the link should still lead to that server.
+  const served = settings.publicUrlIsGiven ? undefined : await readFact(db, 'publicUrl');
+  const movedByPort =
+    served && isLoopback(new URL(served).hostname) && Number(process.env.PORT) > 0;
+  const publicUrl = served && !movedByPort ? served : settings.publicUrl;
+
+  const link = await transact({ ...services, settings: { ...settings, publicUrl } }, tx =>
+    foundCompany(tx, details, admin)
+  );
+  await closeServices(services);
+
+  const place = settings.databaseUrl ? 'PostgreSQL' : dataPaths(settings.dataDir).database;
+  console.log(`Created ${details.name} in ${place}.
+Give this link to ${admin}. It works once, within ${INVITATION_DAYS} days, while "esign serve" runs:
+
+${link.url}`);
+}

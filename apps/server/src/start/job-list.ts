@@ -1,0 +1,26 @@
+import { forgetExpiredCredentials } from '../features/accounts/forget-expired-credentials';
+import { destroyExpiredKeys } from '../features/certificates/revocation';
+import { expireDocumentsJob } from '../features/documents/expire-documents';
+import { mailNoticesJob } from '../features/documents/notices/notices';
+import { sendMailJob, sendUrgentMailJob } from '../platform/mail/send-mail-job';
+import { askRegistry } from '../features/signers/ask-registry';
+import { affixStampsJob } from '../features/stamps/affix-stamps';
+import { removeFileJob } from '../platform/storage/new-file';
+import { sweepFiles } from '../platform/storage/sweep-files';
+import type { Job } from '../platform/jobs/job';
+
+export const jobList: Job[] = [
+  // Accounts, mail and files
+  sendMailJob,
+  sendUrgentMailJob,
+  forgetExpiredCredentials,
+  removeFileJob,
+  sweepFiles,
+  // Signers and certificates
+  askRegistry,
+  destroyExpiredKeys,
+  // Documents
+  mailNoticesJob,
+  affixStampsJob,
+  expireDocumentsJob
+];

@@ -1,0 +1,17 @@
+import type { AccountTables } from '../features/accounts/tables';
+import type { CertificateTables } from '../features/certificates/tables';
+import type { CompanyTables } from '../features/companies/tables';
+import type { DocumentTables } from '../features/documents/tables';
+import type { SignerTables } from '../features/signers/tables';
+import type { StampTables } from '../features/stamps/tables';
+
+declare module '../platform/storage/tables' {
+  interface Tables
+    extends
+      AccountTables,
+      CertificateTables,
+      SignerTables,
+      CompanyTables,
+      DocumentTables,
+      StampTables {}
+}
