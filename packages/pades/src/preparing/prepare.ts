@@ -55,11 +55,10 @@ function writeAnew({ file, pages }: Upload, plan: PdfPlan): SignableFile {
   // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
   file.catalog.delete('Perms');
   drawQr(file, pageNumbered(tidied, plan.qr.box.page), plan.qr);
-  const { written, hashShortcutAt } = rewrite(file);
+  const written = rewrite(file);
   return {
     file: written,
     pageNumbers: plan.pages,
-    pageAt: number => readFlatPage(written, number),
-    hashShortcutAt
+    pageAt: number => readFlatPage(written, number)
   };
 }

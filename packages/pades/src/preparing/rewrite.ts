@@ -4,7 +4,6 @@ import { MAX_UNPACKED_BYTES, readCrossReference } from '../reading/cross-referen
 import { findHeader } from '../reading/open';
 import { PdfFile } from '../reading/pdf-file';
 import { Refused } from '../reading/refusal';
-import { SHORTCUT_BYTES, writeShortcut } from '../signing/hash-shortcut';
 import { latin1 } from '../syntax/bytes';
 import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
@@ -17,10 +16,9 @@ const MAX_REWRITTEN_BYTES = LIMITS.pdfBytes + MAX_UNPACKED_BYTES;
 
 /**
  * Writes out everything that the catalog leads to as one revision with one plain table, whatever
- * form the file had. Streams are copied as they are. One more, which nothing refers to, holds the
- * hash shortcut.
+ * form the file had. Streams are copied as they are.
  */
-export function rewrite(file: PdfFile): { written: PdfFile; hashShortcutAt: number } {
+export function rewrite(file: PdfFile): PdfFile {
   const version = latin1(file.bytes.subarray(findHeader(file.bytes)), 5, 6) === '2' ? '2.0' : '1.7';
   const writer = new PdfWriter();
   writer.text(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
@@ -54,15 +52,9 @@ export function rewrite(file: PdfFile): { written: PdfFile; hashShortcutAt: numb
       throw new Refused('file_too_large', 'It grows too much');
     }
   }
-  const last = new PdfRef(objects.length + 1);
-  const hashShortcutAt = writer.stream(
-    last,
-    new PdfStream(new Map(), Buffer.alloc(SHORTCUT_BYTES))
-  );
-  const { bytes } = writer.close('table', trailer, last.id + 1);
-  writeShortcut(bytes, hashShortcutAt);
+  const { bytes } = writer.close('table', trailer, objects.length + 1);
   const tables = readCrossReference(bytes, 0);
-  return { written: new PdfFile(bytes, tables, tables.lastSection), hashShortcutAt };
+  return new PdfFile(bytes, tables, tables.lastSection);
 }
 
 function trailerOf(file: PdfFile) {

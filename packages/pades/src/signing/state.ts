@@ -46,8 +46,6 @@ export interface SignableFile {
   file: PdfFile;
   pageNumbers: number[];
   pageAt: (number: number) => Page;
-  /** Only a file that we wrote has one. */
-  hashShortcutAt?: number;
 }
 
 /** Page 1 is always kept, because hidden signatures are attached to it. */
@@ -75,10 +73,10 @@ export async function rebuildState(wholeFile: Uint8Array, pageNumbers: number[])
 }
 
 export async function readState(signable: SignableFile): Promise<Revision> {
-  const { file, pageNumbers, pageAt, hashShortcutAt } = signable;
+  const { file, pageNumbers, pageAt } = signable;
   const { bytes, lastSection, trailer } = file;
   if (!lastSection) throw new Malformed('Nothing can be appended to a file with wrong tables');
-  const { saved, sha256 } = await startHash(bytes, hashShortcutAt);
+  const { saved, sha256 } = await startHash(bytes);
   return revisionOf(bytes, {
     format: FORMAT,
     size: bytes.length,

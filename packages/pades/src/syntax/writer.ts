@@ -10,7 +10,6 @@ interface Written {
 const STREAM_FIELD_WIDTHS = [1, 4, 2];
 const STREAM_ROW_LENGTH = 7;
 const MAX_PENDING = 8192;
-const STREAM_OPENING = '\nstream\n';
 
 /** Writes a run of objects and the cross-reference section that closes it. */
 export class PdfWriter {
@@ -35,7 +34,7 @@ export class PdfWriter {
     this.text(`${ref.id} ${ref.generation} obj\n${body}`);
     const position = this.length - body.length;
     if (streamData) {
-      this.text(STREAM_OPENING);
+      this.text('\nstream\n');
       this.flush();
       this.parts.push(streamData);
       this.length += streamData.length;
@@ -45,10 +44,8 @@ export class PdfWriter {
     return position;
   }
 
-  /** Gives the position of the stream's data among the bytes written here. */
-  stream(ref: PdfRef, stream: PdfStream): number {
-    const body = serialize(stream);
-    return this.object(ref, body, stream.data) + body.length + STREAM_OPENING.length;
+  stream(ref: PdfRef, stream: PdfStream): void {
+    this.object(ref, serialize(stream), stream.data);
   }
 
   /** `trailer` holds every entry but Size. A section in stream form takes `nextId` for itself. */
