@@ -10,7 +10,8 @@ const SHARED_SOURCES = [
   'package-lock.json',
   'scripts',
   'packages/domain/src',
-  'packages/pades/src'
+  'packages/pades/src',
+  'packages/pages/src'
 ];
 const APP_SOURCES = ['src', 'assets', 'public', 'app.json', 'babel.config.js'];
 

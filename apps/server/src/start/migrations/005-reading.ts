@@ -1,0 +1,3 @@
+import type { Database } from '../../platform/storage/database';
+
+export async function addReading(_db: Database): Promise<void> {}
