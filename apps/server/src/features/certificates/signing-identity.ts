@@ -2,7 +2,7 @@ import type { PdfSigner } from '@esign/pades';
 import { createPrivateKey, sign } from 'node:crypto';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
-import { transact } from '../../platform/storage/transaction';
+import { transact, type Tx } from '../../platform/storage/transaction';
 import { loadAuthority } from './authority';
 import {
   currentCertificate,
@@ -39,6 +39,17 @@ export async function unlock(services: Services, name: string, certificate?: Cer
       return sign('sha256', data, key);
     }
   };
+}
+
+/** Throws unless the key may still sign. Nobody can then destroy it until the transaction ends. */
+export async function holdKey(tx: Tx, { serial }: SigningIdentity): Promise<void> {
+  const certificate = await tx.db
+    .selectFrom('certificates')
+    .selectAll()
+    .where('serial', '=', serial)
+    .$if(tx.dialect === 'postgres', query => query.forShare())
+    .executeTakeFirst();
+  if (stateOf(tx, certificate) !== 'active') throw new ApiError('certificate_required');
 }
 
 /** The platform's own identity, for stamps and QR seals. It renews itself. */

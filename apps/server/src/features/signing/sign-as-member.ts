@@ -5,8 +5,8 @@ import { memberIdentity } from './signer-identity';
 import { loadDocument, visibleTo } from '../documents/load-documents';
 import { toApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
-import { signDocument, signDocuments, type ConfirmedSignatory } from './sign-documents';
-import { memberSignatory } from './signatory';
+import { signDocument, signDocuments } from './sign-documents';
+import { memberSignatory, type ConfirmedSignatory } from './signatory';
 
 async function confirm(
   services: Services,

@@ -2,6 +2,8 @@ import type { Member } from '../../platform/http/caller';
 import { fieldOf, requireOpen, type Document, type Field } from '../documents/document';
 import { visibleTo } from '../documents/load-documents';
 import { ApiError } from '../../platform/http/api-error';
+import type { Services } from '../../platform/services';
+import type { SigningIdentity } from '../certificates/signing-identity';
 
 /** Someone who signs or rejects: a member through the API, or an external signer on the portal. */
 export interface Signatory {
@@ -10,6 +12,14 @@ export interface Signatory {
   actorId: string;
   /** Throws unless they may act on this document. */
   admit(document: Document | undefined): Document;
+}
+
+/** A signatory who has just proved who they are. */
+export interface ConfirmedSignatory extends Signatory {
+  method: 'otp' | 'biometric';
+  covers(documentId: string): boolean;
+  /** Their key and certificate. Throws if they have none that may be used. */
+  identity(services: Services, field: Field): Promise<SigningIdentity>;
 }
 
 export const memberSignatory = (member: Member): Signatory => ({
