@@ -3,7 +3,7 @@ import type { FileKey, FileStore } from '@/types/files';
 
 const drafts = createStore('esign', 'draft-files');
 // Like the session, downloads end with the tab.
-const downloads = new Map<FileKey, Blob>();
+const downloads = new Map<FileKey, { blob: Blob; uri: string }>();
 
 const isDraft = (key: FileKey) => key.startsWith('drafts');
 const asPdf = (bytes: Uint8Array<ArrayBuffer>) => new Blob([bytes], { type: 'application/pdf' });
@@ -11,23 +11,37 @@ const asPdf = (bytes: Uint8Array<ArrayBuffer>) => new Blob([bytes], { type: 'app
 export async function fileBlob(key: FileKey): Promise<Blob> {
   // Drafts are stored as bytes, because Safari's private mode refuses to store a Blob.
   const bytes = isDraft(key) ? await get<Uint8Array<ArrayBuffer>>(key, drafts) : undefined;
-  const blob = bytes ? asPdf(bytes) : downloads.get(key);
+  const blob = bytes ? asPdf(bytes) : downloads.get(key)?.blob;
   if (!blob) throw new Error(`No file is stored as ${key}`);
   return blob;
+}
+
+export async function keepBlob(key: FileKey, blob: Blob) {
+  if (isDraft(key)) await set(key, new Uint8Array(await blob.arrayBuffer()), drafts);
+  else downloads.set(key, { blob, uri: URL.createObjectURL(blob) });
+}
+
+/** Only a download has one. */
+export const fileUri = (key: FileKey) => downloads.get(key)?.uri ?? '';
+
+function discard(key: FileKey) {
+  URL.revokeObjectURL(fileUri(key));
+  downloads.delete(key);
 }
 
 export const files: FileStore = {
   has: async key => (isDraft(key) ? (await keys(drafts)).includes(key) : downloads.has(key)),
 
-  async write(key, bytes) {
-    if (isDraft(key)) await set(key, bytes, drafts);
-    else downloads.set(key, asPdf(bytes));
-  },
+  write: (key, bytes) => keepBlob(key, asPdf(bytes)),
+
+  readText: async key => (await fileBlob(key)).text(),
+
+  list: keyStart => [...downloads.keys()].filter(key => key.startsWith(keyStart)),
 
   async remove(keyStart) {
     const matches = (key: string) => key.startsWith(keyStart);
     if (isDraft(keyStart)) await delMany((await keys<string>(drafts)).filter(matches), drafts);
-    else [...downloads.keys()].filter(matches).forEach(key => downloads.delete(key));
+    else files.list(keyStart).forEach(discard);
   },
 
   uploadPart: fileBlob,
@@ -40,8 +54,10 @@ export const files: FileStore = {
     setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
   },
 
+  clearCaches: () => files.remove('downloads/'),
+
   async clear() {
-    downloads.clear();
+    await files.clearCaches();
     await clear(drafts);
   }
 };

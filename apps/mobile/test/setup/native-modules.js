@@ -19,6 +19,8 @@ const mockNetworkListeners = new Set();
 
 globalThis.phone = {
   keychain: mockKeychain,
+  /** The folders that iCloud's backup has been told to leave out. */
+  notBackedUp: [],
   hasNetwork: true,
   setNetwork(isConnected) {
     this.hasNetwork = isConnected;
@@ -143,6 +145,55 @@ jest.mock('expo-camera', () => {
         }
       }));
       return null;
+    }
+  };
+});
+
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: async path => globalThis.phone.notBackedUp.push(`file://${path}`) }
+}));
+
+// Like the native task, it writes the body whatever the status, and answers nothing once cancelled.
+jest.mock('expo-file-system/legacy', () => ({
+  FileSystemSessionType: { BACKGROUND: 0, FOREGROUND: 1 },
+  createDownloadResumable(url, uri, { headers }, onProgress) {
+    const { File } = require('expo-file-system');
+    const { http } = require('@/api/transport');
+    const cancelling = new AbortController();
+    const request = {
+      headers,
+      responseType: 'arraybuffer',
+      signal: cancelling.signal,
+      onDownloadProgress: ({ progress }) =>
+        onProgress({ totalBytesWritten: progress, totalBytesExpectedToWrite: 1 })
+    };
+    return {
+      cancelAsync: async () => cancelling.abort(),
+      downloadAsync: () =>
+        http.get(url, request).then(
+          ({ status, data, headers }) => {
+            new File(uri).write('byteLength' in data ? new Uint8Array(data) : JSON.stringify(data));
+            return { status, headers: headers.toJSON(), uri };
+          },
+          error => (cancelling.signal.aborted ? null : Promise.reject(error))
+        )
+    };
+  }
+}));
+
+// It decodes a file that starts as a WebP, PNG or JPEG does.
+jest.mock('expo-image', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  const { File } = require('expo-file-system');
+  return {
+    Image(props) {
+      const decode = useEffectEvent(uri => {
+        const file = new File(uri);
+        const start = file.exists ? String.fromCharCode(...file.bytesSync().slice(0, 4)) : '';
+        (/^(RIFF|.PNG|\xff\xd8)/.test(start) ? props.onLoad : props.onError)?.();
+      });
+      useEffect(() => decode(props.source.uri), [props.source.uri]);
+      return createElement('NativePicture', props);
     }
   };
 });
