@@ -2,7 +2,7 @@ import { forgetExpiredCredentials } from '../features/accounts/forget-expired-cr
 import { destroyExpiredKeys } from '../features/certificates/revocation';
 import { expireDocumentsJob } from '../features/documents/expire-documents';
 import { mailNoticesJob } from '../features/documents/notices/notices';
-import { sendMailJob, sendUrgentMailJob } from '../platform/mail/send-mail-job';
+import { sendMailJobs } from '../platform/mail/send-mail-job';
 import { askRegistry } from '../features/signers/ask-registry';
 import { affixStampsJob } from '../features/stamps/affix-stamps';
 import { removeFileJob } from '../platform/storage/new-file';
@@ -11,8 +11,7 @@ import type { Job } from '../platform/jobs/job';
 
 export const jobList: Job[] = [
   // Accounts, mail and files
-  sendMailJob,
-  sendUrgentMailJob,
+  ...Object.values(sendMailJobs),
   forgetExpiredCredentials,
   removeFileJob,
   sweepFiles,

@@ -18,7 +18,7 @@ import { migrations } from './migrations';
 /** The real services. Whatever is heavy loads on its first use, not here. */
 export async function openServices(settings: Settings): Promise<Services> {
   const { db, dialect, files } = await openData(settings, migrations);
-  const { smtpUrl, mailFrom, dataDir } = settings;
+  const { smtpUrl, dataDir } = settings;
   return {
     settings,
     db,
@@ -34,8 +34,8 @@ export async function openServices(settings: Settings): Promise<Services> {
     photoChecker: createWorkerPhotoChecker(new URL('./faces.worker.js', import.meta.url)),
     registry: settings.registry && createHttpRegistry(settings.registry),
     mailer: smtpUrl
-      ? await createSmtpMailer(smtpUrl, mailFrom)
-      : createOutboxMailer(dataPaths(dataDir).outbox, mailFrom)
+      ? await createSmtpMailer(smtpUrl, settings)
+      : createOutboxMailer(dataPaths(dataDir).outbox, settings)
   };
 }
 

@@ -7,7 +7,7 @@ import {
   scheduleRecurringJobs,
   startJobRunner
 } from '../../src/platform/jobs/job-runner';
-import { LEASE } from '../../src/platform/jobs/run-next-job';
+import { LEASE } from '../../src/platform/jobs/run-job';
 import type { Mail } from '../../src/platform/mail/mailer';
 import { queueMail, type MailRequest } from '../../src/platform/mail/queue-mail';
 import { transact } from '../../src/platform/storage/transaction';
@@ -123,19 +123,22 @@ describe('mail', () => {
   it('lets a code pass a batch that is stuck, and stops only after the mail in hand', async () => {
     const stuck = gate();
     const sent: string[] = [];
+    let begun = 0;
     async function send({ to }: Mail) {
+      begun++;
       if (to !== 'code@a.test') await stuck.passed;
       sent.push(to);
     }
     const server = await startServer({ services: { mailer: { send } } });
     const stop = startJobRunner(server.services, jobList);
     await atOnce(20, n => queue(server, { to: `${n}@a.test` }));
-    await queue(server, { to: 'code@a.test', urgent: true });
+    await vi.waitFor(() => expect(begun).toBe(7), 10 * SECOND);
+    await queue(server, { to: 'code@a.test', priority: 'urgent' });
     await vi.waitFor(() => expect(sent).toEqual(['code@a.test']), 10 * SECOND);
 
     const stopped = stop();
     stuck.open();
     await stopped;
-    expect(sent).toHaveLength(2);
+    expect(sent).toHaveLength(server.services.settings.smtpConnections);
   });
 });

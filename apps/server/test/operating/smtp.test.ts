@@ -3,6 +3,7 @@ import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MINUTE, SECOND } from '../../src/platform/clock';
 import { createSmtpMailer } from '../../src/platform/mail/smtp-mailer';
+import { readSettings } from '../../src/platform/settings/settings';
 import {
   linkIn,
   parseMail,
@@ -21,6 +22,7 @@ async function startSmtp(tls?: { cert: string; key: string | Buffer }) {
     Object.assign(new Error(text), { responseCode });
   const server = new SMTPServer({
     ...(tls ?? { allowInsecureAuth: true, disabledCommands: ['STARTTLS'] }),
+    closeTimeout: 1,
     onConnect: (_, done) => done(state.down ? refusal(421, 'Down for repairs') : undefined),
     onAuth: ({ username, password }, _, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(refusal(535, 'Wrong password')),
@@ -44,7 +46,10 @@ async function startSmtp(tls?: { cert: string; key: string | Buffer }) {
 
 async function startWithSmtp(query = '') {
   const { url, received, state } = await startSmtp();
-  const mailer = await createSmtpMailer(url + query, 'eSign <sign@a.test>');
+  const mailer = await createSmtpMailer(
+    url + query,
+    readSettings({ ESIGN_PUBLIC_URL: 'https://sign.a.test' }, 'live')
+  );
   const { server: app, company, admin } = await startWithCompany({ services: { mailer } });
   const invite = (email: string) =>
     admin.post(`/companies/${company.id}/members`, { email, role: 'viewer' });

@@ -21,6 +21,9 @@ export interface Job<Payload = unknown> extends JobKind<Payload> {
   run(services: Services, payload: Payload, attempt: number): Promise<void>;
 }
 
+/** A failure by which the other side asks for less. The job's whole crew then eases off. */
+export class SlowDown extends Error {}
+
 /** One second, doubling up to `longest`, without end. */
 export const backOff = (longest: number) => (failures: number) =>
   Math.min(SECOND * 2 ** (failures - 1), longest);
@@ -30,7 +33,7 @@ export async function enqueue<Payload>(
   tx: Tx,
   job: JobKind<Payload>,
   payload: NoInfer<Payload>,
-  { id = newId(), delay = 0 } = {}
+  { id = newId(), delay = 0, target }: { id?: string; delay?: number; target?: string } = {}
 ): Promise<void> {
   await tx.db
     .insertInto('jobs')
@@ -38,6 +41,7 @@ export async function enqueue<Payload>(
       id,
       name: job.name,
       lane: job.lane,
+      target,
       payload: JSON.stringify(payload ?? null),
       runAt: instant(tx.clock, delay)
     })

@@ -11,6 +11,8 @@ export interface JobTables {
     runAt: string;
     /** Runs that ended in an error. One that was cut short by a crash is not counted. */
     attempts: Generated<number>;
+    /** Who outside it waits on, such as a mail's recipient. One that hangs holds up only its own. */
+    target: string | null;
     lease: string | null;
     lastError: string | null;
   };

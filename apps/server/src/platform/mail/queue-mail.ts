@@ -1,9 +1,9 @@
 import type { Language } from '@esign/domain';
 import { DAY, instant } from '../clock';
-import { enqueue } from '../jobs/job';
+import { enqueue, type Job } from '../jobs/job';
 import { newId } from '../storage/new-id';
 import type { Tx } from '../storage/transaction';
-import { sendMailJob, sendUrgentMailJob } from './send-mail-job';
+import { sendMailJobs } from './send-mail-job';
 
 /** A recipient's language is often unknown, so each message carries both. */
 export type MailText = Record<Language, { subject: string; paragraphs: string[] }>;
@@ -15,6 +15,8 @@ export interface MailRequest {
   text: MailText;
   /** Someone is waiting for it at the screen. */
   urgent?: boolean;
+  /** `urgent` when someone waits at a screen. `news` asks nothing of them, so it goes last. */
+  priority?: keyof typeof sendMailJobs;
   /** When to stop trying. By default, after thirty days. */
   worthlessAt?: string;
 }
@@ -30,21 +32,35 @@ function compose({ id, en }: MailText) {
   };
 }
 
-/** Queues a plain-text mail in the transaction of its cause. False if it was queued before. */
-export async function queueMail(tx: Tx, request: MailRequest): Promise<boolean> {
+/** Queues a plain-text mail in the transaction of its cause. Gives its id, unless it was queued before. */
+export async function queueMail(tx: Tx, request: MailRequest): Promise<string | undefined> {
   const id = newId();
+  const recipient = request.to.toLowerCase();
   const queued = await tx.db
     .insertInto('mails')
     .values({
       id,
       event: request.event ?? id,
-      recipient: request.to.toLowerCase(),
+      recipient,
       sealedContent: tx.vault.seal(`mail:${id}`, JSON.stringify(compose(request.text))),
       worthlessAt: request.worthlessAt ?? instant(tx.clock, 30 * DAY)
     })
     .onConflict(conflict => conflict.columns(['event', 'recipient']).doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (queued) await enqueue(tx, request.urgent ? sendUrgentMailJob : sendMailJob, id);
-  return queued !== undefined;
+  const job: Job<string> =
+    sendMailJobs[request.priority ?? (request.urgent ? 'urgent' : 'ordinary')];
+  if (queued) await enqueue(tx, job, id, { target: recipient });
+  return queued?.id;
+}
+
+/** Drops a mail that is no longer true. False if it has gone already. */
+export async function withdrawMail({ db }: Tx, id: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('mails')
+    .set({ sealedContent: null, failedAt: null })
+    .where('id', '=', id)
+    .where('sealedContent', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }

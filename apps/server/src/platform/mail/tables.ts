@@ -8,5 +8,9 @@ export interface MailTables {
     sealedContent: Buffer | null;
     worthlessAt: string;
     sentAt: string | null;
+    /** When its first try failed. */
+    failingSince: string | null;
+    /** Set while it is a problem: its address was refused, or it has failed for an hour. */
+    failedAt: string | null;
   };
 }

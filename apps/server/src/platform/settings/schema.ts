@@ -74,6 +74,13 @@ export const environmentSchema = z.object({
       'The mail server: smtp://user:password@host:587 or smtps://user:password@host:465, with ' +
         'the password percent-encoded. Without it, mail is written to outbox/*.eml in the data folder.'
     ),
+  ESIGN_SMTP_CONNECTIONS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(50)
+    .optional()
+    .describe('How many connections each process may open to the mail server: 1 to 50. Default 8.'),
   ESIGN_MAIL_FROM: z
     .string()
     .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/)

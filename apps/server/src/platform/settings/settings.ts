@@ -30,10 +30,11 @@ export function localUrl(host: string, port: number, secure: boolean): string {
   return `${secure ? 'https' : 'http'}://${name}:${port}`;
 }
 
-function defaultSender(publicUrl: string): string {
+/** Mail servers want a name, and some refuse an address in its place. */
+function hostNameOf(publicUrl: string): string {
   const { hostname } = new URL(publicUrl);
-  const named = !isIP(hostname) && !isLoopback(hostname);
-  return `eSign Business <no-reply@${named ? hostname : 'esign.localhost'}>`;
+  const named = !isIP(hostname) && !hostname.startsWith('[') && !isLoopback(hostname);
+  return named ? hostname : 'esign.localhost';
 }
 
 export function readSettings(environment: Environment, mode: Mode) {
@@ -49,6 +50,7 @@ export function readSettings(environment: Environment, mode: Mode) {
   }
   const tls = certFile && keyFile ? { certFile, keyFile } : undefined;
   const publicUrl = given.ESIGN_PUBLIC_URL ?? localUrl(host, port, tls !== undefined);
+  const mailHost = hostNameOf(publicUrl);
 
   return {
     mode,
@@ -62,7 +64,9 @@ export function readSettings(environment: Environment, mode: Mode) {
     databaseUrl: given.ESIGN_DATABASE_URL,
     masterKeyFile: given.ESIGN_MASTER_KEY_FILE && resolve(given.ESIGN_MASTER_KEY_FILE),
     smtpUrl: given.ESIGN_SMTP_URL,
-    mailFrom: given.ESIGN_MAIL_FROM ?? defaultSender(publicUrl),
+    smtpConnections: given.ESIGN_SMTP_CONNECTIONS ?? 8,
+    mailHost,
+    mailFrom: given.ESIGN_MAIL_FROM ?? `eSign Business <no-reply@${mailHost}>`,
     registry: given.ESIGN_REGISTRY_URL
       ? { url: given.ESIGN_REGISTRY_URL, token: given.ESIGN_REGISTRY_TOKEN }
       : undefined,
