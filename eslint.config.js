@@ -24,6 +24,11 @@ const TRANSPORT = {
   regex: '^(hono|@hono/|kysely|axios|react)',
   message: 'A package knows no HTTP, database or screen.'
 };
+const NATIVE = {
+  regex: '^(@react-native-async-storage|expo-(crypto|blur|glass-effect|file-system|secure-store))',
+  message: 'A native module belongs behind a file in `device`.'
+};
+const PDFIUM = { regex: '^@embedpdf/', message: 'Only `packages/pages` uses PDFium.' };
 const BY_PATH = {
   regex: '\\.\\./(packages|domain|pades)/',
   message: 'Import a package by its name.'
@@ -74,8 +79,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-explicit-any': 'off' }
   },
   forbidImports('packages/domain/src/**', [SERVER, APP, PADES, NODE, TRANSPORT]),
-  forbidImports('packages/pades/src/**', [SERVER, APP, TRANSPORT]),
-  forbidImports('apps/server/src/**', [APP, TEST_SUPPORT]),
-  forbidImports('apps/mobile/src/**', [SERVER, NODE, PADES_ON_SERVER]),
+  forbidImports('packages/pades/src/**', [SERVER, APP, TRANSPORT, PDFIUM]),
+  forbidImports('packages/pages/src/**', [SERVER, APP, TRANSPORT]),
+  forbidImports('apps/server/src/**', [APP, TEST_SUPPORT, PDFIUM]),
+  forbidImports('apps/mobile/src/**', [SERVER, NODE, PADES_ON_SERVER, NATIVE]),
+  forbidImports('apps/mobile/src/device/**', [SERVER, NODE, PADES_ON_SERVER]),
   prettier
 );

@@ -37,7 +37,7 @@ interface Endpoint {
 }
 
 export function createApp(services: Services, { pages = [], webApp }: Extras = {}): Hono<AppEnv> {
-  const app = new Hono<AppEnv>();
+  const app = new Hono<AppEnv>({ strict: false });
   const limited = createRateLimiter(services.clock);
 
   function mount(endpoint: Endpoint, serve: (c: AppContext) => Promise<Response>) {
@@ -103,6 +103,6 @@ function answerFailure(err: unknown, c: AppContext): Response | Promise<Response
 
   const language = languageOf(c);
   return c.req.path.startsWith('/api/')
-    ? c.json(error.describe(language), error.status)
-    : c.html(layout(errorView(error, language), language), error.status);
+    ? c.json(error.describe(language), error.status, error.headers)
+    : c.html(layout(errorView(error, language), language), error.status, error.headers);
 }

@@ -42,6 +42,7 @@ export function createClient(
       headers: standing,
       get: call('GET'),
       post: call('POST'),
+      put: call('PUT'),
       patch: call('PATCH'),
       delete: call('DELETE')
     };

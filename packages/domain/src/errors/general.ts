@@ -60,6 +60,18 @@ export const generalErrors = {
     en: 'The server is not ready. Try again in a moment.',
     id: 'Server belum siap. Coba lagi sebentar lagi.'
   },
+  server_busy: {
+    status: 503,
+    retryable: true,
+    en: 'The server is busy. Try again in a moment.',
+    id: 'Server sedang sibuk. Coba lagi sebentar lagi.'
+  },
+  stored_file_damaged: {
+    status: 500,
+    retryable: true,
+    en: 'The server’s copy of this file is damaged or missing. Ask your administrator to restore it from a backup.',
+    id: 'Salinan berkas ini di server rusak atau hilang. Minta administrator Anda memulihkannya dari cadangan.'
+  },
   storage_full: {
     status: 507,
     retryable: true,

@@ -4,32 +4,9 @@ import { Readable } from 'node:stream';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import type { Document } from './document';
+import { streamPdf } from './stored-pdf';
 
-/** The file at the document's revision: the prepared upload, then what each signature appended. */
-export async function streamPdf({ db, files }: Services, { id, revision }: Document) {
-  const { fileKey } = await db
-    .selectFrom('documentFiles')
-    .select('fileKey')
-    .where('documentId', '=', id)
-    .executeTakeFirstOrThrow();
-  const revisions = await db
-    .selectFrom('revisions')
-    .select(['bytes', 'size'])
-    .where('documentId', '=', id)
-    .where('revision', '<=', revision)
-    .orderBy('revision')
-    .execute();
-
-  const prepared = await files.stream(fileKey);
-  async function* parts() {
-    yield* prepared;
-    yield Buffer.concat(revisions.map(({ bytes }) => bytes));
-  }
-  const stream = Readable.from(parts(), { objectMode: false });
-  // A download dropped before its first byte never starts the generator, which would close the file.
-  stream.once('close', () => prepared.destroy());
-  return { stream, size: revisions.at(-1)?.size ?? 0 };
-}
+export { streamPdf };
 
 async function pdfResponse(services: Services, document: Document, type: string, suffix?: string) {
   const { stream, size } = await streamPdf(services, document);

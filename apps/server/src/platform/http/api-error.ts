@@ -8,7 +8,7 @@ import {
   type Language
 } from '@esign/domain';
 import type { z } from 'zod';
-import { isOutOfSpace } from '../storage/error-code';
+import { isDatabaseOutage, isOutOfSpace } from '../storage/error-code';
 
 /** A refusal. Its details fill in the message, and are sent beside it. */
 export class ApiError extends Error {
@@ -21,6 +21,11 @@ export class ApiError extends Error {
 
   get status() {
     return ERRORS[this.code].status;
+  }
+
+  /** A 503 says how many seconds to wait. */
+  get headers(): Record<string, string> {
+    return this.status === 503 ? { 'Retry-After': '2' } : {};
   }
 
   describe(language: Language): ErrorBody {
@@ -69,5 +74,6 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unkn
 /** What the caller is told about any failure. A fault's own message stays in the log. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseOutage(error)) return new ApiError('not_ready');
   return new ApiError(isOutOfSpace(error) ? 'storage_full' : 'internal_error');
 }

@@ -1,7 +1,7 @@
 import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { MINUTE, SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
@@ -18,10 +18,12 @@ const OPTIONS = {
   requestTimeout: 30 * MINUTE
 };
 const IDLE_LIMIT = 2 * MINUTE;
+/** What an upload or download has left once the server is stopping. Its client can repeat it. */
+const TRANSFER_GRACE = 3 * SECOND;
 
 const notReady: Fetch = () => {
   const error = new ApiError('not_ready');
-  return Response.json(error.describe('en'), { status: error.status });
+  return Response.json(error.describe('en'), { status: error.status, headers: error.headers });
 };
 
 async function createTlsServer(tls: NonNullable<Settings['tls']>): Promise<Server> {
@@ -49,7 +51,7 @@ export async function listen({ host, port, tls }: Settings) {
   const server = tls ? await createTlsServer(tls) : createServer(OPTIONS);
   let fetch = notReady;
   let draining = false;
-  const inFlight = new Set<Promise<unknown>>();
+  const inFlight = new Map<ServerResponse, Promise<unknown>>();
 
   const respond = getRequestListener((request, env) => fetch(request, env));
   server.setTimeout(IDLE_LIMIT).on('request', (request, response) => {
@@ -57,8 +59,8 @@ export async function listen({ host, port, tls }: Settings) {
     // Both count: a batch goes on after its caller has left, and a download after its handler.
     const closed = new Promise(done => response.once('close', done));
     const served = Promise.allSettled([respond(request, response), closed]);
-    inFlight.add(served);
-    void served.then(() => inFlight.delete(served));
+    inFlight.set(response, served);
+    void served.then(() => inFlight.delete(response));
   });
 
   await once(server.listen(port, host), 'listening').catch((error: unknown) => {
@@ -77,7 +79,13 @@ export async function listen({ host, port, tls }: Settings) {
     async drain() {
       draining = true;
       server.close();
-      while (inFlight.size > 0) await Promise.all(inFlight);
+      const cutting = setInterval(() => {
+        for (const response of inFlight.keys()) {
+          if (response.headersSent || !response.req.complete) response.destroy();
+        }
+      }, TRANSFER_GRACE);
+      while (inFlight.size > 0) await Promise.all(inFlight.values());
+      clearInterval(cutting);
       server.closeAllConnections();
     }
   };

@@ -15,6 +15,8 @@ export interface UploadRule<FileName extends string = string> {
   /** The part that holds the rest of the input as JSON. */
   json?: string;
   tooLarge?: ErrorCode;
+  /** The files may be left out. */
+  optional?: boolean;
 }
 
 export interface UploadedFile {

@@ -24,7 +24,7 @@ export interface Route<
   Result = unknown,
   FileName extends string = string
 > {
-  method: 'get' | 'post' | 'patch' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: Path;
   summary: string;
   access: Rule;

@@ -66,7 +66,8 @@ async function authorize(
 function parseUpload(route: Route, rule: UploadRule, { fields, files }: Upload): unknown {
   const parsed = route.body?.safeParse(rule.json ? parseJsonPart(fields[rule.json]) : fields);
   const problems = problemsOf(parsed?.error, rule.json);
-  for (const name of Object.keys(rule.files)) if (!files[name]) problems[name] = 'required';
+  for (const name of Object.keys(rule.files))
+    if (!files[name] && !rule.optional) problems[name] = 'required';
   if (Object.keys(problems).length > 0) throw new InvalidInput(problems);
   return parsed?.data;
 }

@@ -3,6 +3,7 @@ import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'nod
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { HOUR } from '../clock';
+import { ignoreMissing } from './error-code';
 
 /** Bytes, or a file at one of the store's temporary paths, which is moved and not copied. */
 export type FileContent = Uint8Array | { tempPath: string };
@@ -13,6 +14,8 @@ export interface FileStore {
   put(key: string, content: FileContent): Promise<void>;
   read(key: string): Promise<Buffer>;
   stream(key: string): Promise<Readable>;
+  /** Undefined for a file that is missing. */
+  size(key: string): Promise<number | undefined>;
   remove(key: string): Promise<void>;
   /** A fresh name for work in progress, on the store's own disk. */
   tempPath(): string;
@@ -59,6 +62,7 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
     read: key => readFile(pathOf(key)),
     // Opened first, so that a missing file is an error before any answer has begun.
     stream: async key => (await open(pathOf(key))).createReadStream({ highWaterMark: 256 * 1024 }),
+    size: key => stat(pathOf(key)).then(found => found.size, ignoreMissing),
     remove: key => rm(pathOf(key), { force: true }),
     async sweep() {
       for (const name of await readdir(tempFolder)) {

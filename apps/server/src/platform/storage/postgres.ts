@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
+import { DatabaseUnreachable, systemErrorCode } from './error-code';
 
 export function openPostgres(connectionString: string): Database {
   // Counts and sums come back as numbers, as they do from SQLite.
@@ -12,5 +13,10 @@ export function openPostgres(connectionString: string): Database {
   // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  const connect = () =>
+    pool.connect().catch((cause: Error) => {
+      throw new DatabaseUnreachable(cause.message || systemErrorCode(cause), { cause });
+    });
+  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
 }

@@ -1,21 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect } from 'kysely';
 import type { Database } from './database';
 
 const MAX_KEPT_STATEMENTS = 500;
-
-/** SQLite can roll a migration back, though Kysely's adapter does not ask it to. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-class TransactionalDialect extends SqliteDialect {
-  override createAdapter() {
-    return new TransactionalAdapter();
-  }
-}
 
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file, { timeout: 15_000 });
@@ -42,5 +29,5 @@ export function openSqlite(file: string): Database {
   }
 
   const database = { prepare, close: () => sqlite.close() };
-  return new Kysely({ dialect: new TransactionalDialect({ database }) });
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
 }

@@ -36,7 +36,7 @@ export async function transact<T>(services: Services, work: (tx: Tx) => Promise<
  * Makes every other transaction that locks `name` wait until this one ends. Take it before reading
  * what you will change. A SQLite transaction already excludes all others.
  */
-export async function lock(tx: Tx, name: string): Promise<void> {
+export async function lock(tx: Pick<Tx, 'db' | 'dialect'>, name: string): Promise<void> {
   if (tx.dialect === 'postgres') {
     await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
   }

@@ -10,7 +10,7 @@ import { addAfterSend } from './008-after-send';
 import { addSending } from './009-sending';
 import { addToAccounts } from './010-accounts';
 
-/** Applied in the order of their names. A released migration is never edited: add the next one. */
+/** Applied in this order. A released migration is never edited: add the next one. */
 export const migrations: Migrations = {
   '001-foundation': createFoundation,
   '002-signers': createSigners,
