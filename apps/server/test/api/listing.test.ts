@@ -1,4 +1,4 @@
-import { foldForSearch } from '@esign/domain';
+import { matchesSearch } from '@esign/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { startOffice, startServer, type Api } from '../support';
@@ -41,7 +41,7 @@ it('finds any part of a title, whatever its case and accents, with % and _ as pl
     .map(([title, start, length]) => [...title].slice(start, start + length).join(''));
   await fc.assert(
     fc.asyncProperty(fc.oneof(part, fc.string({ maxLength: 2 })), async q => {
-      const matching = all.filter(title => foldForSearch(title).includes(foldForSearch(q)));
+      const matching = all.filter(title => matchesSearch(`${title} José Dvořák`, q));
       expect(await titles(a, { q })).toEqual(matching.reverse());
     }),
     { seed: 7, numRuns: 120 }
@@ -72,7 +72,7 @@ it('moves a member’s documents between to sign and waiting with their role', a
 
   for (const [role, toSign, waiting] of [
     ['signer', ['Mine'], ['Later']],
-    ['sender', ['Mine'], ['Not mine', 'Later']],
+    ['sender', ['Mine'], ['Later']],
     ['viewer', [], ['Not mine', 'Later', 'Mine']]
   ] as const) {
     await admin.patch(`${members}/${id}`, { role });

@@ -57,6 +57,28 @@ export const documentErrors = {
     en: 'This link has expired. Ask the sender for a copy of the document.',
     id: 'Tautan ini sudah kedaluwarsa. Mintalah salinan dokumen kepada pengirim.'
   },
+  reminded_recently: {
+    status: 429,
+    retryable: true,
+    en: 'A reminder went out less than an hour ago. Try again in {minutes} min.',
+    id: 'Pengingat sudah dikirim kurang dari satu jam lalu. Coba lagi dalam {minutes} menit.'
+  },
+  copy_resent_recently: {
+    status: 429,
+    retryable: true,
+    en: 'This copy was sent again less than an hour ago. Try again in {minutes} min.',
+    id: 'Salinan ini sudah dikirim ulang kurang dari satu jam lalu. Coba lagi dalam {minutes} menit.'
+  },
+  nobody_to_remind: {
+    status: 409,
+    en: 'Nobody can sign this document right now, so a reminder would not help.',
+    id: 'Saat ini tidak ada yang dapat menandatangani dokumen ini, jadi pengingat tidak akan membantu.'
+  },
+  signer_has_signed: {
+    status: 409,
+    en: 'This person has already signed, so they cannot be replaced.',
+    id: 'Orang ini sudah menandatangani, jadi tidak dapat diganti.'
+  },
   not_a_signer: {
     status: 403,
     en: 'You are not a signer of this document.',

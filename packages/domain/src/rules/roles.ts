@@ -8,6 +8,12 @@ const HOLDERS = {
   sendDocuments: ['admin', 'sender'],
   registerSigners: ['admin', 'sender'],
   sign: ['admin', 'sender', 'signer'],
+  seeAllSigners: ['admin', 'sender', 'viewer'],
+  /** Besides those that they sent or sign, which everyone sees. */
+  seeOthersDocuments: ['admin', 'viewer'],
+  seeOthersConfidential: ['admin'],
+  /** For a sender who has left or can no longer send. */
+  standIn: ['admin'],
   seeAllDocuments: ['admin', 'sender', 'viewer']
 } satisfies Record<string, Role[]>;
 

@@ -17,7 +17,23 @@ export function ungroupDigits(typed: string): string {
     .replace(/[ .\p{Pd}\u2212]/gu, '');
 }
 
-/** The form in which text is searched: letter case and accents make no difference. */
+/** The form in which text is searched: case, accents and the kind of dash make no difference. */
 export function foldForSearch(text: string): string {
-  return tidyLine(text).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/đ/g, 'd');
+  return tidyLine(text)
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .toLowerCase()
+    .replace(/đ/g, 'd');
+}
+
+/** What a search asks for: each of these, in any order. A dash between words is not one. */
+export function searchWords(query: string): string[] {
+  const words = [...new Set(foldForSearch(query).match(/\S+/g))];
+  return words.length > 1 ? words.filter(word => word !== '-') : words;
+}
+
+export function matchesSearch(text: string, query: string): boolean {
+  const folded = foldForSearch(text);
+  return searchWords(query).every(word => folded.includes(word));
 }

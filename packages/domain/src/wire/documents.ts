@@ -1,12 +1,22 @@
 import { z } from 'zod';
 import { DOCUMENT_STATUSES, FIELD_STATES, SIGNING_ORDERS, STAMP_STATES } from '../rules/turn';
 import { instant } from './common';
-import { documentIdsInput, reasonInput, tokenInput } from './inputs';
+import { documentIdsInput, emailInput, idInput, reasonInput, tokenInput } from './inputs';
 import { boxSchema, spotSchema } from './new-document';
 
 /** `to_sign`: it is the caller's turn. `waiting`: open, and not the caller's turn. */
 export const DOCUMENT_FILTERS = [...DOCUMENT_STATUSES, 'to_sign', 'waiting'] as const;
 export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
+
+/** Why a signer or a copy recipient is held up. */
+export const PROBLEMS = [
+  'left',
+  'role_cannot_sign',
+  'identity_pending',
+  'identity_rejected',
+  'mail_failed'
+] as const;
+export type Problem = (typeof PROBLEMS)[number];
 
 /** An item of GET /documents?status=&q=&cursor=&limit=, newest first */
 export const documentSummarySchema = z.object({
@@ -15,12 +25,22 @@ export const documentSummarySchema = z.object({
   status: z.enum(DOCUMENT_STATUSES),
   expiresAt: instant,
   createdAt: instant,
+  completedAt: instant.nullable(),
+  /** From the sender, for the signers. */
+  note: z.string().nullable(),
+  /** Viewers see it only if they sent it or sign it. */
+  confidential: z.boolean(),
   senderName: z.string(),
   pageCount: z.int(),
   /** The name of the first signer whose turn it is. */
   nextSigner: z.string().nullable(),
   /** It is the caller's turn and their role signs. They may still need a certificate. */
-  canSign: z.boolean()
+  canSign: z.boolean(),
+  signedByMe: z.boolean(),
+  /** The timeline has the caller's view of it. */
+  opened: z.boolean(),
+  /** The first person with a problem: a signer by name, or a copy recipient by address. */
+  heldUp: z.object({ name: z.string(), problem: z.enum(PROBLEMS) }).nullable()
 });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
 
@@ -40,7 +60,12 @@ export const EVENT_TYPES = [
   'rejected',
   'stamped',
   'expired',
-  'cancelled'
+  'cancelled',
+  'reminded',
+  'extended',
+  'replaced',
+  'copy_corrected',
+  'copy_resent'
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
@@ -52,6 +77,9 @@ const signatureSchema = z.object({
   state: z.enum(FIELD_STATES),
   signedAt: instant.nullable(),
   box: boxSchema.nullable(),
+  moreBoxes: z.array(boxSchema),
+  initials: z.array(boxSchema),
+  problem: z.enum(PROBLEMS).nullable(),
   isMine: z.boolean(),
   isExternal: z.boolean()
 });
@@ -67,7 +95,20 @@ const eventSchema = z.object({
   type: z.enum(EVENT_TYPES),
   actorId: z.string().nullable(),
   actorName: z.string().nullable(),
-  at: instant
+  at: instant,
+  /** With `signed`: how it was confirmed, and whether with others. Null where that is unknown. */
+  method: z.enum(['otp', 'biometric']).nullable(),
+  inBatch: z.boolean().nullable(),
+  /** What changed: a deadline, a signer's name or a copy's address. */
+  from: z.string().nullable(),
+  to: z.string().nullable()
+});
+export type DocumentEvent = z.infer<typeof eventSchema>;
+
+const copyRecipientSchema = z.object({
+  email: z.string(),
+  notifiedAt: instant.nullable(),
+  problem: z.enum(PROBLEMS).nullable()
 });
 
 /** GET /documents/:id, and the answer to each action on a document */
@@ -78,15 +119,35 @@ export const documentDetailSchema = documentSummarySchema.extend({
   /** Grows with each signature and stamp, so it names the file as it stands. */
   revision: z.int(),
   rejectReason: z.string().nullable(),
+  qr: spotSchema.nullable(),
+  sentByMe: z.boolean(),
+  /** The caller is its sender, or an admin who stands in for a sender who can no longer send. */
+  canManage: z.boolean(),
   canCancel: z.boolean(),
   /** The automatic retries are spent, and the caller may POST /documents/:id/stamps/retry. */
   canRetryStamps: z.boolean(),
   signatures: z.array(signatureSchema),
   stamps: z.array(stampSchema),
-  copyRecipients: z.array(z.object({ email: z.string(), notifiedAt: instant.nullable() })),
+  copyRecipients: z.array(copyRecipientSchema),
   events: z.array(eventSchema)
 });
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;
+
+/** PATCH /documents/:id */
+export const extendRequest = z.object({ expiresAt: instant });
+
+/** POST /documents/:id/signers/:signerId/replace */
+export const replaceSignerRequest = z.object({ signerId: idInput });
+
+/** POST /documents/:id/copies/resend */
+export const resendCopyRequest = z.object({ email: emailInput });
+
+/** POST /documents/:id/copies/correct */
+export const correctCopyRequest = resendCopyRequest.extend({ newEmail: emailInput });
+
+/** GET /companies/:id/members/:memberId/documents: counts of open documents */
+export const memberDocumentsSchema = z.object({ waitingOn: z.int(), sent: z.int() });
+export type MemberDocuments = z.infer<typeof memberDocumentsSchema>;
 
 /** POST /documents/:id/sign */
 export const signRequest = z.object({ proof: tokenInput });

@@ -69,8 +69,16 @@ export const detail = {
     rejected: (name: string) => `Rejected by ${name}`,
     stamped: () => 'Stamp affixed',
     expired: () => 'Expired before it was completed',
-    cancelled: (name: string) => `Cancelled by ${name}`
+    cancelled: (name: string) => `Cancelled by ${name}`,
+    reminded: (name: string) => `Reminder sent by ${name}`,
+    extended: (name: string) => `Extended by ${name}`,
+    replaced: (name: string) => `Signer replaced by ${name}`,
+    copy_corrected: (name: string) => `Copy address corrected by ${name}`,
+    copy_resent: (name: string) => `Copy sent again by ${name}`
   },
+  fromTo: (from: string, to: string) => `From ${from} to ${to}`,
+  methods: { otp: 'Emailed code', biometric: 'Biometrics' },
+  inBatch: 'In a batch',
 
   sign: 'Sign',
   download: 'Download signed copy',

@@ -24,6 +24,7 @@ export const documents = {
   expires: (day: string) => `Expires ${day}`,
   expiresSoon: (relative: string) => `Expires ${relative}`,
   endedOn: (day: string) => `Was due ${day}`,
+  completedOn: (day: string) => `Completed ${day}`,
   sentOn: (day: string) => `Sent ${day}`,
 
   noneTitle: 'No documents yet',

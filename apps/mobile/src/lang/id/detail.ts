@@ -72,8 +72,16 @@ export const detail: typeof english = {
     rejected: name => `Ditolak oleh ${name}`,
     stamped: () => 'Meterai dibubuhkan',
     expired: () => 'Kedaluwarsa sebelum selesai',
-    cancelled: name => `Dibatalkan oleh ${name}`
+    cancelled: name => `Dibatalkan oleh ${name}`,
+    reminded: name => `Pengingat dikirim oleh ${name}`,
+    extended: name => `Diperpanjang oleh ${name}`,
+    replaced: name => `Penanda tangan diganti oleh ${name}`,
+    copy_corrected: name => `Alamat salinan diperbaiki oleh ${name}`,
+    copy_resent: name => `Salinan dikirim ulang oleh ${name}`
   },
+  fromTo: (from, to) => `Dari ${from} menjadi ${to}`,
+  methods: { otp: 'Kode email', biometric: 'Biometrik' },
+  inBatch: 'Secara massal',
 
   sign: 'Tanda tangani',
   download: 'Unduh salinan final',

@@ -25,6 +25,7 @@ export const documents: typeof english = {
   expires: day => `Batas ${day}`,
   expiresSoon: relative => `Berakhir ${relative}`,
   endedOn: day => `Berakhir ${day}`,
+  completedOn: day => `Selesai ${day}`,
   sentOn: day => `Dikirim ${day}`,
 
   noneTitle: 'Belum ada dokumen',

@@ -1,14 +1,13 @@
+import type { DocumentEvent } from '@esign/domain';
+import { sql } from 'kysely';
 import type { Account } from '../../platform/http/caller';
 import { instant } from '../../platform/clock';
 import type { Services } from '../../platform/services';
 import { isOutOfSpace } from '../../platform/storage/error-code';
 import { newId } from '../../platform/storage/new-id';
-import type { DocumentTables } from './tables';
 
-type EventRow = DocumentTables['auditEvents'];
-
-export type Actor = Pick<EventRow, 'actorId' | 'actorName'>;
-export type AuditEvent = Actor & Pick<EventRow, 'type' | 'at'> & Partial<Pick<EventRow, 'method'>>;
+export type Actor = Pick<DocumentEvent, 'actorId' | 'actorName'>;
+export type AuditEvent = Actor & Pick<DocumentEvent, 'type' | 'at'> & Partial<DocumentEvent>;
 
 export const PLATFORM: Actor = { actorId: null, actorName: null };
 
@@ -24,7 +23,12 @@ export async function recordEvents(
   if (events.length === 0) return;
   await db
     .insertInto('auditEvents')
-    .values(events.map(event => ({ id: newId(), method: null, ...event })))
+    .values(
+      events.map(({ inBatch = null, ...event }) => ({
+        ...{ id: newId(), method: null, from: null, to: null, ...event },
+        inBatch: inBatch === null ? null : inBatch ? 1 : 0
+      }))
+    )
     // Only a second view by the same person can conflict.
     .onConflict(conflict => conflict.doNothing())
     .execute();
@@ -41,4 +45,28 @@ export async function recordView(services: Services, documentId: string, actor: 
     if (!isOutOfSpace(err)) throw err;
     services.log.error({ err, documentId }, 'could not record a view');
   }
+}
+
+export async function readTimeline({ db }: Services, documentId: string): Promise<DocumentEvent[]> {
+  const rows = await db
+    .selectFrom('auditEvents')
+    .select(['type', 'actorId', 'actorName', 'at', 'method', 'inBatch', 'from', 'to'])
+    .where('documentId', '=', documentId)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  return rows.map(row => ({ ...row, inBatch: row.inBatch === null ? null : row.inBatch === 1 }));
+}
+
+/** Those of the documents that this person has looked at. */
+export async function viewedBy({ db }: Services, actorId: string, documentIds: string[]) {
+  const rows = await db
+    .selectFrom('auditEvents')
+    .select('documentId')
+    .where('documentId', 'in', documentIds)
+    .where('actorId', '=', actorId)
+    // Written out, so that the planner sees that the index of views applies.
+    .where('type', '=', sql.lit('viewed'))
+    .execute();
+  return new Set(rows.map(row => row.documentId));
 }

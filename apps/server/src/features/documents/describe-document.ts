@@ -9,22 +9,35 @@ import {
 } from '@esign/domain';
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
+import { mayManage } from './access';
+import { readTimeline, viewedBy } from './audit';
 import { fieldOf, stalledStamp, type Document } from './document';
 import { rolesOfSigners } from './roles-of-signers';
 import { mailEvent } from './notices/mail-notices';
 import { verifyUrl } from './links';
 
-export function summarize(document: Document, member: Member): DocumentSummary {
-  const { id, title, status, expiresAt, createdAt, senderName, pageCount, fields } = document;
+function summarize(document: Document, member: Member, opened: boolean): DocumentSummary {
+  const { id, title, note, confidential, status, senderName, pageCount, fields } = document;
+  const { createdAt, expiresAt, completedAt } = document;
+  const ownState = fieldOf(document, member)?.state;
   return {
-    ...{ id, title, status, expiresAt, createdAt, senderName, pageCount },
+    ...{ id, title, note, confidential, status, senderName, pageCount },
+    ...{ createdAt, expiresAt, completedAt, opened },
     nextSigner: fields.find(field => field.state === 'ready')?.fullName ?? null,
-    canSign: can(member.role, 'sign') && fieldOf(document, member)?.state === 'ready'
+    canSign: can(member.role, 'sign') && ownState === 'ready',
+    signedByMe: ownState === 'signed',
+    heldUp: null
   };
 }
 
-export const isSender = (document: Document, member: Member): boolean =>
-  document.senderId === member.userId && can(member.role, 'sendDocuments');
+export async function summarizeAll(services: Services, member: Member, documents: Document[]) {
+  if (documents.length === 0) return [];
+  const ids = documents.map(({ id }) => id);
+  const viewed = await viewedBy(services, member.userId, ids);
+  return documents.map(document => summarize(document, member, viewed.has(document.id)));
+}
+
+export const isSender = mayManage;
 
 export async function describeDocument(
   services: Services,
@@ -34,15 +47,21 @@ export async function describeDocument(
 ): Promise<DocumentDetail> {
   const { id, order, revision, rejectReason, fields, stamps } = document;
   const members = await rolesOfSigners(services, document);
+  const events = await readTimeline(services, id);
+  const opened = events.some(({ type, actorId }) => type === 'viewed' && actorId === member.userId);
+  const canManage = mayManage(document, member);
   return {
-    ...summarize(document, member),
-    ...{ order, revision, rejectReason },
+    ...summarize(document, member, opened),
+    qr: null,
+    sentByMe: document.senderId === member.userId,
+    ...{ order, revision, rejectReason, canManage, events },
     verifyUrl: verifyUrl(services, document.qrToken),
-    canCancel: isSender(document, member) && isOpen(document.status),
-    canRetryStamps: isSender(document, member) && stalledStamp(document) !== undefined,
+    canCancel: canManage && isOpen(document.status),
+    canRetryStamps: canManage && stalledStamp(document) !== undefined,
     signatures: fields.map(({ email, ...field }) => ({
       ...field,
       hidden: field.box === null,
+      problem: null,
       isMine: email === member.email,
       isExternal: !members.has(email)
     })),
@@ -51,8 +70,7 @@ export async function describeDocument(
       failure: failure && (JSON.parse(failure) as Wording)[language]
     })),
     pages: await pageSizes(services, id),
-    copyRecipients: await copyRecipients(services, id),
-    events: await events(services, id)
+    copyRecipients: (await copyRecipients(services, id)).map(each => ({ ...each, problem: null }))
   };
 }
 
@@ -76,13 +94,4 @@ const copyRecipients = ({ db }: Services, id: string) =>
     .select(['email', 'mails.sentAt as notifiedAt'])
     .where('documentId', '=', id)
     .orderBy('position')
-    .execute();
-
-const events = ({ db }: Services, id: string) =>
-  db
-    .selectFrom('auditEvents')
-    .select(['type', 'actorId', 'actorName', 'at'])
-    .where('documentId', '=', id)
-    .orderBy('at')
-    .orderBy('id')
     .execute();

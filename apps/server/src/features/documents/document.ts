@@ -18,6 +18,10 @@ export interface Field {
   email: string;
   /** Null for a hidden signature. */
   box: Box | null;
+  moreBoxes: Box[];
+  initials: Box[];
+  /** When the document was sent, or when this signer took another's place. */
+  addressedAt: string;
   state: FieldState;
   signedAt: string | null;
 }
@@ -25,9 +29,12 @@ export interface Field {
 export type Stamp = Omit<DocumentTables['stampFields'], 'box'> & { box: Box };
 
 /** A document with all that its rules depend on. A change makes a new one: see `saveChanges`. */
-export interface Document extends Selectable<DocumentTables['documents']> {
+export interface Document extends Omit<Selectable<DocumentTables['documents']>, 'confidential'> {
+  confidential: boolean;
   senderName: string;
   senderEmail: string;
+  /** False once the sender has left, or has a role that does not send. */
+  senderCanSend: boolean;
   companyName: string;
   timeZone: string;
   fields: Field[];
@@ -60,6 +67,12 @@ export function settle(
     return state === field.state ? field : { ...field, state };
   });
   return { ...document, status, fields, dueAt: isOpen(status) ? document.expiresAt : null };
+}
+
+/** Gives the document the status that its signatures and stamps have earned at that time. */
+export function advance(document: Document, at: string): Document {
+  const status = statusFromProgress(document.fields, document.stamps);
+  return { ...settle(document, status), completedAt: status === 'completed' ? at : null };
 }
 
 /** Past its time, whether or not the job has marked it yet. */

@@ -4,7 +4,7 @@ import { hashToken, newToken } from '../../platform/keys/tokens';
 import type { Services } from '../../platform/services';
 import type { DocumentTables } from './tables';
 
-type Link = Omit<DocumentTables['documentLinks'], 'hash'>;
+type Link = Omit<DocumentTables['documentLinks'], 'hash' | 'email'>;
 
 /** Short, because every character makes the QR code finer. */
 export const verifyUrl = ({ settings }: Services, qrToken: string) =>

@@ -1,9 +1,8 @@
 import { can, type Box } from '@esign/domain';
-import type { Member } from '../../platform/http/caller';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/storage/transaction';
-import { fieldOf, type Document } from './document';
+import type { Document } from './document';
 
 /** Reads any number of documents in three statements. Unknown ids are left out. */
 export async function loadDocuments({ db }: Services, ids: string[]) {
@@ -14,12 +13,26 @@ export async function loadDocuments({ db }: Services, ids: string[]) {
     .selectFrom('documents')
     .innerJoin('users', 'users.id', 'documents.senderId')
     .innerJoin('companies', 'companies.id', 'documents.companyId')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.companyId', '=', 'documents.companyId')
+        .onRef('memberships.email', '=', 'users.email')
+        .on('memberships.status', '=', 'active')
+    )
     .selectAll('documents')
-    .select(['users.fullName as senderName', 'users.email as senderEmail'])
+    .select(['users.fullName as senderName', 'users.email as senderEmail', 'memberships.role'])
     .select(['companies.name as companyName', 'companies.timeZone'])
     .where('documents.id', 'in', ids)
     .execute();
-  for (const row of rows) documents.set(row.id, { ...row, fields: [], stamps: [] });
+  for (const { role, ...row } of rows) {
+    documents.set(row.id, {
+      ...row,
+      confidential: row.confidential === 1,
+      senderCanSend: role !== null && can(role, 'sendDocuments'),
+      fields: [],
+      stamps: []
+    });
+  }
 
   const fields = await db
     .selectFrom('signatureFields')
@@ -29,10 +42,15 @@ export async function loadDocuments({ db }: Services, ids: string[]) {
     .where('documentId', 'in', ids)
     .orderBy('sequence')
     .execute();
-  for (const { documentId, box, ...field } of fields) {
-    documents
-      .get(documentId)
-      ?.fields.push({ ...field, box: box ? (JSON.parse(box) as Box) : null });
+  for (const { documentId, replacedAt, ...field } of fields) {
+    const document = documents.get(documentId);
+    document?.fields.push({
+      ...field,
+      box: field.box ? (JSON.parse(field.box) as Box) : null,
+      moreBoxes: JSON.parse(field.moreBoxes ?? '[]') as Box[],
+      initials: JSON.parse(field.initials ?? '[]') as Box[],
+      addressedAt: replacedAt ?? document.createdAt
+    });
   }
 
   const stamps = await db
@@ -74,9 +92,4 @@ export async function lockDocument(tx: Tx, id: string): Promise<Document> {
   return document;
 }
 
-/** What a member may not see is answered as if it did not exist. */
-export function visibleTo(member: Member, document: Document | undefined): Document {
-  if (document?.companyId !== member.companyId) throw new ApiError('not_found');
-  if (can(member.role, 'seeAllDocuments') || fieldOf(document, member)) return document;
-  throw new ApiError('not_found');
-}
+export { visibleTo } from './access';

@@ -1,9 +1,9 @@
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
+import { visibleTo } from './access';
 import { actorOf, recordView } from './audit';
 import { fieldOf, type Document } from './document';
 import { loadCurrent } from './expire-documents';
-import { visibleTo } from './load-documents';
 
 /** A document for a member to read. The timeline notes that, unless they only sent it. */
 export async function openDocument(

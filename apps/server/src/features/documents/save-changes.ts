@@ -4,10 +4,11 @@ import { moveQuota } from './stamp-quota';
 import type { Tx } from '../../platform/storage/transaction';
 import { recordEvents } from './audit';
 import type { Change } from './change';
-import type { Document } from './document';
+import { keepSearchTexts } from './listing/search-texts';
 import { reshelve } from './listing/shelves';
 import { queueNotices } from './notices/notices';
 import { writePdfStates } from './pdf-states';
+import { updateRows } from './update-rows';
 
 /**
  * The one way in which documents change. Everything that follows from a change (the audit row,
@@ -16,7 +17,8 @@ import { writePdfStates } from './pdf-states';
  */
 export async function saveChanges(tx: Tx, changes: Change[]): Promise<void> {
   if (changes.length === 0) return;
-  for (const { before, after } of changes) if (before) await updateRows(tx, before, after);
+  await updateRows(tx, changes);
+  await keepSearchTexts(tx, changes);
   await storeRevisions(tx, changes);
   await keepPdfStates(tx, changes);
   await recordEvents(
@@ -28,33 +30,6 @@ export async function saveChanges(tx: Tx, changes: Change[]): Promise<void> {
   // Last, since a whole company shares these rows and waits for their locks.
   await moveQuota(tx, changes);
   await reshelve(tx, changes);
-}
-
-async function updateRows({ db }: Tx, before: Document, after: Document) {
-  const { id, status, revision, dueAt, rejectReason } = after;
-  await db
-    .updateTable('documents')
-    .set({ status, revision, dueAt, rejectReason })
-    .where('id', '=', id)
-    .execute();
-
-  for (const field of after.fields.filter(each => !before.fields.includes(each))) {
-    await db
-      .updateTable('signatureFields')
-      .set({ state: field.state, signedAt: field.signedAt })
-      .where('documentId', '=', id)
-      .where('sequence', '=', field.sequence)
-      .execute();
-  }
-
-  for (const stamp of after.stamps.filter(each => !before.stamps.includes(each))) {
-    const { state, serial, failures, failure, retryAt } = stamp;
-    await db
-      .updateTable('stampFields')
-      .set({ state, serial, failures, failure, retryAt })
-      .where('id', '=', stamp.id)
-      .execute();
-  }
 }
 
 async function storeRevisions({ db }: Tx, changes: Change[]) {

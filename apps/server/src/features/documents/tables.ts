@@ -8,7 +8,7 @@ import type {
 import type { Generated } from 'kysely';
 
 export interface DocumentTables {
-  /** Kept narrow: a change rewrites the whole row, and a search reads many. */
+  /** Kept narrow: a change rewrites the whole row. */
   documents: {
     /** Rises with each document. The listings hold it instead of the longer id. */
     number: Generated<number>;
@@ -16,7 +16,9 @@ export interface DocumentTables {
     companyId: string;
     senderId: string;
     title: string;
-    searchTitle: string;
+    searchTitle: string | null;
+    note: string | null;
+    confidential: Generated<0 | 1>;
     order: SigningOrder;
     status: DocumentStatus;
     pageCount: number;
@@ -24,6 +26,7 @@ export interface DocumentTables {
     qrToken: string;
     rejectReason: string | null;
     createdAt: string;
+    completedAt: string | null;
     expiresAt: string;
     /** `expiresAt` while the document is open, so that its index holds only what can expire. */
     dueAt: string | null;
@@ -34,6 +37,11 @@ export interface DocumentTables {
     signerId: string;
     /** JSON, or null for a hidden signature. */
     box: string | null;
+    /** JSON lists of boxes. */
+    moreBoxes: Generated<string>;
+    initials: Generated<string>;
+    /** When this signer took another's place. */
+    replacedAt: string | null;
     state: FieldState;
     signedAt: string | null;
   };
@@ -63,10 +71,21 @@ export interface DocumentTables {
     actorName: string | null;
     /** How a signer confirmed. */
     method: 'otp' | 'biometric' | null;
+    inBatch: 0 | 1 | null;
+    /** What changed: a deadline, a signer's name or a copy's address. */
+    from: string | null;
+    to: string | null;
     at: string;
   };
   /** An emailed link: an external signer's, or with no signer a copy recipient's. */
-  documentLinks: { hash: string; documentId: string; signerId: string | null; expiresAt: string };
+  documentLinks: {
+    hash: string;
+    documentId: string;
+    signerId: string | null;
+    /** The address that it went to. Release 0.1 did not record it. */
+    email: string | null;
+    expiresAt: string;
+  };
   /** The Idempotency-Key that a document was sent under. */
   sendKeys: { key: string; documentId: string; requestHash: string };
 
@@ -79,5 +98,6 @@ export interface DocumentTables {
 
   shelfEntries: { shelf: string; number: number };
   shelfCounts: { shelf: string; count: number };
-  titleFragments: { fragment: number; number: number };
+  /** Each document's title and signers' names, folded. Apart, so that a search scans little. */
+  searchTexts: { companyId: string; number: number; text: string };
 }

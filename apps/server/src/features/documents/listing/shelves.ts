@@ -4,24 +4,35 @@ import type { Tx } from '../../../platform/storage/transaction';
 import type { Document } from '../document';
 import type { Change } from '../change';
 
-// A shelf is a ready-made list, in order and with its count: a company's or one signer's documents
+// A shelf is a ready-made list, in order and with its count: a company's or one person's documents
 // under one filter. So no list or count has to look at documents that it will not show.
+// Confidential documents stand on shelves of their own, beside the ordinary ones.
 
-type ShelfName = DocumentFilter | 'all' | 'open';
+/** A company has `open`. A person has `to_sign` and `waiting`, which together are the same. */
+export type ShelfName = DocumentFilter | 'all' | 'open';
 
-export const shelf = (ownerId: string, name: ShelfName) => `${ownerId}:${name}`;
+/** The owner of what someone sent or signs. An address is all that a sender and a signer share. */
+export const person = (companyId: string, email: string) => `${companyId}/${email}`;
 
-function shelvesOf({ companyId, status, fields }: Document): string[] {
-  const shelves = (ownerId: string, whileOpen: ShelfName) => {
-    const names: ShelfName[] = isOpen(status) ? ['all', status, whileOpen] : ['all', status];
-    return names.map(name => shelf(ownerId, name));
-  };
-  return [
-    ...shelves(companyId, 'open'),
-    ...fields.flatMap(field =>
-      shelves(field.signerId, field.state === 'ready' ? 'to_sign' : 'waiting')
-    )
-  ];
+export const shelf = (owner: string, name: ShelfName, confidential: boolean) =>
+  `${owner}:${name}${confidential ? ':confidential' : ''}`;
+
+export const bothShelves = (owner: string, name: ShelfName) =>
+  [false, true].map(confidential => shelf(owner, name, confidential));
+
+export function shelvesOf(document: Document): string[] {
+  const { companyId, senderEmail, status, confidential, fields } = document;
+  const whileOpen = new Map<string, ShelfName>([
+    [companyId, 'open'],
+    [person(companyId, senderEmail), 'waiting']
+  ]);
+  for (const { email, state } of fields) {
+    whileOpen.set(person(companyId, email), state === 'ready' ? 'to_sign' : 'waiting');
+  }
+  return [...whileOpen].flatMap(([owner, open]) => {
+    const names: ShelfName[] = isOpen(status) ? ['all', status, open] : ['all', status];
+    return names.map(name => shelf(owner, name, confidential));
+  });
 }
 
 function movesByShelf(changes: Change[]) {
