@@ -46,3 +46,13 @@ export type BiometricChallenge = z.infer<typeof biometricChallengeSchema>;
 
 /** POST /auth/biometric/verify, answered with a proof, and /auth/biometric/login, with a session */
 export const biometricAnswerRequest = z.object({ challengeId: idInput, signature: hexInput(64) });
+
+/** Names one sign request, so that it can be settled. Every request takes a new one. */
+export const attemptIdInput = z.string().regex(/^[\w-]{8,64}$/);
+
+/** POST /documents/settle-signing, answered with those of the documents that you have signed */
+export const settleSigningRequest = z.object({
+  attemptId: attemptIdInput,
+  documentIds: documentIdsInput
+});
+export type SettleSigningRequest = z.infer<typeof settleSigningRequest>;
