@@ -1,4 +1,5 @@
-import type { Language, Wording } from '../language';
+import type { z } from 'zod';
+import { fillWording, type Language, type Wording } from '../language';
 import { LIMITS } from '../limits';
 
 const tooMany = (limit: number, en: string, id: string): Wording => ({
@@ -9,6 +10,14 @@ const tooMany = (limit: number, en: string, id: string): Wording => ({
 const FIELD_PROBLEMS = {
   invalid: { en: 'This value is missing or not valid.', id: 'Isian ini kosong atau tidak valid.' },
   required: { en: 'This is required.', id: 'Wajib diisi.' },
+  not_a_choice: {
+    en: 'This must be one of: {detail}.',
+    id: 'Isian ini harus salah satu dari: {detail}.'
+  },
+  json_invalid: {
+    en: 'This is not valid JSON: {detail}',
+    id: 'Ini bukan JSON yang valid: {detail}'
+  },
   too_long: { en: 'This is too long.', id: 'Isian ini terlalu panjang.' },
   email_invalid: {
     en: 'Enter an email address, such as name@company.co.id.',
@@ -62,6 +71,18 @@ const FIELD_PROBLEMS = {
     en: 'The expiry must be 1 to 90 days after sending.',
     id: 'Batas waktu harus 1 sampai 90 hari setelah dikirim.'
   },
+  expiry_not_later: {
+    en: 'Choose a time after the present deadline.',
+    id: 'Pilih waktu setelah batas waktu saat ini.'
+  },
+  expiry_too_late: {
+    en: 'A document can stay open for at most 90 days from sending.',
+    id: 'Dokumen dapat berlaku paling lama 90 hari sejak dikirim.'
+  },
+  recipient_repeated: {
+    en: 'This address already gets a copy.',
+    id: 'Alamat ini sudah menerima salinan.'
+  },
   signers_required: {
     en: 'Add at least one signer.',
     id: 'Tambahkan setidaknya satu penanda tangan.'
@@ -78,13 +99,17 @@ const FIELD_PROBLEMS = {
     en: 'This signer’s identity was rejected. Register them again first.',
     id: 'Identitas penanda tangan ini ditolak. Daftarkan ulang terlebih dahulu.'
   },
+  signer_cannot_sign: {
+    en: 'This member’s role cannot sign. Ask an admin to change it, or choose someone else.',
+    id: 'Peran anggota ini tidak dapat menandatangani. Minta admin mengubahnya, atau pilih orang lain.'
+  },
   box_required: {
     en: 'A visible signature needs a box.',
     id: 'Tanda tangan yang terlihat memerlukan kotak.'
   },
   box_not_allowed: {
-    en: 'A hidden signature has no box.',
-    id: 'Tanda tangan tersembunyi tidak memiliki kotak.'
+    en: 'A hidden signature has no box or initials.',
+    id: 'Tanda tangan tersembunyi tidak memiliki kotak atau paraf.'
   },
   page_missing: {
     en: 'The document has no such page.',
@@ -102,6 +127,14 @@ const FIELD_PROBLEMS = {
     en: 'This overlaps another box, a stamp or the QR code.',
     id: 'Posisinya menimpa kotak lain, meterai, atau kode QR.'
   },
+  no_free_space: {
+    en: 'No page has free space for this, and a signed PDF cannot be given another page. Choose its place.',
+    id: 'Tidak ada ruang kosong untuk ini, dan PDF yang sudah ditandatangani tidak dapat ditambah halaman. Pilih tempatnya.'
+  },
+  too_long_for_initials: {
+    en: `Initials can go on a document of at most ${LIMITS.initialledPages} pages.`,
+    id: `Paraf hanya dapat dibubuhkan pada dokumen dengan paling banyak ${LIMITS.initialledPages} halaman.`
+  },
   qr_has_no_corner: {
     en: 'Page 1 has no free corner. Choose a place for the QR code.',
     id: 'Tidak ada sudut kosong di halaman 1. Pilih tempat untuk kode QR.'
@@ -109,6 +142,11 @@ const FIELD_PROBLEMS = {
   documents_required: { en: 'Choose at least one document.', id: 'Pilih setidaknya satu dokumen.' },
   too_many_documents: tooMany(LIMITS.bulkDocuments, 'documents at once', 'dokumen sekaligus'),
   too_many_signers: tooMany(LIMITS.signers, 'signers', 'penanda tangan'),
+  too_many_boxes: tooMany(
+    LIMITS.moreBoxes,
+    'more boxes for one signer',
+    'kotak tambahan untuk satu penanda tangan'
+  ),
   too_many_stamps: tooMany(LIMITS.stamps, 'stamps', 'meterai'),
   too_many_recipients: tooMany(LIMITS.copyRecipients, 'copy recipients', 'penerima salinan')
 } satisfies Record<string, Wording>;
@@ -120,8 +158,19 @@ export function problem(key: FieldProblem): { error: FieldProblem } {
   return { error: key };
 }
 
-/** Words a zod message for a person. One that is not a key of ours reads as "not valid". */
-export function fieldMessage(key: string, language: Language): string {
+/** A problem's key, followed by what fills in `{detail}` in its wording. */
+export const problemWith = (key: FieldProblem, detail: string) => `${key}:${detail}`;
+
+/** The problem that a zod issue stands for. A wrong choice names the allowed values. */
+export function problemOfIssue(issue: z.core.$ZodIssue): string {
+  return issue.code === 'invalid_value' && !(issue.message in FIELD_PROBLEMS)
+    ? problemWith('not_a_choice', issue.values.map(String).join(', '))
+    : issue.message;
+}
+
+/** Words a problem for a person. One that is not a key of ours reads as "not valid". */
+export function fieldMessage(problem: string, language: Language): string {
   const known: Partial<Record<string, Wording>> = FIELD_PROBLEMS;
-  return (known[key] ?? FIELD_PROBLEMS.invalid)[language];
+  const [key = '', ...detail] = problem.split(':');
+  return fillWording(known[key] ?? FIELD_PROBLEMS.invalid, language, { detail: detail.join(':') });
 }

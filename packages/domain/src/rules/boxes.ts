@@ -11,6 +11,9 @@ export interface Spot {
   y: number;
 }
 
+export const isSpot = (spot: Partial<Spot>): spot is Spot =>
+  spot.page !== undefined && spot.x !== undefined && spot.y !== undefined;
+
 export interface BoxSize {
   w: number;
   h: number;

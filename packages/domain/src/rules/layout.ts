@@ -1,4 +1,5 @@
 import {
+  isSpot,
   liesOnPage,
   overlaps,
   squareBox,
@@ -9,10 +10,10 @@ import {
   type SquareKind
 } from './boxes';
 
-/** Everything that a sender places on a document. */
+/** Everything that a sender places on a document. What is left out, the server places. */
 export interface Layout {
-  signers: readonly { box?: Box | null }[];
-  stamps: readonly Spot[];
+  signers: readonly { box?: Box | null; moreBoxes?: readonly Box[] | null }[];
+  stamps: readonly Partial<Spot>[];
   qr?: Spot | null;
 }
 
@@ -35,11 +36,15 @@ function placedItems({ signers, stamps, qr }: Layout) {
     page: spot.page,
     boxOn: (size: PageSize) => squareBox(kind, spot, size)
   });
+  const signature = (path: string, box: Box) => ({ path, page: box.page, boxOn: () => box });
   return [
-    ...signers.flatMap(({ box }, index) =>
-      box ? [{ path: `signers.${index}.box`, page: box.page, boxOn: () => box }] : []
+    ...signers.flatMap(({ box, moreBoxes }, index) => [
+      ...(box ? [signature(`signers.${index}.box`, box)] : []),
+      ...(moreBoxes ?? []).map((more, at) => signature(`signers.${index}.moreBoxes.${at}`, more))
+    ]),
+    ...stamps.flatMap((spot, index) =>
+      isSpot(spot) ? square(`stamps.${index}`, 'stamp', spot) : []
     ),
-    ...stamps.map((spot, index) => square(`stamps.${index}`, 'stamp', spot)),
     ...(qr ? [square('qr', 'qr', qr)] : [])
   ];
 }

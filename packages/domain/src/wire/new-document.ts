@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../errors/field-problems';
 import { LIMITS } from '../limits';
+import { tidyLine } from '../rules/text';
 import { SIGNING_ORDERS } from '../rules/turn';
 import { instant } from './common';
 import { emailInput, idInput, lineInput } from './inputs';
@@ -12,12 +13,43 @@ export const spotSchema = z.object({
 });
 export const boxSchema = spotSchema.extend({ w: z.number(), h: z.number() });
 
-const titleInput = lineInput(LIMITS.titleLength);
+/** A whole spot, or an empty object for the server to place. */
+const stampInput = spotSchema.partial().superRefine((stamp, context) => {
+  const missing = spotSchema.keyof().options.filter(key => stamp[key] === undefined);
+  if (missing.length === 3) return;
+  for (const key of missing) {
+    context.addIssue({ code: 'custom', path: [key], message: problem('required').error });
+  }
+});
+
+const tidyLines = (typed: string) =>
+  typed
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join('\n')
+    .trim();
 
 const addressedSigner = z
-  .object({ signerId: idInput, hidden: z.boolean().default(false), box: boxSchema.nullish() })
-  .refine(({ hidden, box }) => hidden || box, { path: ['box'], ...problem('box_required') })
-  .refine(({ hidden, box }) => !hidden || !box, { path: ['box'], ...problem('box_not_allowed') });
+  .object({
+    signerId: idInput,
+    hidden: z.boolean().default(false),
+    /** Left out of a visible signature, it is placed by the server. */
+    box: boxSchema.nullish(),
+    moreBoxes: z.array(boxSchema).max(LIMITS.moreBoxes, problem('too_many_boxes')).nullish(),
+    /** Initials on each page that has none of this signer's boxes. */
+    initials: z.boolean().nullish()
+  })
+  .superRefine(({ hidden, box, moreBoxes, initials }, context) => {
+    for (const [key, shows] of Object.entries({ box, moreBoxes: moreBoxes?.length, initials })) {
+      if (hidden && shows) {
+        context.addIssue({
+          code: 'custom',
+          path: [key],
+          message: problem('box_not_allowed').error
+        });
+      }
+    }
+  });
 
 const addressedSigners = z
   .array(addressedSigner, problem('signers_required'))
@@ -39,12 +71,14 @@ const addressedSigners = z
 
 /** The `data` part of POST /documents. The clock and the pages are checked against it later. */
 export const newDocumentRequest = z.object({
-  title: titleInput,
+  title: lineInput(LIMITS.titleLength),
   order: z.enum(SIGNING_ORDERS),
   expiresAt: instant,
   signers: addressedSigners,
-  stamps: z.array(spotSchema).max(LIMITS.stamps, problem('too_many_stamps')).default([]),
+  stamps: z.array(stampInput).max(LIMITS.stamps, problem('too_many_stamps')).default([]),
   qr: spotSchema.nullish(),
+  note: z.string().overwrite(tidyLines).max(LIMITS.noteLength, problem('too_long')).nullish(),
+  confidential: z.boolean().nullish(),
   copyRecipients: z
     .array(emailInput)
     .max(LIMITS.copyRecipients, problem('too_many_recipients'))

@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import { problemsOf } from '../../../platform/http/api-error';
 import type { Services } from '../../../platform/services';
+import { addressedSigners, whyUnfit } from './unfit-signers';
 
 const ifValid = <Schema extends z.ZodType>(schema: Schema) => schema.nullish().catch(null);
 
@@ -41,7 +42,7 @@ export interface CheckedRequest {
 
 /** Checks all of a request that does not depend on its PDF. */
 export async function checkRequest(
-  { db, clock }: Services,
+  services: Services,
   companyId: string,
   data: unknown
 ): Promise<CheckedRequest> {
@@ -49,21 +50,15 @@ export async function checkRequest(
   const problems = problemsOf(parsed.error, 'data');
   const { expiresAt, signers, stamps, qr } = readableParts.parse(data);
 
-  if (expiresAt && !isExpiryInRange(new Date(expiresAt), clock.now())) {
+  if (expiresAt && !isExpiryInRange(new Date(expiresAt), services.clock.now())) {
     problems.expiresAt = 'expiry_out_of_range';
   }
 
   const ids = signers.map(signer => signer?.signerId ?? '');
-  const known = await db
-    .selectFrom('signers')
-    .select(['id', 'verification'])
-    .where('companyId', '=', companyId)
-    .where('id', 'in', ['', ...ids])
-    .execute();
+  const known = await addressedSigners(services, companyId, ids);
   ids.forEach((id, index) => {
-    const verification = known.find(signer => signer.id === id)?.verification;
-    if (!verification) problems[`signers.${index}.signerId`] ??= 'signer_unknown';
-    if (verification === 'rejected') problems[`signers.${index}.signerId`] ??= 'signer_rejected';
+    const problem = whyUnfit(known.find(signer => signer.id === id));
+    if (problem) problems[`signers.${index}.signerId`] ??= problem;
   });
 
   const layout = { signers: signers.map(signer => ({ box: signer?.box })), stamps, qr };

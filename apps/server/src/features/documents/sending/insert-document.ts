@@ -1,4 +1,4 @@
-import { fieldsInTurn, foldForSearch, squareBox, type NewDocument } from '@esign/domain';
+import { fieldsInTurn, foldForSearch, isSpot, squareBox, type NewDocument } from '@esign/domain';
 import type { Revision } from '@esign/pades';
 import type { Member } from '../../../platform/http/caller';
 import { instant } from '../../../platform/clock';
@@ -93,7 +93,7 @@ async function insertParties({ db }: Tx, { id: documentId, request, prepared }: 
     )
     .execute();
 
-  const stamps = request.stamps.flatMap((spot, position) => {
+  const stamps = request.stamps.filter(isSpot).flatMap((spot, position) => {
     const page = prepared.pages[spot.page - 1];
     const box = page && JSON.stringify(squareBox('stamp', spot, page));
     return box

@@ -6,13 +6,13 @@ import { newToken } from '../../../platform/keys/tokens';
 import type { Services } from '../../../platform/services';
 import { withNewFile } from '../../../platform/storage/new-file';
 import { newId } from '../../../platform/storage/new-id';
-import { lock, transact } from '../../../platform/storage/transaction';
+import { transact } from '../../../platform/storage/transaction';
 import type { Document } from '../document';
 import { expireOverdue, loadCurrent } from '../expire-documents';
 import { verifyUrl } from '../links';
 import { checkRequest } from './check-request';
 import { insertDocument } from './insert-document';
-import { earlierSend, type SendKey } from './send-keys';
+import { earlierSend, lockSendKey, type SendKey } from './send-keys';
 
 export interface Upload {
   /** The request's JSON, not yet checked. */
@@ -41,7 +41,7 @@ export async function sendDocument(
 
   return withNewFile(services, { tempPath: path }, file =>
     transact(services, async tx => {
-      if (sendKey) await lock(tx, `send:${sendKey.key}`);
+      if (sendKey) await lockSendKey(tx, sendKey.key);
       const quicker = sendKey && (await earlierSend(tx, sendKey));
       if (quicker) return loadCurrent(tx, quicker);
       await file.keep(tx);
