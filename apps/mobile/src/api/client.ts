@@ -1,9 +1,12 @@
 import { ApiFailure, refusalOf } from './failure';
 import { MEMBERSHIPS_KEY, queryClient } from './query-client';
-import { accessToken, endSession, sessionState, updateSession } from './session';
+import { accessToken, endSession, sessionState, tokenOlderThan, updateSession } from './session';
 import { exchange, type Call } from './transport';
 
-type Options = Pick<Call, 'params' | 'headers' | 'signal' | 'onProgress'>;
+type Options = Pick<Call, 'params' | 'headers' | 'signal' | 'onProgress' | 'adapter'>;
+
+/** A token lasts 15 minutes. An upload starts with a young one, so that a 401 does not send it twice. */
+const UPLOAD_TOKEN_AGE_MS = 3 * 60_000;
 
 const isUnauthenticated = (error: unknown) => error instanceof ApiFailure && error.status === 401;
 
@@ -37,7 +40,9 @@ async function request<T>(call: Call, forCompany = true): Promise<T> {
   };
 
   try {
-    const token = await accessToken();
+    const token = await accessToken(
+      call.data instanceof FormData ? tokenOlderThan(UPLOAD_TOKEN_AGE_MS) : undefined
+    );
     const answer = await send(token).catch(async (error: unknown) => {
       if (!isUnauthenticated(error)) throw error;
       return send(await accessToken(token));

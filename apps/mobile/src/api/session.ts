@@ -1,6 +1,6 @@
 import type { Membership, Session, User } from '@esign/domain';
-import { randomUUID } from 'expo-crypto';
 import { files } from '@/device/files';
+import { randomUUID } from '@/device/random';
 import { secureStore } from '@/device/secure-store';
 import { sessionCache } from '@/device/session-cache';
 import { ApiFailure } from './failure';
@@ -22,6 +22,7 @@ export interface SessionState {
 interface Tokens {
   /** In memory only. */
   access?: string;
+  receivedAt?: number;
   refresh: string;
   /** Names the try to spend `refresh`, which lets the server answer again if its answer is lost. */
   attempt?: string;
@@ -71,7 +72,7 @@ export async function adoptSession({
   user,
   mustChangePassword
 }: Session) {
-  tokens = { access: accessToken, refresh: refreshToken };
+  tokens = { access: accessToken, receivedAt: Date.now(), refresh: refreshToken };
   await Promise.all([
     keepTokens(tokens),
     updateSession({ user, mustChangePassword, expired: false })
@@ -118,6 +119,10 @@ async function renew(spent: Tokens) {
     throw error;
   }
 }
+
+/** The access token, if it has been held for longer than this. */
+export const tokenOlderThan = (milliseconds: number) =>
+  Date.now() - (tokens?.receivedAt ?? 0) > milliseconds ? tokens?.access : undefined;
 
 /** An access token other than `rejected`. Callers who need one together share a single refresh. */
 export async function accessToken(rejected?: string): Promise<string> {

@@ -1,10 +1,17 @@
 import { errorBodySchema, type Language } from '@esign/domain';
-import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { uploadedBytes } from '@/device/upload-progress';
 import { ApiFailure } from './failure';
 import { online } from './reachability';
 import { serverAddress } from './server-address';
 
 const PATIENCE_MS = 20_000;
+/** An upload reports no progress while the socket empties a buffer of up to this size... */
+const SOCKET_BUFFER_BYTES = 512 * 1024;
+/** ...at no less than 64 kbit/s, the speed of a data plan that has run out. */
+const SLOWEST_BYTES_PER_MS = 8;
+/** How long, in all, a call waits for a server that says that it is busy. */
+const BUSY_PATIENCE_MS = 120_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** XHR is the one adapter that reports upload progress and takes a phone's `{uri}` form parts. */
@@ -16,7 +23,7 @@ export function setRequestLanguage(language: Language) {
 
 export interface Call extends Pick<
   AxiosRequestConfig,
-  'method' | 'url' | 'params' | 'data' | 'responseType'
+  'method' | 'url' | 'params' | 'data' | 'responseType' | 'adapter'
 > {
   headers?: Record<string, string>;
   signal?: AbortSignal;
@@ -38,45 +45,82 @@ function errorBodyOf(data: unknown) {
 }
 
 /**
- * One exchange with the server, without credentials. It is given up after 20 s in which no byte
- * moved; axios's own timeout would also cut short a slow transfer that is going well.
+ * One try, which is given up after 20 s in which no byte can have moved. axios's own timeout would
+ * also cut short a slow transfer that is going well. Resolves with nothing if no answer came.
  */
-export async function exchange<T>({ signal, onProgress, ...call }: Call): Promise<T> {
-  const origin = serverAddress.get();
-  if (!origin) throw new ApiFailure('offline');
-  if (signal?.aborted) throw new ApiFailure('abandoned');
-
+async function attempt(origin: string, { signal, onProgress, ...call }: Call) {
   const controller = new AbortController();
   const giveUp = () => controller.abort();
   let patience: ReturnType<typeof setTimeout> | undefined = setTimeout(giveUp, PATIENCE_MS);
-  const onMovement = (reported: boolean) => (event: AxiosProgressEvent) => {
+  function moved(bytes: number, total: number | undefined, buffered = 0) {
     if (patience === undefined) return;
     clearTimeout(patience);
-    patience = setTimeout(giveUp, PATIENCE_MS);
-    if (reported && event.progress !== undefined) onProgress?.(event.progress);
-  };
+    patience = setTimeout(giveUp, PATIENCE_MS + buffered / SLOWEST_BYTES_PER_MS);
+    if (total) onProgress?.(bytes / total);
+  }
+  const transfer: AxiosRequestConfig = {};
+  if (call.data instanceof FormData) {
+    transfer.onUploadProgress = event => {
+      const bytes = uploadedBytes(event);
+      moved(bytes, event.total, Math.min(bytes, SOCKET_BUFFER_BYTES));
+    };
+  } else if (call.responseType || call.adapter) {
+    transfer.onDownloadProgress = ({ loaded, total }) => moved(loaded, total);
+  }
   signal?.addEventListener('abort', giveUp);
 
-  const response = await http
-    .request<unknown>({
+  try {
+    return await http.request<unknown>({
       ...call,
+      ...transfer,
       baseURL: `${origin}/api/v1`,
       allowAbsoluteUrls: false,
-      signal: controller.signal,
-      onUploadProgress: call.data instanceof FormData ? onMovement(true) : undefined,
-      onDownloadProgress: call.responseType ? onMovement(!call.data) : undefined
-    })
-    .catch((error: unknown) => {
-      if (axios.isAxiosError(error) || axios.isCancel(error)) return undefined;
-      throw error;
-    })
-    .finally(() => {
-      clearTimeout(patience);
-      patience = undefined;
-      signal?.removeEventListener('abort', giveUp);
+      signal: controller.signal
     });
+  } catch (error) {
+    if (axios.isAxiosError(error) || axios.isCancel(error)) return undefined;
+    throw error;
+  } finally {
+    clearTimeout(patience);
+    patience = undefined;
+    signal?.removeEventListener('abort', giveUp);
+  }
+}
 
-  if (signal?.aborted) throw new ApiFailure('abandoned');
+function pause(milliseconds: number, signal?: AbortSignal) {
+  return new Promise<void>(resolve => {
+    const timer = setTimeout(end, milliseconds);
+    signal?.addEventListener('abort', end);
+    function end() {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', end);
+      resolve();
+    }
+  });
+}
+
+/** How long a busy server asks to be left, and up to half more, so that callers do not return as one. */
+function respiteOf({ status, headers }: AxiosResponse) {
+  const seconds = Number.parseInt(String(headers['retry-after']), 10);
+  if (status !== 503 || Number.isNaN(seconds)) return undefined;
+  return Math.max(1, seconds) * 1000 * (1 + Math.random() / 2);
+}
+
+/** One exchange with the server, without credentials. It waits out a server that is busy. */
+export async function exchange<T>(call: Call, waited = 0): Promise<T> {
+  const origin = serverAddress.get();
+  if (!origin) throw new ApiFailure('offline');
+  const response = call.signal?.aborted ? undefined : await attempt(origin, call);
+  if (call.signal?.aborted) throw new ApiFailure('abandoned');
+
+  const respite = response && respiteOf(response);
+  if (respite && waited + respite <= BUSY_PATIENCE_MS) {
+    await pause(respite, call.signal);
+    // What was meant for one server never goes to another.
+    if (serverAddress.get() !== origin) throw new ApiFailure('abandoned');
+    return exchange(call, waited + respite);
+  }
+
   const body = response && response.status >= 300 ? errorBodyOf(response.data) : undefined;
   // A proxy that answers for a server that is down is no better than silence.
   const answered =

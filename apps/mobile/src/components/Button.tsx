@@ -4,12 +4,12 @@ import { useStrings } from '@/lang';
 import { corner, gap, size, type Palette } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { defineStyles, usePalette } from './styles';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 type Variant = 'filled' | 'tinted' | 'plain';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TappableProps, 'repeatable'> {
   label: string;
   onPress: () => void;
   variant?: Variant;
@@ -53,7 +53,7 @@ export function Button(props: ButtonProps) {
         aria-busy={busy}
         disabled={inert || busy}
         onPress={() => onPress()}
-
+        repeatable={props.repeatable}
         style={[styles.button, compact && styles.compact, { backgroundColor: wash }]}
       >
         {busy ? (

@@ -1,8 +1,7 @@
-import { BlurView } from 'expo-blur';
-import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { BlurView, GlassView, isLiquidGlassAvailable } from '@/device/glass';
 import { defineStyles } from './styles';
 
 /** A surface that floats over content: Liquid Glass where iOS has it, frosted elsewhere. */

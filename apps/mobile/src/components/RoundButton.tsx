@@ -2,10 +2,10 @@ import { corner, size } from '@/theme';
 import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { defineStyles } from './styles';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import type { Ink } from './Text';
 
-interface RoundButtonProps {
+interface RoundButtonProps extends Pick<TappableProps, 'repeatable'> {
   icon: IconName;
   /** What a screen reader calls it. */
   label: string;
@@ -24,7 +24,7 @@ export function RoundButton(props: RoundButtonProps) {
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-
+      repeatable={props.repeatable}
       style={[styles.target, variant === 'filled' && styles.filled, disabled && styles.disabled]}
     >
       <Icon name={icon} tone={variant === 'filled' ? 'onSolid' : tone} />

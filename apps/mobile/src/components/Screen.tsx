@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, size } from '@/theme';
 import { keyboardScrollable } from './keyboard-scroll';
@@ -22,6 +22,26 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
+/** A screen's scrolling content, for a `Screen` with `scroll={false}` that lays itself out. */
+export function ScreenScroll({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  return (
+    <ScrollView
+      {...keyboardScrollable}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useStyles().content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, gap.md);
+  return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
+}
+
 export function Screen(props: ScreenProps) {
   const { scroll = true, scrollRef, toolbar, footer, onRefresh, worksOffline, ...rest } = props;
   const { children, ...header } = rest;
@@ -40,24 +60,17 @@ export function Screen(props: ScreenProps) {
         {!worksOffline && <OfflineBanner />}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {scroll ? (
-          <ScrollView
+          <ScreenScroll
             ref={scrollRef}
-            {...keyboardScrollable}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: gap.xl + (footer ? 0 : bottom) }
-            ]}
+            contentContainerStyle={!footer && { paddingBottom: gap.xl + bottom }}
           >
             {children}
-          </ScrollView>
+          </ScreenScroll>
         ) : (
           <View style={styles.canvas}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: Math.max(bottom, gap.md) }]}>{footer}</View>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -67,7 +80,13 @@ const useStyles = defineStyles(palette => ({
   ground: { flex: 1, backgroundColor: palette.ground },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: size.column },
   toolbar: { gap: gap.xs, paddingHorizontal: gap.lg, paddingBottom: gap.xs },
-  content: { flexGrow: 1, gap: gap.lg, paddingHorizontal: gap.lg, paddingTop: gap.sm },
+  content: {
+    flexGrow: 1,
+    gap: gap.lg,
+    paddingHorizontal: gap.lg,
+    paddingTop: gap.sm,
+    paddingBottom: gap.xl
+  },
   canvas: { flex: 1 },
   footer: { gap: gap.sm, paddingHorizontal: gap.lg, paddingTop: gap.md }
 }));

@@ -15,6 +15,7 @@ import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import { keyboardScrollable } from './keyboard-scroll';
 import { RoundButton } from './RoundButton';
+import { isSecondTap } from './second-tap';
 import { defineStyles } from './styles';
 import { Text } from './Text';
 
@@ -26,6 +27,8 @@ interface SheetProps {
   onClose: () => void;
   /** Ignores taps outside the sheet, so that a slip loses no typed text. */
   guarded?: boolean;
+  /** Stays in view under content that scrolls: the sheet's main action. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,10 +37,11 @@ export function Sheet({ visible, ...props }: SheetProps) {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visible'>) {
+function OpenSheet({ title, onClose, guarded, footer, children }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const t = useStrings();
   const insets = useSafeAreaInsets();
+  const aboveHomeBar = { paddingBottom: insets.bottom + gap.lg };
   const still = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : RISE));
   const opacity = translateY.interpolate({ inputRange: [0, RISE], outputRange: [1, 0] });
@@ -73,7 +77,7 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
           aria-hidden
           tabIndex={-1}
           disabled={guarded}
-          onPress={onClose}
+          onPress={event => isSecondTap(event) || onClose()}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
@@ -95,10 +99,11 @@ function OpenSheet({ title, onClose, guarded, children }: Omit<SheetProps, 'visi
           <ScrollView
             {...keyboardScrollable}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + gap.lg }]}
+            contentContainerStyle={[styles.content, !footer && aboveHomeBar]}
           >
             {children}
           </ScrollView>
+          {footer ? <View style={[styles.footer, aboveHomeBar]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -126,5 +131,6 @@ const useStyles = defineStyles(palette => ({
     paddingLeft: gap.lg + 4
   },
   title: { flex: 1 },
-  content: { gap: gap.md, paddingHorizontal: gap.lg + 4, paddingTop: gap.xs }
+  content: { gap: gap.md, paddingHorizontal: gap.lg + 4, paddingTop: gap.xs },
+  footer: { gap: gap.xs, paddingHorizontal: gap.lg + 4, paddingTop: gap.md }
 }));

@@ -16,7 +16,7 @@ export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
 export { RoundButton } from './RoundButton';
 export { Row, SwitchRow } from './Row';
-export { Screen } from './Screen';
+export { Screen, ScreenFooter, ScreenScroll } from './Screen';
 export { goBack } from './ScreenHeader';
 export { SearchBox, useSearchTerm } from './SearchBox';
 export { PillTabs, Segmented } from './Segmented';

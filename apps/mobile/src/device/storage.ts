@@ -7,5 +7,7 @@ export const storage = {
     return json === null ? null : (JSON.parse(json) as T);
   },
   write: (key: string, value: unknown) => AsyncStorage.setItem(key, JSON.stringify(value)),
-  remove: (key: string) => AsyncStorage.removeItem(key)
+  remove: (key: string) => AsyncStorage.removeItem(key),
+  keys: async (prefix: string) =>
+    (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix))
 };

@@ -2,6 +2,7 @@ import { ERRORS, errorMessage, type ErrorCode } from '@esign/domain';
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError, CanceledError } from 'axios';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 /** A method and a path without its query, such as `POST /documents/:id/sign`, or a RegExp of that. */
 type Pattern = string | RegExp;
@@ -23,6 +24,13 @@ function interfere(pattern: Pattern, times: number, play) {
 
 const silence = config => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
+/** What axios makes of a phone's progress event. Android counts each uploaded byte twice. */
+function progressEvent(way: 'upload' | 'download', fraction: number, total = 1000) {
+  const counted = fraction * total * (way === 'upload' && Platform.OS === 'android' ? 2 : 1);
+  const loaded = Math.min(counted, total);
+  return { loaded, total, progress: loaded / total, event: { loaded: counted, total } };
+}
+
 /** The way between the app and the real server. Each fault returns a function that ends it. */
 export const network = {
   /** The call never reaches the server. */
@@ -35,14 +43,15 @@ export const network = {
       deliver().then(() => Promise.reject(silence(config)))
     ),
 
-  /** The call is answered with one of the server's errors, and does nothing. */
+  /** The call is answered with one of the server's errors, and does nothing. `retryAfter` is in seconds. */
   refuse: (
     pattern: Pattern,
     code: ErrorCode,
-    { times = 1, ...details }: Record<string, unknown> = {}
+    { times = 1, retryAfter, ...details }: Record<string, unknown> = {}
   ) =>
     interfere(pattern, times as number, async (_, config) => ({
       status: ERRORS[code].status,
+      headers: retryAfter ? { 'retry-after': String(retryAfter) } : {},
       data: {
         code,
         message: errorMessage(code, config.headers['Accept-Language'], details),
@@ -67,7 +76,7 @@ export const network = {
   goOffline: () => act(async () => globalThis.phone.setNetwork(false)),
   goOnline: () => act(async () => globalThis.phone.setNetwork(true)),
 
-  /** What the app has asked for, oldest first: `{ name, url, params, headers, body }`, and `move(fraction)` for a transfer. */
+  /** What the app has asked for, oldest first: `{ name, url, params, headers, body }`, and `move(fraction, bytes)` for a transfer. */
   calls: (pattern: Pattern = /./) => calls.filter(call => matches(pattern, call.name))
 };
 
@@ -87,15 +96,15 @@ async function deliver(server, config, path: string) {
   const isForm = config.data instanceof FormData;
   if (isForm || config.data === undefined) delete headers['Content-Type'];
   const init = { method: config.method.toUpperCase(), headers, body: await bodyOf(config.data) };
-  for (const progress of [0.5, 1]) config.onUploadProgress?.({ progress });
+  for (const progress of [0.5, 1]) config.onUploadProgress?.(progressEvent('upload', progress));
 
   const response = await server.fetch(
     globalThis.backstage.request(server.services.settings.publicUrl + path, init)
   );
   const bytes = Uint8Array.from(new Uint8Array(await response.arrayBuffer()));
-  config.onDownloadProgress?.({ progress: 1 });
+  config.onDownloadProgress?.(progressEvent('download', 1));
   const data = config.responseType === 'arraybuffer' ? bytes.buffer : Buffer.from(bytes).toString();
-  return { status: response.status, data };
+  return { status: response.status, headers: Object.fromEntries(response.headers), data };
 }
 
 /** An axios adapter that hands each call to `server`, with no faults and no calls so far. */
@@ -108,8 +117,11 @@ export function adapterFor(server) {
     const path = url.replace(/^\w+:\/\/[^/]+/, '');
     const name = `${config.method.toUpperCase()} ${path.replace(/^\/api\/v1|\?.*/g, '')}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const move = (progress: number) =>
-      act(async () => (config.onUploadProgress ?? config.onDownloadProgress)({ progress }));
+    const move = (fraction: number, bytes?: number) =>
+      act(async () => {
+        config.onUploadProgress?.(progressEvent('upload', fraction, bytes));
+        config.onDownloadProgress?.(progressEvent('download', fraction, bytes));
+      });
     calls.push({ name, url, params: config.params, headers: config.headers.toJSON(), body, move });
     if (!globalThis.phone.hasNetwork) throw silence(config);
 
@@ -120,6 +132,6 @@ export function adapterFor(server) {
       config.signal?.addEventListener('abort', () => reject(new CanceledError()))
     );
     const answer = await Promise.race([rule ? rule.play(pass, config) : pass(), aborted]);
-    return { ...answer, headers: {}, config };
+    return { headers: {}, ...answer, config };
   };
 }

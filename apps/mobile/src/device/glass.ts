@@ -1,0 +1,2 @@
+export { BlurView } from 'expo-blur';
+export { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
