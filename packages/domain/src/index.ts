@@ -1,5 +1,7 @@
+export * from './drawn-signature';
 export * from './language';
 export * from './limits';
+export * from './names';
 export * from './errors/catalogue';
 export * from './errors/field-problems';
 export type { PdfErrorCode } from './errors/pdf';
@@ -25,3 +27,4 @@ export * from './wire/new-document';
 export * from './wire/proofs';
 export * from './wire/signers';
 export * from './wire/stamps';
+export * from './wire/uploads';

@@ -1,3 +1,4 @@
+import type { SendingTables } from '../features/documents/sending/tables';
 import type { AccountTables } from '../features/accounts/tables';
 import type { CertificateTables } from '../features/certificates/tables';
 import type { CompanyTables } from '../features/companies/tables';
@@ -13,5 +14,6 @@ declare module '../platform/storage/tables' {
       SignerTables,
       CompanyTables,
       DocumentTables,
-      StampTables {}
+      StampTables,
+      SendingTables {}
 }

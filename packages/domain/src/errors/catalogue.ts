@@ -5,13 +5,15 @@ import { documentErrors } from './documents';
 import { generalErrors } from './general';
 import { pdfErrors } from './pdf';
 import { signerErrors } from './signers';
+import { sendingErrors } from './sending';
 
 const definitions = {
   ...generalErrors,
   ...accountErrors,
   ...signerErrors,
   ...pdfErrors,
-  ...documentErrors
+  ...documentErrors,
+  ...sendingErrors
 };
 
 export type ErrorCode = keyof typeof definitions;

@@ -2,6 +2,7 @@ import {
   errorMessage,
   ERRORS,
   fieldMessage,
+  problemOfIssue,
   type ErrorBody,
   type ErrorCode,
   type FieldProblem,
@@ -58,9 +59,9 @@ const MAX_NAMED_FIELDS = 500;
 /** Each bad field's first problem, by its path. The input as a whole is called `whole`. */
 export function problemsOf(error: z.ZodError | undefined, whole = 'body'): Record<string, string> {
   const problems = new Map<string, string>();
-  for (const { path, message } of error?.issues.slice(0, MAX_NAMED_FIELDS) ?? []) {
-    const name = path.join('.') || whole;
-    if (!problems.has(name)) problems.set(name, message);
+  for (const issue of error?.issues.slice(0, MAX_NAMED_FIELDS) ?? []) {
+    const name = issue.path.join('.') || whole;
+    if (!problems.has(name)) problems.set(name, problemOfIssue(issue));
   }
   return Object.fromEntries(problems);
 }

@@ -1,3 +1,4 @@
+import { problemWith } from '@esign/domain';
 import type { Account, Gate, Member } from './caller';
 import { ApiError, InvalidInput, parseInput, problemsOf } from './api-error';
 import { languageOf, paramsOf, type AppContext } from './context';
@@ -64,7 +65,9 @@ async function authorize(
 }
 
 function parseUpload(route: Route, rule: UploadRule, { fields, files }: Upload): unknown {
-  const parsed = route.body?.safeParse(rule.json ? parseJsonPart(fields[rule.json]) : fields);
+  const parsed = route.body?.safeParse(
+    rule.json ? parseJsonPart(rule.json, fields[rule.json]) : fields
+  );
   const problems = problemsOf(parsed?.error, rule.json);
   for (const name of Object.keys(rule.files))
     if (!files[name] && !rule.optional) problems[name] = 'required';
@@ -72,11 +75,11 @@ function parseUpload(route: Route, rule: UploadRule, { fields, files }: Upload):
   return parsed?.data;
 }
 
-/** What is not JSON counts as missing, so that the schema names the part. */
-function parseJsonPart(text = ''): unknown {
+function parseJsonPart(name: string, text = ''): unknown {
+  if (!text.trim()) return undefined;
   try {
     return JSON.parse(text.trim());
-  } catch {
-    return undefined;
+  } catch (error) {
+    throw new InvalidInput({ [name]: problemWith('json_invalid', (error as SyntaxError).message) });
   }
 }

@@ -31,10 +31,12 @@ export async function flushToDisk(path: string, kind: 'file' | 'folder'): Promis
   await handle.sync().finally(() => handle.close());
 }
 
+export const storedPath = (root: string, key: string) => join(root, key.slice(0, 2), key);
+
 export async function openFileStore(root: string, flush = flushToDisk): Promise<FileStore> {
   const tempFolder = join(root, 'tmp');
   await mkdir(tempFolder, { recursive: true, mode: 0o700 });
-  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+  const pathOf = (key: string) => storedPath(root, key);
   const tempPath = () => join(tempFolder, randomUUID());
 
   async function moveIn(key: string, source: string) {

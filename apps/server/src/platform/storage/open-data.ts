@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { existsSync } from 'node:fs';
 import { explainAs, OperatorError } from '../operator-error';
 import { dataPaths } from '../settings/data-paths';
 import type { Settings } from '../settings/settings';
@@ -6,6 +7,12 @@ import { connect } from './connect';
 import type { Database } from './database';
 import { openFileStore } from './file-store';
 import { migrate, type Migrations } from './migrate';
+
+/** For a command that would otherwise report on a new, empty database. */
+export function requireExistingData({ dataDir, databaseUrl }: Settings): void {
+  if (databaseUrl || existsSync(dataPaths(dataDir).database)) return;
+  throw new OperatorError(`There is no database in ${dataDir}. Check ESIGN_DATA_DIR.`);
+}
 
 /** Opens the file folder and the database, and brings the database up to date. */
 export async function openData({ dataDir, databaseUrl }: Settings, migrations: Migrations) {

@@ -2,12 +2,15 @@ import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { unlockVault } from '../../platform/keys/master-key';
 import { explainAs, OperatorError } from '../../platform/operator-error';
 import { dataPaths } from '../../platform/settings/data-paths';
-import { readSettings } from '../../platform/settings/settings';
+import { readSettings, type Settings } from '../../platform/settings/settings';
 import { systemErrorCode } from '../../platform/storage/error-code';
-import { flushToDisk, keyPrefixesIn } from '../../platform/storage/file-store';
+import { flushToDisk, keyPrefixesIn, openFileStore } from '../../platform/storage/file-store';
+import { requireExistingData } from '../../platform/storage/open-data';
 import { openSqlite } from '../../platform/storage/sqlite';
+import { findDamagedFiles } from './damaged-files';
 
 async function copyDurably(source: string, target: string) {
   await mkdir(dirname(target), { recursive: true });
@@ -36,17 +39,23 @@ async function copyData(dataDir: string, folder: string, withKey: boolean) {
   if (withKey) await copyDurably(from.masterKey, to.masterKey);
 }
 
+async function findDamageIn(settings: Settings) {
+  const paths = dataPaths(settings.dataDir);
+  const [db, files] = [openSqlite(paths.database), await openFileStore(paths.files)];
+  const vault = await unlockVault(db, settings);
+  return findDamagedFiles({ db, files, vault }).finally(() => db.destroy());
+}
+
 export async function backup(given: string): Promise<void> {
-  const { dataDir, databaseUrl, masterKeyFile } = readSettings(process.env, 'live');
+  const settings = readSettings(process.env, 'live');
+  const { dataDir, databaseUrl, masterKeyFile } = settings;
   const folder = resolve(given);
   if (databaseUrl) {
     throw new OperatorError(
       'With PostgreSQL, run pg_dump first, and then copy files/ and keys/ from the data folder.'
     );
   }
-  if (!existsSync(dataPaths(dataDir).database)) {
-    throw new OperatorError(`There is no database in ${dataDir}. Check ESIGN_DATA_DIR.`);
-  }
+  requireExistingData(settings);
   if (existsSync(folder)) throw new OperatorError(`${folder} already exists. Name a new folder.`);
 
   // A backup that is cut short never bears the name of a whole one.
@@ -59,4 +68,14 @@ export async function backup(given: string): Promise<void> {
     ? `It is useless without ${masterKeyFile}, which was not copied.`
     : 'It holds the master key, so guard it as you do the server.';
   console.log(`Backed up ${dataDir} to ${folder}. ${aboutKey}`);
+
+  const damage = await findDamageIn({ ...settings, dataDir: folder });
+  if (damage.length > 0) {
+    throw new OperatorError(
+      [
+        'These files are not whole in this backup. Keep an older one, and mend them from it.',
+        ...damage
+      ].join('\n')
+    );
+  }
 }

@@ -56,5 +56,10 @@ export function createProgram(): Command {
     .argument('<folder>', 'a folder that does not exist yet')
     .action(async (folder: string) => (await import('./backup')).backup(folder));
 
+  program
+    .command('check')
+    .description('compare every stored file with its hash, and the kept counts with the documents')
+    .action(async () => (await import('./check')).check());
+
   return program;
 }
