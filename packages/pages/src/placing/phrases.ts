@@ -1,0 +1,55 @@
+import { foldForSearch } from '@esign/domain';
+import type { Word } from '../pdfium/text';
+import { heightOf, onOneLine, union } from '../rect';
+import { NAME_LABEL, PLACEHOLDER } from './vocabulary';
+
+/** How far a value may stand from its label, in points. */
+const WIDEST_TAB = 120;
+const LONGEST_PLACEHOLDER = 60;
+
+/** Words that stand together on a line: a whole line of a paragraph, or one cell of a table. */
+export interface Phrase extends Word {
+  folded: string;
+}
+
+/** From the top of the page, and from the left within a line. */
+export function phrasesOf(words: readonly Word[]): Phrase[] {
+  const lines: Word[][] = [];
+  for (const word of words.toSorted((a, b) => a.top + a.bottom - b.top - b.bottom)) {
+    const line = lines.at(-1);
+    if (line && onOneLine(line[0]!, word)) line.push(word);
+    else lines.push([word]);
+  }
+  return lines.flatMap(line => {
+    const phrases: Word[] = [];
+    for (const word of line.sort((a, b) => a.left - b.left)) {
+      const last = phrases.at(-1);
+      if (last && belongsTo(last, word))
+        Object.assign(last, union(last, word)).text += ` ${word.text}`;
+      else phrases.push({ ...word });
+    }
+    return phrases.map(phrase => ({ ...phrase, folded: foldForSearch(phrase.text) }));
+  });
+}
+
+function belongsTo(phrase: Word, word: Word): boolean {
+  const gap = word.left - phrase.right;
+  if (phrase.text.endsWith(')') && word.text.startsWith('(')) return false;
+  if (gap < 1.1 * Math.max(heightOf(word), heightOf(phrase))) return true;
+  const hasColon = phrase.text.endsWith(':') || word.text.startsWith(':');
+  return hasColon && gap < WIDEST_TAB && NAME_LABEL.test(foldForSearch(phrase.text));
+}
+
+export const isPlaceholder = ({ folded }: Phrase) =>
+  folded.length <= LONGEST_PLACEHOLDER && PLACEHOLDER.test(folded);
+
+/** A line to sign on, typed as underscores, dots or dashes. */
+export const isTypedLine = ({ folded }: Phrase) => /^[ ()]*[_.-][ ()_.-]{4,}$/.test(folded);
+
+/** The stamp's value, on a line of its own under the word. */
+export const isStampValue = ({ folded }: Phrase) =>
+  /^\W*(rp\W*)?(10|6)[.,]?000[\W0]*$/.test(folded);
+
+/** Whether it may stand between a name and the words that lead up to the signature. */
+export const standsInGap = (phrase: Phrase) =>
+  isPlaceholder(phrase) || isTypedLine(phrase) || isStampValue(phrase);

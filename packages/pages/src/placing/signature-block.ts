@@ -1,0 +1,72 @@
+import type { PageSize } from '@esign/domain';
+import type { Pdf } from '../pdfium/pdf';
+import { sheetsOf, type Sheets } from '../space/sheet';
+import { mayBeSameName, nameKey } from './names';
+import { pagesAtEnds } from './pages-at-ends';
+import { phrasesOf, type Phrase } from './phrases';
+import { isSure, printedNamesOn, type PrintedName } from './printed-names';
+import { stampPlacesOn, type StampPlace } from './stamp-places';
+import { ANNEX } from './vocabulary';
+
+const PAGES_READ = { first: 150, last: 50 };
+/** A page with more is a table of figures, and looking around each would take long. */
+const MOST_PHRASES = 600;
+
+export interface SignatureBlock {
+  /** For each signer, where their name is printed, if it is. No two have the same place. */
+  names: (PrintedName | undefined)[];
+  stampPlaces: StampPlace[];
+}
+
+/** The `nameKey` of whatever stands where a signatory's name would. */
+export function signatureBlockNames(pdf: Pdf, sizes: readonly PageSize[]): string[] {
+  const { names, annexPage } = readPages(sheetsOf(pdf, sizes), sizes.length, () => true);
+  const sure = names.filter(isSure);
+  const inBody = sure.filter(name => name.page < annexPage);
+  return [...new Set((inBody.length > 0 ? inBody : sure).map(name => name.key))];
+}
+
+export function findSignatureBlock(
+  sheets: Sheets,
+  pageCount: number,
+  signers: readonly string[]
+): SignatureBlock {
+  const keys = signers.map(nameKey);
+  const whoMayBe = (key: string) => keys.filter(own => own === key || mayBeSameName(own, key));
+  const read = readPages(sheets, pageCount, key => whoMayBe(key).length > 0);
+  const isInBody = (name: PrintedName) => name.page < read.annexPage;
+  const unused = new Set(read.names);
+
+  const names = keys.map(key => {
+    const isExact = (name: PrintedName) => name.key === key;
+    const [best] = [...unused]
+      .filter(name => isExact(name) || whoMayBe(name.key).every(own => own === key))
+      .sort(
+        (a, b) =>
+          +isSure(b) - +isSure(a) ||
+          +isExact(b) - +isExact(a) ||
+          +isInBody(b) - +isInBody(a) ||
+          b.signs - a.signs
+      );
+    if (best) unused.delete(best);
+    return best;
+  });
+  return { names, stampPlaces: read.stampPlaces };
+}
+
+function readPages(sheets: Sheets, pageCount: number, isWanted: (key: string) => boolean) {
+  const names: PrintedName[] = [];
+  const stampPlaces: StampPlace[] = [];
+  let annexPage = Infinity;
+  for (const page of pagesAtEnds(pageCount, PAGES_READ)) {
+    const sheet = sheets(page);
+    const phrases = phrasesOf(sheet.print).slice(-MOST_PHRASES);
+    if (page > 1 && phrases.slice(0, 3).some(isAnnexHeading)) annexPage = Math.min(annexPage, page);
+    names.push(...printedNamesOn(sheet, phrases, isWanted));
+    stampPlaces.push(...stampPlacesOn(sheet, phrases));
+  }
+  return { names, stampPlaces, annexPage };
+}
+
+const isAnnexHeading = ({ text, folded }: Phrase) =>
+  ANNEX.test(folded) && /^\p{Lu}/u.test(text) && text.length < 70 && !text.endsWith('.');
