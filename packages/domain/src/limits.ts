@@ -10,7 +10,9 @@ export const LIMITS = {
   /** A signer's boxes beside their first. */
   moreBoxes: 20,
   /** The longest document that can be initialled. */
-  initialledPages: 100,
+  initialledPages: 50,
+  /** All of a document's boxes and initials. Each becomes a signature of its own. */
+  marks: 250,
   stamps: 50,
   copyRecipients: 100,
   bulkDocuments: 50,

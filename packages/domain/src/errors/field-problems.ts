@@ -147,6 +147,11 @@ const FIELD_PROBLEMS = {
     'more boxes for one signer',
     'kotak tambahan untuk satu penanda tangan'
   ),
+  too_many_marks: tooMany(
+    LIMITS.marks,
+    'boxes and initials in one document',
+    'kotak dan paraf dalam satu dokumen'
+  ),
   too_many_stamps: tooMany(LIMITS.stamps, 'stamps', 'meterai'),
   too_many_recipients: tooMany(LIMITS.copyRecipients, 'copy recipients', 'penerima salinan')
 } satisfies Record<string, Wording>;

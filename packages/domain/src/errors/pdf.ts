@@ -37,6 +37,11 @@ export const pdfErrors = {
     en: 'This PDF is a dynamic form whose pages only Adobe Reader can show. Print it to PDF from there, then try again.',
     id: 'PDF ini adalah formulir dinamis yang halamannya hanya tampil di Adobe Reader. Cetak sebagai PDF dari sana, lalu coba lagi.'
   },
+  pdf_form_undrawable: {
+    status: 422,
+    en: 'A field of this form has letters that the PDF has no font for, so signers might not see them. Print it to a new PDF, then try again.',
+    id: 'Ada isian formulir dengan huruf yang fonnya tidak ada dalam PDF ini, sehingga mungkin tidak terlihat oleh penanda tangan. Cetak menjadi PDF baru, lalu coba lagi.'
+  },
   too_many_pages: {
     status: 422,
     en: `This PDF has more than ${LIMITS.pages} pages. Split it, then try again.`,

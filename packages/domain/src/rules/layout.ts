@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import {
   isSpot,
   liesOnPage,
@@ -12,7 +13,11 @@ import {
 
 /** Everything that a sender places on a document. What is left out, the server places. */
 export interface Layout {
-  signers: readonly { box?: Box | null; moreBoxes?: readonly Box[] | null }[];
+  signers: readonly {
+    box?: Box | null;
+    moreBoxes?: readonly Box[] | null;
+    initials?: boolean | null;
+  }[];
   stamps: readonly Partial<Spot>[];
   qr?: Spot | null;
 }
@@ -20,7 +25,13 @@ export interface Layout {
 export interface LayoutProblem {
   /** The place in the request, such as `signers.0.box`. */
   path: string;
-  problem: 'page_missing' | 'off_page' | 'box_too_small' | 'box_overlaps';
+  problem:
+    | 'page_missing'
+    | 'off_page'
+    | 'box_too_small'
+    | 'box_overlaps'
+    | 'too_long_for_initials'
+    | 'too_many_marks';
 }
 
 const EDGE_MARGIN_POINTS = 18;
@@ -57,8 +68,26 @@ export function layoutBoxes(layout: Layout, pages: readonly PageSize[]): Box[] {
   });
 }
 
-/** Boxes, stamps and the QR must lie on a page and never overlap. */
 export function findLayoutProblems(layout: Layout, pages: readonly PageSize[]): LayoutProblem[] {
+  return [...findMisplaced(layout, pages), ...findExcess(layout, pages.length)];
+}
+
+function findExcess({ signers }: Layout, pageCount: number): LayoutProblem[] {
+  const tooLong = signers.flatMap(({ initials }, index): LayoutProblem[] =>
+    initials && pageCount > LIMITS.initialledPages
+      ? [{ path: `signers.${index}.initials`, problem: 'too_long_for_initials' }]
+      : []
+  );
+  if (tooLong.length > 0) return tooLong;
+  const marks = signers.reduce(
+    (sum, { moreBoxes, initials }) => sum + (initials ? pageCount : 1) + (moreBoxes?.length ?? 0),
+    0
+  );
+  return marks > LIMITS.marks ? [{ path: 'signers', problem: 'too_many_marks' }] : [];
+}
+
+/** Boxes, stamps and the QR must lie on a page and never overlap. */
+function findMisplaced(layout: Layout, pages: readonly PageSize[]): LayoutProblem[] {
   const earlier: Box[] = [];
   return placedItems(layout).flatMap(({ path, page, boxOn }): LayoutProblem[] => {
     const size = pages[page - 1];

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { SIGNING_ORDERS } from '../rules/turn';
 import { instant } from './common';
 import { documentDetailSchema } from './documents';
-import { boxSchema, newDocumentRequest } from './new-document';
+import { boxSchema, newDocumentRequest, spotSchema } from './new-document';
 import { signerSchema } from './signers';
 
 /** POST /uploads, and GET /uploads/:id */
@@ -47,6 +48,26 @@ export const placesSchema = z.object({
   qr: placeSchema.nullable()
 });
 export type Places = z.infer<typeof placesSchema>;
+
+/** GET /documents/:id/choices. What stood on an added page is left for the server to place again. */
+export const sentChoicesSchema = z.object({
+  title: z.string(),
+  order: z.enum(SIGNING_ORDERS),
+  note: z.string().nullable(),
+  confidential: z.boolean(),
+  copyRecipients: z.array(z.string()),
+  signers: z.array(
+    signerSchema.extend({
+      hidden: z.boolean(),
+      box: boxSchema.nullable(),
+      moreBoxes: z.array(boxSchema),
+      initials: z.boolean()
+    })
+  ),
+  stamps: z.array(spotSchema.partial()),
+  qr: spotSchema.nullable()
+});
+export type SentChoices = z.infer<typeof sentChoicesSchema>;
 
 /** POST /documents/by-key/:key/withdraw. With no document, that key can no longer make one. */
 export const withdrawnSendSchema = z.object({ document: documentDetailSchema.nullable() });

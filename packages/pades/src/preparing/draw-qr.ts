@@ -1,37 +1,44 @@
-import { deflateSync } from 'node:zlib';
+import type { Box } from '@esign/domain';
 import { annotationFace, PRINTED_AND_LOCKED } from '../appearance/annotation';
 import { qrDrawing } from '../appearance/qr';
 import { intersection, place } from '../geometry';
 import type { Rect } from '../geometry';
+import { dictsIn } from '../reading/annotations';
 import { readRect } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { QR_RECTS_KEY } from '../reading/signatures';
-import { decodeStream } from '../syntax/filters';
-import { Malformed, unlessMalformed } from '../syntax/malformed';
-import { dictOf, listOf, PdfStream } from '../syntax/objects';
-import type { PdfValue } from '../syntax/objects';
+import { dictOf, PdfStream } from '../syntax/objects';
+import type { PdfDict, PdfValue } from '../syntax/objects';
 import { decimals } from '../syntax/serialize';
-import type { PdfPlan } from '../types';
-import { balanceContent } from './balance-content';
-
-const MAX_CONTENT_BYTES = 32 * 1024 * 1024;
+import { drawOnPage, eraseLastArtifact } from './page-content';
 
 /**
- * Draws the QR into the page. It goes on top as an annotation too when a form field or a comment
- * would cover it, and instead when the page's content cannot be read.
+ * Draws the QR into the page. It goes on top as an annotation too when a comment would cover it,
+ * and instead when the page's content cannot be read.
  */
-export function drawQr(file: PdfFile, page: Page, { box, url }: PdfPlan['qr']): void {
+export function drawQr(file: PdfFile, page: Page, box: Box, url: string): void {
   const placement = place(page.frame, box);
   const drawing = qrDrawing(url, placement);
-  const operators = `${decimals(...placement.matrix)} cm\n${drawing.content}`;
-  const drawn = unlessMalformed(() => contentsEndingWith(file, page, operators));
-  if (drawn) page.dict.set('Contents', drawn);
+  const addStream = (stream: PdfStream) => file.add(stream);
+  const ref = addStream(
+    new PdfStream(
+      dictOf({
+        Subtype: 'Form',
+        BBox: [0, 0, drawing.width, drawing.height],
+        Resources: drawing.resources(addStream)
+      }),
+      Buffer.from(drawing.content, 'latin1')
+    )
+  );
+  const isDrawn = drawOnPage(file, page.dict, [
+    { ref, matrix: placement.matrix, isArtifact: true }
+  ]);
 
   const addToList = (key: string, item: PdfValue) =>
     page.dict.set(key, [...file.array(page.dict.get(key)), item]);
-  if (!drawn || isCovered(file, page, placement.rect)) {
-    const face = annotationFace(drawing, placement, stream => file.add(stream));
+  if (!isDrawn || isCovered(file, page, placement.rect)) {
+    const face = annotationFace(drawing, placement, addStream);
     const stamp = dictOf({ Type: 'Annot', Subtype: 'Stamp', F: PRINTED_AND_LOCKED, ...face });
     addToList('Annots', file.add(stamp));
   }
@@ -39,42 +46,23 @@ export function drawQr(file: PdfFile, page: Page, { box, url }: PdfPlan['qr']): 
 }
 
 function isCovered(file: PdfFile, page: Page, rect: Rect): boolean {
-  return file.array(page.dict.get('Annots')).some(item => {
-    const annotation = file.dict(item);
-    const other = readRect(file, annotation?.get('Rect'));
-    return other && intersection(rect, other) && annotation?.get('Subtype') !== 'Link';
+  return dictsIn(file, page.dict.get('Annots')).some(annotation => {
+    const other = readRect(file, annotation.get('Rect'));
+    return other && intersection(rect, other) && annotation.get('Subtype') !== 'Link';
   });
 }
 
-/** The page's content streams, followed by operators that start from a clean graphics state. */
-function contentsEndingWith(file: PdfFile, page: Page, operators: string): PdfValue[] {
-  const contents = page.dict.get('Contents') ?? null;
-  const resolved = file.resolve(contents);
-  let streams = listOf(Array.isArray(resolved) ? resolved : contents).filter(
-    item => file.resolve(item) instanceof PdfStream
-  );
-  const content = decodeContent(file, streams);
-  const { closers, strayRestores } = balanceContent(content);
-
-  const addStream = (data: string | Uint8Array) =>
-    file.add(new PdfStream(dictOf({ Filter: 'FlateDecode' }), deflateSync(data)));
-  if (strayRestores.length > 0) {
-    // They did nothing before, and would now undo our own q.
-    for (const position of strayRestores) content.write(' ', position);
-    streams = [addStream(content)];
+/** Undoes every `drawQr` on a page. */
+export function eraseQrs(file: PdfFile, page: PdfDict): void {
+  for (const rect of file.array(page.get(QR_RECTS_KEY))) {
+    eraseLastArtifact(file, page);
+    const isTheQr = (annotation: PdfDict | undefined) =>
+      annotation?.get('Subtype') === 'Stamp' &&
+      String(readRect(file, annotation.get('Rect'))) === String(readRect(file, rect));
+    page.set(
+      'Annots',
+      file.array(page.get('Annots')).filter(item => !isTheQr(file.dict(item)))
+    );
   }
-  const after = `\n${closers}Q\n/Artifact BMC q\n${operators}Q EMC\n`;
-  return [addStream('q\n'), ...streams, addStream(after)];
-}
-
-function decodeContent(file: PdfFile, streams: PdfValue[]): Buffer {
-  let room = MAX_CONTENT_BYTES;
-  const parts = streams.map(file.resolve).flatMap(stream => {
-    if (!(stream instanceof PdfStream)) return [];
-    const data = decodeStream(stream, file.resolve, room);
-    room -= data.length;
-    if (room < 0) throw new Malformed('The content is too large');
-    return [data, Buffer.from('\n')];
-  });
-  return Buffer.concat(parts);
+  page.delete(QR_RECTS_KEY);
 }

@@ -1,4 +1,8 @@
+import type { Box } from '@esign/domain';
+import { boxesOf, inherited, shownRects } from '../reading/annotations';
+import { readCrossReference } from '../reading/cross-reference';
 import { pageNumbered, readFlatPage } from '../reading/pages';
+import { PdfFile } from '../reading/pdf-file';
 import { refusalFrom } from '../reading/refusal';
 import { readUpload } from '../reading/upload';
 import type { Upload } from '../reading/upload';
@@ -6,37 +10,79 @@ import { walkReferences } from '../reading/walk';
 import { readState } from '../signing/state';
 import type { SignableFile } from '../signing/state';
 import type { PdfInspection, PdfPlan, PdfRefusal, PreparedPdf } from '../types';
+import { addBlankPage } from './added-page';
 import { checkSignatures } from './check-signatures';
 import { drawQr } from './draw-qr';
+import { flattenForm } from './form/flatten';
 import { rewrite } from './rewrite';
-import { tidyForm } from './tidy-form';
 import { tidyMetadata } from './tidy-metadata';
 import { tidyPages } from './tidy-pages';
 
 /** Far more objects than all of a document's signatures add. */
 const IDS_WITHIN_REACH = 100_000;
 
+/** An upload that has passed every check. */
+export interface AcceptedPdf extends PdfInspection {
+  /** Where it came with signature fields that nobody has signed. */
+  emptyFields: Box[];
+  /** Writes out the file as signers will see it, but for the QR. */
+  shownBytes(): Uint8Array;
+}
+
+/** Gives the verdict that `preparePdf` will give. */
+export function acceptPdf(bytes: Uint8Array): Promise<({ ok: true } & AcceptedPdf) | PdfRefusal> {
+  return accept(bytes).then(({ accepted }) => ({ ok: true, ...accepted }), refusalFrom);
+}
+
 /**
  * Checks an upload and makes the file that every signature is appended to. `plan` is asked once
- * the pages are known. `store` is given the file before it is hashed, so that the two can overlap.
- * Whatever either throws passes through.
+ * the pages are known. For an unsigned upload it may use the page after the last, which is then
+ * added. `store` is given the file before it is hashed, so that the two can overlap. Whatever either
+ * throws passes through.
  */
 export async function preparePdf(
   bytes: Uint8Array,
-  plan: (inspection: PdfInspection) => PdfPlan,
+  plan: (accepted: AcceptedPdf) => PdfPlan | Promise<PdfPlan>,
   store?: (prepared: Uint8Array) => Promise<void>
 ): Promise<PreparedPdf | PdfRefusal> {
   try {
-    const upload = readUpload(bytes);
-    checkSignatures(upload.file.bytes, upload.signatures);
+    const { upload, accepted } = await accept(bytes);
     const { inspection } = upload;
-    const signable = (inspection.signed ? keep : writeAnew)(upload, plan(inspection));
+    const signable = (inspection.signed ? keep : writeAnew)(upload, await plan(accepted));
     const [, revision] = await Promise.all([store?.(signable.file.bytes), readState(signable)]);
     return { ok: true, inspection, needsQrSeal: inspection.signed, ...revision };
   } catch (error) {
     return refusalFrom(error);
   }
 }
+
+async function accept(bytes: Uint8Array): Promise<{ upload: Upload; accepted: AcceptedPdf }> {
+  const upload = readUpload(bytes);
+  const { file, inspection } = upload;
+  checkSignatures(file.bytes, upload.signatures);
+  const emptyFields = findEmptyFields(upload);
+  if (!inspection.signed) {
+    upload.pages = tidyPages(file, upload.pages);
+    await flattenForm(file, upload.pages);
+    tidyMetadata(file);
+    // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
+    file.catalog.delete('Perms');
+  }
+  const shownBytes = () => (inspection.signed ? file.bytes : rewrite(file));
+  return { upload, accepted: { ...inspection, emptyFields, shownBytes } };
+}
+
+/** In an unsigned file, a signature field's value is only a blank that was set aside. */
+const findEmptyFields = ({ file, pages, inspection }: Upload) =>
+  boxesOf(file, pages, page =>
+    shownRects(
+      file,
+      page,
+      field =>
+        inherited(file, field, 'FT') === 'Sig' &&
+        !(inspection.signed && inherited(file, field, 'V'))
+    )
+  );
 
 function keep({ file, pages }: Upload, plan: PdfPlan): SignableFile {
   // A reference to a missing object must not come to mean one of ours.
@@ -48,14 +94,15 @@ function keep({ file, pages }: Upload, plan: PdfPlan): SignableFile {
   return { file, pageNumbers, pageAt: number => pageNumbered(pages, number) };
 }
 
-function writeAnew({ file, pages }: Upload, plan: PdfPlan): SignableFile {
-  const tidied = tidyPages(file, pages);
-  tidyForm(file, tidied);
-  tidyMetadata(file);
-  // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
-  file.catalog.delete('Perms');
-  drawQr(file, pageNumbered(tidied, plan.qr.box.page), plan.qr);
-  const written = rewrite(file);
+function writeAnew({ file, pages, inspection }: Upload, plan: PdfPlan): SignableFile {
+  const { box, url } = plan.qr;
+  if (Math.max(box.page, ...plan.pages) > pages.length) {
+    pages.push(addBlankPage(file, pageNumbered(inspection.pages, pages.length)));
+  }
+  drawQr(file, pageNumbered(pages, box.page), box, url);
+  const bytes = rewrite(file);
+  const tables = readCrossReference(bytes, 0);
+  const written = new PdfFile(bytes, tables, tables.lastSection);
   return {
     file: written,
     pageNumbers: plan.pages,

@@ -1,8 +1,8 @@
 import { LIMITS } from '@esign/domain';
 import { randomBytes } from 'node:crypto';
-import { MAX_UNPACKED_BYTES, readCrossReference } from '../reading/cross-reference';
+import { MAX_UNPACKED_BYTES } from '../reading/cross-reference';
 import { findHeader } from '../reading/open';
-import { PdfFile } from '../reading/pdf-file';
+import type { PdfFile } from '../reading/pdf-file';
 import { Refused } from '../reading/refusal';
 import { latin1 } from '../syntax/bytes';
 import { dictOf, PdfRef, PdfStream, PdfString } from '../syntax/objects';
@@ -18,7 +18,7 @@ const MAX_REWRITTEN_BYTES = LIMITS.pdfBytes + MAX_UNPACKED_BYTES;
  * Writes out everything that the catalog leads to as one revision with one plain table, whatever
  * form the file had. Streams are copied as they are.
  */
-export function rewrite(file: PdfFile): PdfFile {
+export function rewrite(file: PdfFile): Uint8Array {
   const version = latin1(file.bytes.subarray(findHeader(file.bytes)), 5, 6) === '2' ? '2.0' : '1.7';
   const writer = new PdfWriter();
   writer.text(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
@@ -52,9 +52,7 @@ export function rewrite(file: PdfFile): PdfFile {
       throw new Refused('file_too_large', 'It grows too much');
     }
   }
-  const { bytes } = writer.close('table', trailer, objects.length + 1);
-  const tables = readCrossReference(bytes, 0);
-  return new PdfFile(bytes, tables, tables.lastSection);
+  return writer.close('table', trailer, objects.length + 1).bytes;
 }
 
 function trailerOf(file: PdfFile) {

@@ -62,6 +62,11 @@ export class PdfFile {
     return Array.isArray(resolved) ? resolved : [];
   }
 
+  stream(value: PdfValue | undefined): PdfStream | undefined {
+    const resolved = this.resolve(value);
+    return resolved instanceof PdfStream ? resolved : undefined;
+  }
+
   number(value: PdfValue | undefined): number | undefined {
     return numberOf(this.resolve(value));
   }
@@ -75,6 +80,11 @@ export class PdfFile {
   add(value: PdfValue): PdfRef {
     this.objects.set(--this.lastAddedId, value);
     return new PdfRef(this.lastAddedId);
+  }
+
+  /** Every reference to the object comes to mean the new value. */
+  replace(ref: PdfRef, value: PdfValue): void {
+    this.objects.set(ref.id, value);
   }
 
   /** The value as an object of its own, which it may already be. */

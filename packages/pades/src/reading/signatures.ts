@@ -1,19 +1,14 @@
-import type { Box } from '@esign/domain';
-import { displayedArea } from '../geometry';
 import { Byte } from '../syntax/lexer';
 import { Malformed } from '../syntax/malformed';
 import { PdfString } from '../syntax/objects';
 import type { PdfDict, PdfValue } from '../syntax/objects';
-import { readRect } from './pages';
+import { boxesOf, dictsIn, inherited, shownRects } from './annotations';
 import type { Page } from './pages';
 import type { PdfFile } from './pdf-file';
 import { Refused } from './refusal';
 
 /** A page's list of the places where we drew a QR, so that a second sending keeps clear of them. */
 export const QR_RECTS_KEY = 'XXeSignQrRects';
-
-const MAX_FIELD_DEPTH = 32;
-const HIDDEN_ANNOTATION = 2;
 
 /** A signature covers the file from its start to `end`, but for the gap that holds its value. */
 export interface Coverage {
@@ -44,24 +39,16 @@ export function readSignatures(file: PdfFile, pages: Page[]) {
     return found.get(signature) !== undefined;
   };
 
-  const fields = new Set(dicts(file, file.dict(file.catalog.get('AcroForm'))?.get('Fields')));
+  const fields = new Set(dictsIn(file, file.dict(file.catalog.get('AcroForm'))?.get('Fields')));
   for (const field of fields) {
     isSigned(field);
-    for (const kid of dicts(file, field.get('Kids'))) fields.add(kid);
+    for (const kid of dictsIn(file, field.get('Kids'))) fields.add(kid);
   }
 
-  const takenAreas = pages.flatMap(({ dict, frame }, index): Box[] => {
-    const widgets = dicts(file, dict.get('Annots')).filter(
-      annotation =>
-        isSigned(annotation) && !((file.number(annotation.get('F')) ?? 0) & HIDDEN_ANNOTATION)
-    );
-    const rects = widgets.map(widget => widget.get('Rect'));
-    return [...rects, ...file.array(dict.get(QR_RECTS_KEY))].flatMap(value => {
-      const rect = readRect(file, value);
-      const area = rect && displayedArea(frame, rect);
-      return area ? [{ page: index + 1, ...area }] : [];
-    });
-  });
+  const takenAreas = boxesOf(file, pages, page => [
+    ...shownRects(file, page, isSigned),
+    ...file.array(page.get(QR_RECTS_KEY))
+  ]);
   const signatures = [...found.values()].filter(signature => signature !== undefined);
   signatures.sort((one, other) => (other.coverage?.end ?? 0) - (one.coverage?.end ?? 0));
   return { signatures, takenAreas };
@@ -88,20 +75,9 @@ function readSignature(file: PdfFile, dict: PdfDict): Signature | undefined {
   return { subFilter: file.resolve(dict.get('SubFilter')), value, coverage };
 }
 
-const dicts = (file: PdfFile, list: PdfValue | undefined) =>
-  file.array(list).flatMap(item => file.dict(item) ?? []);
-
-function inherited(file: PdfFile, field: PdfDict, key: string): PdfValue | undefined {
-  let node: PdfDict | undefined = field;
-  for (let depth = 0; node && !node.has(key) && depth < MAX_FIELD_DEPTH; depth++) {
-    node = file.dict(node.get('Parent'));
-  }
-  return node?.get(key);
-}
-
 function refuseIfLocking(file: PdfFile, field: PdfDict, signature: PdfDict): void {
   const locks = [file.dict(field.get('Lock'))];
-  for (const reference of dicts(file, signature.get('Reference'))) {
+  for (const reference of dictsIn(file, signature.get('Reference'))) {
     const method = file.resolve(reference.get('TransformMethod'));
     if (method === 'DocMDP') throw new Refused('pdf_certified', 'A signature has DocMDP');
     if (method === 'FieldMDP') locks.push(file.dict(reference.get('TransformParams')));

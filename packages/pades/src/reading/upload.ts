@@ -20,7 +20,6 @@ export interface Upload {
 
 /** The one verdict on a file, given alike on the phone and on the server. Throws a refusal. */
 export function readUpload(bytes: Uint8Array): Upload {
-  if (bytes.length > LIMITS.pdfBytes) throw new Refused('file_too_large', `${bytes.length} bytes`);
   const file = openPdf(bytes);
   const pages = readPages(file, LIMITS.pages);
   const { signatures, takenAreas } = readSignatures(file, pages);

@@ -19,3 +19,15 @@ export function stringBytes({ spelling }: PdfString): Buffer {
   );
   return Buffer.from(unescaped, 'latin1');
 }
+
+/** PDFDocEncoding from byte 0x80 to 0xa0. The rest of it is Latin-1. */
+const PDF_DOC_SIGNS = '•†‡…—–ƒ⁄‹›−‰„“”‘’‚™ﬁﬂŁŒŠŸŽıłœšž €';
+
+/** Reads the bytes of a text string, in whichever of its encodings they are. */
+export function decodeText(bytes: Uint8Array): string {
+  const raw = Buffer.from(bytes).toString('latin1');
+  if (raw.startsWith('\xfe\xff')) return new TextDecoder('utf-16be').decode(bytes);
+  if (raw.startsWith('\xff\xfe')) return new TextDecoder('utf-16le').decode(bytes);
+  if (raw.startsWith('\xef\xbb\xbf')) return new TextDecoder().decode(bytes);
+  return raw.replace(/[\x80-\xa0]/g, sign => PDF_DOC_SIGNS.charAt(sign.charCodeAt(0) - 0x80));
+}

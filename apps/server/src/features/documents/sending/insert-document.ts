@@ -1,4 +1,4 @@
-import { fieldsInTurn, foldForSearch, isSpot, squareBox, type NewDocument } from '@esign/domain';
+import { fieldsInTurn, isSpot, squareBox, type NewDocument } from '@esign/domain';
 import type { Revision } from '@esign/pades';
 import type { Member } from '../../../platform/http/caller';
 import { instant } from '../../../platform/clock';
@@ -6,7 +6,6 @@ import { newId } from '../../../platform/storage/new-id';
 import type { Tx } from '../../../platform/storage/transaction';
 import { actorOf } from '../audit';
 import type { Document } from '../document';
-import { indexTitle } from '../listing/title-fragments';
 import { loadDocument } from '../load-documents';
 import { saveChanges } from '../save-changes';
 import type { PreparedUpload } from './prepare-upload';
@@ -35,7 +34,8 @@ export async function insertDocument(tx: Tx, sender: Member, sending: Sending): 
       companyId: sender.companyId,
       senderId: sender.userId,
       title: request.title,
-      searchTitle: foldForSearch(request.title),
+      note: request.note || null,
+      confidential: request.confidential ? 1 : 0,
       order: request.order,
       status: 'sent',
       pageCount: prepared.pages.length,
@@ -58,7 +58,6 @@ export async function insertDocument(tx: Tx, sender: Member, sending: Sending): 
   await insertParties(tx, sending);
 
   const after = await loadDocument(tx, documentId);
-  await indexTitle(tx, after);
 
   // Revision 0 appends nothing: it stands for the prepared file.
   const { state, sha256, size } = prepared;

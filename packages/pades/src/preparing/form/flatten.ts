@@ -1,0 +1,85 @@
+import { PRINTED_AND_LOCKED } from '../../appearance/annotation';
+import type { Rect } from '../../geometry';
+import { isShown } from '../../reading/annotations';
+import { readRect } from '../../reading/pages';
+import type { Page } from '../../reading/pages';
+import type { PdfFile } from '../../reading/pdf-file';
+import { dictOf, PdfStream } from '../../syntax/objects';
+import type { PdfRef, PdfValue } from '../../syntax/objects';
+import { drawOnPage, type PlacedForm } from '../page-content';
+import { faceOf } from './face';
+import { fitFace } from './fit-face';
+import { Widget } from './widget';
+
+const SIGNED_AND_APPEND_ONLY = 3;
+
+/** What a widget showed, as a form that a page can draw. */
+interface Picture extends PlacedForm {
+  form: PdfStream;
+  rect: Rect;
+}
+
+/**
+ * Draws every field into its page as viewers show it, and leaves an empty form for the signatures
+ * to join. No value can then be changed unnoticed, or look different in another viewer.
+ */
+export async function flattenForm(file: PdfFile, pages: Page[]): Promise<void> {
+  const form = file.dict(file.catalog.get('AcroForm')) ?? new Map();
+  const successors: [PdfRef, PdfValue][] = [];
+
+  for (const page of pages) {
+    const annotations = file.array(page.dict.get('Annots'));
+    const kept: PdfValue[] = [];
+    const pictures: Picture[] = [];
+    for (const item of annotations) {
+      const dict = file.dict(item);
+      if (!dict || file.resolve(dict.get('Subtype')) !== 'Widget') {
+        kept.push(item);
+        continue;
+      }
+      const ref = file.indirect(item);
+      const picture = await pictureOf(new Widget(file, dict, form), page);
+      if (picture) pictures.push({ ref, ...picture });
+      successors.push([ref, picture?.form ?? blankForm()]);
+    }
+    if (kept.length === annotations.length) continue;
+    const stamps =
+      pictures.length === 0 || drawOnPage(file, page.dict, pictures) ? [] : pictures.map(asStamp);
+    page.dict.set('Annots', [...kept, ...stamps.map(stamp => file.add(stamp))]);
+  }
+  // A tagged file's reading order then leads to the pictures. Done last, as pages can share a widget.
+  for (const [ref, successor] of successors) file.replace(ref, successor);
+
+  // A form's scripts would fail on opening, for want of its fields.
+  if (successors.length > 0) file.dict(file.catalog.get('Names'))?.delete('JavaScript');
+  file.catalog.set('AcroForm', file.add(dictOf({ Fields: [], SigFlags: SIGNED_AND_APPEND_ONLY })));
+}
+
+const blankForm = () =>
+  new PdfStream(
+    dictOf({ Subtype: 'Form', BBox: [0, 0, 0, 0], Resources: new Map() }),
+    new Uint8Array()
+  );
+
+async function pictureOf(widget: Widget, page: Page) {
+  const { file, dict } = widget;
+  const rect = isShown(file, dict) && readRect(file, dict.get('Rect'));
+  const face = rect && (await faceOf(widget, rect));
+  const matrix = face && fitFace(widget, face, rect, page.frame.rotation);
+  if (!matrix) return undefined;
+
+  const entries = new Map(face.dict).set('Type', 'XObject').set('Subtype', 'Form');
+  if (!file.dict(entries.get('Resources'))) entries.set('Resources', widget.get('DR') ?? new Map());
+  for (const [key, value] of dict)
+    if (key === 'OC' || key === 'StructParent') entries.set(key, value);
+  return { form: new PdfStream(entries, face.data), rect, matrix };
+}
+
+const asStamp = ({ ref, rect }: Picture) =>
+  dictOf({
+    Type: 'Annot',
+    Subtype: 'Stamp',
+    F: PRINTED_AND_LOCKED,
+    Rect: rect,
+    AP: dictOf({ N: ref })
+  });

@@ -1,0 +1,2 @@
+export { acceptPdf, preparePdf, type AcceptedPdf } from './prepare';
+export { findQr, withoutQr } from './sent-file';
