@@ -132,6 +132,12 @@ export const paper = {
   stamp: '#9A3412',
   /** A proofreader's red pen. */
   correction: '#D92D20',
+  /** Laid over what differs from the document that was read. */
+  highlighter: '#FFD60A4D',
+  /** Laid over that document's own line, to set it back. */
+  tracing: '#E6E7EE8C',
+  /** Laid over lines that were added or removed. */
+  correctionWash: '#D92D201A',
   stampWash: '#9A34121F',
   qr: '#374151',
   qrWash: '#3741511F'

@@ -20,7 +20,7 @@ function drawingOn({ width, height, mostPoints }: (typeof PADS)[PadName]) {
     .refine(isMoreThanADot, problem('required'));
 }
 
-/** POST /me/drawn-signature */
+/** PUT /me/drawn-signature */
 export const drawnSignatureSchema = z.object({
   signature: drawingOn(PADS.signature),
   initials: drawingOn(PADS.initials).nullable().default(null)

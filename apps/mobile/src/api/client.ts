@@ -3,7 +3,10 @@ import { MEMBERSHIPS_KEY, queryClient } from './query-client';
 import { accessToken, endSession, sessionState, tokenOlderThan, updateSession } from './session';
 import { exchange, type Call } from './transport';
 
-type Options = Pick<Call, 'params' | 'headers' | 'signal' | 'onProgress' | 'adapter'>;
+type Options = Pick<
+  Call,
+  'params' | 'headers' | 'signal' | 'onProgress' | 'adapter' | 'idempotent'
+>;
 
 /** A token lasts 15 minutes. An upload starts with a young one, so that a 401 does not send it twice. */
 const UPLOAD_TOKEN_AGE_MS = 3 * 60_000;

@@ -27,6 +27,8 @@ export interface Call extends Pick<
 > {
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  /** Doing it twice is doing it once. A GET, a PUT and a call with an Idempotency-Key are so anyway. */
+  idempotent?: boolean;
   /** From 0 to 1: of the upload when the call has a body, otherwise of the download. */
   onProgress?: (fraction: number) => void;
 }
@@ -106,6 +108,9 @@ function respiteOf({ status, headers }: AxiosResponse) {
   return Math.max(1, seconds) * 1000 * (1 + Math.random() / 2);
 }
 
+const isIdempotent = ({ method = 'GET', headers = {}, idempotent }: Call) =>
+  idempotent || method === 'GET' || method === 'PUT' || 'Idempotency-Key' in headers;
+
 /** One exchange with the server, without credentials. It waits out a server that is busy. */
 export async function exchange<T>(call: Call, waited = 0): Promise<T> {
   const origin = serverAddress.get();
@@ -113,15 +118,17 @@ export async function exchange<T>(call: Call, waited = 0): Promise<T> {
   const response = call.signal?.aborted ? undefined : await attempt(origin, call);
   if (call.signal?.aborted) throw new ApiFailure('abandoned');
 
+  const body = response && response.status >= 300 ? errorBodyOf(response.data) : undefined;
   const respite = response && respiteOf(response);
-  if (respite && waited + respite <= BUSY_PATIENCE_MS) {
+  // A server that lost its database cannot tell whether the work was done.
+  const mayRepeat = body?.code !== 'not_ready' || isIdempotent(call);
+  if (respite && mayRepeat && waited + respite <= BUSY_PATIENCE_MS) {
     await pause(respite, call.signal);
     // What was meant for one server never goes to another.
     if (serverAddress.get() !== origin) throw new ApiFailure('abandoned');
     return exchange(call, waited + respite);
   }
 
-  const body = response && response.status >= 300 ? errorBodyOf(response.data) : undefined;
   // A proxy that answers for a server that is down is no better than silence.
   const answered =
     response !== undefined && (body !== undefined || !GATEWAY_STATUSES.includes(response.status));

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { foundCompany } from '../../src/features/companies/found-company';
+import { transact } from '../../src/platform/storage/transaction';
 import { DAY } from '../../src/platform/clock';
-import { atOnce, linkIn, startWithCompany, tally } from '../support';
+import { atOnce, linkIn, startServer, startWithCompany, tally } from '../support';
 
 const email = 'new@a.test';
 const password = 'Pertama-2027!';
@@ -29,7 +31,14 @@ describe('an invitation', () => {
     const { server, invite, list } = await start();
     const { status, body, link } = await invite('New@A.test');
     expect(status).toBe(201);
-    expect(body).toEqual({ id: body.id, email, fullName: null, role: 'sender', status: 'invited' });
+    expect(body).toEqual({
+      id: body.id,
+      email,
+      fullName: null,
+      role: 'sender',
+      status: 'invited',
+      invitationExpired: false
+    });
 
     const bad = await server.page(link, { ...account, phone: '12', fullName: '<b>"Me"' });
     expect(bad.status).toBe(422);
@@ -37,7 +46,14 @@ describe('an invitation', () => {
     expect(bad.body).toContain('value="&lt;b&gt;&quot;Me&quot;"');
     expect(bad.body).not.toContain(password);
 
-    expect(tally(await atOnce(3, () => server.page(link, account)))).toEqual({ 200: 1, 410: 2 });
+    expect(tally(await atOnce(3, () => server.page(link, account)))).toEqual({ 200: 3 });
+    const other = await server.page(link, {
+      ...account,
+      password: 'Lain-2027!',
+      confirmation: 'Lain-2027!'
+    });
+    expect(other.status).toBe(410);
+    expect((await server.page(link)).body).toContain('You have already used this link');
     const joined = await server.signIn(email, undefined, password);
     expect(joined.session.user).toMatchObject({ fullName: 'José Dvořák', phone: '+6281234567890' });
     expect(await list()).toContainEqual({ ...body, fullName: 'José Dvořák', status: 'active' });
@@ -67,8 +83,42 @@ describe('an invitation', () => {
     const old = await invite();
     server.clock.advance(7 * DAY);
     expect((await server.page(old.link, account)).status).toBe(410);
-    await server.api.post('/auth/forgot-password', { email });
-    expect(linkIn(await server.mailTo(email))).toBe(old.link);
+  });
+
+  it.each([false, true])(
+    'shows as expired, until its holder gets a new link (has an account: %s)',
+    async hasAccount => {
+      const { server, invite, path } = await start();
+      if (hasAccount)
+        await server.seed.member((await server.seed.company('CV Lain')).id, {
+          email,
+          role: 'admin'
+        });
+      const { link } = await invite();
+      server.clock.advance(7 * DAY);
+      const admin = await server.signIn('admin@a.test');
+      const expiry = async () =>
+        (await admin.get(path)).body.items.map(item => item.invitationExpired);
+      expect(await expiry()).toEqual([false, true]);
+
+      const [, renewal] = /href="([^"]+)">Get a new link/.exec((await server.page(link)).body)!;
+      await server.page(renewal, { email });
+      expect(await expiry()).toEqual([false, false]);
+      const joined = await server.page(linkIn(await server.mailTo(email)), account);
+      expect(joined.body).toContain('You have joined PT Nusantara Jaya');
+    }
+  );
+
+  it('is not renewed once withdrawn, and keeps its role when sent again', async () => {
+    const { server, admin, invite, list, pathOf } = await start();
+    const { link } = await invite(email, 'viewer');
+    expect((await server.mailTo(email)).text).toContain('Pemantau');
+    expect((await invite(email, 'admin')).body.code).toBe('already_invited');
+    expect((await list())[1].role).toBe('viewer');
+
+    await admin.delete(await pathOf(email));
+    await server.page('/invite', { email });
+    expect(linkIn(await server.mailTo(email))).toBe(link);
   });
 
   it('is refused for a member, and names every bad field', async () => {
@@ -92,6 +142,9 @@ describe('members', () => {
     expect((await admin.delete(await pathOf(email))).status).toBe(204);
     expect((await member.get(path)).status).toBe(404);
     expect((await member.get('/companies')).body).toEqual({ items: [], nextCursor: null });
+    expect((await member.get('/companies/former')).body.items).toEqual([
+      { companyId: company.id, name: company.name }
+    ]);
     expect(await list()).toHaveLength(1);
   });
 
@@ -122,5 +175,36 @@ describe('members', () => {
     expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(201);
     expect(second.nextCursor).toBeNull();
     expect(Object.keys((await admin.get(`${path}?cursor=junk`)).body.fields)).toEqual(['cursor']);
+  });
+});
+
+describe('founding a company again', () => {
+  const company = { name: 'PT Baru', taxId: '01.234.567.8-901.000' };
+
+  it('corrects it until its admin has joined, and then only its time zone', async () => {
+    const server = await startServer();
+    const found = (admin: string, change = {}) =>
+      transact(server.services, tx => foundCompany(tx, { ...company, ...change }, admin));
+
+    const mistaken = await found('wrong@a.test', { name: 'PT Bru' });
+    expect(mistaken.created).toBe(true);
+    await expect(found(email)).rejects.toThrow('PT Bru already has this tax id');
+    const renamed = await found('wrong@a.test');
+    const corrected = await found(email, { timeZone: 'Asia/Makassar', taxId: '0012345678901000' });
+    expect(corrected.corrections).toEqual([
+      'Its time zone is now Asia/Makassar, and was Asia/Jakarta.',
+      'Its admin is now new@a.test. The link for wrong@a.test no longer works.'
+    ]);
+    for (const { url } of [mistaken, renamed]) expect((await server.page(url)).status).toBe(410);
+
+    await server.page(corrected.url, account);
+    expect(await found(email)).toEqual({ created: false, corrections: [] });
+    await expect(found('other@a.test')).rejects.toThrow('Its admin has joined');
+    await expect(found(email, { name: 'PT Lain' })).rejects.toThrow('Nothing was changed');
+    await found(email, { timeZone: 'Asia/Jayapura' });
+    const admin = await server.signIn(email, undefined, password);
+    expect((await admin.get('/companies')).body.items).toMatchObject([
+      { name: 'PT Baru', timeZone: 'Asia/Jayapura' }
+    ]);
   });
 });

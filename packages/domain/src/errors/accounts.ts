@@ -58,6 +58,21 @@ export const accountErrors = {
     en: 'This person is already a member.',
     id: 'Orang ini sudah menjadi anggota.'
   },
+  already_invited: {
+    status: 409,
+    en: 'This address is already invited with another role. Change the role on that invitation instead.',
+    id: 'Alamat ini sudah diundang dengan peran lain. Ubah peran pada undangan tersebut.'
+  },
+  stamps_not_free: {
+    status: 409,
+    en: 'Only stamps that are neither used nor reserved can be taken back. Free now: {remaining}.',
+    id: 'Hanya meterai yang belum dipakai atau dicadangkan yang dapat ditarik. Tersedia: {remaining}.'
+  },
+  quota_key_reused: {
+    status: 409,
+    en: 'An earlier try already changed the quota by {change}. Check the ledger before you change it again.',
+    id: 'Percobaan sebelumnya sudah mengubah kuota sebesar {change}. Periksa riwayat sebelum mengubahnya lagi.'
+  },
   last_admin: {
     status: 409,
     en: 'A company needs at least one admin.',

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { problem } from '../errors/field-problems';
 import { instant } from './common';
-import { emailInput, newPasswordInput, passwordInput, tokenInput } from './inputs';
+import {
+  emailInput,
+  nameInput,
+  newPasswordInput,
+  passwordInput,
+  phoneInput,
+  tokenInput
+} from './inputs';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -37,3 +44,6 @@ export const changePasswordRequest = z
 
 /** POST /auth/forgot-password, answered 204 whether or not the account exists */
 export const forgotPasswordRequest = z.object({ email: emailInput });
+
+/** PATCH /me */
+export const profileRequest = z.object({ fullName: nameInput, phone: phoneInput });

@@ -13,13 +13,19 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
+/** An item of GET /companies/former */
+export const formerCompanySchema = membershipSchema.pick({ companyId: true, name: true });
+export type FormerCompany = z.infer<typeof formerCompanySchema>;
+
 /** An item of GET /companies/:id/members */
 export const memberSchema = z.object({
   id: z.string(),
   email: z.string(),
   fullName: z.string().nullable(),
   role,
-  status: z.enum(['invited', 'active', 'removed'])
+  status: z.enum(['invited', 'active', 'removed']),
+  /** Invited, and no link that they were sent works any longer. */
+  invitationExpired: z.boolean()
 });
 export type Member = z.infer<typeof memberSchema>;
 

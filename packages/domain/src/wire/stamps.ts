@@ -8,11 +8,18 @@ export const stampQuotaSchema = z.object({ remaining: z.int(), reserved: z.int()
 export type StampQuota = z.infer<typeof stampQuotaSchema>;
 
 const badAmount = problem('quota_invalid');
-export const addQuotaRequest = z.object({
-  add: z.int(badAmount).min(1, badAmount).max(LIMITS.quotaTopUp, badAmount)
-});
+export const stampAmountInput = z
+  .int(badAmount)
+  .min(1, badAmount)
+  .max(LIMITS.quotaTopUp, badAmount);
 
-/** An item of GET /stamp-quota/ledger: quota added by a person, or used by a document. */
+/** POST /stamp-quota */
+export const addQuotaRequest = z.object({ add: stampAmountInput });
+
+/** POST /stamp-quota/take-back */
+export const takeBackQuotaRequest = z.object({ count: stampAmountInput });
+
+/** An item of GET /stamp-quota/ledger: quota added or taken back by a person, or used by a document. */
 export const ledgerEntrySchema = z.object({
   id: z.string(),
   change: z.int(),

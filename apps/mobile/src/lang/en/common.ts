@@ -1,3 +1,5 @@
+import { ROLE_NAMES } from '@esign/domain';
+
 export const common = {
   appName: 'eSign Business',
   dismiss: 'Cancel',
@@ -20,5 +22,5 @@ export const common = {
   notLoaded: 'This could not be loaded',
   notSavedTitle: 'Not on this device yet',
   notSaved: 'It will load by itself when you are back online.',
-  roles: { admin: 'Admin', sender: 'Sender', signer: 'Signer', viewer: 'Viewer' }
+  roles: ROLE_NAMES.en
 };

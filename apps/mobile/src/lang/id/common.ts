@@ -1,3 +1,4 @@
+import { ROLE_NAMES } from '@esign/domain';
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -22,5 +23,5 @@ export const common: typeof english = {
   notLoaded: 'Gagal memuat',
   notSavedTitle: 'Belum tersimpan di perangkat ini',
   notSaved: 'Data akan dimuat otomatis setelah Anda tersambung lagi.',
-  roles: { admin: 'Admin', sender: 'Pengirim', signer: 'Penanda tangan', viewer: 'Pemantau' }
+  roles: ROLE_NAMES.id
 };

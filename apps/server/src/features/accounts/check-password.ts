@@ -3,7 +3,7 @@ import { instant, MINUTE } from '../../platform/clock';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import { transact, type Tx } from '../../platform/storage/transaction';
-import { lockUser, type UserRow } from './users';
+import { findUserByEmail, lockUser, type UserRow } from './users';
 
 export function refuseIfLocked({ clock }: Services, { lockedUntil }: UserRow): void {
   if (lockedUntil && lockedUntil > instant(clock)) {
@@ -25,18 +25,28 @@ export async function withPassword<T extends object>(
   refuseIfLocked(services, seen);
   const matches = await services.passwords.verify(seen.passwordHash, password);
 
-  return transact(services, async tx => {
+  const { granted, refused } = await transact(services, async tx => {
     const user = await lockUser(tx, seen.id);
     refuseIfLocked(tx, user);
     const update = tx.db.updateTable('users').where('id', '=', user.id);
 
     if (matches && user.passwordHash === seen.passwordHash) {
       if (user.failedLogins > 0) await update.set({ failedLogins: 0 }).execute();
-      return grant(tx, user);
+      return { granted: await grant(tx, user) };
     }
     const failedLogins = user.failedLogins + 1;
     const locked = { failedLogins: 0, lockedUntil: instant(tx.clock, LOCKOUT.minutes * MINUTE) };
-    await update.set(failedLogins < LOCKOUT.failures ? { failedLogins } : locked).execute();
-    return undefined;
+    const change = failedLogins < LOCKOUT.failures ? { failedLogins } : locked;
+    await update.set(change).execute();
+    return { refused: { ...user, ...change } };
   });
+  // The failure that locks says so, once it is committed.
+  if (refused) refuseIfLocked(services, refused);
+  return granted;
+}
+
+/** A wrong password counts towards the lock, as it does at sign-in. */
+export async function isPasswordOf(services: Services, email: string, password: string) {
+  const user = await findUserByEmail(services, email);
+  return Boolean(user && (await withPassword(services, user, password, async () => user)));
 }

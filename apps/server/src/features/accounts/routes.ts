@@ -1,8 +1,17 @@
-import { changePasswordRequest, loginRequest, refreshRequest, sessionSchema } from '@esign/domain';
+import {
+  changePasswordRequest,
+  loginRequest,
+  profileRequest,
+  refreshRequest,
+  sessionSchema,
+  userSchema
+} from '@esign/domain';
 import { defineRoute } from '../../platform/http/route';
 import { changePassword } from './change-password';
+import { drawnSignatureRoutes } from './drawn-signature-routes';
 import { login } from './login';
 import { endSession, refreshSession } from './sessions';
+import { correctProfile } from './users';
 
 export const accountRoutes = [
   defineRoute({
@@ -49,5 +58,15 @@ export const accountRoutes = [
     response: sessionSchema,
     errors: ['account_locked'],
     handle: ({ services, caller, body }) => changePassword(services, caller, body)
-  })
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    summary: "Correct the caller's own name and phone",
+    access: 'signedIn',
+    body: profileRequest,
+    response: userSchema,
+    handle: ({ services, caller, body }) => correctProfile(services, caller.userId, body)
+  }),
+  ...drawnSignatureRoutes
 ];

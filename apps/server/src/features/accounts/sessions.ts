@@ -5,7 +5,7 @@ import { hashToken, newToken } from '../../platform/keys/tokens';
 import type { Services } from '../../platform/services';
 import { newId } from '../../platform/storage/new-id';
 import { transact, type Tx } from '../../platform/storage/transaction';
-import { lockUser, type UserRow } from './users';
+import { describeUser, lockUser, type UserRow } from './users';
 
 const LIFETIME = { access: 15 * MINUTE, refresh: 30 * DAY };
 
@@ -24,17 +24,11 @@ export async function startSession(tx: Tx, user: UserRow, sessionId = newId()): 
   }));
   await tx.db.insertInto('sessionTokens').values(rows).execute();
 
-  const device = await tx.db
-    .selectFrom('devices')
-    .select('id')
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  const { id, email, fullName, phone, passwordChangedAt } = user;
   return {
     accessToken: tokens.access,
     refreshToken: tokens.refresh,
-    user: { id, email, fullName, phone, passwordChangedAt, biometricEnabled: device !== undefined },
-    mustChangePassword: isPasswordOverdue(new Date(passwordChangedAt), tx.clock.now())
+    user: await describeUser(tx, user),
+    mustChangePassword: isPasswordOverdue(new Date(user.passwordChangedAt), tx.clock.now())
   };
 }
 

@@ -30,7 +30,10 @@ export interface AccountTables {
     subjectId: string;
     createdAt: string;
     expiresAt: string;
+    /** A used link opens nothing. It is kept to tell its holder that it did its work. */
+    usedAt: string | null;
   };
+  drawnSignatures: { ownerId: string; sealedStrokes: Uint8Array };
   otpChallenges: {
     id: string;
     holder: string;
@@ -58,6 +61,8 @@ export interface AccountTables {
     companyId: string;
     documentIds: string;
     method: 'otp' | 'biometric';
+    /** The sign requests that may no longer use it, each followed by a space. */
+    settledAttempts: Generated<string>;
     expiresAt: string;
   };
 }

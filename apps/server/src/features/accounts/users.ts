@@ -1,3 +1,4 @@
+import type { User } from '@esign/domain';
 import type { Selectable } from 'kysely';
 import { DAY, instant } from '../../platform/clock';
 import type { Services } from '../../platform/services';
@@ -33,4 +34,29 @@ export function createUser(
     .values({ ...user, id: newId(), createdAt, passwordChangedAt: createdAt })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function describeUser({ db }: Services, user: UserRow): Promise<User> {
+  const { id, email, fullName, phone, passwordChangedAt } = user;
+  const device = await db
+    .selectFrom('devices')
+    .select('id')
+    .where('userId', '=', id)
+    .executeTakeFirst();
+  return { id, email, fullName, phone, passwordChangedAt, biometricEnabled: device !== undefined };
+}
+
+/** The name on their signatures and certificate is their signer record's, which stays as verified. */
+export async function correctProfile(
+  services: Services,
+  id: string,
+  profile: Pick<UserRow, 'fullName' | 'phone'>
+): Promise<User> {
+  const user = await services.db
+    .updateTable('users')
+    .set(profile)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return describeUser(services, user);
 }

@@ -1,5 +1,7 @@
 import type { Role } from '@esign/domain';
 import type { Member } from '../../platform/http/caller';
+import { enqueue } from '../../platform/jobs/job';
+import { personChanged } from '../signers/person-changed';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
 import { getMember, lockMembers, refuseIfLastAdmin } from './memberships';
@@ -10,6 +12,8 @@ export function changeRole(services: Services, { companyId }: Member, id: string
     const member = await getMember(tx, companyId, id);
     if (role !== 'admin') await refuseIfLastAdmin(tx, companyId, id);
     await tx.db.updateTable('memberships').set({ role }).where('id', '=', id).execute();
+    if (member.status === 'active')
+      await enqueue(tx, personChanged, { companyId, email: member.email });
     return { ...member, role };
   });
 }

@@ -1,22 +1,64 @@
 import { createLink } from '../accounts/links/account-links';
-import type { Tx } from '../../platform/storage/transaction';
+import { OperatorError } from '../../platform/operator-error';
+import { lock, type Tx } from '../../platform/storage/transaction';
 import { createCompany, type NewCompany } from './create-company';
-import { offerMembership } from './memberships';
+import { lockMembers, offerMembership, selectMembers } from './memberships';
+import { removeMember } from './remove-member';
 
-/** Makes a company and its first admin's link. A repeat for a lost link makes only another link. */
-export async function foundCompany(tx: Tx, company: NewCompany, adminEmail: string) {
-  const waiting = await tx.db
-    .selectFrom('memberships')
-    .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select('memberships.id')
-    .where('name', '=', company.name)
-    .where('taxId', '=', company.taxId)
-    .where('email', '=', adminEmail)
-    .where('role', '=', 'admin')
-    .where('status', '=', 'invited')
-    .executeTakeFirst();
-  if (waiting) return createLink(tx, 'invite', waiting.id);
+export interface Founding {
+  created: boolean;
+  /** What a repeat corrected, as sentences for the operator. */
+  corrections: string[];
+  /** The admin's link, until they have joined. */
+  url?: string;
+}
 
-  const { id } = await createCompany(tx, company);
-  return createLink(tx, 'invite', await offerMembership(tx, id, adminEmail, 'admin'));
+/** An NPWP is written with or without its punctuation, and its 16-digit form adds a leading zero. */
+const bare = (taxId: string) => taxId.replace(/[\s.-]/g, '').replace(/^0+/, '');
+
+async function inviteAdmin(tx: Tx, companyId: string, email: string) {
+  return (await createLink(tx, 'invite', await offerMembership(tx, companyId, email, 'admin'))).url;
+}
+
+/** Makes a company and its first admin's link. A repeat of its tax id corrects it, or is refused. */
+export async function foundCompany(tx: Tx, wanted: NewCompany, email: string): Promise<Founding> {
+  await lock(tx, 'founding');
+  const companies = await tx.db.selectFrom('companies').selectAll().orderBy('id').execute();
+  // Format 1 let companies share a tax id.
+  const holders = companies.filter(({ taxId }) => bare(taxId) === bare(wanted.taxId));
+  const company = holders.find(({ name }) => name === wanted.name) ?? holders[0];
+  if (!company) {
+    const { id } = await createCompany(tx, wanted);
+    return { created: true, corrections: [], url: await inviteAdmin(tx, id, email) };
+  }
+
+  await lockMembers(tx, company.id);
+  const admins = await selectMembers(tx, company.id).where('role', '=', 'admin').execute();
+  const named = admins.find(admin => admin.email === email);
+  const inUse = admins.some(({ status }) => status === 'active');
+  const { name, timeZone = company.timeZone } = wanted;
+  const refuse = (why: string) =>
+    new OperatorError(`Nothing was changed: ${company.name} already has this tax id. ${why}`);
+  if (name !== company.name && (inUse || !named)) throw refuse('Check --tax-id and --name.');
+  if (inUse && named?.status !== 'active') {
+    throw refuse(`Its admin has joined, and can invite ${email} from Members.`);
+  }
+
+  const corrections: string[] = [];
+  if (name !== company.name) corrections.push(`Its name was ${company.name}.`);
+  if (timeZone !== company.timeZone) {
+    corrections.push(`Its time zone is now ${timeZone}, and was ${company.timeZone}.`);
+  }
+  await tx.db
+    .updateTable('companies')
+    .set({ name, timeZone })
+    .where('id', '=', company.id)
+    .execute();
+  if (inUse) return { created: false, corrections };
+
+  for (const mistaken of admins.filter(admin => admin !== named)) {
+    await removeMember(tx, { companyId: company.id }, mistaken.id);
+    corrections.push(`Its admin is now ${email}. The link for ${mistaken.email} no longer works.`);
+  }
+  return { created: false, corrections, url: await inviteAdmin(tx, company.id, email) };
 }

@@ -1,4 +1,5 @@
-import type { Role } from '@esign/domain';
+import type { Member, Role } from '@esign/domain';
+import type { InferResult } from 'kysely';
 import { revokeLinks } from '../accounts/links/account-links';
 import { instant } from '../../platform/clock';
 import { ApiError } from '../../platform/http/api-error';
@@ -9,21 +10,37 @@ import { lock, type Tx } from '../../platform/storage/transaction';
 /** Every change to a company's members takes this first. */
 export const lockMembers = (tx: Tx, companyId: string) => lock(tx, `members:${companyId}`);
 
-/** The company's members and open invitations, as the API shows them. */
-export const selectMembers = ({ db }: Services, companyId: string) =>
+/** The company's members and open invitations. */
+export const selectMembers = ({ db, clock }: Services, companyId: string) =>
   db
     .selectFrom('memberships')
     .leftJoin('users', 'users.id', 'memberships.userId')
     .select(['memberships.id', 'memberships.email', 'fullName', 'role', 'status'])
+    .select(({ selectFrom }) =>
+      selectFrom('accountLinks')
+        .select('expiresAt')
+        .whereRef('subjectId', '=', 'memberships.id')
+        .where('usedAt', 'is', null)
+        .where('expiresAt', '>', instant(clock))
+        .limit(1)
+        .as('linkWorksUntil')
+    )
     .where('companyId', '=', companyId)
     .where('status', '!=', 'removed');
+
+type MemberRow = InferResult<ReturnType<typeof selectMembers>>[number];
+
+export const describeMember = ({ linkWorksUntil, ...member }: MemberRow): Member => ({
+  ...member,
+  invitationExpired: member.status === 'invited' && linkWorksUntil === null
+});
 
 export async function getMember(services: Services, companyId: string, id: string) {
   const member = await selectMembers(services, companyId)
     .where('memberships.id', '=', id)
     .executeTakeFirst();
   if (!member) throw new ApiError('not_found');
-  return member;
+  return describeMember(member);
 }
 
 export async function refuseIfLastAdmin(tx: Tx, companyId: string, memberId: string) {
@@ -68,6 +85,13 @@ export const getInvitation = ({ db }: Services, membershipId: string) =>
   db
     .selectFrom('memberships')
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['memberships.id', 'companyId', 'companies.name as companyName', 'email', 'role'])
+    .select([
+      'memberships.id',
+      'companyId',
+      'companies.name as companyName',
+      'email',
+      'role',
+      'status'
+    ])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirstOrThrow();

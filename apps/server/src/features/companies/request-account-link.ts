@@ -1,7 +1,7 @@
 import { mailInvitation } from './mail-invitation';
 import { queueMail, type MailText } from '../../platform/mail/queue-mail';
 import type { Services } from '../../platform/services';
-import { lock, transact, type Tx } from '../../platform/storage/transaction';
+import { lock, transact } from '../../platform/storage/transaction';
 import { findUserByEmail } from '../accounts/users';
 import { countLinksThisHour, createLink } from '../accounts/links/account-links';
 
@@ -36,29 +36,27 @@ export function requestAccountLink(services: Services, email: string): Promise<v
     if ((await countLinksThisHour(tx, user.id)) >= LINKS_PER_HOUR) return;
 
     const { url, expiresAt } = await createLink(tx, 'reset', user.id);
-    await queueMail(tx, { to: email, text: resetMail(url), urgent: true, worthlessAt: expiresAt });
+    await queueMail(tx, {
+      to: email,
+      text: resetMail(url),
+      priority: 'urgent',
+      worthlessAt: expiresAt
+    });
   });
 }
 
-/** A company's first admin has nobody to ask for a new invitation when theirs has run out. */
-async function repeatInvitations(tx: Tx, email: string) {
-  const invitations = await tx.db
-    .selectFrom('memberships')
-    .select('id')
-    .where('email', '=', email)
-    .where('status', '=', 'invited')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('memberships as joined')
-            .select('joined.id')
-            .whereRef('joined.companyId', '=', 'memberships.companyId')
-            .where('joined.status', '=', 'active')
-        )
-      )
-    )
-    .execute();
-  for (const { id } of invitations) {
-    if ((await countLinksThisHour(tx, id)) < LINKS_PER_HOUR) await mailInvitation(tx, id);
-  }
+/** Mails a fresh link for each invitation that an admin has not withdrawn, and gives no sign of any. */
+export function repeatInvitations(services: Services, email: string): Promise<void> {
+  return transact(services, async tx => {
+    await lock(tx, `email:${email}`);
+    const invitations = await tx.db
+      .selectFrom('memberships')
+      .select('id')
+      .where('email', '=', email)
+      .where('status', '=', 'invited')
+      .execute();
+    for (const { id } of invitations) {
+      if ((await countLinksThisHour(tx, id)) < LINKS_PER_HOUR) await mailInvitation(tx, id);
+    }
+  });
 }

@@ -1,6 +1,7 @@
 import {
   changeRoleRequest,
   forgotPasswordRequest,
+  formerCompanySchema,
   inviteMemberRequest,
   listOf,
   memberSchema,
@@ -31,7 +32,17 @@ export const companyRoutes = [
     access: 'signedIn',
     query: cursorQuery,
     response: listOf(membershipSchema),
-    handle: ({ services, caller, query }) => listCompanies(services, caller, query.cursor)
+    handle: ({ services, caller, query }) => listCompanies(services, caller, 'active', query.cursor)
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/companies/former',
+    summary: 'List the companies that the caller was removed from',
+    access: 'signedIn',
+    query: cursorQuery,
+    response: listOf(formerCompanySchema),
+    handle: ({ services, caller, query }) =>
+      listCompanies(services, caller, 'removed', query.cursor)
   }),
   defineRoute({
     method: 'get',
@@ -50,7 +61,7 @@ export const companyRoutes = [
     body: inviteMemberRequest,
     response: memberSchema,
     status: 201,
-    errors: ['already_member'],
+    errors: ['already_member', 'already_invited'],
     handle: ({ services, caller, body }) => inviteMember(services, caller, body)
   }),
   defineRoute({

@@ -3,7 +3,8 @@ import {
   documentDetailSchema,
   ledgerEntrySchema,
   listOf,
-  stampQuotaSchema
+  stampQuotaSchema,
+  takeBackQuotaRequest
 } from '@esign/domain';
 import { describeDocument } from '../documents/describe-document';
 import { expireOverdue } from '../documents/expire-documents';
@@ -13,6 +14,8 @@ import { addQuota } from './add-quota';
 import { listLedger } from './list-ledger';
 import { readQuota } from '../documents/stamp-quota';
 import { retryStamps } from './retry-stamps';
+
+const REPEATABLE = { 'Idempotency-Key': 'A random value. Calls that share it count once' };
 
 export const stampRoutes = [
   defineRoute({
@@ -33,12 +36,27 @@ export const stampRoutes = [
     access: 'manageQuota',
     body: addQuotaRequest,
     response: stampQuotaSchema,
-    handle: ({ services, caller, body }) => addQuota(services, caller, body.add)
+    headers: REPEATABLE,
+    errors: ['quota_key_reused'],
+    handle: ({ services, caller, body, header }) =>
+      addQuota(services, caller, body.add, header('idempotency-key'))
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/stamp-quota/take-back',
+    summary: 'Take back stamps that are neither used nor reserved',
+    access: 'manageQuota',
+    body: takeBackQuotaRequest,
+    response: stampQuotaSchema,
+    headers: REPEATABLE,
+    errors: ['quota_key_reused', 'stamps_not_free'],
+    handle: ({ services, caller, body, header }) =>
+      addQuota(services, caller, -body.count, header('idempotency-key'))
   }),
   defineRoute({
     method: 'get',
     path: '/stamp-quota/ledger',
-    summary: 'List quota added and used, newest first',
+    summary: 'List quota added, taken back and used, newest first',
     access: 'manageQuota',
     query: cursorQuery,
     response: listOf(ledgerEntrySchema),

@@ -21,21 +21,44 @@ export async function createLink(tx: Tx, purpose: Purpose, subjectId: string) {
   return { url: `${tx.settings.publicUrl}/${purpose}/${token}`, expiresAt };
 }
 
-/** Whom or what the link is for. Reading does not spend it, since mail scanners open links. */
-export async function readLink({ db, clock }: Services, purpose: Purpose, token: string) {
-  const link = await db
+const findLink = ({ db, clock }: Services, purpose: Purpose, token: string) =>
+  db
     .selectFrom('accountLinks')
-    .select('subjectId')
+    .select(['subjectId', 'usedAt'])
     .where('hash', '=', hashToken(token))
     .where('purpose', '=', purpose)
     .where('expiresAt', '>', instant(clock))
     .executeTakeFirst();
-  if (!link) throw new ApiError('account_link_spent');
+
+/** Whom or what the link is for. Reading does not spend it, since mail scanners open links. */
+export async function readLink(services: Services, purpose: Purpose, token: string) {
+  const link = await findLink(services, purpose, token);
+  if (!link || link.usedAt) throw new ApiError('account_link_spent');
   return link.subjectId;
 }
 
+/** Whom or what the link was for, if it has done its work. */
+export async function readUsedLink(services: Services, purpose: Purpose, token: string) {
+  const link = await findLink(services, purpose, token);
+  return link?.usedAt ? link.subjectId : undefined;
+}
+
+/** The caller holds the lock of the link's subject. */
+export async function spendLink(tx: Tx, purpose: Purpose, token: string): Promise<void> {
+  await readLink(tx, purpose, token);
+  await tx.db
+    .updateTable('accountLinks')
+    .set({ usedAt: instant(tx.clock) })
+    .where('hash', '=', hashToken(token))
+    .execute();
+}
+
 export async function revokeLinks(tx: Tx, subjectId: string): Promise<void> {
-  await tx.db.deleteFrom('accountLinks').where('subjectId', '=', subjectId).execute();
+  await tx.db
+    .deleteFrom('accountLinks')
+    .where('subjectId', '=', subjectId)
+    .where('usedAt', 'is', null)
+    .execute();
 }
 
 export async function countLinksThisHour({ db, clock }: Services, subjectId: string) {

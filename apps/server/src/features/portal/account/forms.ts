@@ -8,8 +8,7 @@ import {
 } from '@esign/domain';
 import { html } from 'hono/html';
 import { z } from 'zod';
-import { FORGOT_PATH } from '../../accounts/links/account-links';
-import { ApiError, InvalidInput } from '../../../platform/http/api-error';
+import { InvalidInput } from '../../../platform/http/api-error';
 import type { View } from '../layout';
 import { defineAsset } from '../page';
 import { field, notice } from '../parts';
@@ -79,18 +78,3 @@ export async function submitForm(
     return { ...form(error.describe(language).fields ?? {}), status: error.status };
   }
 }
-
-/** Turns the refusal of a spent link into a page that says how to get another. */
-export const offerNewLink = (language: Language, advice?: string) => (error: unknown) => {
-  if (!(error instanceof ApiError && error.code === 'account_link_spent')) throw error;
-  const text = TEXT[language];
-  return {
-    title: text.spent,
-    status: error.status,
-    body: html`<div class="card">
-      ${notice('warning', error.describe(language).message)} ${advice && html`<p>${advice}</p>`}
-      <a class="button" href="${FORGOT_PATH}">${text.newLink}</a>
-      <a class="button secondary" href="/">${text.openApp}</a>
-    </div>`
-  };
-};

@@ -1,21 +1,27 @@
-import { nameInput, phoneInput, type Language } from '@esign/domain';
+import { nameInput, phoneInput, ROLE_NAMES, type Language } from '@esign/domain';
 import { html } from 'hono/html';
-import { acceptInvitation, readInvitation } from '../../companies/accept-invitation';
-import { ROLE_NAMES } from '../../companies/role-names';
+import {
+  acceptInvitation,
+  readAcceptedInvitation,
+  readInvitation
+} from '../../companies/accept-invitation';
+import { repeatInvitations } from '../../companies/request-account-link';
 import { parseInput } from '../../../platform/http/api-error';
 import type { View } from '../layout';
-import { definePage, type Form } from '../page';
+import type { Form } from '../page';
 import { fact, field } from '../parts';
 import {
   doneView,
   newPasswordFields,
   newPasswordForm,
-  offerNewLink,
   passwordScript,
-  submitForm,
   type FieldErrors
 } from './forms';
+import { linkPages } from './link-pages';
+import { newLinkPages } from './new-link-pages';
 import { TEXT } from './text';
+
+const RENEWAL_PATH = '/invite';
 
 type Invitation = Awaited<ReturnType<typeof readInvitation>>;
 
@@ -24,8 +30,8 @@ const newAccountForm = newPasswordForm.safeExtend({ fullName: nameInput, phone: 
 function invitationView(
   { companyName, email, role, hasAccount }: Invitation,
   language: Language,
-  typed: Form = {},
-  errors: FieldErrors = {}
+  errors: FieldErrors = {},
+  typed: Form = {}
 ): View {
   const text = TEXT[language];
   const input = (name: 'fullName' | 'phone', type: 'text' | 'tel', autocomplete: string) =>
@@ -41,40 +47,23 @@ function invitationView(
     title: text.join(companyName),
     script: hasAccount ? undefined : passwordScript.path,
     body: html`<form class="card" method="post">
-      ${fact(text.email, email)} ${fact(text.role, ROLE_NAMES[role][language])} ${fields}
+      ${fact(text.email, email)} ${fact(text.role, ROLE_NAMES[language][role])} ${fields}
       <button type="submit">${text.accept}</button>
     </form>`
   };
 }
 
 export const invitationPages = [
-  definePage({
-    method: 'get',
+  ...newLinkPages(RENEWAL_PATH, 'invite', repeatInvitations),
+  ...linkPages({
     path: '/invite/{token}',
-    handle: ({ services, params, language }) =>
-      readInvitation(services, params.token)
-        .then(invitation => invitationView(invitation, language))
-        .catch(offerNewLink(language, TEXT[language].askAdmin))
-  }),
-  definePage({
-    method: 'post',
-    path: '/invite/{token}',
-    handle({ services, params: { token }, form, language }) {
-      const text = TEXT[language];
-      async function accept({ hasAccount, companyName, email }: Invitation) {
-        const account = hasAccount ? undefined : parseInput(newAccountForm, form);
-        await acceptInvitation(services, token, account);
-        return doneView(text.joined(companyName), text.signInAs(email), language);
-      }
-      return readInvitation(services, token)
-        .then(invitation =>
-          submitForm(
-            language,
-            () => accept(invitation),
-            errors => invitationView(invitation, language, form, errors)
-          )
-        )
-        .catch(offerNewLink(language, text.askAdmin));
-    }
+    renewalPath: RENEWAL_PATH,
+    read: readInvitation,
+    readDone: readAcceptedInvitation,
+    submit: async (services, token, { hasAccount }, form) =>
+      acceptInvitation(services, token, hasAccount ? undefined : parseInput(newAccountForm, form)),
+    formView: invitationView,
+    doneView: ({ companyName, email }, language) =>
+      doneView(TEXT[language].joined(companyName), TEXT[language].signInAs(email), language)
   })
 ];

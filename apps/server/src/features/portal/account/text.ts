@@ -25,9 +25,15 @@ export const TEXT = {
     forgot: 'Forgot your password?',
     send: 'Send me a link',
     sent: 'Check your mail',
-    sentIfKnown: 'If this address has an account, a link is on its way. It works for one hour.',
+    sentIfKnown: {
+      reset: 'If this address has an account, a link is on its way. It works for one hour.',
+      invite:
+        'If this address is still invited, a new link is on its way. If none comes, ask the company’s admin to invite you again.'
+    },
+    used: 'You have already used this link',
+    usedAdvice:
+      'It worked, and there is nothing more to do here. Sign in to the app with your password.',
     spent: 'This link no longer works',
-    askAdmin: 'If you have not joined yet, ask the company’s admin to invite you again.',
     newLink: 'Get a new link'
   },
   id: {
@@ -56,9 +62,14 @@ export const TEXT = {
     forgot: 'Lupa kata sandi?',
     send: 'Kirim tautan',
     sent: 'Periksa email Anda',
-    sentIfKnown: 'Jika alamat ini punya akun, tautan sedang dikirim. Tautan berlaku satu jam.',
+    sentIfKnown: {
+      reset: 'Jika alamat ini punya akun, tautan sedang dikirim. Tautan berlaku satu jam.',
+      invite:
+        'Jika alamat ini masih diundang, tautan baru sedang dikirim. Jika tidak datang, minta admin perusahaan mengundang Anda lagi.'
+    },
+    used: 'Tautan ini sudah Anda pakai',
+    usedAdvice: 'Prosesnya sudah berhasil. Masuk ke aplikasi dengan kata sandi Anda.',
     spent: 'Tautan ini tidak berlaku lagi',
-    askAdmin: 'Jika Anda belum bergabung, minta admin perusahaan mengundang Anda lagi.',
     newLink: 'Minta tautan baru'
   }
 };
