@@ -1,19 +1,21 @@
 import {
   SIGNER_PHOTOS,
+  type Invitations,
+  type InviteSignerRequest,
   type ListPage,
   type RegisterSignerRequest,
   type ReviewSignerRequest,
   type Signer,
   type SignerDetail,
+  type SignerFilter,
   type SignerPhoto,
-  type Verification
+  type UnregisteredMember
 } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
-import { useRef } from 'react';
 import { cameraPhotos } from '@/device/camera-photos';
 import { api } from './client';
-import { isOffline, refusalOf } from './failure';
+import { refusalOf } from './failure';
 import { useCompanyList } from './lists';
 import { refreshCompanyData, useCompanyQuery } from './queries';
 
@@ -24,8 +26,12 @@ const pathOf = (id: string) => `/signers/${encodeURIComponent(id)}`;
 const refreshSigners = () =>
   Promise.all([refreshCompanyData('signers'), refreshCompanyData('certificate')]);
 
-export function useSigners(q: string, verification?: Verification, options?: { enabled: boolean }) {
+export function useSigners(q: string, verification?: SignerFilter, options?: { enabled: boolean }) {
   return useCompanyList<Signer>(['signers', 'list'], '/signers', { q, verification }, options);
+}
+
+export function useUnregisteredMembers(q: string) {
+  return useCompanyList<UnregisteredMember>(['signers', 'members'], '/signers/members', { q });
 }
 
 /** Not kept on the device, since it holds the phone number and part of the national ID. */
@@ -47,51 +53,69 @@ export function useSignerPhoto({ id, submissionId }: SignerDetail, photo: Signer
   );
 }
 
-interface Registration {
-  person: RegisterSignerRequest;
-  photos: Record<SignerPhoto, string>;
-}
-
-async function register({ person, photos }: Registration) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(person)) form.append(name, value);
-  for (const photo of SIGNER_PHOTOS)
-    form.append(photo, await cameraPhotos.uploadPart(photos[photo]));
-  return api.post<SignerDetail>('/signers', form);
+/** After a refusal or a lost answer too, the screens show where the records stand. */
+function useSignerChange<Input, Result>(change: (input: Input) => Promise<Result>) {
+  return useMutation({ gcTime: 0, mutationFn: change, onSettled: () => void refreshSigners() });
 }
 
 async function findByEmail(email: string) {
-  const { items } = await api.get<ListPage<Signer>>('/signers', { params: { q: email } });
-  const found = items.find(signer => signer.email === email);
-  return found && api.get<SignerDetail>(pathOf(found.id));
+  const { items } = await api.get<ListPage<Signer>>('/signers', { params: { email } });
+  return items[0] ?? null;
+}
+
+export const useFindSigner = () => useMutation({ mutationFn: findByEmail });
+
+interface Registration {
+  person: RegisterSignerRequest;
+  photos: Partial<Record<SignerPhoto, string>>;
+  /** The record to complete, whose photos stand in for those left out. */
+  recordId?: string;
+  /** The same on each try from one form, so that a repeat or a correction is not refused. */
+  key: string;
 }
 
 export function useRegisterSigner() {
-  const unanswered = useRef<string>(undefined);
-  return useMutation({
-    gcTime: 0,
-    async mutationFn(registration: Registration) {
-      const { email } = registration.person;
-      try {
-        return await register(registration);
-      } catch (error) {
-        if (isOffline(error)) unanswered.current = email;
-        // The record that is in the way is the one that the unanswered try made.
-        const isOwn = unanswered.current === email && refusalOf(error, 'signer_exists');
-        const own = isOwn && (await findByEmail(email));
-        if (own) return own;
-        throw error;
-      }
-    },
-    onSettled: () => void refreshSigners()
+  return useSignerChange(async ({ person, photos, recordId, key }: Registration) => {
+    const form = new FormData();
+    for (const [name, value] of Object.entries(person)) form.append(name, value);
+    for (const photo of SIGNER_PHOTOS) {
+      if (photos[photo]) form.append(photo, await cameraPhotos.uploadPart(photos[photo]));
+    }
+    const path = recordId ? `${pathOf(recordId)}/resubmit` : '/signers';
+    return api.post<SignerDetail>(path, form, { headers: { 'Idempotency-Key': key } });
   });
 }
 
-export function useReviewSigner({ id, submissionId }: SignerDetail) {
-  return useMutation({
-    mutationFn: (review: ReviewSignerRequest) =>
-      api.post<SignerDetail>(`${pathOf(id)}/review`, { ...review, submissionId }),
-    // After a refusal or a lost answer too, so that the screen shows where the record stands.
-    onSettled: () => void refreshSigners()
+/** Leaves alone, and hands back, anyone who already has a record. */
+export function useInviteSigners() {
+  return useSignerChange(async (people: InviteSignerRequest[]) => {
+    const { results } = await api.post<Invitations>('/signers/invite-many', { people });
+    return results;
   });
+}
+
+/** Mails a new link to someone who has yet to register, or was rejected. */
+export function useInviteAgain() {
+  return useSignerChange((person: InviteSignerRequest) =>
+    api.post<SignerDetail>('/signers/invite', person)
+  );
+}
+
+export function useAddMemberAsSigner() {
+  return useSignerChange((email: string) => api.post<Signer>('/signers/members', { email }));
+}
+
+export function useReviewSigner({ id, submissionId }: SignerDetail) {
+  return useSignerChange((review: ReviewSignerRequest) =>
+    api.post<SignerDetail>(`${pathOf(id)}/review`, { ...review, submissionId })
+  );
+}
+
+export function useDeleteSigner() {
+  return useSignerChange((id: string) =>
+    api.delete(pathOf(id)).catch((error: unknown) => {
+      // An earlier try, or another admin, has done it.
+      if (!refusalOf(error, 'not_found')) throw error;
+    })
+  );
 }

@@ -22,6 +22,21 @@ export const signerErrors = {
     en: 'You left this company after the document was sent, so you can no longer sign it.',
     id: 'Anda keluar dari perusahaan ini setelah dokumen dikirim, sehingga tidak dapat lagi menandatanganinya.'
   },
+  signer_in_use: {
+    status: 409,
+    en: 'This person has signed a document, or one is waiting on them, so their record must stay.',
+    id: 'Orang ini pernah menandatangani dokumen, atau ada dokumen yang menunggunya, sehingga datanya tidak dapat dihapus.'
+  },
+  address_not_shown: {
+    status: 403,
+    en: 'First open your link and enter your national ID.',
+    id: 'Buka tautan Anda dan masukkan NIK terlebih dahulu.'
+  },
+  photo_checks_spent: {
+    status: 429,
+    en: 'There have been too many tries. Ask the sender for a new invitation.',
+    id: 'Sudah terlalu banyak percobaan. Minta undangan baru kepada pengirim.'
+  },
   photo_too_large: {
     status: 413,
     en: 'A photo is larger than 10 MB. Take it again at a lower resolution.',
@@ -53,7 +68,8 @@ export const REJECT_CODES = [
   'card_no_face',
   'faces_differ',
   'registry_mismatch',
-  'admin_rejected'
+  'admin_rejected',
+  'address_not_shown'
 ] as const;
 export type RejectCode = (typeof REJECT_CODES)[number];
 
@@ -86,7 +102,11 @@ const REJECT_REASONS: Record<RejectCode, Wording> = {
     en: 'The population registry does not match this name, national ID and face.',
     id: 'Nama, NIK, dan wajah ini tidak cocok dengan data kependudukan.'
   },
-  admin_rejected: { en: 'Rejected by an admin: {note}', id: 'Ditolak oleh admin: {note}' }
+  admin_rejected: { en: 'Rejected by an admin: {note}', id: 'Ditolak oleh admin: {note}' },
+  address_not_shown: {
+    en: 'A wrong national ID was typed five times on the emailed link. The email address or the registered ID may be mistyped.',
+    id: 'NIK yang salah dimasukkan lima kali pada tautan email. Alamat email atau NIK yang didaftarkan mungkin salah ketik.'
+  }
 };
 
 export function rejectMessage(code: RejectCode, language: Language, note: string | null): string {

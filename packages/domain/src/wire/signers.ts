@@ -11,35 +11,61 @@ export type Verification = (typeof VERIFICATIONS)[number];
 export const VERIFIERS = ['admin', 'registry', 'demo'] as const;
 export type Verifier = (typeof VERIFIERS)[number];
 
-/** An item of GET /signers?q=&verification=&cursor= */
+/** What GET /signers takes as `verification`. `review` is the pending ones that wait for an admin. */
+export const SIGNER_FILTERS = ['review', ...VERIFICATIONS] as const;
+export type SignerFilter = (typeof SIGNER_FILTERS)[number];
+
+/** The file parts of POST /signers */
+export const SIGNER_PHOTOS = ['idPhoto', 'selfie'] as const;
+export type SignerPhoto = (typeof SIGNER_PHOTOS)[number];
+
+/** An item of GET /signers?q=&email=&verification=&ids=&cursor= */
 export const signerSchema = z.object({
   id: z.string(),
   fullName: z.string(),
   email: z.string(),
   verification: z.enum(VERIFICATIONS),
+  /** Who a pending record waits for. `signer` has yet to register. */
+  awaiting: z.enum(['signer', 'admin', 'registry']).nullable(),
   /** Worded for a person, in the request's language. */
   rejectReason: z.string().nullable(),
   /** False for an external signer, who signs through an emailed link. */
-  isMember: z.boolean()
+  isMember: z.boolean(),
+  /** False for a member whose role does not sign. */
+  roleCanSign: z.boolean()
 });
 export type Signer = z.infer<typeof signerSchema>;
 
 /** POST /signers, GET /signers/:id and POST /signers/:id/review */
 export const signerDetailSchema = signerSchema.extend({
   rejectCode: z.enum(REJECT_CODES).nullable(),
-  /** Who a pending record waits for. */
-  awaiting: z.enum(['admin', 'registry']).nullable(),
+  /** The photos that the next submission must bring. */
+  photosNeeded: z.array(z.enum(SIGNER_PHOTOS)),
   verifiedBy: z.enum(VERIFIERS).nullable(),
   /** Null for a caller who neither registers signers nor is this person. */
   phone: z.string().nullable(),
   maskedNationalId: z.string().nullable(),
-  consentAt: instant,
+  /** Null until they have registered. */
+  consentAt: instant.nullable(),
+  /** When a link to register was last mailed to them. */
+  linkSentAt: instant.nullable(),
   /** Changes each time the person is submitted again. */
   submissionId: z.string(),
+  /** What a reviewer should know. Null for anyone else. */
+  doubts: z
+    .object({
+      impossibleId: z.boolean(),
+      /** Other names under which the company has this national ID. */
+      sameIdAs: z.array(z.string()),
+      /** The name that the company gave, if the person registered under another. */
+      invitedAs: z.string().nullable()
+    })
+    .nullable(),
   canSeePhotos: z.boolean(),
   canApprove: z.boolean(),
   canReject: z.boolean(),
-  canResubmit: z.boolean()
+  canResubmit: z.boolean(),
+  canDelete: z.boolean()
 });
 export type SignerDetail = z.infer<typeof signerDetailSchema>;
 
@@ -53,14 +79,50 @@ export const registerSignerRequest = z.object({
 });
 export type RegisterSignerRequest = z.infer<typeof registerSignerRequest>;
 
-/** The file parts of POST /signers */
-export const SIGNER_PHOTOS = ['idPhoto', 'selfie'] as const;
-export type SignerPhoto = (typeof SIGNER_PHOTOS)[number];
+/** The text parts of POST /signers/:id/resubmit, and of the portal's form. */
+export const resubmitSignerRequest = registerSignerRequest.omit({ email: true });
+
+/** POST /signers/invite */
+export const inviteSignerRequest = registerSignerRequest.pick({ fullName: true, email: true });
+export type InviteSignerRequest = z.infer<typeof inviteSignerRequest>;
+
+export const MAX_INVITATIONS = 500;
+
+/** POST /signers/invite-many */
+export const inviteManyRequest = z.object({
+  people: z
+    .array(inviteSignerRequest, problem('signers_required'))
+    .min(1, problem('signers_required'))
+    .max(MAX_INVITATIONS, problem('too_long'))
+});
+
+/** In the order asked. `invited` is false for someone who already had a record. */
+export const invitationsSchema = z.object({
+  results: z.array(z.object({ signer: signerSchema, invited: z.boolean() }))
+});
+export type Invitations = z.infer<typeof invitationsSchema>;
+
+/** An item of GET /signers/members: a member who may sign, and has no signer record. */
+export const unregisteredMemberSchema = signerSchema.pick({
+  id: true,
+  fullName: true,
+  email: true
+});
+export type UnregisteredMember = z.infer<typeof unregisteredMemberSchema>;
+
+/** POST /signers/members */
+export const addMemberAsSignerRequest = registerSignerRequest.pick({ email: true });
 
 /** POST /signers/:id/review. With `submissionId`, the decision holds only for those photos. */
 export const reviewSignerRequest = z.discriminatedUnion('decision', [
   z.object({ decision: z.literal('approve'), submissionId: idInput.optional() }),
-  z.object({ decision: z.literal('reject'), submissionId: idInput.optional(), reason: reasonInput })
+  z.object({
+    decision: z.literal('reject'),
+    submissionId: idInput.optional(),
+    reason: reasonInput,
+    /** Only the details were wrong, so the next try needs no new photos. */
+    keepPhotos: z.boolean().optional()
+  })
 ]);
 export type ReviewSignerRequest = z.infer<typeof reviewSignerRequest>;
 

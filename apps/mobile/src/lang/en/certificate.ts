@@ -19,7 +19,7 @@ export const certificate = {
     },
     identityRejected: {
       title: 'We could not verify you',
-      message: () => 'Read the reason below, then try again with new photos.'
+      message: () => 'Read the reason below, then try again.'
     },
     none: {
       title: 'Your identity is verified',

@@ -21,7 +21,7 @@ export const certificate: typeof english = {
     },
     identityRejected: {
       title: 'Verifikasi belum berhasil',
-      message: () => 'Baca alasannya di bawah, lalu coba lagi dengan foto baru.'
+      message: () => 'Baca alasannya di bawah, lalu coba lagi.'
     },
     none: {
       title: 'Identitas Anda terverifikasi',

@@ -5,19 +5,56 @@ export const signers: typeof english = {
   filter: 'Verifikasi',
   everyone: 'Semua',
   states: { pending: 'Menunggu', verified: 'Terverifikasi', rejected: 'Ditolak' },
+  invited: 'Diundang',
+  toReview: 'Perlu ditinjau',
   member: 'Anggota',
   external: 'Eksternal',
   add: 'Tambah penanda tangan',
   noneTitle: 'Belum ada penanda tangan',
   noneForSender:
-    'Daftarkan orang yang akan menandatangani dokumen Anda, dengan KTP dan swafotonya.',
+    'Undang dengan nama dan email, atau tambahkan orang yang sedang bersama Anda, dengan KTP dan swafotonya.',
   noneForOthers: 'Penanda tangan didaftarkan oleh pengirim atau admin.',
   noneForSigner: 'Verifikasi identitas Anda agar dapat menandatangani.',
   noMatchTitle: 'Penanda tangan tidak ditemukan',
   noMatch: 'Periksa ejaannya, atau pilih filter lain.',
 
+  invite: {
+    title: 'Undang lewat email',
+    how: 'Cara mengundang',
+    one: 'Satu orang',
+    many: 'Tempel daftar',
+    explained: 'Penerima mendapat tautan, lalu memverifikasi identitas di ponselnya sendiri.',
+    send: 'Kirim undangan',
+    list: 'Nama dan email',
+    listHint: 'Satu orang per baris, disalin dari lembar kerja atau email.',
+    listExample: 'Budi Santoso, budi@example.com\nDewi Lestari, dewi@example.com',
+    understood: count => `Terbaca ${count} orang`,
+    leftOut: count => `${count} tidak disertakan`,
+    problems: {
+      no_email: 'Tidak ada alamat email',
+      bad_email: 'Alamat email tidak jelas',
+      several_emails: 'Alamat email lebih dari satu',
+      no_name: 'Tidak ada nama',
+      repeated: 'Alamat ini sudah ada dalam daftar'
+    },
+    tooMany: limit => `Undang paling banyak ${limit} orang sekaligus.`,
+    sendMany: count => `Undang ${count} orang`,
+    sent: count => `${count} orang telah diundang.`,
+    known: 'Sudah terdaftar',
+    knownNote: 'Alamat ini sudah tercatat, jadi tidak dikirimi undangan baru.',
+    discardTitle: 'Buang isian Anda?',
+    again: 'Kirim tautan',
+    againTitle: 'Kirim tautan pendaftaran?',
+    againMessage: email => `Tautan dikirim ke ${email}. Anda dapat membetulkan namanya dahulu.`,
+    againRejected: 'Foto dan NIK sebelumnya dihapus, dan ia mendaftar dari awal.',
+    linkSent: 'Tautan dikirim',
+    linkOnItsWay: email => `Tautan sedang dikirim ke ${email}.`
+  },
+
   verifySelf: 'Verifikasi identitas saya',
   submitAgain: 'Ajukan ulang',
+  inPerson: 'Daftarkan langsung',
+  lastReason: 'Alasan penolakan sebelumnya',
   notForViewers: 'Peran Anda di perusahaan ini tidak dapat mendaftarkan penanda tangan.',
   fullName: 'Nama lengkap',
   fullNameHint: 'Sesuai KTP. Nama ini tampil pada tanda tangan.',
@@ -39,6 +76,7 @@ export const signers: typeof english = {
     }
   },
   photoMissing: 'Ketuk untuk mengambil foto',
+  photoKept: 'Foto sebelumnya dipakai. Ketuk untuk mengulang',
   photoTaken: 'Sudah diambil. Ketuk untuk mengulang',
   takePhoto: 'Ambil foto',
   switchCamera: 'Ganti kamera',
@@ -58,9 +96,21 @@ export const signers: typeof english = {
   discardMessage: 'Isian dan foto akan hilang.',
   discard: 'Buang',
   keepEditing: 'Lanjut mengisi',
+  submittedTitle: 'Pendaftaran sudah diajukan',
+  submittedMessage:
+    'Keluar tidak membatalkannya. Jika sudah diterima, hasilnya ada di daftar Penanda tangan.',
+  leave: 'Keluar',
+  stay: 'Tetap di sini',
+  strayTry: email =>
+    `Pengajuan sebelumnya untuk ${email} tidak mendapat jawaban dan mungkin juga tersimpan. Periksa di daftar Penanda tangan.`,
+  replaceTitle: 'Ganti data ini?',
+  replaceMessage: name =>
+    `Email ini sudah tercatat. Datanya akan menjadi ${name}, yang kemudian menandatangani semua dokumen yang menunggunya.`,
+  replace: 'Ganti',
 
   detailTitle: 'Penanda tangan',
   awaiting: {
+    signer: 'Ia belum mendaftar. Dokumen sudah dapat dikirim kepadanya.',
     admin: 'Identitas ini masih harus ditinjau admin.',
     registry:
       'Foto lolos pemeriksaan. Layanan data kependudukan belum menjawab dan akan dihubungi lagi secara otomatis.'
@@ -78,9 +128,27 @@ export const signers: typeof english = {
   reviewGuide:
     'Setujui hanya jika kedua foto menampilkan orang yang sama, dan nama serta digit terakhir NIK sesuai dengan KTP.',
   anotherAdmin: 'Harus disetujui admin lain, karena Anda yang mengajukannya atau ini milik Anda.',
+  zoomIn: 'Perbesar',
+  zoomOut: 'Perkecil',
+  rotate: 'Putar',
+  photoBroken: 'Foto ini tidak dapat ditampilkan.',
+  photosFirst: 'Anda dapat menyetujui setelah kedua foto termuat.',
+  doubts: {
+    impossibleId:
+      'Nomor ini tidak mungkin NIK: kode wilayah, tanggal lahir, atau nomor urutnya salah.',
+    sameIdAs: names => `NIK ini sudah tercatat di perusahaan atas nama: ${names}.`,
+    invitedAs: name => `Undangan ditujukan kepada “${name}”. Pastikan ini orang yang sama.`
+  },
   approve: 'Setujui',
+  approveTitle: name => `Setujui ${name}?`,
+  approveMessage: 'Ia akan dapat menandatangani dengan nama ini.',
+  keepPhotos: 'Foto sudah benar',
+  keepPhotosHint: 'Ia cukup membetulkan datanya.',
   reject: 'Tolak',
   rejectTitle: 'Tolak identitas ini?',
-  rejectMessage: 'Ia tidak dapat menandatangani sampai diajukan ulang dan terverifikasi.',
-  reason: 'Alasan'
+  rejectMessage: 'Alasan Anda dikirim ke emailnya, beserta tautan untuk mencoba lagi.',
+  reason: 'Alasan',
+  delete: 'Hapus penanda tangan',
+  deleteTitle: name => `Hapus ${name}?`,
+  deleteMessage: 'Data, foto, dan NIK-nya dihapus permanen, dan tautannya tidak berlaku lagi.'
 };

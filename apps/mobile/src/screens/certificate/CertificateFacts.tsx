@@ -10,7 +10,7 @@ export function CertificateFacts({ certificate }: { certificate: Certificate }) 
   const t = useStrings().certificate;
   const format = useFormat();
   const { signer, serial, validFrom, validTo } = certificate;
-  if (!signer) return null;
+  if (!signer || signer.awaiting === 'signer') return null;
 
   return (
     <>

@@ -14,7 +14,7 @@ const LOOKS: Record<CertificateState, Omit<StatusPillProps, 'label'>> = {
 /** The one thing that the holder most needs to know just now. */
 function situationOf(certificate: Certificate): keyof Strings['certificate']['situations'] {
   const { state, signer } = certificate;
-  if (!signer) return 'unregistered';
+  if (!signer || signer.awaiting === 'signer') return 'unregistered';
   if (signer.verification === 'rejected') return 'identityRejected';
   if (signer.verification === 'pending' && state !== 'requested') return 'identityPending';
   if (state === 'active' && nextCertificateStep(certificate, new Date()) === 'renew')

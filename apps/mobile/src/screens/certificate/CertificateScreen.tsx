@@ -39,7 +39,7 @@ export function CertificateScreen({ onContinue }: CertificateScreenProps) {
           <>
             {onContinue && signs && !isReady && <Notice message={t.certificate.neededToSign} />}
             <CertificateHero certificate={certificate} />
-            {signs && !certificate.signer && <RoadAhead />}
+            {signs && step === 'verify' && !certificate.signer?.rejectReason && <RoadAhead />}
             <CertificateFacts certificate={certificate} />
           </>
         )}

@@ -11,6 +11,8 @@ import type { TakenPhotos } from './use-photos';
 
 interface PhotoFieldsProps {
   photos: TakenPhotos;
+  /** The server still has the others. */
+  needed: readonly SignerPhoto[];
   /** What the server found wrong with each file. */
   problems?: Partial<Record<string, string>>;
   disabled: boolean;
@@ -19,7 +21,7 @@ interface PhotoFieldsProps {
 
 const THUMBNAIL = { width: 40, height: 40, borderRadius: corner.small };
 
-export function PhotoFields({ photos, problems, disabled, onTaken }: PhotoFieldsProps) {
+export function PhotoFields({ photos, needed, problems, disabled, onTaken }: PhotoFieldsProps) {
   const t = useStrings().signers;
   const camera = useCameraAccess();
   const [taking, setTaking] = useState<SignerPhoto>();
@@ -37,7 +39,9 @@ export function PhotoFields({ photos, problems, disabled, onTaken }: PhotoFields
           <Row
             key={photo}
             title={t.photos[photo].name}
-            subtitle={photos[photo] ? t.photoTaken : t.photoMissing}
+            subtitle={
+              photos[photo] ? t.photoTaken : needed.includes(photo) ? t.photoMissing : t.photoKept
+            }
             leading={
               photos[photo] ? (
                 <Image aria-hidden source={{ uri: photos[photo] }} style={THUMBNAIL} />

@@ -1,42 +1,48 @@
-import { registerSignerRequest, type SignerDetail } from '@esign/domain';
+import { registerSignerRequest, SIGNER_PHOTOS, type SignerDetail } from '@esign/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { refusalOf } from '@/api/failure';
-import { useRegisterSigner } from '@/api/signers';
 import {
   Button,
   Card,
   Checkbox,
+  ConfirmDialog,
   FailureNotice,
   FormField,
   LeaveGuard,
+  Notice,
   Screen,
   showFieldErrors
 } from '@/components';
 import { useUser } from '@/contexts/SessionContext';
-import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { PhotoFields } from './PhotoFields';
 import { RegistrationOutcome } from './RegistrationOutcome';
+import { SignerRow } from './SignerRow';
 import { usePhotos } from './use-photos';
+import { useSubmission } from './use-submission';
 
 const personSchema = registerSignerRequest.omit({ consent: true });
 const TYPING_PAUSE_MS = 900;
 
 interface RegistrationFormProps {
   title: string;
-  /** Someone whose email is settled: the user, or a rejected signer. */
-  known?: { fullName: string; email: string; phone: string | null };
+  /** The record that this form completes. */
+  record?: SignerDetail;
+  /** The user, registering themselves for the first time. */
+  account?: { fullName: string; email: string; phone: string | null };
 }
 
-export function RegistrationForm({ title, known }: RegistrationFormProps) {
+export function RegistrationForm({ title, account, ...given }: RegistrationFormProps) {
   const t = useStrings().signers;
-  const isSelf = useUser().email === known?.email;
-  const register = useRegisterSigner();
   const [photos, setPhotos] = usePhotos();
   const [consents, setConsents] = useState(false);
-  const [outcome, setOutcome] = useState<SignerDetail>();
+  const submission = useSubmission(given.record);
+  const { record, outcome, inTheWay, isPending, error } = submission;
+  const known = record ?? account;
+  const isSelf = useUser().email === known?.email;
+  const needed = record?.photosNeeded ?? SIGNER_PHOTOS;
   const form = useForm({
     resolver: zodResolver(personSchema),
     mode: 'onTouched',
@@ -58,28 +64,25 @@ export function RegistrationForm({ title, known }: RegistrationFormProps) {
     return () => clearTimeout(pause);
   }, [nationalId, trigger]);
 
-  const { idPhoto, selfie } = photos;
-  const submit = form.handleSubmit(person => {
-    if (!idPhoto || !selfie) return;
-    register.mutate(
-      { person: { ...person, consent: 'true' }, photos: { idPhoto, selfie } },
-      {
-        onSuccess(signer) {
-          (signer.verification === 'rejected' ? haptics.fail : haptics.succeed)();
-          setOutcome(signer);
-          setPhotos({});
-        },
-        onError: error => showFieldErrors(form, error)
-      }
-    );
-  });
+  const submit = form.handleSubmit(person =>
+    submission.submit({ ...person, consent: 'true' }, photos).then(
+      wasSaved => wasSaved && setPhotos({}),
+      (failure: unknown) => showFieldErrors(form, failure)
+    )
+  );
 
   if (outcome) {
     return (
-      <RegistrationOutcome title={title} signer={outcome} onRetry={() => setOutcome(undefined)} />
+      <RegistrationOutcome
+        title={title}
+        signer={outcome}
+        strays={submission.unanswered}
+        onRetry={submission.reset}
+      />
     );
   }
 
+  const mayBeSaved = isPending || submission.unanswered.length > 0;
   // The phone's own contact card is no help with someone else's details.
   const autofill = isSelf ? {} : ({ autoComplete: 'off' } as const);
   return (
@@ -87,17 +90,20 @@ export function RegistrationForm({ title, known }: RegistrationFormProps) {
       title={title}
       footer={
         <>
-          <FailureNotice error={register.error} />
+          <FailureNotice error={error} />
           <Button
-            label={register.isPending ? t.checking : t.submit}
+            label={isPending ? t.checking : t.submit}
             needsConnection
-            disabled={!isValid || !idPhoto || !selfie || !consents}
-            busy={register.isPending}
+            disabled={!isValid || needed.some(photo => !photos[photo]) || !consents}
+            busy={isPending}
             onPress={submit}
           />
         </>
       }
     >
+      {record?.rejectReason && (
+        <Notice tone="caution" title={t.lastReason} message={record.rejectReason} />
+      )}
       <FormField
         {...autofill}
         control={control}
@@ -128,10 +134,11 @@ export function RegistrationForm({ title, known }: RegistrationFormProps) {
       />
       <PhotoFields
         photos={photos}
-        problems={refusalOf(register.error)?.fields}
-        disabled={register.isPending}
+        needed={needed}
+        problems={refusalOf(error)?.fields}
+        disabled={isPending}
         onTaken={(photo, uri) => {
-          register.reset();
+          submission.reset();
           setPhotos(taken => ({ ...taken, [photo]: uri }));
         }}
       />
@@ -142,12 +149,25 @@ export function RegistrationForm({ title, known }: RegistrationFormProps) {
           onChange={setConsents}
         />
       </Card>
+      <ConfirmDialog
+        visible={inTheWay !== undefined}
+        title={t.replaceTitle}
+        message={t.replaceMessage(form.getValues('fullName'))}
+        confirmLabel={t.replace}
+        needsConnection
+        onConfirm={submit}
+        onCancel={submission.reset}
+      >
+        <Card footnote={inTheWay?.rejectReason ?? undefined}>
+          {inTheWay && <SignerRow signer={inTheWay} />}
+        </Card>
+      </ConfirmDialog>
       <LeaveGuard
-        title={t.discardTitle}
-        message={t.discardMessage}
-        confirmLabel={t.discard}
-        cancelLabel={t.keepEditing}
-        active={isDirty || Boolean(idPhoto ?? selfie)}
+        title={mayBeSaved ? t.submittedTitle : t.discardTitle}
+        message={mayBeSaved ? t.submittedMessage : t.discardMessage}
+        confirmLabel={mayBeSaved ? t.leave : t.discard}
+        cancelLabel={mayBeSaved ? t.stay : t.keepEditing}
+        active={isDirty || Object.keys(photos).length > 0}
       />
     </Screen>
   );

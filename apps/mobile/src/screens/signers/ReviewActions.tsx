@@ -1,54 +1,87 @@
-import { LIMITS, reasonInput, type SignerDetail } from '@esign/domain';
+import { LIMITS, reasonInput, type ReviewSignerRequest, type SignerDetail } from '@esign/domain';
 import { useState } from 'react';
 import { useReviewSigner } from '@/api/signers';
-import { Button, ConfirmDialog, FailureNotice, TextField } from '@/components';
+import { Button, Card, Checkbox, ConfirmDialog, Text, TextField } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
+import { Doubts } from './Doubts';
 
-export function ReviewActions({ signer }: { signer: SignerDetail }) {
+interface ReviewActionsProps {
+  signer: SignerDetail;
+  /** The record has photos that are not on screen. */
+  lacksPhotos?: boolean;
+}
+
+export function ReviewActions({ signer, lacksPhotos }: ReviewActionsProps) {
   const t = useStrings().signers;
-  const approval = useReviewSigner(signer);
-  const rejection = useReviewSigner(signer);
-  const [isRejecting, setRejecting] = useState(false);
+  const review = useReviewSigner(signer);
+  const [asking, setAsking] = useState<ReviewSignerRequest['decision']>();
   const [reason, setReason] = useState('');
+  const [keepPhotos, setKeepPhotos] = useState(false);
 
-  function reject() {
-    rejection.mutate({ decision: 'reject', reason }, { onSuccess: () => setRejecting(false) });
+  function close() {
+    setAsking(undefined);
+    review.reset();
+  }
+  function decide(decision: ReviewSignerRequest) {
+    review.mutate(decision, {
+      onSuccess() {
+        haptics.succeed();
+        close();
+      }
+    });
   }
 
+  const dialog = {
+    needsConnection: true,
+    busy: review.isPending,
+    error: review.error,
+    onCancel: close
+  };
   return (
     <>
-      <FailureNotice error={signer.verification !== 'verified' && approval.error} />
       {signer.canApprove && (
         <Button
           icon="checkmark"
           label={t.approve}
           needsConnection
-          busy={approval.isPending}
-          onPress={() => approval.mutate({ decision: 'approve' }, { onSuccess: haptics.succeed })}
+          disabled={lacksPhotos}
+          onPress={() => setAsking('approve')}
         />
+      )}
+      {signer.canApprove && lacksPhotos && (
+        <Text variant="caption" tone="muted" centered>
+          {t.photosFirst}
+        </Text>
       )}
       {signer.canReject && (
         <Button
-          variant="plain"
+          variant="tinted"
           destructive
           label={t.reject}
           needsConnection
-          onPress={() => setRejecting(true)}
+          onPress={() => setAsking('reject')}
         />
       )}
       <ConfirmDialog
-        visible={isRejecting}
+        {...dialog}
+        visible={asking === 'approve' && signer.canApprove}
+        title={t.approveTitle(signer.fullName)}
+        message={t.approveMessage}
+        confirmLabel={t.approve}
+        onConfirm={() => decide({ decision: 'approve' })}
+      >
+        <Doubts signer={signer} />
+      </ConfirmDialog>
+      <ConfirmDialog
+        {...dialog}
+        visible={asking === 'reject' && signer.canReject}
         title={t.rejectTitle}
         message={t.rejectMessage}
         confirmLabel={t.reject}
         destructive
-        needsConnection
         disabled={!reasonInput.safeParse(reason).success}
-        busy={rejection.isPending}
-        error={rejection.error}
-        onConfirm={reject}
-        onCancel={() => setRejecting(false)}
+        onConfirm={() => decide({ decision: 'reject', reason, keepPhotos })}
       >
         <TextField
           label={t.reason}
@@ -57,6 +90,14 @@ export function ReviewActions({ signer }: { signer: SignerDetail }) {
           value={reason}
           onChangeText={setReason}
         />
+        <Card>
+          <Checkbox
+            label={t.keepPhotos}
+            subtitle={t.keepPhotosHint}
+            checked={keepPhotos}
+            onChange={setKeepPhotos}
+          />
+        </Card>
       </ConfirmDialog>
     </>
   );

@@ -1,11 +1,12 @@
-import { SIGNER_PHOTOS, type SignerDetail, type SignerPhoto } from '@esign/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { SignerDetail } from '@esign/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { Image, type ScrollView } from 'react-native';
-import { useSigner, useSignerPhoto } from '@/api/signers';
-import { Button, Card, LabelledValue, Loaded, Notice, Screen } from '@/components';
+import type { ScrollView } from 'react-native';
+import { useSigner } from '@/api/signers';
+import { Card, LabelledValue, Loaded, Notice, Screen } from '@/components';
 import { useFormat, useStrings } from '@/lang';
-import { corner } from '@/theme';
+import { IdentityReview } from './IdentityReview';
+import { DeleteAction, RegisterActions } from './RecordActions';
 import { ReviewActions } from './ReviewActions';
 import { VerificationHero } from './Verification';
 
@@ -17,13 +18,7 @@ export function SignerScreen() {
   const verification = query.data?.verification;
   // The verdict is given at the bottom, and shows at the top.
   useEffect(() => scroller.current?.scrollTo({ y: 0 }), [verification]);
-  const resubmit = query.data?.canResubmit && (
-    <Button
-      label={t.submitAgain}
-      needsConnection
-      onPress={() => router.push({ pathname: '/signers/new', params: { again: id } })}
-    />
-  );
+  const resubmit = query.data?.canResubmit && <RegisterActions signer={query.data} />;
   return (
     <Screen title={t.detailTitle} scrollRef={scroller} onRefresh={query.refetch} footer={resubmit}>
       <Loaded query={query}>{signer => <SignerDetails signer={signer} />}</Loaded>
@@ -34,7 +29,8 @@ export function SignerScreen() {
 function SignerDetails({ signer }: { signer: SignerDetail }) {
   const t = useStrings().signers;
   const format = useFormat();
-  const { phone, maskedNationalId } = signer;
+  const { phone, maskedNationalId, consentAt, linkSentAt } = signer;
+  const Review = signer.canSeePhotos ? IdentityReview : ReviewActions;
   const isForAnotherAdmin = signer.awaiting === 'admin' && signer.canReject && !signer.canApprove;
   return (
     <>
@@ -47,34 +43,17 @@ function SignerDetails({ signer }: { signer: SignerDetail }) {
           label={t.signsWhere}
           value={signer.isMember ? t.signsInApp : t.signsByLink}
         />
-        <LabelledValue label={t.consentRecorded} value={format.dateTime(signer.consentAt)} />
-      </Card>
-      {signer.canSeePhotos &&
-        SIGNER_PHOTOS.map(photo => <StoredPhoto key={photo} signer={signer} photo={photo} />)}
-      {signer.canApprove && <Notice message={t.reviewGuide} />}
-      {isForAnotherAdmin && <Notice message={t.anotherAdmin} />}
-      {/* Under the photos, so that nobody approves without having scrolled past them. */}
-      <ReviewActions signer={signer} />
-    </>
-  );
-}
-
-function StoredPhoto({ signer, photo }: { signer: SignerDetail; photo: SignerPhoto }) {
-  const { name } = useStrings().signers.photos[photo];
-  return (
-    <Card padded heading={name}>
-      <Loaded query={useSignerPhoto(signer, photo)}>
-        {uri => (
-          <Image
-            accessible
-            role="img"
-            aria-label={name}
-            source={{ uri }}
-            resizeMode="contain"
-            style={{ width: '100%', aspectRatio: 1, borderRadius: corner.control }}
-          />
+        {consentAt && (
+          <LabelledValue label={t.consentRecorded} value={format.dateTime(consentAt)} />
         )}
-      </Loaded>
-    </Card>
+        {linkSentAt && signer.canResubmit && (
+          <LabelledValue label={t.invite.linkSent} value={format.dateTime(linkSentAt)} />
+        )}
+      </Card>
+      {isForAnotherAdmin && <Notice message={t.anotherAdmin} />}
+      {/* A verdict that is being given holds only for the submission that was on screen. */}
+      <Review key={signer.submissionId} signer={signer} />
+      {signer.canDelete && <DeleteAction signer={signer} />}
+    </>
   );
 }

@@ -1,36 +1,40 @@
-import { VERIFICATIONS, type Signer, type Verification } from '@esign/domain';
+import { SIGNER_FILTERS, type SignerFilter } from '@esign/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSigners } from '@/api/signers';
 import {
-  Avatar,
   Button,
   EmptyState,
+  Notice,
   PagedList,
   PillTabs,
-  Row,
   Screen,
   SearchBox,
-  StatusPill,
   useSearchTerm
 } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
+import { useOnline } from '@/contexts/ConnectionContext';
 import { useStrings } from '@/lang';
-import { gap } from '@/theme';
-import { VerificationPill } from './Verification';
+import { InviteSignersSheet } from './InviteSignersSheet';
+import { SignerRow } from './SignerRow';
 
 export function SignersScreen() {
   const { menu, signers: t } = useStrings();
   const [typed, setTyped] = useState('');
   const { verification } = useLocalSearchParams<{ verification?: string }>();
-  const [filter, setFilter] = useState<Verification | 'all'>(
-    VERIFICATIONS.find(known => known === verification) ?? 'all'
+  const [filter, setFilter] = useState<SignerFilter | 'all'>(
+    SIGNER_FILTERS.find(known => known === verification) ?? 'all'
   );
   const term = useSearchTerm(typed);
   const list = useSigners(term, filter === 'all' ? undefined : filter);
   const registers = useCan('registerSigners');
-  const filters = VERIFICATIONS.map(value => ({ value, label: t.states[value] }));
+  const isOnline = useOnline();
+  const [isInviting, setInviting] = useState(false);
+  const [invitedCount, setInvitedCount] = useState(0);
+  const filters = SIGNER_FILTERS.map(value => ({
+    value,
+    label: value === 'review' ? t.toReview : t.states[value]
+  }));
 
   return (
     <Screen
@@ -40,7 +44,7 @@ export function SignersScreen() {
       toolbar={
         <>
           <SearchBox label={t.search} value={typed} onChange={setTyped} />
-          <PillTabs<Verification | 'all'>
+          <PillTabs<SignerFilter | 'all'>
             label={t.filter}
             options={[{ value: 'all', label: t.everyone }, ...filters]}
             value={filter}
@@ -50,19 +54,35 @@ export function SignersScreen() {
       }
       footer={
         registers && (
-          <Button
-            icon="person-add-outline"
-            label={t.add}
-            needsConnection
-            onPress={() => router.push('/signers/new')}
-          />
+          <>
+            <Button
+              icon="mail-outline"
+              label={t.invite.title}
+              disabled={!isOnline}
+              onPress={() => setInviting(true)}
+            />
+            <Button
+              variant="tinted"
+              icon="camera-outline"
+              label={t.add}
+              needsConnection
+              onPress={() => router.push('/signers/new')}
+            />
+          </>
         )
       }
     >
       <PagedList
         list={list}
         inset="badge"
-        renderRow={signer => <SignerRow signer={signer} />}
+        renderRow={signer => (
+          <SignerRow signer={signer} onPress={() => router.push(`/signers/${signer.id}`)} />
+        )}
+        header={
+          invitedCount > 0 ? (
+            <Notice tone="good" message={t.invite.sent(invitedCount)} />
+          ) : undefined
+        }
         empty={
           term || filter !== 'all' ? (
             <EmptyState icon="search-outline" title={t.noMatchTitle} message={t.noMatch} />
@@ -71,6 +91,15 @@ export function SignersScreen() {
           )
         }
       />
+      {isInviting && (
+        <InviteSignersSheet
+          onClose={() => setInviting(false)}
+          onInvited={(_, newCount) => {
+            setInvitedCount(newCount);
+            setInviting(false);
+          }}
+        />
+      )}
     </Screen>
   );
 }
@@ -90,23 +119,5 @@ function NoSigners() {
         />
       )}
     </EmptyState>
-  );
-}
-
-function SignerRow({ signer }: { signer: Signer }) {
-  const t = useStrings().signers;
-  return (
-    <Row
-      strong
-      title={signer.fullName}
-      subtitle={signer.email}
-      leading={<Avatar name={signer.fullName} />}
-      onPress={() => router.push(`/signers/${signer.id}`)}
-    >
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs, paddingTop: gap.xs }}>
-        <VerificationPill state={signer.verification} />
-        <StatusPill label={signer.isMember ? t.member : t.external} tone="neutral" />
-      </View>
-    </Row>
   );
 }

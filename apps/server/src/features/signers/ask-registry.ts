@@ -2,7 +2,7 @@ import { lockHolder } from '../certificates/certificate-store';
 import type { Job } from '../../platform/jobs/job';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
-import { decide } from './decide';
+import { changeIdentity, decide } from './decide';
 import { signerById } from './find-signer';
 import { readNationalId, readPhoto } from './personal-data';
 
@@ -14,7 +14,10 @@ interface Submission {
 /** The record, unless it was decided or submitted again meanwhile. */
 async function stillWaiting(services: Services, { signerId, submissionId }: Submission) {
   const signer = await signerById(services, signerId);
-  const isWaiting = signer?.verification === 'pending' && signer.submissionId === submissionId;
+  const isWaiting =
+    signer?.verification === 'pending' &&
+    signer.verifier === 'registry' &&
+    signer.submissionId === submissionId;
   return isWaiting ? signer : undefined;
 }
 
@@ -25,10 +28,11 @@ export const askRegistry: Job<Submission> = {
   async run(services, submission) {
     const asked = await stillWaiting(services, submission);
     const selfie = asked && (await readPhoto(services, asked, 'selfie'));
-    if (!asked || !selfie) return;
+    const nationalId = asked && readNationalId(services, asked);
+    if (!asked || !selfie || !nationalId) return;
     const isMatch = await services.registry?.matches({
       reference: asked.submissionId,
-      nationalId: readNationalId(services, asked),
+      nationalId,
       fullName: asked.fullName,
       selfie
     });
@@ -37,16 +41,12 @@ export const askRegistry: Job<Submission> = {
       await lockHolder(tx, asked.id);
       const signer = await stillWaiting(tx, submission);
       if (!signer) return;
-      if (isMatch !== undefined) {
-        const rejectCode = isMatch ? undefined : 'registry_mismatch';
-        return decide(tx, signer, { verifier: 'registry', rejectCode });
+      if (isMatch === false) {
+        return decide(tx, signer, { verifier: 'registry', rejectCode: 'registry_mismatch' });
       }
-      // The operator has taken the registry away since, so an admin decides.
-      await tx.db
-        .updateTable('signers')
-        .set({ verifier: 'admin' })
-        .where('id', '=', signer.id)
-        .execute();
+      if (isMatch && !signer.invitedAs) return decide(tx, signer, { verifier: 'registry' });
+      // The registry has been taken away since, or cannot say whether this is who was invited.
+      await changeIdentity(tx, signer.id, { verifier: 'admin' });
     });
   }
 };

@@ -1,4 +1,4 @@
-import { can } from '@esign/domain';
+import { can, type Role } from '@esign/domain';
 import type { Member } from '../../platform/http/caller';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
@@ -8,6 +8,7 @@ import type { SignerRow } from './tables';
 export type LinkedSigner = SignerRow & {
   /** The active member with this email, or null for an external signer. */
   userId: string | null;
+  role: Role | null;
 };
 
 /** Signers with their `userId`. The link is worked out on reading, so it cannot go stale. */
@@ -21,7 +22,38 @@ function linkedSigners(db: Database) {
         .on('memberships.status', '=', 'active')
     )
     .selectAll('signers')
-    .select('memberships.userId');
+    .select(['memberships.userId', 'memberships.role'])
+    .where('signers.deletedAt', 'is', null);
+}
+
+type Standing = Pick<SignerRow, 'verification' | 'verifier'>;
+
+/** Invited, and not registered yet. */
+export const awaitsPerson = ({ verification, verifier }: Standing): boolean =>
+  verification === 'pending' && verifier === null;
+
+export const awaitsAdmin = ({ verification, verifier }: Standing): boolean =>
+  verification === 'pending' && verifier === 'admin';
+
+export const isOpenToSubmission = (signer: Standing): boolean =>
+  awaitsPerson(signer) || signer.verification === 'rejected';
+
+/** After five wrong national IDs, only a member can open the record again. */
+export const isOpenToLink = (signer: SignerRow): boolean =>
+  isOpenToSubmission(signer) && signer.rejectCode !== 'address_not_shown';
+
+export function whoAsks({ db }: Services, { id }: SignerRow) {
+  return db
+    .selectFrom('signers')
+    .innerJoin('companies', 'companies.id', 'signers.companyId')
+    .leftJoin('users', 'users.id', 'signers.askedBy')
+    .select([
+      'companies.name as companyName',
+      'users.fullName as senderName',
+      'users.email as senderEmail'
+    ])
+    .where('signers.id', '=', id)
+    .executeTakeFirstOrThrow();
 }
 
 /** Whether they were removed as a member after that time. What was sent before is no longer theirs. */
@@ -47,7 +79,7 @@ export function signerByEmail(
 /** The company's signers. Someone who only signs sees only their own record. */
 export function visibleSigners({ db }: Services, { companyId, role, email }: Member) {
   const all = linkedSigners(db).where('signers.companyId', '=', companyId);
-  return can(role, 'seeAllDocuments') ? all : all.where('signers.email', '=', email);
+  return can(role, 'seeAllSigners') ? all : all.where('signers.email', '=', email);
 }
 
 export async function visibleSigner(

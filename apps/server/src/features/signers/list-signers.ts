@@ -1,4 +1,11 @@
-import { foldForSearch, searchInput, VERIFICATIONS, type Language } from '@esign/domain';
+import {
+  emailInput,
+  foldForSearch,
+  idInput,
+  searchInput,
+  SIGNER_FILTERS,
+  type Language
+} from '@esign/domain';
 import { z } from 'zod';
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
@@ -7,32 +14,48 @@ import { cursorQuery, PAGE_SIZE, readCursor, toPage } from '../../platform/stora
 import { visibleSigners } from './find-signer';
 import { presentSigner } from './present-signer';
 
+const MAX_IDS = 100;
+
 export const signersQuery = cursorQuery.extend({
   q: searchInput.optional(),
-  verification: z.enum(VERIFICATIONS).optional()
+  email: emailInput.optional(),
+  verification: z.enum(SIGNER_FILTERS).optional(),
+  /** Parted by commas. They all come in one page. */
+  ids: z
+    .string()
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idInput).max(MAX_IDS))
+    .optional()
 });
 
 /** By name. Each word of `q` must occur in the name or the email. */
 export async function listSigners(
   services: Services,
   caller: Member,
-  { q = '', verification, cursor }: z.infer<typeof signersQuery>,
+  { q = '', email, verification, ids, cursor }: z.infer<typeof signersQuery>,
   language: Language
 ) {
   const [after] = readCursor(cursor, 1) ?? [];
   let query = visibleSigners(services, caller);
   if (after) query = query.where('searchText', '>', after);
-  if (verification) query = query.where('verification', '=', verification);
+  if (email) query = query.where('signers.email', '=', email);
+  if (ids) query = query.where('signers.id', 'in', ids);
+  if (verification === 'review') {
+    query = query.where('verification', '=', 'pending').where('verifier', '=', 'admin');
+  } else if (verification) {
+    query = query.where('verification', '=', verification);
+  }
   for (const word of foldForSearch(q).match(/\S+/g) ?? []) {
     query = query.where(contains('searchText', word));
   }
+  const pageSize = ids ? MAX_IDS : PAGE_SIZE;
   const rows = await query
     .orderBy('searchText')
-    .limit(PAGE_SIZE + 1)
+    .limit(pageSize + 1)
     .execute();
   return toPage(
     rows,
-    PAGE_SIZE,
+    pageSize,
     row => [row.searchText],
     row => presentSigner(row, language)
   );

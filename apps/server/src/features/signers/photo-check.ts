@@ -1,4 +1,10 @@
-import type { FieldProblem, RejectCode, SignerPhoto } from '@esign/domain';
+import { LIMITS, type FieldProblem, type RejectCode, type SignerPhoto } from '@esign/domain';
+import type { UploadRule } from '../../platform/http/multipart';
+
+export const PHOTO_UPLOAD: UploadRule<SignerPhoto> = {
+  files: { idPhoto: LIMITS.photoBytes, selfie: LIMITS.photoBytes },
+  tooLarge: 'photo_too_large'
+};
 
 export type Photos = Record<SignerPhoto, Uint8Array>;
 

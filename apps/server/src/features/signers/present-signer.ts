@@ -8,15 +8,26 @@ import {
 } from '@esign/domain';
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
-import { visibleSigner, type LinkedSigner } from './find-signer';
-import { readNationalId } from './personal-data';
+import { isInUse } from './delete-signer';
+import { doubtsAbout } from './doubts';
+import { isOpenToSubmission, visibleSigner, type LinkedSigner } from './find-signer';
+import { photosNeeded, readNationalId } from './personal-data';
 import { mayRegister } from './register-signer';
+import { lastLinkSentAt } from './registration-links';
 import { mayApprove, mayReject } from './review-signer';
 
 export function presentSigner(signer: LinkedSigner, language: Language): Signer {
-  const { id, fullName, email, verification, rejectCode, rejectNote, userId } = signer;
-  const rejectReason = rejectCode && rejectMessage(rejectCode, language, rejectNote);
-  return { id, fullName, email, verification, rejectReason, isMember: userId !== null };
+  const { id, fullName, email, verification, verifier, rejectCode, rejectNote, role } = signer;
+  return {
+    id,
+    fullName,
+    email,
+    verification,
+    awaiting: verification === 'pending' && verifier !== 'demo' ? (verifier ?? 'signer') : null,
+    rejectReason: rejectCode && rejectMessage(rejectCode, language, rejectNote),
+    isMember: role !== null,
+    roleCanSign: role === null || can(role, 'sign')
+  };
 }
 
 export async function signerDetail(
@@ -26,20 +37,25 @@ export async function signerDetail(
   language: Language
 ): Promise<SignerDetail> {
   const signer = await visibleSigner(services, caller, id);
-  const { verification, verifier } = signer;
   const isRegistrar = mayRegister(caller, signer.email);
+  const isReviewer = can(caller.role, 'reviewIdentities');
+  const canSeePhotos = isReviewer && signer.selfieKey !== null;
+  const nationalId = isRegistrar ? readNationalId(services, signer) : null;
   return {
     ...presentSigner(signer, language),
     rejectCode: signer.rejectCode,
-    awaiting: verification === 'pending' && verifier !== 'demo' ? verifier : null,
-    verifiedBy: verification === 'verified' ? verifier : null,
+    photosNeeded: photosNeeded(signer),
+    verifiedBy: signer.verification === 'verified' ? signer.verifier : null,
     phone: isRegistrar ? signer.phone : null,
-    maskedNationalId: isRegistrar ? maskNationalId(readNationalId(services, signer)) : null,
+    maskedNationalId: nationalId && maskNationalId(nationalId),
     consentAt: signer.consentAt,
+    linkSentAt: await lastLinkSentAt(services, id),
     submissionId: signer.submissionId,
-    canSeePhotos: can(caller.role, 'reviewIdentities') && signer.selfieKey !== null,
+    doubts: canSeePhotos ? await doubtsAbout(services, signer) : null,
+    canSeePhotos,
     canApprove: await mayApprove(services, caller, signer),
     canReject: await mayReject(services, caller, signer),
-    canResubmit: isRegistrar && verification === 'rejected'
+    canResubmit: isRegistrar && isOpenToSubmission(signer),
+    canDelete: isReviewer && !(await isInUse(services, id))
   };
 }

@@ -5,24 +5,12 @@ import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
 import { decide } from './decide';
-import { visibleSigner, type LinkedSigner } from './find-signer';
+import { awaitsAdmin, isOpenToSubmission, visibleSigner, type LinkedSigner } from './find-signer';
+import { approversOf } from './reviewers';
 
-const awaitsAdmin = ({ verification, verifier }: LinkedSigner) =>
-  verification === 'pending' && verifier === 'admin';
-
-/** The least involved admins approve: a bystander before its subject, and they before its submitter. */
-export async function mayApprove({ db }: Services, caller: Member, signer: LinkedSigner) {
+export async function mayApprove(services: Services, caller: Member, signer: LinkedSigner) {
   if (!can(caller.role, 'reviewIdentities') || !awaitsAdmin(signer)) return false;
-  const involvement = (userId: string | null) =>
-    userId === signer.submittedBy ? 2 : userId === signer.userId ? 1 : 0;
-  const admins = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('companyId', '=', signer.companyId)
-    .where('role', '=', 'admin')
-    .where('status', '=', 'active')
-    .execute();
-  return admins.every(({ userId }) => involvement(userId) >= involvement(caller.userId));
+  return (await approversOf(services, signer)).some(({ userId }) => userId === caller.userId);
 }
 
 /**
@@ -30,7 +18,7 @@ export async function mayApprove({ db }: Services, caller: Member, signer: Linke
  * registered as the wrong person, and never changes the name behind a signature.
  */
 export async function mayReject(services: Services, caller: Member, signer: LinkedSigner) {
-  if (!can(caller.role, 'reviewIdentities') || signer.verification === 'rejected') return false;
+  if (!can(caller.role, 'reviewIdentities') || isOpenToSubmission(signer)) return false;
   return (await currentCertificate(services, signer.id)) === undefined;
 }
 
@@ -51,7 +39,11 @@ export function reviewSigner(
     const reviewer = { verifier: 'admin', reviewedBy: caller.userId } as const;
     if (review.decision === 'reject') {
       const rejection = { rejectCode: 'admin_rejected', rejectNote: review.reason } as const;
-      return decide(tx, signer, { ...reviewer, ...rejection });
+      return decide(tx, signer, {
+        ...reviewer,
+        ...rejection,
+        keepsPhotos: review.keepPhotos ? 1 : 0
+      });
     }
     if (!(await mayApprove(tx, caller, signer))) throw new ApiError('review_by_another_admin');
     return decide(tx, signer, reviewer);

@@ -1,7 +1,7 @@
 import {
-  LIMITS,
   listOf,
   registerSignerRequest,
+  resubmitSignerRequest,
   reviewSignerRequest,
   SIGNER_PHOTOS,
   signerDetailSchema,
@@ -9,14 +9,23 @@ import {
 } from '@esign/domain';
 import { ApiError } from '../../platform/http/api-error';
 import { defineRoute } from '../../platform/http/route';
+import { deleteSigner } from './delete-signer';
 import { visibleSigner } from './find-signer';
+import { invitationRoutes } from './invitation-routes';
 import { listSigners, signersQuery } from './list-signers';
 import { readPhoto } from './personal-data';
+import { PHOTO_UPLOAD } from './photo-check';
 import { signerDetail } from './present-signer';
 import { registerSigner } from './register-signer';
 import { reviewSigner } from './review-signer';
 
+const REPEATABLE = {
+  'Idempotency-Key': 'Under the same key, a registration can be repeated or corrected'
+};
+
 export const signerRoutes = [
+  // First, so that `/signers/members` is not taken for an id.
+  ...invitationRoutes,
   defineRoute({
     method: 'get',
     path: '/signers',
@@ -33,19 +42,41 @@ export const signerRoutes = [
     summary:
       'Register a signer, or submit a rejected one again. The signer role registers only itself',
     access: 'sign',
-    upload: {
-      files: { idPhoto: LIMITS.photoBytes, selfie: LIMITS.photoBytes },
-      tooLarge: 'photo_too_large'
-    },
+    upload: PHOTO_UPLOAD,
+    headers: REPEATABLE,
     body: registerSignerRequest,
     response: signerDetailSchema,
     status: 201,
     errors: ['signer_exists', 'photo_too_large', 'identity_check_busy'],
-    async handle({ services, caller, body, files, language }) {
-      const photoPaths = { idPhoto: files.idPhoto.path, selfie: files.selfie.path };
-      const id = await registerSigner(services, caller, body, photoPaths);
+    async handle({ services, caller, body, files, language, header }) {
+      const id = await registerSigner(services, caller, body, files, header('Idempotency-Key'));
       return signerDetail(services, caller, id, language);
     }
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/signers/{id}/resubmit',
+    summary: 'Submit a rejected or invited signer, with at least the photos in `photosNeeded`',
+    access: 'sign',
+    upload: { ...PHOTO_UPLOAD, optional: true },
+    headers: REPEATABLE,
+    body: resubmitSignerRequest,
+    response: signerDetailSchema,
+    errors: ['signer_exists', 'photo_too_large', 'identity_check_busy'],
+    async handle({ services, caller, params, body, files, language, header }) {
+      const { email } = await visibleSigner(services, caller, params.id);
+      const person = { ...body, email };
+      const id = await registerSigner(services, caller, person, files, header('Idempotency-Key'));
+      return signerDetail(services, caller, id, language);
+    }
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/signers/{id}',
+    summary: 'Delete a signer who has signed nothing and on whom nothing waits',
+    access: 'reviewIdentities',
+    errors: ['signer_in_use'],
+    handle: ({ services, caller, params }) => deleteSigner(services, caller, params.id)
   }),
   defineRoute({
     method: 'get',
