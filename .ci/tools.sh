@@ -2,20 +2,27 @@
 
 # Debian's pdfsig is too old to judge trust, so the validators come from conda-forge.
 validators="${XDG_CACHE_HOME:-$HOME/.cache}/esign-business/validators"
-export PATH="$validators/bin:$PATH"
+verapdf="$(dirname "$validators")/verapdf"
+export PATH="$validators/bin:$PATH:$verapdf/bin:/usr/sbin"
 
 install_tools() {
   local missing=()
   command -v chromium >/dev/null || missing+=(chromium)
   command -v curl >/dev/null || missing+=(curl)
   command -v jq >/dev/null || missing+=(jq)
+  command -v pgbouncer >/dev/null || missing+=(pgbouncer)
+  # Pages must look the same in an older Poppler too.
+  [ -x /usr/bin/pdftoppm ] || missing+=(poppler-utils)
+  [ -d /usr/share/fonts/truetype/liberation ] || missing+=(fonts-liberation)
+  [ -d /usr/share/fonts/opentype/urw-base35 ] || missing+=(fonts-urw-base35)
   compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)
   if [ ${#missing[@]} -gt 0 ]; then
     apt-get update -qq || return
     DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends "${missing[@]}" || return
   fi
   [ -x "$validators/bin/pyhanko" ] ||
-    micromamba create -y -q -p "$validators" -c conda-forge pyhanko poppler qpdf
+    micromamba create -y -q -p "$validators" -c conda-forge pyhanko poppler qpdf || return
+  [ -x "$verapdf/bin/verapdf" ] || micromamba create -y -q -p "$verapdf" -c conda-forge verapdf
 }
 
 as_postgres() {

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { connect } from '../../src/platform/storage/connect';
 import { keyPrefixesIn } from '../../src/platform/storage/file-store';
@@ -17,6 +16,7 @@ import {
   spawnServer,
   tempFolder
 } from '../support';
+import { stallAtSignature } from '../support/stall';
 
 const PATIENTLY = { timeout: 60_000, interval: 5 };
 
@@ -44,14 +44,26 @@ it(
       { ok: true },
       { ok: true }
     ]);
-    const cutShort = bulkSign(ids).catch(() => undefined);
-    await pause(25);
+    const stall = await stallAtSignature(
+      options.env.ESIGN_DATABASE_URL,
+      join(options.dataDir, 'esign.db'),
+      ids[15]
+    );
+    const cutShort = bulkSign(ids).catch(() => 'no answer');
+    await vi.waitUntil(stall.isReached, PATIENTLY);
     await office.kill();
-    const acknowledged = (await cutShort) ? ids : ids.slice(0, 2);
+    await stall.remove();
+    expect(await cutShort).toBe('no answer');
 
     office = await start();
-    for (const id of acknowledged)
+    for (const id of ids.slice(0, 2))
       expect((await office.detail(id)).signatures[0].state).toBe('signed');
+    for (const id of ids.slice(15)) {
+      expect([eventsOf(await office.detail(id)), signaturesIn(await office.file(id))]).toEqual([
+        ['sent'],
+        0
+      ]);
+    }
     const { reserved } = await office.quota();
     expect((await bulkSign(ids)).body.results.filter(result => !result.ok)).toEqual([]);
     await vi.waitUntil(async () => (await office.quota()).reserved < reserved - 9, PATIENTLY);

@@ -1,48 +1,19 @@
-import { buffer } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { MINUTE, SECOND } from '../../src/platform/clock';
+import { HOUR, MINUTE, SECOND } from '../../src/platform/clock';
+import { SlowDown } from '../../src/platform/jobs/job';
+import { startJobRunner } from '../../src/platform/jobs/job-runner';
+import { createPace } from '../../src/platform/jobs/pace';
+import { RecipientRefused } from '../../src/platform/mail/mailer';
+import { queueMail } from '../../src/platform/mail/queue-mail';
+import { sendMailJobs } from '../../src/platform/mail/send-mail-job';
+import { transact } from '../../src/platform/storage/transaction';
 import { createSmtpMailer } from '../../src/platform/mail/smtp-mailer';
 import { readSettings } from '../../src/platform/settings/settings';
-import {
-  linkIn,
-  parseMail,
-  runCli,
-  spawnServer,
-  tempFolder,
-  startWithCompany,
-  type SentMail
-} from '../support';
+import { atOnce, linkIn, runCli, spawnServer, tempFolder, startWithCompany } from '../support';
+import { refusal, startSmtpOn } from '../support/smtp';
 import { loopbackCertificate } from '../support/tls';
 
-async function startSmtp(tls?: { cert: string; key: string | Buffer }) {
-  const received: SentMail[] = [];
-  const state = { down: false, recipientsTried: 0 };
-  const refusal = (responseCode: number, text: string) =>
-    Object.assign(new Error(text), { responseCode });
-  const server = new SMTPServer({
-    ...(tls ?? { allowInsecureAuth: true, disabledCommands: ['STARTTLS'] }),
-    closeTimeout: 1,
-    onConnect: (_, done) => done(state.down ? refusal(421, 'Down for repairs') : undefined),
-    onAuth: ({ username, password }, _, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(refusal(535, 'Wrong password')),
-    onRcptTo({ address }, _, done) {
-      state.recipientsTried++;
-      done(address.startsWith('gone') ? refusal(550, '5.1.1 No such user') : undefined);
-    },
-    async onData(stream, _, done) {
-      received.push(await parseMail(await buffer(stream)));
-      done();
-    }
-  });
-  // A client that distrusts the certificate hangs up, which the server reports as an error.
-  server.on('error', () => undefined);
-  await new Promise<void>(done => server.listen(0, '127.0.0.1', done));
-  onTestFinished(() => new Promise<void>(done => server.close(done)));
-
-  const url = `smtp://esign:p%40ss@127.0.0.1:${server.server.address().port}`;
-  return { url, received, state };
-}
+const startSmtp = startSmtpOn.bind(null, { atEnd: onTestFinished });
 
 async function startWithSmtp(query = '') {
   const { url, received, state } = await startSmtp();
@@ -53,7 +24,15 @@ async function startWithSmtp(query = '') {
   const { server: app, company, admin } = await startWithCompany({ services: { mailer } });
   const invite = (email: string) =>
     admin.post(`/companies/${company.id}/members`, { email, role: 'viewer' });
-  return { app, invite, received, state };
+  onTestFinished(mailer.close!);
+  function queue(to: string, priority?: 'urgent' | 'news', subject = 'Hello') {
+    const wording = { subject, paragraphs: ['Text'] };
+    return transact(app.services, tx =>
+      queueMail(tx, { to, priority, text: { id: wording, en: wording } })
+    );
+  }
+  const startRunner = () => startJobRunner(app.services, Object.values(sendMailJobs));
+  return { app, invite, received, state, mailer, queue, startRunner };
 }
 
 /** A new installation whose first mail has failed to go. */
@@ -127,5 +106,99 @@ describe('mail over SMTP', () => {
     app.clock.advance(MINUTE);
     await app.runJobs();
     expect([received.map(mail => mail.to), state.recipientsTried]).toEqual([['here@a.test'], 2]);
+  });
+
+  it('blames the recipient only when the reply says that the address is bad', async () => {
+    const { mailer, state } = await startWithSmtp();
+    const expected = {
+      '550 relay not permitted': 'kept',
+      '550 Sender verify failed': 'kept',
+      '550 Unrouteable address. Sender verify failed': 'kept',
+      '553 5.1.8 Domain of sender address does not exist': 'kept',
+      '550 5.1.0 <sign@a.test>: Sender address rejected: User unknown': 'kept',
+      '504 5.5.2 Helo command rejected: need fully-qualified hostname': 'kept',
+      '554 5.7.1 Recipient address rejected: Access denied': 'kept',
+      '552 5.2.2 Mailbox full': 'kept',
+      '450 4.2.0 Greylisted': 'kept',
+      '421 4.7.0 Try again later': 'slow down',
+      '450 4.2.1 Rate exceeded': 'slow down',
+      '550 5.1.1 <sender@b.test>: Recipient address rejected: User unknown in relay recipient table':
+        'bad address',
+      '556 5.1.10 Null MX': 'bad address',
+      '550 No such user here': 'bad address'
+    };
+    const read = {};
+    for (const reply of Object.keys(expected)) {
+      state.answerRecipient = () => refusal(reply);
+      const error = await mailer.send({ id: '1', to: 'b@b.test', subject: 'A', text: 'B' }).then(
+        () => expect.unreachable(),
+        error => error
+      );
+      read[reply] =
+        error instanceof RecipientRefused
+          ? 'bad address'
+          : error instanceof SlowDown
+            ? 'slow down'
+            : 'kept';
+    }
+    expect(read).toEqual(expected);
+  });
+
+  it('that our setting holds up is a problem after an hour, and goes once that is corrected', async () => {
+    const { app, invite, received, state } = await startWithSmtp();
+    state.answerRecipient = () => refusal('550 relay not permitted');
+    await invite('new@a.test');
+    async function isProblemAfter(wait: number) {
+      app.clock.advance(wait);
+      await app.runJobs();
+      return (
+        (await app.services.db.selectFrom('mails').selectAll().executeTakeFirstOrThrow())
+          .failedAt !== null
+      );
+    }
+    expect([
+      await isProblemAfter(0),
+      await isProblemAfter(HOUR - MINUTE),
+      await isProblemAfter(MINUTE)
+    ]).toEqual([false, false, true]);
+    state.answerRecipient = () => undefined;
+    expect(await isProblemAfter(MINUTE)).toBe(false);
+    expect((await app.page(linkIn(received[0]))).status).toBe(200);
+  });
+
+  it('bears the public host’s name, and keeps a title as text', async () => {
+    const { app, queue, received } = await startWithSmtp();
+    const subjects = ['Selesai: =?utf-8?q?a=0D=0Ab?=', `“${'=?utf-8?b?QQ==?= é '.repeat(9)}”`];
+    for (const subject of subjects) await queue('b@b.test', undefined, subject);
+    await app.runJobs();
+    expect(received).toMatchObject(subjects.map(subject => ({ subject, greeting: 'sign.a.test' })));
+    expect(received[0].raw).toMatch(/^Message-ID: <[\w-]+@sign\.a\.test>/m);
+  });
+
+  it('puts requests before news on few connections, and is not held up by an address that hangs', async () => {
+    const { queue, received, state, startRunner } = await startWithSmtp();
+    let release!: (value: undefined) => void;
+    const hanging = new Promise<undefined>(resolve => (release = resolve));
+    state.answerRecipient = address => (address === 'hangs@b.test' ? hanging : undefined);
+    await atOnce(12, () => queue('hangs@b.test', 'urgent'));
+    await atOnce(40, n => queue(`${n}@b.test`, 'news'));
+    await queue('link@b.test');
+
+    const stop = startRunner();
+    await vi.waitFor(() => expect(received).toHaveLength(41), 20 * SECOND);
+    expect(received.findIndex(mail => mail.to === 'link@b.test')).toBeLessThan(20);
+    expect(state.connections).toBeLessThanOrEqual(8);
+    release(undefined);
+    await stop();
+  });
+
+  it('pauses when told to, and wins its connections back one by one', () => {
+    let now = 0;
+    const pace = createPace(8, () => now);
+    pace.slowDown();
+    pace.slowDown();
+    expect([0, 1, 4, 60].map(seconds => ((now = seconds * SECOND), pace.width()))).toEqual([
+      0, 4, 5, 8
+    ]);
   });
 });

@@ -80,6 +80,18 @@ describe('uploads over a socket', () => {
     expect(await stopped).toBe(0);
   });
 
+  it('and downloads that have stalled do not hold up a stop', async () => {
+    const server = await spawnServer('demo');
+    const { sender, upload } = await demoSender(server);
+    const { id } = (await sender.post('/documents', await upload(await sizedPdf(19 * MEGABYTE))))
+      .body;
+    const unread = await fetch(`${server.url}/api/v1/documents/${id}/file`, {
+      headers: sender.headers
+    });
+    expect(await server.stop('SIGTERM')).toBe(0);
+    await expect(unread.arrayBuffer()).rejects.toThrow();
+  });
+
   it.skipIf(process.platform === 'win32')(
     'say when the disk is full, and keep nothing',
     async () => {

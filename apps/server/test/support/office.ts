@@ -8,7 +8,9 @@ import { startServer } from './in-process';
 
 export type Sending = SeededDocument & { pdf?: Uint8Array; key?: string };
 
-export const signaturesIn = (pdf: Buffer) => pdf.toString('latin1').split('/ByteRange').length - 1;
+/** Signatures, stamps and seals, but not document timestamps. */
+export const signaturesIn = (pdf: Buffer) =>
+  pdf.toString('latin1').split('/ETSI.CAdES.detached').length - 1;
 export const eventsOf = (detail: { events: { type: string }[] }) =>
   detail.events.map(event => event.type).filter(type => type !== 'viewed');
 
