@@ -93,6 +93,11 @@ describe('esign', () => {
     const { body } = await again.apiWith(signer.headers).get('/documents?status=to_sign');
     expect(body.items).toHaveLength(12);
     await expectRefusal(['serve'], { ESIGN_DATA_DIR: first.dataDir }, 'holds demo data');
+    await expectRefusal(
+      create('sri@baru.test'),
+      { ESIGN_DATA_DIR: first.dataDir },
+      'holds demo data'
+    );
 
     await again.stop();
     rmSync(join(first.dataDir, 'esign.db'));

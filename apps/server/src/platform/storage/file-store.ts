@@ -14,6 +14,8 @@ export interface FileStore {
   put(key: string, content: FileContent): Promise<void>;
   read(key: string): Promise<Buffer>;
   stream(key: string): Promise<Readable>;
+  /** For a worker to read. */
+  pathOf(key: string): string;
   /** Undefined for a file that is missing. */
   size(key: string): Promise<number | undefined>;
   remove(key: string): Promise<void>;
@@ -50,6 +52,7 @@ export async function openFileStore(root: string, flush = flushToDisk): Promise<
   }
 
   return {
+    pathOf,
     tempPath,
     async put(key, content) {
       if ('tempPath' in content) return moveIn(key, content.tempPath);
