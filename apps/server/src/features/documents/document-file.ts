@@ -8,19 +8,23 @@ import { streamPdf } from './stored-pdf';
 
 export { streamPdf };
 
+export function pdfHeaders(title: string, size: number, type: string, suffix?: string) {
+  const name = pdfFileName(title, suffix);
+  const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
+  return {
+    'Content-Type': 'application/pdf',
+    'Content-Length': String(size),
+    'Content-Disposition': contentDisposition(name, { type, fallback }),
+    'Cache-Control': 'no-store'
+  };
+}
+
 async function pdfResponse(services: Services, document: Document, type: string, suffix?: string) {
   const { stream, size } = await streamPdf(services, document);
-  const name = pdfFileName(document.title, suffix);
-  const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
   // The default mark counts thousands of chunks, and so a slow download would buffer the whole file.
   const body = Readable.toWeb(stream, { strategy: { highWaterMark: 2 } });
   return new Response(body as ReadableStream, {
-    headers: {
-      'Content-Type': 'application/pdf',
-      'Content-Length': String(size),
-      'Content-Disposition': contentDisposition(name, { type, fallback }),
-      'Cache-Control': 'no-store'
-    }
+    headers: pdfHeaders(document.title, size, type, suffix)
   });
 }
 
