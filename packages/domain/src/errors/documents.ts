@@ -37,6 +37,12 @@ export const documentErrors = {
     en: 'It is not your turn to sign yet.',
     id: 'Belum giliran Anda untuk menandatangani.'
   },
+  signing_stopped: {
+    status: 409,
+    retryable: true,
+    en: 'Signing was stopped before this document was signed.',
+    id: 'Penandatanganan dihentikan sebelum dokumen ini ditandatangani.'
+  },
   already_signed: {
     status: 409,
     en: 'You have already signed this document.',

@@ -3,6 +3,7 @@ import { DOCUMENT_STATUSES, FIELD_STATES, SIGNING_ORDERS, STAMP_STATES } from '.
 import { instant } from './common';
 import { documentIdsInput, emailInput, idInput, reasonInput, tokenInput } from './inputs';
 import { boxSchema, spotSchema } from './new-document';
+import { attemptIdInput } from './proofs';
 
 /** `to_sign`: it is the caller's turn. `waiting`: open, and not the caller's turn. */
 export const DOCUMENT_FILTERS = [...DOCUMENT_STATUSES, 'to_sign', 'waiting'] as const;
@@ -150,7 +151,7 @@ export const memberDocumentsSchema = z.object({ waitingOn: z.int(), sent: z.int(
 export type MemberDocuments = z.infer<typeof memberDocumentsSchema>;
 
 /** POST /documents/:id/sign */
-export const signRequest = z.object({ proof: tokenInput });
+export const signRequest = z.object({ proof: tokenInput, attemptId: attemptIdInput.optional() });
 
 /** POST /documents/:id/reject */
 export const rejectRequest = z.object({ reason: reasonInput });

@@ -7,7 +7,9 @@ import { isOutOfSpace } from '../../platform/storage/error-code';
 import { newId } from '../../platform/storage/new-id';
 
 export type Actor = Pick<DocumentEvent, 'actorId' | 'actorName'>;
-export type AuditEvent = Actor & Pick<DocumentEvent, 'type' | 'at'> & Partial<DocumentEvent>;
+export type AuditEvent = Actor &
+  Pick<DocumentEvent, 'type' | 'at'> &
+  Partial<DocumentEvent & { certificateSerial: string }>;
 
 export const PLATFORM: Actor = { actorId: null, actorName: null };
 

@@ -1,23 +1,14 @@
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
-import { transact } from '../../platform/storage/transaction';
-import { managedBy } from './access';
-import { actorOf } from './audit';
-import { requireOpen, settle, type Document } from './document';
-import { lockDocument } from './load-documents';
+import { requireOpen, settle } from './document';
+import { manage } from './mending/manage';
 import { saveChanges } from './save-changes';
 
-export function cancelDocument(services: Services, member: Member, id: string): Promise<Document> {
-  return transact(services, async tx => {
-    const before = managedBy(member, await lockDocument(tx, id));
+export const cancelDocument = (services: Services, member: Member, id: string) =>
+  manage(services, member, id, async (tx, before, by) => {
     if (before.status === 'cancelled') return before;
-
-    const now = tx.clock.now();
-    requireOpen(before, now);
+    requireOpen(before, tx.clock.now());
     const after = settle(before, 'cancelled');
-    await saveChanges(tx, [
-      { before, after, event: { type: 'cancelled', at: now.toISOString(), ...actorOf(member) } }
-    ]);
+    await saveChanges(tx, [{ before, after, event: { type: 'cancelled', ...by } }]);
     return after;
   });
-}

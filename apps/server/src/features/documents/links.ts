@@ -1,7 +1,9 @@
-import { instant } from '../../platform/clock';
+import { DAY, instant } from '../../platform/clock';
 import { ApiError } from '../../platform/http/api-error';
 import { hashToken, newToken } from '../../platform/keys/tokens';
 import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/storage/transaction';
+import type { Document } from './document';
 import type { DocumentTables } from './tables';
 
 type Link = Omit<DocumentTables['documentLinks'], 'hash' | 'email'>;
@@ -10,17 +12,43 @@ type Link = Omit<DocumentTables['documentLinks'], 'hash' | 'email'>;
 export const verifyUrl = ({ settings }: Services, qrToken: string) =>
   `${settings.publicUrl}/v/${qrToken}`;
 
-/** A link to put in a mail. It works once it is saved. */
-export function newLink({ db, settings }: Services, link: Link) {
+/** Where a member finds a document, once signed in. */
+export const documentUrl = ({ settings }: Services, { id, companyId }: Document) =>
+  `${settings.publicUrl}/documents/${id}?company=${companyId}`;
+
+export const listUrl = ({ settings }: Services, companyId: string, toSign: boolean) =>
+  `${settings.publicUrl}/documents?${toSign ? 'status=to_sign&' : ''}company=${companyId}`;
+
+/** How long a copy's link lasts, and a signer's link outlasts the document, for its download. */
+const LINK_LIFE = 30 * DAY;
+
+export const signerLinksEnd = ({ expiresAt }: Document) =>
+  new Date(Date.parse(expiresAt) + LINK_LIFE).toISOString();
+
+async function saveLink({ db, settings }: Tx, link: Link, email: string) {
   const token = newToken();
-  return {
-    url: `${settings.publicUrl}/${link.signerId ? 's' : 'c'}/${token}`,
-    save: () =>
-      db
-        .insertInto('documentLinks')
-        .values({ ...link, hash: hashToken(token) })
-        .execute()
-  };
+  await db
+    .insertInto('documentLinks')
+    .values({ ...link, email, hash: hashToken(token) })
+    .execute();
+  return `${settings.publicUrl}/${link.signerId ? 's' : 'c'}/${token}`;
+}
+
+export const newSignerLink = (
+  tx: Tx,
+  document: Document,
+  { id, email }: { id: string; email: string }
+) =>
+  saveLink(
+    tx,
+    { documentId: document.id, signerId: id, expiresAt: signerLinksEnd(document) },
+    email
+  );
+
+export async function newCopyLink(tx: Tx, document: Document, email: string) {
+  const expiresAt = instant(tx.clock, LINK_LIFE);
+  const link = await saveLink(tx, { documentId: document.id, signerId: null, expiresAt }, email);
+  return { link, linkEnd: expiresAt };
 }
 
 export async function followLink(

@@ -1,11 +1,12 @@
 import { can, type Box } from '@esign/domain';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
-import type { Tx } from '../../platform/storage/transaction';
+import { transact, type Tx } from '../../platform/storage/transaction';
 import type { Document } from './document';
 
 /** Reads any number of documents in three statements. Unknown ids are left out. */
-export async function loadDocuments({ db }: Services, ids: string[]) {
+export async function loadDocuments({ db }: Pick<Services, 'db'>, ids: string[]) {
   const documents = new Map<string, Document>();
   if (ids.length === 0) return documents;
 
@@ -47,8 +48,8 @@ export async function loadDocuments({ db }: Services, ids: string[]) {
     document?.fields.push({
       ...field,
       box: field.box ? (JSON.parse(field.box) as Box) : null,
-      moreBoxes: JSON.parse(field.moreBoxes ?? '[]') as Box[],
-      initials: JSON.parse(field.initials ?? '[]') as Box[],
+      moreBoxes: JSON.parse(field.moreBoxes) as Box[],
+      initials: JSON.parse(field.initials) as Box[],
       addressedAt: replacedAt ?? document.createdAt
     });
   }
@@ -84,6 +85,21 @@ export async function lockDocuments(tx: Tx, ids: string[]) {
       .execute();
   }
   return loadDocuments(tx, ids);
+}
+
+const PER_COMMIT = 25;
+
+/** Works through any number of documents, a few to a commit, and lets requests in between. */
+export async function withEachLocked(
+  services: Services,
+  ids: string[],
+  work: (tx: Tx, documents: Document[]) => Promise<void>
+): Promise<void> {
+  for (let first = 0; first < ids.length; first += PER_COMMIT) {
+    const some = ids.slice(first, first + PER_COMMIT);
+    await transact(services, async tx => work(tx, [...(await lockDocuments(tx, some)).values()]));
+    await nextTurn();
+  }
 }
 
 export async function lockDocument(tx: Tx, id: string): Promise<Document> {

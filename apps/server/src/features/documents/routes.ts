@@ -3,24 +3,21 @@ import {
   documentCountsSchema,
   documentDetailSchema,
   documentSummarySchema,
-  LIMITS,
   listOf,
-  newDocumentRequest,
+  memberDocumentsSchema,
   searchInput
 } from '@esign/domain';
 import { z } from 'zod';
-import { parseInput } from '../../platform/http/api-error';
 import { defineRoute } from '../../platform/http/route';
 import { PAGE_SIZE } from '../../platform/storage/paging';
-import { cancelDocument } from './cancel-document';
 import { describeDocument } from './describe-document';
 import { currentFileResponse, signedCopyResponse } from './document-file';
-import { countDocuments } from './listing/count-documents';
+import { countDocuments, countMemberDocuments } from './listing/count-documents';
 import { HIGHEST_NUMBER } from './listing/find-documents';
 import { listDocuments } from './listing/list-documents';
+import { mendingRoutes } from './mending/routes';
 import { openDocument } from './open-document';
-import { sendDocument } from './sending/send-document';
-import { documentIdByKey, sendKeyFor } from './sending/send-keys';
+import { sendingRoutes } from './sending/routes';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -29,13 +26,6 @@ const listQuery = z.object({
   q: searchInput.optional(),
   cursor: z.coerce.number().int().min(1).max(HIGHEST_NUMBER).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE)
-});
-
-const sendHeaders = z.object({
-  'Idempotency-Key': z
-    .string()
-    .regex(/^[ -~]{0,200}$/)
-    .optional()
 });
 
 export const documentRoutes = [
@@ -56,50 +46,7 @@ export const documentRoutes = [
     response: documentCountsSchema,
     handle: ({ services, caller }) => countDocuments(services, caller)
   }),
-  defineRoute({
-    method: 'post',
-    path: '/documents',
-    summary: 'Send a PDF for signing',
-    access: 'sendDocuments',
-    upload: { files: { file: LIMITS.pdfBytes }, json: 'data' },
-    body: z.unknown(),
-    documentedBody: newDocumentRequest,
-    headers: { 'Idempotency-Key': 'A repeat with the same key answers with the same document' },
-    response: documentDetailSchema,
-    status: 201,
-    errors: [
-      'not_a_pdf',
-      'pdf_encrypted',
-      'pdf_certified',
-      'pdf_damaged',
-      'pdf_signature_broken',
-      'pdf_dynamic_form',
-      'pdf_too_complex',
-      'too_many_pages',
-      'stamp_quota_exceeded',
-      'idempotency_key_reused',
-      'storage_full'
-    ],
-    async handle({ services, caller, body, files, header, language }) {
-      const headers = parseInput(sendHeaders, { 'Idempotency-Key': header('idempotency-key') });
-      const key = headers['Idempotency-Key'];
-      const { path, sha256 } = files.file;
-      const sendKey = key ? sendKeyFor(caller, key, body, sha256) : undefined;
-      const document = await sendDocument(services, caller, { data: body, path, sendKey });
-      return describeDocument(services, caller, document, language);
-    }
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/documents/by-key/{key}',
-    summary: 'Find the document that your Idempotency-Key made',
-    access: 'sendDocuments',
-    response: documentDetailSchema,
-    async handle({ services, caller, params, language }) {
-      const id = await documentIdByKey(services, caller, params.key);
-      return describeDocument(services, caller, await openDocument(services, caller, id), language);
-    }
-  }),
+  ...sendingRoutes,
   defineRoute({
     method: 'get',
     path: '/documents/{id}',
@@ -128,19 +75,14 @@ export const documentRoutes = [
     handle: async ({ services, caller, params }) =>
       signedCopyResponse(services, await openDocument(services, caller, params.id))
   }),
+  ...mendingRoutes,
   defineRoute({
-    method: 'post',
-    path: '/documents/{id}/cancel',
-    summary: 'Cancel a document that you sent',
-    access: 'sendDocuments',
-    response: documentDetailSchema,
-    errors: ['not_the_sender', 'document_completed', 'document_expired', 'document_rejected'],
-    handle: async ({ services, caller, params, language }) =>
-      describeDocument(
-        services,
-        caller,
-        await cancelDocument(services, caller, params.id),
-        language
-      )
+    method: 'get',
+    path: '/companies/{companyId}/members/{memberId}/documents',
+    summary: 'Count the open documents that a member has yet to sign, and those that they sent',
+    access: 'manageMembers',
+    response: memberDocumentsSchema,
+    handle: ({ services, caller, params }) =>
+      countMemberDocuments(services, caller, params.memberId)
   })
 ];

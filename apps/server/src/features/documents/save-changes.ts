@@ -6,7 +6,7 @@ import { recordEvents } from './audit';
 import type { Change } from './change';
 import { keepSearchTexts } from './listing/search-texts';
 import { reshelve } from './listing/shelves';
-import { queueNotices } from './notices/notices';
+import { queueNotices } from './notices/announce';
 import { writePdfStates } from './pdf-states';
 import { updateRows } from './update-rows';
 

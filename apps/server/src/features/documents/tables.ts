@@ -7,6 +7,11 @@ import type {
 } from '@esign/domain';
 import type { Generated } from 'kysely';
 
+export type Ending = 'completed' | 'cancelled' | 'rejected' | 'expired';
+
+/** `released` tells a signer that they were replaced, and `held_up` a sender of someone's problem. */
+export type NoticeKind = 'turn' | 'reminder' | 'released' | 'held_up' | 'copy' | Ending;
+
 export interface DocumentTables {
   /** Kept narrow: a change rewrites the whole row. */
   documents: {
@@ -72,6 +77,8 @@ export interface DocumentTables {
     /** How a signer confirmed. */
     method: 'otp' | 'biometric' | null;
     inBatch: 0 | 1 | null;
+    /** Of the certificate that a signature was made with. */
+    certificateSerial: string | null;
     /** What changed: a deadline, a signer's name or a copy's address. */
     from: string | null;
     to: string | null;
@@ -86,11 +93,29 @@ export interface DocumentTables {
     email: string | null;
     expiresAt: string;
   };
+  /** Something that one address is told about one document. One mail may carry several. */
+  notices: {
+    id: string;
+    documentId: string;
+    email: string;
+    /** Set when they are told as a signer, and not as its sender or a copy recipient. */
+    signerId: string | null;
+    kind: NoticeKind;
+    /** Tells apart those of a kind that can recur. The same cause is never mailed twice. */
+    cause: string;
+    createdAt: string;
+    /** While it waits for its mail: the notices with the same bundle go together. */
+    bundle: string | null;
+    /** Stays null if it was no longer true, or could not be told, when its time came. */
+    mailId: string | null;
+    /** On a `turn`: when next to look whether a reminder is due. */
+    remindAt: string | null;
+  };
   /** The Idempotency-Key that a document was sent under. */
   sendKeys: { key: string; documentId: string; requestHash: string };
 
-  /** The prepared file and its page sizes (JSON). Never changes. */
-  documentFiles: { documentId: string; fileKey: string; pages: string };
+  /** The prepared file, which never changes, with its page sizes and its QR's box (both JSON). */
+  documentFiles: { documentId: string; fileKey: string; pages: string; qr: string | null };
   /** The bytes that each step appended, with the hash and size of the whole file after it. */
   revisions: { documentId: string; revision: number; sha256: string; size: number; bytes: Buffer };
   /** What the next signature needs to know of an open document's file. Only a cache. */

@@ -1,10 +1,11 @@
 import { foldForSearch } from '@esign/domain';
 import { sql } from 'kysely';
 import type { Database, Dialect } from '../../platform/storage/database';
-import { addIndex, counter, required } from './columns';
+import { addIndex, belongsTo, counter, primary, required } from './columns';
 
 export async function addAfterSend(db: Database, dialect: Dialect): Promise<void> {
   await addColumns(db);
+  await createNotices(db);
   await shelveByPerson(db);
   await replaceSearchIndex(db, dialect);
 }
@@ -28,6 +29,44 @@ async function addColumns(db: Database) {
       select max(at) from "auditEvents"
       where "documentId" = documents.id and type in ('signed', 'stamped'))
     where status = 'completed'`.execute(db);
+}
+
+async function createNotices(db: Database) {
+  await db.schema
+    .createTable('notices')
+    .addColumn('id', 'text', primary)
+    .addColumn('documentId', 'text', belongsTo('documents'))
+    .addColumn('email', 'text', required)
+    .addColumn('signerId', 'text')
+    .addColumn('kind', 'text', required)
+    .addColumn('cause', 'text', required)
+    .addColumn('createdAt', 'text', required)
+    .addColumn('bundle', 'text')
+    .addColumn('mailId', 'text')
+    .addColumn('remindAt', 'text')
+    .execute();
+  await addIndex(db, 'notices', ['documentId', 'email', 'kind', 'cause'], 'unique');
+  for (const column of ['bundle', 'mailId', 'remindAt']) await addIndex(db, 'notices', [column]);
+
+  await sql`insert into notices
+      (id, "documentId", email, "signerId", kind, cause, "createdAt", "mailId", "remindAt")
+    select documents.id || ':' || sequence, documents.id, email, "signerId", 'turn', '',
+      coalesce(
+        (select max("signedAt") from "signatureFields" earlier
+          where earlier."documentId" = documents.id and "order" = 'serial'),
+        documents."createdAt"),
+      mails.id, documents."createdAt"
+    from "signatureFields"
+    join documents on documents.id = "documentId"
+    join signers on signers.id = "signerId"
+    left join mails on event = 'turn:' || documents.id and recipient = email
+    where state = 'ready'`.execute(db);
+  await sql`insert into notices (id, "documentId", email, kind, cause, "createdAt", "mailId")
+    select mails.id, documents.id, email, 'copy', '', "completedAt", mails.id
+    from "copyRecipients"
+    join documents on documents.id = "documentId"
+    join mails on event = 'completed:' || documents.id and recipient = email`.execute(db);
+  await sql`update jobs set lane = 'outcomes' where name = 'mail-notices'`.execute(db);
 }
 
 /** Signers' shelves become people's, which also hold what they sent. Companies' stay. */

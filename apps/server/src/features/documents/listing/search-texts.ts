@@ -8,7 +8,10 @@ const wordsOf = ({ title, fields }: Document) =>
 
 export const searchTextOf = (document: Document) => foldForSearch(wordsOf(document));
 
-export async function writeSearchTexts({ db }: Tx, documents: Document[]): Promise<void> {
+export async function writeSearchTexts(
+  { db }: Pick<Tx, 'db'>,
+  documents: Document[]
+): Promise<void> {
   if (documents.length === 0) return;
   await db
     .insertInto('searchTexts')
