@@ -1,7 +1,6 @@
+import { documentJobs } from '../features/documents/jobs';
 import { forgetExpiredCredentials } from '../features/accounts/forget-expired-credentials';
 import { destroyExpiredKeys } from '../features/certificates/revocation';
-import { expireDocumentsJob } from '../features/documents/expire-documents';
-import { mailNoticesJob } from '../features/documents/notices/notices';
 import { sendMailJobs } from '../platform/mail/send-mail-job';
 import { askRegistry } from '../features/signers/ask-registry';
 import { affixStampsJob } from '../features/stamps/affix-stamps';
@@ -19,7 +18,6 @@ export const jobList: Job[] = [
   askRegistry,
   destroyExpiredKeys,
   // Documents
-  mailNoticesJob,
   affixStampsJob,
-  expireDocumentsJob
+  ...documentJobs
 ];

@@ -59,7 +59,8 @@ export function createProgram(): Command {
   program
     .command('check')
     .description('compare every stored file with its hash, and the kept counts with the documents')
-    .action(async () => (await import('./check')).check());
+    .option('--rebuild', 'work the kept lists and counts out again from the documents')
+    .action(async (options: { rebuild?: boolean }) => (await import('./check')).check(options));
 
   return program;
 }
