@@ -1,3 +1,5 @@
+export { compareDocuments } from './comparing/compare';
+export { fingerprintOf, type Fingerprint } from './comparing/fingerprint';
 export { Undrawable } from './pdfium/engine';
 export { withPdf, type Pdf, type Raster } from './pdfium/pdf';
 export { pageText, pageWords, type Word } from './pdfium/text';

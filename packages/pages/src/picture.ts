@@ -56,6 +56,7 @@ function packed({ width, height, pixels }: Raster) {
 /** Without loss where that is small enough, as print is. A scan gives up quality until it is. */
 async function encode({ samples, raw }: ReturnType<typeof packed>): Promise<Picture> {
   const { default: sharp } = await import('sharp');
+  sharp.cache(false);
   const image = () => sharp(samples, { raw }).toColourspace(raw.channels === 1 ? 'b-w' : 'srgb');
   const allowance = Math.max(raw.width * raw.height * BYTES_PER_PIXEL, ALWAYS_SMALL_ENOUGH);
 

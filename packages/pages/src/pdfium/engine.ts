@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 const MEGABYTE = 1024 * 1024;
-const MEMORY_LIMIT = 256 * MEGABYTE;
+const MEMORY_LIMIT = 192 * MEGABYTE;
 /** WebAssembly's memory never shrinks, so an engine that grew past this is let go. */
 const MEMORY_KEPT = 96 * MEGABYTE;
 
