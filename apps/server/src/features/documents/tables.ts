@@ -115,7 +115,14 @@ export interface DocumentTables {
   sendKeys: { key: string; documentId: string; requestHash: string };
 
   /** The prepared file, which never changes, with its page sizes and its QR's box (both JSON). */
-  documentFiles: { documentId: string; fileKey: string; pages: string; qr: string | null };
+  documentFiles: {
+    documentId: string;
+    fileKey: string;
+    pages: string;
+    qr: string | null;
+    /** The page that was added for what had no room. */
+    addedPage: number | null;
+  };
   /** The bytes that each step appended, with the hash and size of the whole file after it. */
   revisions: { documentId: string; revision: number; sha256: string; size: number; bytes: Buffer };
   /** What the next signature needs to know of an open document's file. Only a cache. */
