@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { pageTasks } from './tasks';
+
+workerpool.worker(pageTasks);
