@@ -3,6 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createPageDrawing } from '../features/pages/page-drawing';
+import { pageTasks } from '../features/pages/tasks';
 import { prepareUpload } from '../features/documents/sending/prepare-upload';
 import { createApp } from './app';
 import { jobList } from './job-list';
@@ -61,6 +63,7 @@ export async function createInMemoryServer(options: InMemoryOptions = {}) {
     },
     jobSignal: new JobSignal(),
     pdfWorkers: { prepareUpload, rebuildState, close: async () => undefined },
+    pageDrawing: createPageDrawing(pageTasks),
     stampIssuer: platformStampIssuer,
     photoChecker: scriptedPhotoChecker,
     ...options.services

@@ -1,3 +1,4 @@
+import { createPageWorkers } from '../features/pages/page-drawing';
 import { argon2Hasher } from '../features/accounts/password-hasher';
 import { systemClock } from '../platform/clock';
 import { createPdfWorkers } from '../features/documents/sending/pdf-workers';
@@ -30,6 +31,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     passwords: argon2Hasher,
     jobSignal: new JobSignal(),
     pdfWorkers: createPdfWorkers(new URL('./pdf.worker.js', import.meta.url)),
+    pageDrawing: createPageWorkers(new URL('./pages.worker.js', import.meta.url)),
     stampIssuer: platformStampIssuer,
     photoChecker: createWorkerPhotoChecker(new URL('./faces.worker.js', import.meta.url)),
     registry: settings.registry && createHttpRegistry(settings.registry),
@@ -43,5 +45,6 @@ export async function closeServices(services: Services): Promise<void> {
   await services.mailer.close?.();
   await services.photoChecker.close();
   await services.pdfWorkers.close();
+  await services.pageDrawing.close();
   await services.db.destroy();
 }

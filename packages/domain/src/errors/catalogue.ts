@@ -6,6 +6,7 @@ import { generalErrors } from './general';
 import { pdfErrors } from './pdf';
 import { signerErrors } from './signers';
 import { sendingErrors } from './sending';
+import { pageErrors } from './pages';
 
 const definitions = {
   ...generalErrors,
@@ -13,7 +14,8 @@ const definitions = {
   ...signerErrors,
   ...pdfErrors,
   ...documentErrors,
-  ...sendingErrors
+  ...sendingErrors,
+  ...pageErrors
 };
 
 export type ErrorCode = keyof typeof definitions;

@@ -50,7 +50,7 @@ export async function matchesItsHash(
   return (await digest().catch(ignoreMissing)) === pdf.sha256;
 }
 
-function damaged({ log }: Services, documentId: string, fileKey: string): ApiError {
+export function damaged({ log }: Services, documentId: string, fileKey: string): ApiError {
   log.error({ documentId, fileKey }, 'a stored file is damaged or missing; run "esign check"');
   return new ApiError('stored_file_damaged');
 }
