@@ -1,5 +1,6 @@
-export { loadLettering } from './appearance/draw';
-export { preparePdf } from './preparing/prepare';
-export { appendSignature } from './signing/append';
-export { isCurrentState, rebuildState } from './signing/state';
+export * from './preparing';
+export { appendArchiveTimestamp, appendSignature, joinRevisions } from './signing/append';
+export { untimedUntil } from './signing/untimed';
+export { hasUnlockedFields, isCurrentState, rebuildState } from './signing/state';
+export { newSerial } from './signing/timestamp';
 export type * from './types';

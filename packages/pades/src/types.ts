@@ -1,4 +1,4 @@
-import type { Box, PageSize, PdfErrorCode } from '@esign/domain';
+import type { Box, DrawnSignature, PageSize, PdfErrorCode } from '@esign/domain';
 
 export interface PdfInspection {
   /** Each page as displayed, in points: cropped, rotated and scaled by its user unit. */
@@ -40,18 +40,42 @@ export interface PreparedPdf extends Revision {
   needsQrSeal: boolean;
 }
 
-export interface PdfSigner {
+export interface PdfKey {
   /** DER, the signer's own first and then its issuers. */
   certificates: Uint8Array[];
   /** Signs with SHA-256, giving a DER ECDSA signature or an RSA PKCS #1 v1.5 one. */
   sign(data: Uint8Array): Uint8Array | Promise<Uint8Array>;
 }
 
+/** The installation, as it vouches for when something was signed and that the key was then good. */
+export interface PdfAuthority {
+  /** Its certificates end with the root. */
+  timestampKey: PdfKey;
+  now(): Date;
+  /** DER, one from each CA, issued now. */
+  revocationLists(): Promise<Uint8Array[]>;
+}
+
+export interface PdfSigner extends PdfKey {
+  authority: PdfAuthority;
+}
+
+interface PersonAppearance {
+  kind: 'person';
+  name: string;
+  timeZone: string;
+  box: Box;
+  moreBoxes?: Box[];
+  initials?: Box[];
+  drawn?: DrawnSignature | null;
+}
+
 export type Appearance =
-  | { kind: 'person'; name: string; timeZone: string; box: Box }
+  | PersonAppearance
   | { kind: 'hidden'; name: string }
   | { kind: 'stamp'; serial: string; timeZone: string; box: Box }
-  | { kind: 'qr'; url: string; box: Box };
+  | { kind: 'qr'; url: string; box: Box }
+  | { kind: 'seal' };
 
 export interface SignatureRequest {
   signer: PdfSigner;

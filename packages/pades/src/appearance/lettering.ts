@@ -2,6 +2,7 @@ import type { Font, Glyph } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 import { deflateSync } from 'node:zlib';
 import { dictOf, PdfStream } from '../syntax/objects';
+import { pdfPath } from './path';
 
 /** One line of text as outlines, ready to be written into any file. */
 export interface Lettering {
@@ -50,30 +51,7 @@ function outline(font: Font, text: string): Lettering {
 }
 
 function glyphPath(glyph: Glyph): string {
-  const known = glyphPaths.get(glyph.id);
-  if (known !== undefined) return known;
-
-  let path = '';
-  let [x, y] = [0, 0];
-  const add = (operator: string, ...operands: number[]) => {
-    path += `${operands.map(Math.round).join(' ')} ${operator}\n`;
-    [x = 0, y = 0] = operands.slice(-2);
-  };
-  for (const { command, args } of glyph.path.commands) {
-    if (command === 'moveTo') add('m', ...args);
-    else if (command === 'lineTo') add('l', ...args);
-    else if (command === 'closePath') path += 'h\n';
-    else if (command === 'bezierCurveTo') add('c', ...args);
-    else if (command === 'quadraticCurveTo') {
-      // PDF has only cubic curves: their handles lie two thirds of the way to the one control point.
-      const [controlX = 0, controlY = 0, endX = 0, endY = 0] = args;
-      const handle = (fromX: number, fromY: number) => [
-        (fromX + 2 * controlX) / 3,
-        (fromY + 2 * controlY) / 3
-      ];
-      add('c', ...handle(x, y), ...handle(endX, endY), endX, endY);
-    }
-  }
+  const path = glyphPaths.get(glyph.id) ?? pdfPath(glyph.path.commands);
   glyphPaths.set(glyph.id, path);
   return path;
 }

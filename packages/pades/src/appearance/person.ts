@@ -1,14 +1,14 @@
 import type { Font } from 'fontkit';
-import { Colour } from './drawing';
+import { Colour } from './colour';
 import type { Drawing } from './drawing';
 import { drawnForm } from './font';
 import { letter } from './lettering';
 import type { Lettering } from './lettering';
 
 const CAPTION = 'Ditandatangani oleh / Signed by';
-const LINE_HEIGHT = 1.3;
+export const LINE_HEIGHT = 1.3;
 /** From the top of a line to its baseline, with room for stacked Vietnamese accents. */
-const ASCENT = 1;
+export const ASCENT = 1;
 const MAX_NAME_LINES = 5;
 
 /** Has no background, so that the document shows through it. */
@@ -43,7 +43,7 @@ export function drawPerson(drawing: Drawing, font: Font, name: string, time: str
 }
 
 /** The whole name, on as many lines as lets it be largest. It is never cut short. */
-function fitName(font: Font, name: string, width: number, height: number, largest: number) {
+export function fitName(font: Font, name: string, width: number, height: number, largest: number) {
   let best = { lines: [] as Lettering[], size: 0 };
   for (let count = 1; count <= MAX_NAME_LINES; count++) {
     const limit = Math.min(largest, height / (count * LINE_HEIGHT));

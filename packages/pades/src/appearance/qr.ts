@@ -1,6 +1,6 @@
 import type { PageSize } from '@esign/domain';
 import { create } from 'qrcode';
-
+import { Colour } from './colour';
 import { Drawing } from './drawing';
 
 /** White around the code, in modules, so that it scans on any background. */
@@ -18,6 +18,7 @@ export function qrDrawing(url: string, { width, height }: PageSize): Drawing {
   }
   const drawing = new Drawing(width, height);
   drawing.scale(Math.min(width, height) / across);
-  drawing.content += `1 g 0 0 ${across} ${across} re f 0 g\n${runs}f\n`;
+  drawing.fill(Colour.paper, 0, 0, across, across);
+  drawing.content += `${Colour.black} sc\n${runs}f\n`;
   return drawing;
 }

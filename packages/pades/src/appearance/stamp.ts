@@ -1,5 +1,5 @@
 import type { Font } from 'fontkit';
-import { Colour } from './drawing';
+import { Colour } from './colour';
 import type { Drawing } from './drawing';
 import { drawnForm } from './font';
 import { letter } from './lettering';

@@ -1,134 +1,94 @@
-import { liesOnPage } from '@esign/domain';
-import { annotationFace, PRINTED_AND_LOCKED } from '../appearance/annotation';
-import { drawAppearance } from '../appearance/draw';
-import type { VisibleAppearance } from '../appearance/draw';
-import { place } from '../geometry';
-import type { PageFrame } from '../geometry';
-import { dictOf, PdfRef, PdfString } from '../syntax/objects';
-import type { PdfStream, PdfValue } from '../syntax/objects';
-import { serialize, serializeEntries } from '../syntax/serialize';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { marksOf } from '../appearance/marks';
+import { dictOf, PdfString } from '../syntax/objects';
+import type { PdfValue } from '../syntax/objects';
 import { textString } from '../syntax/strings';
-import { PdfWriter } from '../syntax/writer';
-import type { Appearance, Revision, SignatureRequest } from '../types';
-import { cadesSigner } from './cms';
-import { continueHash } from './running-hash';
-import { HIDDEN_SIGNATURE_PAGE, parseState, revisionOf } from './state';
-import type { OpenList } from './state';
-
-/** Room for `[0 a b c]` with ten digits to each number. */
-const BYTE_RANGE_BLANK = ' '.repeat(36);
+import type { PdfAuthority, Revision, SignatureRequest } from '../types';
+import { refOf } from './open-list';
+import type { SigningState } from './state';
+import { timestampedSignatures, timestampTokens } from './timestamp';
+import { untimedCertificates } from './untimed';
+import { Updates } from './updates';
 
 /**
- * Makes the revision that adds one field, its appearance and its signature. It works from the
- * state alone, so its cost does not depend on the file.
+ * Signs once for each box of the appearance. The signatures bring the revocation lists of their own
+ * moment: some validators accept none that was issued after the time that they judge.
  */
-export async function appendSignature(saved: string, request: SignatureRequest): Promise<Revision> {
-  const state = parseState(saved);
-  const { appearance } = request;
-  const pageNumber = appearance.kind === 'hidden' ? HIDDEN_SIGNATURE_PAGE : appearance.box.page;
-  const page = state.pages.find(({ number }) => number === pageNumber);
-  if (!page) throw new RangeError(`Page ${pageNumber} was not among those prepared for signing`);
-
-  const cades = cadesSigner(request.signer);
-  const writer = new PdfWriter(state.size - state.lastSection.origin);
-  const newRef = () => new PdfRef(state.nextId++);
-  const addStream = (stream: PdfStream) => {
-    const ref = newRef();
-    writer.stream(ref, stream);
-    return ref;
-  };
-  // The file so far may not end its last line.
-  writer.text('\n');
-
-  const signature = newRef();
-  const contents = `<${'0'.repeat(2 * cades.maxLength)}>`;
-  const byteRangeKey = '<</ByteRange ';
-  const byteRangeAt =
-    byteRangeKey.length +
-    writer.object(
-      signature,
-      `${byteRangeKey}${BYTE_RANGE_BLANK}/Contents ${contents}${signatureEntries(request)}>>`
-    );
-  const holeStart = byteRangeAt + `${BYTE_RANGE_BLANK}/Contents `.length;
-  const holeEnd = holeStart + contents.length;
-
-  const field = newRef();
-  const face = await widgetFace(request, page.frame, addStream);
-  const fieldDict = dictOf({
-    Type: 'Annot',
-    Subtype: 'Widget',
-    FT: 'Sig',
-    // The hash covers every name already in the file, so this one is new.
-    T: new PdfString(`(${FIELD_NAMES[appearance.kind]}-${state.sha256.slice(0, 12)})`),
-    V: signature,
-    F: PRINTED_AND_LOCKED,
-    P: refOf(page.annotations),
-    ...face
-  });
-  writer.object(field, serialize(fieldDict));
-  for (const list of [page.annotations, state.fields]) {
-    list.before += `${serialize(field)} `;
-    writer.object(refOf(list), list.before + list.after);
+export async function appendSignature(state: string, request: SignatureRequest): Promise<Revision> {
+  const { signer, appearance, time } = request;
+  const updates = new Updates(state);
+  const maker = timestampedSignatures(signer);
+  const validationData = await validationDataOf(signer.authority, signer.certificates);
+  for (const [index, mark] of marksOf(appearance, time).entries()) {
+    if (index > 0) await letOthersRun();
+    const lock = takeLock(updates.state);
+    const signatureEntries = { ...describeSignature(request), ...lock?.inSignature };
+    await updates.add({
+      mark,
+      fieldEntries: lock?.inField,
+      signatureEntries,
+      maker,
+      validationData
+    });
   }
-
-  const { form, offset } = state.lastSection;
-  const closed = writer.close(form, `${state.trailer}/Prev ${offset}`, state.nextId);
-  const { bytes } = closed;
-  const byteRange = [0, state.size + holeStart, state.size + holeEnd, bytes.length - holeEnd];
-  bytes.write(serialize(byteRange), byteRangeAt, 'latin1');
-
-  const signed = [bytes.subarray(0, holeStart), bytes.subarray(holeEnd)];
-  const digest = (await continueHash(state.savedHash, ...signed)).sha256;
-  const cms = await cades.sign(Buffer.from(digest, 'hex'));
-  if (cms.length > cades.maxLength) throw new Error('The signature is too long for its key');
-  bytes.write(Buffer.from(cms).toString('hex'), holeStart + 1, 'latin1');
-
-  const whole = await continueHash(state.savedHash, bytes);
-  return revisionOf(bytes, {
-    ...state,
-    size: state.size + bytes.length,
-    sha256: whole.sha256,
-    savedHash: whole.saved,
-    lastSection: { ...state.lastSection, offset: closed.tableOffset },
-    nextId: closed.nextId
-  });
+  return updates.close();
 }
 
-const FIELD_NAMES: Record<Appearance['kind'], string> = {
-  person: 'Signature',
-  hidden: 'Signature',
-  stamp: 'Stamp',
-  qr: 'Seal'
-};
+/** Makes a signed file PAdES B-LTA: today's validation data, under a document timestamp. */
+export async function appendArchiveTimestamp(
+  state: string,
+  authority: PdfAuthority
+): Promise<Revision> {
+  const updates = new Updates(state);
+  const timestamp = {
+    mark: { name: 'Timestamp' } as const,
+    signatureEntries: { Type: 'DocTimeStamp', SubFilter: 'ETSI.RFC3161' },
+    maker: timestampTokens(authority),
+    validationData: await validationDataOf(authority, untimedCertificates(updates.state, authority))
+  };
+  // A signature without a timestamp takes its time from the first, and the second preserves that.
+  if (updates.state.untimedSignatures.length > 0) await updates.add(timestamp);
+  await updates.add(timestamp);
+  return updates.close();
+}
 
-const refOf = ({ id, generation }: OpenList) => new PdfRef(id, generation);
+/** Two revisions, the second made from the first one's state, as one. */
+export const joinRevisions = (first: Revision, second: Revision): Revision => ({
+  ...second,
+  bytes: Buffer.concat([first.bytes, second.bytes])
+});
 
-function signatureEntries({ time, appearance, reason }: SignatureRequest): string {
+async function validationDataOf(authority: PdfAuthority, certificates: Uint8Array[]) {
+  return {
+    Certs: [...certificates, ...authority.timestampKey.certificates],
+    CRLs: await authority.revocationLists()
+  };
+}
+
+function describeSignature({ time, appearance, reason }: SignatureRequest) {
   const digits = time.toISOString().slice(0, 19).replace(/\D/g, '');
-  const entries = dictOf({
+  const entries: Record<string, PdfValue> = {
     Type: 'Sig',
-    Filter: 'Adobe.PPKLite',
     SubFilter: 'ETSI.CAdES.detached',
     M: new PdfString(`(D:${digits}+00'00')`)
+  };
+  if ('name' in appearance) entries.Name = textString(appearance.name);
+  if (reason) entries.Reason = textString(reason);
+  return entries;
+}
+
+/** Locks the fields that are still open, by name: a lock on all would forbid countersigning. */
+function takeLock({ unlockedFields, root }: SigningState) {
+  if (unlockedFields.length === 0) return undefined;
+  const lock = { Action: 'Include', Fields: unlockedFields.splice(0).map(textString) };
+  const reference = dictOf({
+    Type: 'SigRef',
+    TransformMethod: 'FieldMDP',
+    TransformParams: dictOf({ Type: 'TransformParams', ...lock, V: '1.2' }),
+    Data: refOf(root)
   });
-  if ('name' in appearance) entries.set('Name', textString(appearance.name));
-  if (reason) entries.set('Reason', textString(reason));
-  return serializeEntries(entries);
-}
-
-async function widgetFace(
-  { appearance, time }: SignatureRequest,
-  frame: PageFrame,
-  addStream: (stream: PdfStream) => PdfRef
-): Promise<Record<string, PdfValue>> {
-  if (appearance.kind === 'hidden') return { Rect: [0, 0, 0, 0] };
-  const placement = place(frame, checkedBox(appearance));
-  return annotationFace(await drawAppearance(appearance, time, placement), placement, addStream);
-}
-
-function checkedBox({ box }: VisibleAppearance) {
-  if (!(box.w > 0 && box.h > 0 && liesOnPage(box))) {
-    throw new RangeError(`The box ${JSON.stringify(box)} does not lie on its page`);
-  }
-  return box;
+  return {
+    inField: { Lock: dictOf({ Type: 'SigFieldLock', ...lock }) },
+    inSignature: { Reference: [reference] }
+  };
 }

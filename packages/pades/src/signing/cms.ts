@@ -1,118 +1,114 @@
-import { fromBER, Integer, Null, ObjectIdentifier, OctetString, Primitive, Sequence } from 'asn1js';
-import type { BaseBlock } from 'asn1js';
+import {
+  Attribute,
+  CMSVersion,
+  EncapsulatedContentInfo,
+  id_contentType,
+  id_data,
+  id_messageDigest,
+  id_signedData,
+  IssuerAndSerialNumber
+} from '@peculiar/asn1-cms';
+import {
+  ESSCertIDv2,
+  id_aa_signingCertificateV2,
+  IssuerSerial,
+  SigningCertificateV2
+} from '@peculiar/asn1-ess';
+import { AsnConvert, OctetString } from '@peculiar/asn1-schema';
+import { AlgorithmIdentifier, Certificate, GeneralName, GeneralNames } from '@peculiar/asn1-x509';
+import { Integer, ObjectIdentifier } from 'asn1js';
 import { LRUCache } from 'lru-cache';
 import { createHash, X509Certificate } from 'node:crypto';
-import type { PdfSigner } from '../types';
+import type { PdfKey } from '../types';
+import { encode, octets, sequence, set, tagged0, tagged1, withBlanks } from './der';
 
-const encoded = (block: BaseBlock) => new Uint8Array(block.toBER());
-const oid = (value: string) => encoded(new ObjectIdentifier({ value }));
-const octets = (valueHex: Uint8Array) => encoded(new OctetString({ valueHex }));
+export const DIGEST_LENGTH = 32;
+export const SHA_256 = new AlgorithmIdentifier({ algorithm: '2.16.840.1.101.3.4.2.1' });
+export const sha256 = (data: Uint8Array) => createHash('sha256').update(data).digest();
+export const oid = (value: string) => new Uint8Array(new ObjectIdentifier({ value }).toBER());
 
-/** Wraps parts that are already encoded, so that certificates are never encoded again. */
-function constructed(tagClass: number, tagNumber: number) {
-  return (...parts: Uint8Array[]) => {
-    const block = new Primitive({
-      idBlock: { tagClass, tagNumber },
-      valueHex: Buffer.concat(parts)
-    });
-    block.idBlock.isConstructed = true;
-    return encoded(block);
-  };
-}
-const UNIVERSAL = 1;
-const CONTEXT = 3;
-const sequence = constructed(UNIVERSAL, 16);
-const set = constructed(UNIVERSAL, 17);
-const tagged = (number: number, ...parts: Uint8Array[]) => constructed(CONTEXT, number)(...parts);
-
-const VERSION_1 = encoded(new Integer({ value: 1 }));
-const DATA = oid('1.2.840.113549.1.7.1');
-const SIGNED_DATA = oid('1.2.840.113549.1.7.2');
-const SHA_256 = sequence(oid('2.16.840.1.101.3.4.2.1'));
-const ECDSA_WITH_SHA_256 = sequence(oid('1.2.840.10045.4.3.2'));
-const RSA_WITH_SHA_256 = sequence(oid('1.2.840.113549.1.1.11'), encoded(new Null()));
-const CONTENT_TYPE_ATTRIBUTE = sequence(oid('1.2.840.113549.1.9.3'), set(DATA));
-const MESSAGE_DIGEST = oid('1.2.840.113549.1.9.4');
-const SIGNING_CERTIFICATE_V2 = oid('1.2.840.113549.1.9.16.2.47');
-const DETACHED_SHA_256 = Buffer.concat([VERSION_1, set(SHA_256), sequence(DATA)]);
+const integer = (value: number) => new Uint8Array(new Integer({ value }).toBER());
+const [VERSION_1, VERSION_3] = [integer(CMSVersion.v1), integer(CMSVersion.v3)];
+const SIGNED_DATA = oid(id_signedData);
+const DIGEST_ALGORITHM = encode(SHA_256);
+const SIGNATURE_ALGORITHMS = {
+  ec: new AlgorithmIdentifier({ algorithm: '1.2.840.10045.4.3.2' }),
+  rsa: new AlgorithmIdentifier({ algorithm: '1.2.840.113549.1.1.11', parameters: null })
+};
 /** P-521's, the longest. */
 const MAX_ECDSA_LENGTH = 139;
-const DIRECTORY_NAME = 4;
 
-/** All of a signature that depends only on the certificates. */
-interface SignerParts {
-  certificates: Uint8Array;
-  issuerAndSerial: Uint8Array;
-  certificateAttribute: Uint8Array;
-  algorithm: Uint8Array;
-}
+/** The content of a signature over bytes that lie outside it. */
+export const DETACHED = encode(new EncapsulatedContentInfo({ eContentType: id_data }));
 
-const known = new LRUCache<string, SignerParts & { maxLength: number }>({ max: 200 });
-
-/** A detached CAdES signature as PAdES baseline wants it: the time is the PDF's, not in here. */
-export function cadesSigner(signer: PdfSigner) {
-  const key = Buffer.concat(signer.certificates).toString('latin1');
-  const parts = known.get(key) ?? readSignerParts(signer.certificates);
-  known.set(key, parts);
-  return {
-    maxLength: parts.maxLength,
-    async sign(digest: Uint8Array): Promise<Uint8Array> {
-      const attributes = signedAttributes(parts, digest);
-      return signedData(parts, attributes, await signer.sign(set(attributes)));
-    }
-  };
-}
-
-/** In DER's order for a set, which here is by length. */
-function signedAttributes(parts: SignerParts, digest: Uint8Array): Uint8Array {
-  const digestAttribute = sequence(MESSAGE_DIGEST, set(octets(digest)));
-  return Buffer.concat([CONTENT_TYPE_ATTRIBUTE, digestAttribute, parts.certificateAttribute]);
-}
-
-function signedData(parts: SignerParts, attributes: Uint8Array, signature: Uint8Array) {
-  const signerInfo = sequence(
-    VERSION_1,
-    parts.issuerAndSerial,
-    SHA_256,
-    tagged(0, attributes),
-    parts.algorithm,
-    octets(signature)
-  );
-  const content = sequence(DETACHED_SHA_256, parts.certificates, set(signerInfo));
-  return sequence(SIGNED_DATA, tagged(0, content));
-}
-
-function readSignerParts(chain: Uint8Array[]) {
-  const [own] = chain;
+/** Writes the SignedData of RFC 5652 for one key, with the signed attributes that PAdES asks for. */
+export function cmsWriter({ certificates }: PdfKey, contentType = id_data) {
+  const [own] = certificates;
   if (!own) throw new TypeError('A signer needs a certificate');
+  const name = contentType + sha256(Buffer.concat(certificates)).toString('hex');
+  const writer = writers.get(name) ?? newWriter(own, certificates, contentType);
+  writers.set(name, writer);
+  return writer;
+}
+
+const writers = new LRUCache<string, ReturnType<typeof newWriter>>({ max: 200 });
+
+function newWriter(own: Uint8Array, chain: Uint8Array[], contentType: string) {
   const { asymmetricKeyType, asymmetricKeyDetails } = new X509Certificate(own).publicKey;
   if (asymmetricKeyType !== 'ec' && asymmetricKeyType !== 'rsa') {
     throw new TypeError(`Signing takes an EC or RSA key, not ${asymmetricKeyType}`);
   }
-  const { issuer, serial } = readIssuerAndSerial(own);
-  const certificateId = sequence(
-    octets(createHash('sha256').update(own).digest()),
-    sequence(sequence(tagged(DIRECTORY_NAME, issuer)), serial)
-  );
-  const parts: SignerParts = {
-    certificates: tagged(0, ...chain),
-    issuerAndSerial: sequence(issuer, serial),
-    certificateAttribute: sequence(SIGNING_CERTIFICATE_V2, set(sequence(sequence(certificateId)))),
-    algorithm: asymmetricKeyType === 'ec' ? ECDSA_WITH_SHA_256 : RSA_WITH_SHA_256
-  };
+  const { issuer, serialNumber } = AsnConvert.parse(own, Certificate).tbsCertificate;
+  const signerId = new IssuerAndSerialNumber({ issuer, serialNumber });
+  const attributesFor = signedAttributes(contentType, own, signerId);
+  const signerStart = Buffer.concat([VERSION_1, encode(signerId), DIGEST_ALGORITHM]);
+  const algorithm = encode(SIGNATURE_ALGORITHMS[asymmetricKeyType]);
+  const version = contentType === id_data ? VERSION_1 : VERSION_3;
+  const certificates = tagged0(...chain);
+
+  function join(content: Buffer, signed: Buffer, value: Uint8Array, unsigned?: Uint8Array) {
+    const last = unsigned ? [tagged1(unsigned)] : [];
+    const signer = sequence(signerStart, tagged0(signed), algorithm, octets(value), ...last);
+    const data = sequence(version, set(DIGEST_ALGORITHM), content, certificates, set(signer));
+    return sequence(SIGNED_DATA, tagged0(data));
+  }
+
   const rsaBits = asymmetricKeyDetails?.modulusLength;
-  const longest = new Uint8Array(rsaBits ? Math.ceil(rsaBits / 8) : MAX_ECDSA_LENGTH);
-  const { length } = signedData(parts, signedAttributes(parts, new Uint8Array(32)), longest);
-  return { ...parts, maxLength: length };
+  const longestValue = new Uint8Array(rsaBits ? Math.ceil(rsaBits / 8) : MAX_ECDSA_LENGTH);
+  const anyAttributes = attributesFor({ digest: new Uint8Array(DIGEST_LENGTH) });
+  return {
+    /** Of the shape of the longest that `sign` can give, to reserve room by. */
+    longest: (content: Buffer, unsigned?: Uint8Array) =>
+      join(content, anyAttributes, longestValue, unsigned),
+
+    async sign(
+      key: PdfKey,
+      { content, digest }: { content: Buffer; digest: Uint8Array },
+      unsignedAttribute?: (value: Uint8Array) => Promise<Uint8Array>
+    ) {
+      const attributes = attributesFor({ digest });
+      const value = await key.sign(set(attributes));
+      return join(content, attributes, value, await unsignedAttribute?.(value));
+    }
+  };
 }
 
-/** As the certificate encodes them, since validators compare the bytes. */
-function readIssuerAndSerial(certificate: Uint8Array) {
-  const members = (block: unknown) => (block instanceof Sequence ? block.valueBlock.value : []);
-  const [toBeSigned] = members(fromBER(certificate).result);
-  const [serial, , issuer] = members(toBeSigned).filter(
-    ({ idBlock }) => idBlock.tagClass === UNIVERSAL
+function signedAttributes(contentType: string, own: Uint8Array, id: IssuerAndSerialNumber) {
+  const issuer = new GeneralNames([new GeneralName({ directoryName: id.issuer })]);
+  const certificateId = new ESSCertIDv2({
+    certHash: new OctetString(sha256(own)),
+    issuerSerial: new IssuerSerial({ issuer, serialNumber: id.serialNumber })
+  });
+  const certificate = new SigningCertificateV2({ certs: [certificateId] });
+  const attribute = (attrType: string, value: ArrayBuffer) =>
+    encode(new Attribute({ attrType, attrValues: [value] }));
+
+  // In DER's order for a set, which here is by length.
+  return withBlanks({ digest: DIGEST_LENGTH }, ({ digest }) =>
+    Buffer.concat([
+      attribute(id_contentType, oid(contentType).buffer),
+      attribute(id_messageDigest, AsnConvert.serialize(new OctetString(digest))),
+      attribute(id_aa_signingCertificateV2, AsnConvert.serialize(certificate))
+    ])
   );
-  if (!serial || !issuer) throw new TypeError('The certificate has no issuer or serial number');
-  return { issuer: issuer.valueBeforeDecodeView, serial: serial.valueBeforeDecodeView };
 }

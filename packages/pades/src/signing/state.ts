@@ -6,21 +6,19 @@ import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { Malformed } from '../syntax/malformed';
 import { PdfRef } from '../syntax/objects';
-import type { PdfDict, PdfValue } from '../syntax/objects';
+import type { PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import type { Revision } from '../types';
+import { readLooseEnds } from './loose-ends';
+import type { LooseEnds } from './loose-ends';
+import { entriesExcept, openList, requireRef } from './open-list';
+import type { OpenList } from './open-list';
 import { startHash } from './running-hash';
+import { openSecurityStore } from './security-store';
+import type { SecurityStore } from './security-store';
 
 /** Ours, then hash-wasm's: a saved hash belongs to the version that saved it. */
-const FORMAT = '1/4.13.0';
-
-/** An object's text, cut at the end of the list that each signature adds to. */
-export interface OpenList {
-  id: number;
-  generation: number;
-  before: string;
-  after: string;
-}
+const FORMAT = '2/4.13.0';
 
 interface PageState {
   number: number;
@@ -28,7 +26,7 @@ interface PageState {
   annotations: OpenList;
 }
 
-interface SigningState {
+export interface SigningState extends LooseEnds {
   format: string;
   size: number;
   sha256: string;
@@ -37,6 +35,10 @@ interface SigningState {
   nextId: number;
   /** The entries that every trailer repeats. */
   trailer: string;
+  root: PdfRef;
+  /** The catalog with its new DSS entry, until an update has written it. */
+  pendingCatalog?: string;
+  store: SecurityStore;
   fields: OpenList;
   pages: PageState[];
 }
@@ -60,6 +62,8 @@ export function parseState(state: string): SigningState {
   return JSON.parse(state) as SigningState;
 }
 
+export const hasUnlockedFields = (state: string) => parseState(state).unlockedFields.length > 0;
+
 export function revisionOf(bytes: Uint8Array, state: SigningState): Revision {
   return { bytes, state: JSON.stringify(state), sha256: state.sha256, size: state.size };
 }
@@ -76,6 +80,7 @@ export async function readState(signable: SignableFile): Promise<Revision> {
   const { file, pageNumbers, pageAt } = signable;
   const { bytes, lastSection, trailer } = file;
   if (!lastSection) throw new Malformed('Nothing can be appended to a file with wrong tables');
+  const catalog = openCatalog(file);
   const { saved, sha256 } = await startHash(bytes);
   return revisionOf(bytes, {
     format: FORMAT,
@@ -87,7 +92,8 @@ export async function readState(signable: SignableFile): Promise<Revision> {
     trailer: serializeEntries(
       new Map(['Root', 'Info', 'ID'].flatMap(key => entry(key, trailer.get(key))))
     ),
-    fields: openFields(file),
+    ...catalog,
+    ...readLooseEnds(file),
     pages: [...new Set([HIDDEN_SIGNATURE_PAGE, ...pageNumbers])]
       .sort((one, other) => one - other)
       .map(number => {
@@ -100,23 +106,22 @@ export async function readState(signable: SignableFile): Promise<Revision> {
 const entry = (key: string, value: PdfValue | undefined): [string, PdfValue][] =>
   value ? [[key, value]] : [];
 
-const entriesExcept = (dict: PdfDict, key: string) => serializeEntries(dict, undefined, key);
-
-/** The list is always written inside its owner: as an object of its own, it may be shared. */
-function openList(file: PdfFile, ref: PdfValue | undefined, dict: PdfDict, key: string): OpenList {
-  if (!(ref instanceof PdfRef)) throw new Malformed(`The owner of ${key} is not an object`);
-  const items = file.array(dict.get(key)).map(item => `${serialize(item)} `);
-  const before = `<<${entriesExcept(dict, key)}/${key} [${items.join('')}`;
-  return { id: ref.id, generation: ref.generation, before, after: ']>>' };
-}
-
-/** Only Fields may differ: validators take any other change to a signed form for tampering. */
-function openFields(file: PdfFile): OpenList {
-  const value = file.catalog.get('AcroForm');
+/**
+ * Only the form's Fields and the DSS may differ: validators take any other change to a signed
+ * catalog for tampering.
+ */
+function openCatalog(file: PdfFile) {
+  const root = requireRef(file.trailer.get('Root'), 'The catalog');
+  const store = openSecurityStore(file);
+  const catalog = new Map(file.catalog).set('DSS', store.ref);
+  const value = catalog.get('AcroForm');
   const form = file.dict(value);
-  if (form && value instanceof PdfRef) return openList(file, value, form, 'Fields');
+  if (form && value instanceof PdfRef) {
+    const pendingCatalog = store.ref === file.catalog.get('DSS') ? undefined : serialize(catalog);
+    return { root, store, pendingCatalog, fields: openList(file, value, form, 'Fields') };
+  }
 
-  const inner = openList(file, file.trailer.get('Root'), form ?? new Map(), 'Fields');
-  const before = `<<${entriesExcept(file.catalog, 'AcroForm')}/AcroForm ${inner.before}`;
-  return { ...inner, before, after: `${inner.after}>>` };
+  const inner = openList(file, root, form ?? new Map(), 'Fields');
+  const before = `<<${entriesExcept(catalog, 'AcroForm')}/AcroForm ${inner.before}`;
+  return { root, store, fields: { ...inner, before, after: `${inner.after}>>` } };
 }

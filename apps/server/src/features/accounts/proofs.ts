@@ -14,9 +14,17 @@ export interface SigningScope {
   documentIds: string[];
 }
 
+/** A proof, and the name that the caller gave to the request that brings it. */
+export interface ProofUse {
+  proof: string;
+  attemptId?: string;
+}
+
 export interface HeldProof {
   method: ProofMethod;
+  inBatch: boolean;
   covers(documentId: string): boolean;
+  hold(tx: Tx): Promise<void>;
 }
 
 export async function issueProof(
@@ -39,7 +47,7 @@ export async function issueProof(
 export async function requireProof(
   { db, clock }: Services,
   member: Member,
-  proof: string
+  { proof, attemptId }: ProofUse
 ): Promise<HeldProof> {
   const row = await db
     .selectFrom('proofs')
@@ -52,5 +60,37 @@ export async function requireProof(
   if (!row) throw new ApiError('proof_invalid');
 
   const documentIds = JSON.parse(row.documentIds) as string[];
-  return { method: row.method, covers: documentId => documentIds.includes(documentId) };
+  return {
+    method: row.method,
+    inBatch: new Set(documentIds).size > 1,
+    covers: documentId => documentIds.includes(documentId),
+    hold: tx => holdProof(tx, { proof, attemptId })
+  };
+}
+
+/** Throws unless the proof still stands for this request. It then does until the transaction ends. */
+async function holdProof(tx: Tx, { proof, attemptId }: ProofUse): Promise<void> {
+  const row = await tx.db
+    .selectFrom('proofs')
+    .select('settledAttempts')
+    .where('hash', '=', hashToken(proof))
+    .$if(tx.dialect === 'postgres', query => query.forShare())
+    .executeTakeFirst();
+  if (!row) throw new ApiError('proof_invalid');
+  if (attemptId && row.settledAttempts.split(' ').includes(attemptId)) {
+    throw new ApiError('signing_stopped');
+  }
+}
+
+/**
+ * Once this answers, that request stores nothing more, whether it is running or has yet to arrive:
+ * its proof is among those marked here, and the update waits for a transaction that holds it.
+ */
+export async function settleAttempt({ db }: Services, member: Member, attemptId: string) {
+  await db
+    .updateTable('proofs')
+    .set(eb => ({ settledAttempts: eb('settledAttempts', '||', `${attemptId} `) }))
+    .where('userId', '=', member.userId)
+    .where('companyId', '=', member.companyId)
+    .execute();
 }

@@ -57,6 +57,7 @@ export async function issueUnlessFresh(tx: Tx, holder: Holder): Promise<Certific
   const notAfter = addYears(notBefore, 1);
   const { serial, der, key } = await certifyNewKey(
     {
+      use: 'signing',
       name: holder.fullName,
       subjectId: holder.id ?? undefined,
       notBefore,

@@ -4,6 +4,7 @@ import { OperatorError } from '../../platform/operator-error';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/storage/transaction';
 import { loadAuthority, openIssuer } from './authority';
+import type { CompromisedKey, Credential } from './x509';
 
 /** Destroys a holder's keys. The CRL stays silent, so their earlier signatures hold. */
 export async function destroyKeys(tx: Tx, signerId: string): Promise<void> {
@@ -33,25 +34,36 @@ export async function declareCompromised({ db, clock }: Services, typed: string)
   return serial;
 }
 
-/** Written for each request, so it is never stale, whichever process took the declaration. */
-export async function currentCrl(services: Services): Promise<ArrayBuffer> {
-  const { writeCrl } = await import('./x509');
-  const now = services.clock.now().getTime();
-  const rows = await services.db
+export async function compromisedKeys({ db }: Services): Promise<CompromisedKey[]> {
+  const rows = await db
     .selectFrom('certificates')
     .select(['serial', 'compromisedAt'])
     .where('compromisedAt', 'is not', null)
     .$narrowType<{ compromisedAt: string }>()
     .execute();
+  return rows.map(row => ({ serial: row.serial, since: new Date(row.compromisedAt) }));
+}
+
+export async function revocationList(
+  { clock }: Services,
+  issuer: Credential,
+  compromised: CompromisedKey[],
+  thisUpdate: Date
+) {
+  const { writeCrl } = await import('./x509');
+  const now = clock.now().getTime();
   return writeCrl(
-    {
-      number: now,
-      thisUpdate: new Date(now - MINUTE),
-      nextUpdate: new Date(now + DAY),
-      compromised: rows.map(row => ({ serial: row.serial, since: new Date(row.compromisedAt) }))
-    },
-    openIssuer(services, await loadAuthority(services))
+    { number: now, thisUpdate, nextUpdate: new Date(now + DAY), compromised },
+    issuer
   );
+}
+
+/** Written for each request, so it is never stale, whichever process took the declaration. */
+export async function currentCrl(services: Services) {
+  const issuer = openIssuer(services, await loadAuthority(services));
+  // A validator whose clock runs a little behind must not find it premature.
+  const thisUpdate = new Date(instant(services.clock, -MINUTE));
+  return revocationList(services, issuer, await compromisedKeys(services), thisUpdate);
 }
 
 /** A key that can no longer sign is only a liability. */

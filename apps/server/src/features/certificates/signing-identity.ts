@@ -1,5 +1,4 @@
 import type { PdfSigner } from '@esign/pades';
-import { createPrivateKey, sign } from 'node:crypto';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import { transact, type Tx } from '../../platform/storage/transaction';
@@ -11,6 +10,7 @@ import {
   keyContext,
   stateOf
 } from './certificate-store';
+import { pdfAuthority, signerWith } from './pdf-authority';
 import type { CertificateRow } from './tables';
 
 const SEAL = { id: null, fullName: 'eSign Business platform seal' };
@@ -26,17 +26,17 @@ export async function unlock(services: Services, name: string, certificate?: Cer
     throw new ApiError('certificate_required');
   }
   const { serial, der, sealedKey } = certificate;
-  const pkcs8 = services.vault.open(keyContext(serial), sealedKey);
-  const key = createPrivateKey({ key: pkcs8, format: 'der', type: 'pkcs8' });
-  const { issuerDer, rootDer } = await loadAuthority(services);
+  const sign = signerWith(services.vault.open(keyContext(serial), sealedKey));
+  const ca = await loadAuthority(services);
   return {
     name,
     serial,
-    certificates: [der, issuerDer, rootDer],
+    certificates: [der, ca.issuerDer, ca.rootDer],
+    authority: await pdfAuthority(services, ca),
     sign(data: Uint8Array) {
       // It may run out in the middle of a batch.
       if (stateOf(services, certificate) !== 'active') throw new ApiError('certificate_required');
-      return sign('sha256', data, key);
+      return sign(data);
     }
   };
 }

@@ -4,6 +4,9 @@ export interface AuthorityRow {
   sealedRootKey: Uint8Array;
   issuerDer: Uint8Array;
   sealedIssuerKey: Uint8Array;
+  /** Null until `loadAuthority` has made the timestamp authority. */
+  timestampDer: Uint8Array | null;
+  sealedTimestampKey: Uint8Array | null;
 }
 
 export interface CertificateRow {
@@ -20,7 +23,7 @@ export interface CertificateRow {
   validFrom: string;
   validTo: string;
   revokedAt: string | null;
-  /** Puts it on the CRL. */
+  /** Since when the key may have been in other hands. It puts the certificate on the CRL. */
   compromisedAt: string | null;
 }
 

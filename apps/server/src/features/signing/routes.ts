@@ -4,11 +4,13 @@ import {
   documentDetailSchema,
   documentIdsInput,
   rejectRequest,
+  settleSigningRequest,
   signedByMeAnswer,
   signRequest,
   type ErrorCode
 } from '@esign/domain';
 import { z } from 'zod';
+import { settleAttempt } from '../accounts/proofs';
 import { describeDocument } from '../documents/describe-document';
 import { defineRoute } from '../../platform/http/route';
 import { rejectDocument } from './reject-document';
@@ -45,12 +47,24 @@ export const signingRoutes = [
   }),
   defineRoute({
     method: 'post',
+    path: '/documents/settle-signing',
+    summary: 'End a sign request for good, and learn which of its documents you have signed',
+    access: 'sign',
+    body: settleSigningRequest,
+    response: signedByMeAnswer,
+    async handle({ services, caller, body }) {
+      await settleAttempt(services, caller, body.attemptId);
+      return { documentIds: await signedByMember(services, caller, body.documentIds) };
+    }
+  }),
+  defineRoute({
+    method: 'post',
     path: '/documents/bulk-sign',
     summary: 'Sign up to 50 documents under one proof',
     access: 'sign',
     body: bulkSignRequest,
     response: bulkSignAnswer,
-    errors: ['proof_invalid'],
+    errors: ['proof_invalid', 'server_busy'],
     handle: async ({ services, caller, body, language }) => ({
       results: await bulkSign(services, caller, body, language)
     })
@@ -62,9 +76,17 @@ export const signingRoutes = [
     access: 'sign',
     body: signRequest,
     response: documentDetailSchema,
-    errors: [...OUT_OF_TURN, 'proof_invalid', 'signer_not_verified', 'certificate_required'],
+    errors: [
+      ...OUT_OF_TURN,
+      'proof_invalid',
+      'signer_not_verified',
+      'certificate_required',
+      'signing_stopped',
+      'stored_file_damaged',
+      'server_busy'
+    ],
     async handle({ services, caller, params, body, language }) {
-      const document = await signAsMember(services, caller, params.id, body.proof);
+      const document = await signAsMember(services, caller, params.id, body.proof, body.attemptId);
       return describeDocument(services, caller, document, language);
     }
   }),

@@ -1,8 +1,9 @@
 import { ERRORS, type BulkResult, type Language } from '@esign/domain';
 import type { Member } from '../../platform/http/caller';
-import { requireProof } from '../accounts/proofs';
+import { requireProof, type ProofUse } from '../accounts/proofs';
 import { memberIdentity } from './signer-identity';
-import { loadDocument, visibleTo } from '../documents/load-documents';
+import { visibleTo } from '../documents/access';
+import { loadDocument } from '../documents/load-documents';
 import { toApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import { signDocument, signDocuments } from './sign-documents';
@@ -11,7 +12,7 @@ import { memberSignatory, type ConfirmedSignatory } from './signatory';
 async function confirm(
   services: Services,
   member: Member,
-  proof: string
+  proof: ProofUse
 ): Promise<ConfirmedSignatory> {
   return {
     ...memberSignatory(member),
@@ -20,19 +21,27 @@ async function confirm(
   };
 }
 
-export async function signAsMember(services: Services, member: Member, id: string, proof: string) {
-  const signatory = await confirm(services, member, proof).catch(async (error: unknown) => {
-    // Another company's document is a 404 whatever the proof.
-    visibleTo(member, await loadDocument(services, id));
-    throw error;
-  });
+export async function signAsMember(
+  services: Services,
+  member: Member,
+  id: string,
+  proof: string,
+  attemptId?: string
+) {
+  const signatory = await confirm(services, member, { proof, attemptId }).catch(
+    async (error: unknown) => {
+      // Another company's document is a 404 whatever the proof.
+      visibleTo(member, await loadDocument(services, id));
+      throw error;
+    }
+  );
   return signDocument(services, signatory, id);
 }
 
 export async function bulkSign(
   services: Services,
   member: Member,
-  { documentIds, proof }: { documentIds: string[]; proof: string },
+  { documentIds, ...proof }: ProofUse & { documentIds: string[] },
   language: Language
 ): Promise<BulkResult[]> {
   const outcomes = await signDocuments(

@@ -1,8 +1,9 @@
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
-import type { SigningIdentity } from '../certificates/signing-identity';
+import { readDrawnSignature } from '../accounts/drawn-signature';
+import type { Field } from '../documents/document';
 import { currentPdfState } from '../documents/pdf-states';
-import { StalePdfState } from './make-signature';
+import { StalePdfState, type Pen } from './make-signature';
 import { signInOneCommit, type Outcome } from './sign-in-one-commit';
 import type { ConfirmedSignatory } from './signatory';
 import { createTurns } from './turns';
@@ -22,17 +23,12 @@ export async function signDocuments(
   signatory: ConfirmedSignatory,
   ids: string[]
 ): Promise<Map<string, Outcome>> {
-  let identity: Promise<SigningIdentity> | undefined;
-  const withOneKey: ConfirmedSignatory = {
-    ...signatory,
-    identity: (...asked) => (identity ??= signatory.identity(...asked))
-  };
-
+  const pen = penOf(services, signatory);
   const outcomes = new Map<string, Outcome>();
   const left = [...new Set(ids)];
   while (left.length > 0) {
     const some = left.splice(0, DOCUMENTS_PER_COMMIT);
-    const together = await signInTurn(services, withOneKey, some).catch((err: unknown) => {
+    const together = await signInTurn(services, signatory, pen, some).catch((err: unknown) => {
       if (err instanceof ApiError) return;
       services.log.warn({ err }, 'could not store signatures in one commit');
     });
@@ -51,8 +47,18 @@ export async function signDocument(services: Services, signatory: ConfirmedSigna
   return outcome.document;
 }
 
-const signInTurn = (services: Services, signatory: ConfirmedSignatory, ids: string[]) =>
-  turns[services.dialect](ids, () => signInOneCommit(services, signatory, ids));
+/** Fetches it once, and only if there is something to sign. */
+function penOf(services: Services, signatory: ConfirmedSignatory) {
+  let pen: Promise<Pen> | undefined;
+  const fetch = async (field: Field) => ({
+    signer: await signatory.identity(services, field),
+    drawn: await readDrawnSignature(services, signatory.actorId)
+  });
+  return (field: Field) => (pen ??= fetch(field));
+}
+
+const signInTurn: typeof signInOneCommit = (services, signatory, pen, ids) =>
+  turns[services.dialect](ids, () => signInOneCommit(services, signatory, pen, ids));
 
 /** The slow way, for a document whose state must be rebuilt, or whose batch could not be stored. */
 async function signAlone(
@@ -63,7 +69,7 @@ async function signAlone(
 ): Promise<Outcome> {
   try {
     if (isStale) await currentPdfState(services, id);
-    const outcomes = await signInTurn(services, signatory, [id]);
+    const outcomes = await signInTurn(services, signatory, penOf(services, signatory), [id]);
     return outcomes.get(id) ?? { ok: false, error: new ApiError('not_found') };
   } catch (error) {
     return { ok: false, error };

@@ -9,7 +9,8 @@ import type { Document, Field } from '../documents/document';
 import { loadDocuments, lockDocuments } from '../documents/load-documents';
 import { readPdfStates } from '../documents/pdf-states';
 import { saveChanges } from '../documents/save-changes';
-import { makeSignature, type SignatureOrder } from './make-signature';
+import { findLostFiles } from '../documents/stored-pdf';
+import { makeSignature, type Pen, type SignatureOrder } from './make-signature';
 import { requireField, requireTurn, type ConfirmedSignatory } from './signatory';
 
 export type Outcome = { ok: true; document: Document } | { ok: false; error: unknown };
@@ -23,16 +24,25 @@ interface Draft extends SignatureOrder {
 export async function signInOneCommit(
   services: Services,
   signatory: ConfirmedSignatory,
+  pen: (field: Field) => Promise<Pen>,
   ids: string[]
 ): Promise<Map<string, Outcome>> {
   // In this order: a state that is newer than its document then shows as a change to the document.
   const documents = await loadDocuments(services, ids);
   const states = await readPdfStates(services, ids);
+  const lost = await findLostFiles(services, ids);
   const drafts = new Map<string, Draft>();
   const outcomes = await signEach(services, signatory, ids, documents, async (before, field) => {
+    const damage = lost.get(before.id);
+    if (damage) throw damage;
     await letOthersRun();
-    const signer = await signatory.identity(services, field);
-    const order = { signatory, signer, before, field, pdfState: states.get(before.id) };
+    const order = {
+      signatory,
+      ...(await pen(field)),
+      before,
+      field,
+      pdfState: states.get(before.id)
+    };
     const change = await makeSignature(services, order);
     drafts.set(before.id, { ...order, change });
     return change;
@@ -44,7 +54,9 @@ export async function signInOneCommit(
   return new Map([...outcomes, ...stored]);
 }
 
-async function store(tx: Tx, { signatory, signer }: SignatureOrder, drafts: Map<string, Draft>) {
+async function store(tx: Tx, order: SignatureOrder, drafts: Map<string, Draft>) {
+  const { signatory, signer } = order;
+  await signatory.hold?.(tx);
   await holdKey(tx, signer);
   const ids = [...drafts.keys()];
   const locked = await lockDocuments(tx, ids);
@@ -54,7 +66,7 @@ async function store(tx: Tx, { signatory, signer }: SignatureOrder, drafts: Map<
     if (!change || !isDeepStrictEqual(change.before, before)) {
       // Made again under the lock, where it cannot be overtaken a second time.
       const pdfState = (await readPdfStates(tx, [before.id])).get(before.id);
-      change = await makeSignature(tx, { signatory, signer, before, field, pdfState });
+      change = await makeSignature(tx, { ...order, before, field, pdfState });
     }
     changes.push(change);
     return change;

@@ -1,8 +1,9 @@
 import type { Member } from '../../platform/http/caller';
 import { fieldOf, requireOpen, type Document, type Field } from '../documents/document';
-import { visibleTo } from '../documents/load-documents';
+import { visibleTo } from '../documents/access';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/storage/transaction';
 import type { SigningIdentity } from '../certificates/signing-identity';
 
 /** Someone who signs or rejects: a member through the API, or an external signer on the portal. */
@@ -17,7 +18,11 @@ export interface Signatory {
 /** A signatory who has just proved who they are. */
 export interface ConfirmedSignatory extends Signatory {
   method: 'otp' | 'biometric';
+  /** Whether they confirmed several documents at once. */
+  inBatch?: boolean;
   covers(documentId: string): boolean;
+  /** Throws if the confirmation was withdrawn. It then stands until the transaction ends. */
+  hold?(tx: Tx): Promise<void>;
   /** Their key and certificate. Throws if they have none that may be used. */
   identity(services: Services, field: Field): Promise<SigningIdentity>;
 }

@@ -1,19 +1,22 @@
+import type { PdfAuthority } from '@esign/pades';
 import { instant, MINUTE, SECOND } from '../../platform/clock';
+import { loadAuthority } from '../certificates/authority';
+import { pdfAuthority } from '../certificates/pdf-authority';
 import { PLATFORM } from '../documents/audit';
 import {
   nextStamp,
-  settle,
   stalledStamp,
   withStamp,
   type Document,
   type Stamp
 } from '../documents/document';
-import { streamPdf } from '../documents/document-file';
 import { loadCurrent } from '../documents/expire-documents';
 import { lockDocument } from '../documents/load-documents';
+import { afterAppending } from '../documents/long-term/after-appending';
 import { currentPdfState } from '../documents/pdf-states';
 import { stamping } from '../documents/queue-stamping';
 import { saveChanges } from '../documents/save-changes';
+import { findLostFiles, streamPdf } from '../documents/stored-pdf';
 import { enqueue, type Job } from '../../platform/jobs/job';
 import type { Services } from '../../platform/services';
 import { newId } from '../../platform/storage/new-id';
@@ -38,8 +41,14 @@ async function affixStamps(services: Services, documentId: string) {
     if (!stamp || stalledStamp(document)) return;
     if (stamp.retryAt !== null && stamp.retryAt > instant(services.clock)) return;
 
+    // A damaged file is no failure of the stamp's: the job itself is retried until the file is back.
+    const lost = (await findLostFiles(services, [documentId])).get(documentId);
+    if (lost) throw lost;
+    const pdfState = await currentPdfState(services, documentId);
+    const authority = await pdfAuthority(services, await loadAuthority(services));
+
     // The issuer may be slow or remote, so no lock is held while it works.
-    const outcome = await askIssuer(services, document, stamp).catch((err: unknown) => {
+    const outcome = await askIssuer(services, document, stamp, pdfState).catch((err: unknown) => {
       services.log.warn({ err, documentId }, 'could not affix a stamp');
       return err instanceof StampRefused ? err : new StampRefused(UNEXPLAINED);
     });
@@ -49,23 +58,30 @@ async function affixStamps(services: Services, documentId: string) {
       const waiting = nextStamp(before);
       // Cancelled meanwhile, or another run of this job was quicker.
       if (waiting?.id !== stamp.id || waiting.failures !== stamp.failures) return;
+      if (before.revision !== document.revision) return;
       if (outcome instanceof StampRefused) await recordFailure(tx, before, stamp, outcome);
-      else await recordStamp(tx, before, stamp, outcome);
+      else await recordStamp(tx, before, stamp, outcome, authority);
     });
   }
 }
 
-async function askIssuer(services: Services, document: Document, stamp: Stamp) {
+async function askIssuer(services: Services, document: Document, stamp: Stamp, pdfState: string) {
   return services.stampIssuer.affix(services, {
     stampId: stamp.id,
     box: stamp.box,
     timeZone: document.timeZone,
-    pdfState: await currentPdfState(services, document.id),
+    pdfState,
     readPdf: async () => (await streamPdf(services, document)).stream
   });
 }
 
-async function recordStamp(tx: Tx, before: Document, stamp: Stamp, affixed: AffixedStamp) {
+async function recordStamp(
+  tx: Tx,
+  before: Document,
+  stamp: Stamp,
+  affixed: AffixedStamp,
+  authority: PdfAuthority
+) {
   const { serial, revision } = affixed;
   const at = affixed.time.toISOString();
   const stamped = withStamp(before, stamp.id, {
@@ -81,8 +97,7 @@ async function recordStamp(tx: Tx, before: Document, stamp: Stamp, affixed: Affi
   await saveChanges(tx, [
     {
       before,
-      after: settle({ ...stamped, revision: before.revision + 1 }),
-      appended: revision,
+      ...(await afterAppending(stamped, revision, at, authority)),
       event: { type: 'stamped', at, ...PLATFORM }
     }
   ]);

@@ -1,9 +1,8 @@
 import type { Member } from '../../platform/http/caller';
-import { isSender } from '../documents/describe-document';
+import { managedBy } from '../documents/access';
 import { requireOpen, stalledStamp, withStamp, type Document } from '../documents/document';
-import { lockDocument, visibleTo } from '../documents/load-documents';
+import { lockDocument } from '../documents/load-documents';
 import { saveChanges } from '../documents/save-changes';
-import { ApiError } from '../../platform/http/api-error';
 import { enqueue } from '../../platform/jobs/job';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
@@ -12,8 +11,7 @@ import { affixStampsJob } from './affix-stamps';
 /** Gives a stamp whose retries are spent a fresh set. With no such stamp it changes nothing. */
 export function retryStamps(services: Services, member: Member, id: string): Promise<Document> {
   return transact(services, async tx => {
-    const before = visibleTo(member, await lockDocument(tx, id));
-    if (!isSender(before, member)) throw new ApiError('not_the_sender');
+    const before = managedBy(member, await lockDocument(tx, id));
     if (before.status !== 'completed') requireOpen(before, tx.clock.now());
     const stamp = stalledStamp(before);
     if (!stamp) return before;

@@ -1,0 +1,90 @@
+import { MARK_NAMES } from '../appearance/marks';
+import { dictsIn } from '../reading/annotations';
+import type { PdfFile } from '../reading/pdf-file';
+import { PdfString } from '../syntax/objects';
+import type { PdfDict, PdfValue } from '../syntax/objects';
+import { decodeText, stringBytes } from '../syntax/strings';
+import { CONTEXT, membersOf, readBer } from './der';
+import { SIGNATURE_TIMESTAMP } from './timestamp';
+
+/** What the fields that are already in a file leave for us to do. */
+export interface LooseEnds {
+  /** The full names of the fields whose values no signature has locked. */
+  unlockedFields: string[];
+  /** What the names of our own fields have to begin with. */
+  namePrefix: string;
+  /** For each signature that has no timestamp, its certificates in base64. */
+  untimedSignatures: string[][];
+}
+
+export function readLooseEnds(file: PdfFile): LooseEnds {
+  const fields = readFields(file);
+  const signatures = fields.flatMap(({ type, dict }) =>
+    type === 'Sig' ? (file.dict(dict.get('V')) ?? []) : []
+  );
+  const locked = new Set(signatures.flatMap(signature => lockedBy(file, signature)));
+  // An empty signature field stays open, for whoever countersigns.
+  const names = fields.flatMap(({ type, name, isTerminal }) =>
+    type !== 'Sig' && isTerminal && name && !locked.has(name) ? name : []
+  );
+  return {
+    unlockedFields: [...new Set(names)],
+    namePrefix: prefixClearOf([...names, ...locked]),
+    untimedSignatures: signatures.flatMap(signature => {
+      const value = file.resolve(signature.get('Contents'));
+      const isTimestamp = file.resolve(signature.get('SubFilter')) === 'ETSI.RFC3161';
+      if (isTimestamp || !(value instanceof PdfString)) return [];
+      const cms = stringBytes(value);
+      return cms.includes(Buffer.from(SIGNATURE_TIMESTAMP)) ? [] : [certificatesIn(cms)];
+    })
+  };
+}
+
+/** pyHanko extends a lock on a field named "Signature" to every name that begins so. */
+function prefixClearOf(lockedNames: string[]): string {
+  const overlaps = (ours: string) =>
+    lockedNames.some(name => ours.startsWith(name) || name.startsWith(ours));
+  const isClear = (prefix: string) => !MARK_NAMES.some(name => overlaps(`${prefix}${name}-`));
+  return ['', '_', '~'].find(isClear) ?? '';
+}
+
+function textsOf(file: PdfFile, values: (PdfValue | undefined)[]): string[] {
+  return values
+    .map(file.resolve)
+    .flatMap(value => (value instanceof PdfString ? decodeText(stringBytes(value)) : []));
+}
+
+function readFields(file: PdfFile) {
+  const roots = dictsIn(file, file.dict(file.catalog.get('AcroForm'))?.get('Fields'));
+  const parents = new Map<PdfDict, { path: string[]; type?: PdfValue }>(
+    roots.map(root => [root, { path: [] }])
+  );
+  const fields = [];
+  // The loop also reaches what is added to the map on its way, and nothing twice.
+  for (const [dict, parent] of parents) {
+    const path = [...parent.path, ...textsOf(file, [dict.get('T')])];
+    const type = file.resolve(dict.get('FT')) ?? parent.type;
+    const kids = dictsIn(file, dict.get('Kids'));
+    for (const kid of kids) parents.set(kid, { path, type });
+    fields.push({ dict, type, name: path.join('.'), isTerminal: kids.length === 0 });
+  }
+  return fields;
+}
+
+function lockedBy(file: PdfFile, signature: PdfDict): string[] {
+  return dictsIn(file, signature.get('Reference')).flatMap(reference => {
+    const lock = file.dict(reference.get('TransformParams'));
+    const isList = file.resolve(lock?.get('Action')) === 'Include';
+    return isList ? textsOf(file, file.array(lock?.get('Fields'))) : [];
+  });
+}
+
+function certificatesIn(cms: Uint8Array): string[] {
+  const [, content] = membersOf(readBer(cms));
+  const certificates = membersOf(membersOf(content)[0]).find(
+    ({ idBlock }) => idBlock.tagClass === CONTEXT && idBlock.tagNumber === 0
+  );
+  return membersOf(certificates).map(({ valueBeforeDecodeView }) =>
+    Buffer.from(valueBeforeDecodeView).toString('base64')
+  );
+}
