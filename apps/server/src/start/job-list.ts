@@ -1,3 +1,4 @@
+import { upgradeFilesJob } from '../features/documents/long-term/upgrade';
 import { documentJobs } from '../features/documents/jobs';
 import { forgetExpiredCredentials } from '../features/accounts/forget-expired-credentials';
 import { destroyExpiredKeys } from '../features/certificates/revocation';
@@ -19,5 +20,6 @@ export const jobList: Job[] = [
   destroyExpiredKeys,
   // Documents
   affixStampsJob,
-  ...documentJobs
+  ...documentJobs,
+  upgradeFilesJob
 ];

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { systemClock, type Clock } from '../../src/platform/clock';
+import { SECOND, systemClock, type Clock } from '../../src/platform/clock';
 import { documentRequest, samplePdf, type SeededDocument } from '../../src/start/document-seeding';
 import type { InMemoryOptions } from '../../src/start/in-memory';
 import type { Api, Client } from './api-client';
@@ -79,6 +79,9 @@ export async function startOffice(options?: InMemoryOptions) {
       return enterOffice(server, server.clock);
     },
     async mailsTo(address: string) {
+      await server.runJobs();
+      // A member's mail waits a moment for the rest of a burst.
+      server.clock.advance(10 * SECOND);
       await server.runJobs();
       return server.mails.filter(mail => mail.to === address && !/^\d{6}/.test(mail.subject));
     }

@@ -16,8 +16,8 @@ export async function createSmtpMailer(
       name: settings.mailHost,
       pool: true,
       maxConnections: settings.smtpConnections,
-      // The job does the retrying.
-      maxRequeues: 0,
+      // Once, for a kept connection that the server has closed. The job does all other retrying.
+      maxRequeues: 1,
       requireTLS: !local,
       'tls.rejectUnauthorized': !local,
       connectionTimeout: 10 * SECOND,

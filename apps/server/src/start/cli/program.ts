@@ -45,9 +45,15 @@ export function createProgram(): Command {
     .command('certificate')
     .description('"certificate compromised" puts a stolen key on the revocation list')
     .command('compromised <serial>')
-    .description('destroy its key and list it on the CRL; readers then distrust all that it signed')
-    .action(async (serial: string) =>
-      (await import('./certificate-compromised')).certificateCompromised(serial)
+    .description(
+      'destroy its key and list it on the CRL; what it signed before --since stays valid'
+    )
+    .option(
+      '--since <time>',
+      'when the key may first have been in other hands, as 2027-01-06T09:00+07:00 (default: now)'
+    )
+    .action(async (serial: string, { since }: { since?: string }) =>
+      (await import('./certificate-compromised')).certificateCompromised(serial, since)
     );
 
   program
