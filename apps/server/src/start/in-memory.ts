@@ -1,11 +1,11 @@
-import { rebuildState } from '@esign/pades';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pdfWorkersOn } from '../features/documents/sending/pdf-workers';
+import { runPdfTask } from '../features/documents/sending/tasks/pdf-tasks';
 import { createPageDrawing } from '../features/pages/page-drawing';
 import { pageTasks } from '../features/pages/tasks';
-import { prepareUpload } from '../features/documents/sending/prepare-upload';
 import { createApp } from './app';
 import { jobList } from './job-list';
 import { runDueJobs, scheduleRecurringJobs } from '../platform/jobs/job-runner';
@@ -62,7 +62,7 @@ export async function createInMemoryServer(options: InMemoryOptions = {}) {
       verify: async (hash, password) => hash === hashToken(password)
     },
     jobSignal: new JobSignal(),
-    pdfWorkers: { prepareUpload, rebuildState, close: async () => undefined },
+    pdfWorkers: pdfWorkersOn(runPdfTask),
     pageDrawing: createPageDrawing(pageTasks),
     stampIssuer: platformStampIssuer,
     photoChecker: scriptedPhotoChecker,

@@ -1,3 +1,4 @@
+import { forgetUploads } from '../features/documents/sending/forget-uploads';
 import { upgradeFilesJob } from '../features/documents/long-term/upgrade';
 import { documentJobs } from '../features/documents/jobs';
 import { forgetExpiredCredentials } from '../features/accounts/forget-expired-credentials';
@@ -21,5 +22,6 @@ export const jobList: Job[] = [
   // Documents
   affixStampsJob,
   ...documentJobs,
-  upgradeFilesJob
+  upgradeFilesJob,
+  forgetUploads
 ];
