@@ -59,7 +59,7 @@ function nextLookAt(document: DocumentDetail | undefined) {
   if (awaitsStamps(document) && !document.canRetryStamps) return WHILE_SERVER_WORKS_MS;
   const copiesDue =
     document.status === 'completed' &&
-    document.copyRecipients.some(({ notifiedAt }) => !notifiedAt);
+    document.copyRecipients.some(({ notifiedAt, problem }) => !notifiedAt && !problem);
   return isOpen(document.status) || copiesDue ? WHILE_PEOPLE_SIGN_MS : false;
 }
 
@@ -84,14 +84,17 @@ export async function adoptDocument(document: DocumentDetail) {
   return document;
 }
 
-async function actOn(id: string, action: string, body?: unknown) {
+async function adoptAnswer(answer: Promise<DocumentDetail>) {
   try {
-    return await adoptDocument(await api.post<DocumentDetail>(`${pathOf(id)}/${action}`, body));
+    return await adoptDocument(await answer);
   } finally {
     // A refusal too, since it means that the document is not as the screen shows it.
     void refreshDocuments();
   }
 }
+
+const actOn = (id: string, action: string, body?: unknown) =>
+  adoptAnswer(api.post(`${pathOf(id)}/${action}`, body));
 
 export function signDocument(id: string, proof: string) {
   return actOn(id, 'sign', { proof });
@@ -119,4 +122,30 @@ export function useCancelDocument(id: string) {
 
 export function useRetryStamps(id: string) {
   return useMutation({ mutationFn: () => actOn(id, 'stamps/retry') });
+}
+
+export function useRemind(id: string) {
+  return useMutation({ mutationFn: () => actOn(id, 'remind') });
+}
+
+export function useExtend(id: string) {
+  return useMutation({
+    mutationFn: (expiresAt: Date) => adoptAnswer(api.patch(pathOf(id), { expiresAt }))
+  });
+}
+
+export function useReplaceSigner(id: string, oldId: string) {
+  return useMutation({
+    mutationFn: (signerId: string) => actOn(id, `signers/${oldId}/replace`, { signerId })
+  });
+}
+
+/** Corrects a copy recipient's address or, given the same one, sends their copy again. */
+export function useMendCopy(id: string, email: string) {
+  return useMutation({
+    mutationFn: (newEmail: string) =>
+      newEmail === email
+        ? actOn(id, 'copies/resend', { email })
+        : actOn(id, 'copies/correct', { email, newEmail })
+  });
 }

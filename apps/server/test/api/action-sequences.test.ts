@@ -1,6 +1,7 @@
 import { DOCUMENT_FILTERS } from '@esign/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { checkListings } from '../../src/features/documents/listing/check-listings';
 import { DAY, instant, MINUTE } from '../../src/platform/clock';
 import { signaturesIn, startOffice } from '../support';
 
@@ -9,10 +10,14 @@ import { signaturesIn, startOffice } from '../support';
 type Who = 'a' | 'b';
 interface Modelled {
   id: string;
+  from: 'sender' | 'admin';
+  confidential: boolean;
   signers: Who[];
   serial: boolean;
   stamps: number;
   daysLeft: number;
+  daysOld: number;
+  expiresAt: string;
   signed: Who[];
   stamped: boolean;
   ended?: 'cancelled' | 'rejected' | 'expired';
@@ -29,7 +34,14 @@ function hasTurn(document: Modelled, who: Who) {
   return isOpen(document) && (document.serial ? unsigned[0] === who : unsigned.includes(who));
 }
 
+const READERS = ['a', 'b', 'sender', 'admin', 'viewer'] as const;
+function sees(reader: string, { from, signers, confidential }: Modelled) {
+  if (reader === 'viewer') return !confidential;
+  return reader === 'admin' || reader === from || signers.includes(reader as Who);
+}
+
 const who = fc.constantFrom<Who>('a', 'b');
+const by = fc.constantFrom('sender', 'sender', 'admin');
 const act = <Shape extends object>(name: string, weight: number, shape: Shape) => ({
   weight,
   arbitrary: fc.record({ name: fc.constant(name), pick: fc.nat(), ...shape })
@@ -38,13 +50,19 @@ const action = fc.oneof(
   act('send', 5, {
     signers: fc.shuffledSubarray<Who>(['a', 'b'], { minLength: 1 }),
     serial: fc.boolean(),
+    from: fc.constantFrom('sender', 'sender', 'admin'),
+    confidential: fc.boolean(),
     stamps: fc.constantFrom(0, 0, 1, 3, 4),
     daysLeft: fc.constantFrom(3, 30)
   }),
   act('sign', 6, { who }),
   act('bulk', 1, { who }),
   act('reject', 1, { who }),
-  act('cancel', 1, {}),
+  act('cancel', 1, { by }),
+  act('remind', 2, { by }),
+  act('extend', 2, { by, days: fc.constantFrom(4, 50) }),
+  act('replace', 3, { by, who }),
+  act('changeRole', 1, {}),
   act('jobs', 2, {}),
   act('wait', 1, {}),
   act('addQuota', 1, {})
@@ -56,6 +74,11 @@ async function play(actions: any[]) {
   let office: Awaited<ReturnType<typeof started.after>> = started;
   const documents: Modelled[] = [];
   let granted = 10;
+  let senderSends = true;
+  const members = `/companies/${started.companyId}/members`;
+  const senderMember = (await office.admin.get(members)).body.items.find(
+    ({ role }) => role === 'sender'
+  );
 
   const units = (counts: (document: Modelled) => boolean) =>
     documents.filter(counts).reduce((sum, { stamps }) => sum + stamps, 0);
@@ -75,24 +98,46 @@ async function play(actions: any[]) {
     return document.signed.includes(who);
   }
 
-  for (const { name, pick, who, ...wanted } of actions) {
+  async function letSenderSend(sends: boolean) {
+    senderSends = sends;
+    await office.admin.patch(`${members}/${senderMember.id}`, {
+      role: sends ? 'sender' : 'signer'
+    });
+  }
+  /** How a call to cancel or mend is refused for who makes it, if it is. */
+  function refusalFor(by: string, document: Modelled) {
+    if (by === 'admin') return document.from === 'admin' || !senderSends ? undefined : 403;
+    return !senderSends ? 403 : document.from === 'sender' ? undefined : 404;
+  }
+
+  for (const { name, pick, who, by, ...wanted } of actions) {
     const document = documents.at(-1 - (pick % Math.min(documents.length, 4)));
     if (name === 'send') {
-      const { status, body } = await office.trySend({
-        signerIds: wanted.signers.map((each: Who) => office[`${each}Id`]),
-        order: wanted.serial ? 'serial' : 'parallel',
-        stamps: wanted.stamps,
-        expiresAt: instant(server.clock, wanted.daysLeft * DAY)
-      });
-      expect(status).toBe(wanted.stamps <= quota().remaining ? 201 : 409);
-      if (status === 201) documents.push({ id: body.id, ...wanted, signed: [], stamped: false });
+      const { status, body } = await office.trySend(
+        {
+          signerIds: wanted.signers.map((each: Who) => office[`${each}Id`]),
+          order: wanted.serial ? 'serial' : 'parallel',
+          stamps: wanted.stamps,
+          expiresAt: instant(server.clock, wanted.daysLeft * DAY),
+          confidential: wanted.confidential
+        },
+        office[wanted.from]
+      );
+      const maySend = wanted.from === 'admin' || senderSends;
+      expect(status).toBe(!maySend ? 403 : wanted.stamps <= quota().remaining ? 201 : 409);
+      const { id, expiresAt } = body;
+      if (status === 201)
+        documents.push({ id, expiresAt, ...wanted, daysOld: 0, signed: [], stamped: false });
     } else if (name === 'jobs') {
       await runJobs();
     } else if (name === 'addQuota') {
       await office.admin.post('/stamp-quota', { add: 2 });
       granted += 2;
     } else if (name === 'wait') {
+      // Signing everyone in again reads the signers as the sender.
+      await letSenderSend(true);
       office = await started.after(2 * DAY + MINUTE);
+      for (const each of documents) each.daysOld += 2;
       for (const each of documents.filter(isOpen))
         if ((each.daysLeft -= 2) <= 0) each.ended = 'expired';
     } else if (document && name === 'sign') {
@@ -111,8 +156,43 @@ async function play(actions: any[]) {
       await office[who].post(`/documents/${document.id}/reject`, { reason: 'No' });
       if (hasTurn(document, who)) document.ended = 'rejected';
     } else if (document && name === 'cancel') {
-      await office.sender.post(`/documents/${document.id}/cancel`);
-      if (isOpen(document)) document.ended = 'cancelled';
+      await office[by].post(`/documents/${document.id}/cancel`);
+      if (isOpen(document) && !refusalFor(by, document)) document.ended = 'cancelled';
+    } else if (name === 'changeRole') {
+      await letSenderSend(!senderSends);
+    } else if (document && name === 'remind') {
+      const { events } = await office.detail(document.id, office.admin);
+      const tooSoon = events.some(
+        ({ type, at }) => type === 'reminded' && at > instant(server.clock, -60 * MINUTE)
+      );
+      const someoneCan = document.signers.some(each => hasTurn(document, each));
+      const { status } = await office[by].post(`/documents/${document.id}/remind`);
+      expect(status).toBe(
+        refusalFor(by, document) ??
+          (!isOpen(document) ? 409 : tooSoon ? 429 : someoneCan ? 200 : 409)
+      );
+    } else if (document && name === 'extend') {
+      const expiresAt = new Date(Date.parse(document.expiresAt) + wanted.days * DAY).toISOString();
+      const daysLeft = document.daysLeft + wanted.days;
+      const { status } = await office[by].patch(`/documents/${document.id}`, { expiresAt });
+      expect(status).toBe(
+        refusalFor(by, document) ??
+          (!isOpen(document) ? 409 : document.daysOld + daysLeft > 90 ? 422 : 200)
+      );
+      if (status === 200) Object.assign(document, { expiresAt, daysLeft });
+    } else if (document && name === 'replace') {
+      const other = who === 'a' ? 'b' : 'a';
+      const { status } = await office[by].post(
+        `/documents/${document.id}/signers/${office[`${who}Id`]}/replace`,
+        { signerId: office[`${other}Id`] }
+      );
+      if (document.signers.includes(who)) {
+        const isLate = !isOpen(document) || document.signed.includes(who);
+        expect(status).toBe(
+          refusalFor(by, document) ?? (isLate ? 409 : document.signers.includes(other) ? 422 : 200)
+        );
+        if (status === 200) document.signers = [other];
+      }
     }
 
     expect(await office.quota()).toEqual(quota());
@@ -124,11 +204,14 @@ async function play(actions: any[]) {
     );
   }
 
-  for (const reader of ['b', 'sender'] as const) {
-    const seen = documents
-      .filter(each => reader === 'sender' || each.signers.includes(reader))
-      .reverse();
-    const isMine = (each: Modelled) => reader !== 'sender' && hasTurn(each, reader);
+  for (const reader of READERS) {
+    const seen = documents.filter(each => sees(reader, each)).reverse();
+    for (const each of documents) {
+      expect((await office[reader].get(`/documents/${each.id}`)).status).toBe(
+        seen.includes(each) ? 200 : 404
+      );
+    }
+    const isMine = (each: Modelled) => hasTurn(each, reader as Who);
     const under = (filter: string) =>
       seen.filter(each =>
         [statusOf(each), isMine(each) ? 'to_sign' : isOpen(each) && 'waiting'].includes(filter)
@@ -151,12 +234,14 @@ async function play(actions: any[]) {
     });
   }
   for (const { id, signed, stamps, stamped } of documents) {
-    expect(signaturesIn(await office.file(id))).toBe(signed.length + (stamped ? stamps : 0));
+    const file = (await office.admin.get(`/documents/${id}/file`)).body;
+    expect(signaturesIn(file)).toBe(signed.length + (stamped ? stamps : 0));
   }
+  expect(await checkListings(server.services)).toEqual([]);
 }
 
 it('keeps the status, turn and quota rules through any sequence of actions', () =>
-  fc.assert(fc.asyncProperty(fc.array(action, { minLength: 45, maxLength: 45 }), play), {
+  fc.assert(fc.asyncProperty(fc.array(action, { minLength: 60, maxLength: 60 }), play), {
     seed: 2027,
     numRuns: 5,
     endOnFailure: true

@@ -1,6 +1,10 @@
 import { matchesSearch } from '@esign/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import {
+  checkListings,
+  rebuildListings
+} from '../../src/features/documents/listing/check-listings';
 import { startOffice, startServer, type Api } from '../support';
 
 async function titles(api: Api, query: Record<string, string>) {
@@ -46,6 +50,56 @@ it('finds any part of a title, whatever its case and accents, with % and _ as pl
     }),
     { seed: 7, numRuns: 120 }
   );
+});
+
+it('finds words in any order, any dash, and signers’ names', async () => {
+  const { send, sender, bId } = await startOffice();
+  await send({ title: 'Perjanjian Sewa Gudang' });
+  await send({ title: 'PO–2027 — Gudang', signerIds: [bId] });
+  expect(await titles(sender, { q: 'gudang - perjanjian' })).toEqual(['Perjanjian Sewa Gudang']);
+  for (const q of ['po-2027', 'PO‑2027', 'hoa nguyen', 'gudang hoa']) {
+    expect(await titles(sender, { q })).toEqual(['PO–2027 — Gudang']);
+  }
+});
+
+it('finds the same, for the same people, when it scans a large archive', async () => {
+  const { server, send, admin, viewer, a, b, bId } = await startOffice();
+  await send({ title: 'Gaji A', confidential: true });
+  await send({ title: 'Gaji B', signerIds: [bId] });
+  await send({ title: 'Sewa' });
+  await server.services.db.updateTable('shelfCounts').set({ count: 100_000 }).execute();
+  const found = await Promise.all([admin, viewer, a, b].map(each => titles(each, { q: 'gaji' })));
+  expect(found).toEqual([['Gaji B', 'Gaji A'], ['Gaji B'], ['Gaji A'], ['Gaji B']]);
+});
+
+it('finds and rebuilds a wrong count, a lost or stray entry and a lost search text', async () => {
+  const {
+    server: { services },
+    companyId,
+    send,
+    admin
+  } = await startOffice();
+  await send({ title: 'Sewa' });
+  expect(await checkListings(services)).toEqual([]);
+  const { db } = services;
+  await db
+    .updateTable('shelfCounts')
+    .set({ count: 7 })
+    .where('shelf', '=', `${companyId}:open`)
+    .execute();
+  await db
+    .updateTable('shelfEntries')
+    .set({ shelf: `${companyId}:expired` })
+    .where('shelf', '=', `${companyId}:all`)
+    .execute();
+  await db.deleteFrom('searchTexts').execute();
+
+  const faults = await checkListings(services);
+  expect(faults).toHaveLength(4);
+  expect(await rebuildListings(services)).toEqual(faults);
+  expect(await checkListings(services)).toEqual([]);
+  expect(await titles(admin, { q: 'sewa' })).toEqual(['Sewa']);
+  expect((await admin.get('/documents/counts')).body.waiting).toBe(1);
 });
 
 it('refuses a filter, cursor or limit that it does not know', async () => {

@@ -13,8 +13,7 @@ const HOLDERS = {
   seeOthersDocuments: ['admin', 'viewer'],
   seeOthersConfidential: ['admin'],
   /** For a sender who has left or can no longer send. */
-  standIn: ['admin'],
-  seeAllDocuments: ['admin', 'sender', 'viewer']
+  standIn: ['admin']
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof HOLDERS;

@@ -38,6 +38,8 @@ export const documentSummarySchema = z.object({
   /** It is the caller's turn and their role signs. They may still need a certificate. */
   canSign: z.boolean(),
   signedByMe: z.boolean(),
+  /** The caller is its sender, or an admin who stands in for a sender who can no longer send. */
+  canManage: z.boolean(),
   /** The timeline has the caller's view of it. */
   opened: z.boolean(),
   /** The first person with a problem: a signer by name, or a copy recipient by address. */
@@ -122,8 +124,6 @@ export const documentDetailSchema = documentSummarySchema.extend({
   rejectReason: z.string().nullable(),
   qr: spotSchema.nullable(),
   sentByMe: z.boolean(),
-  /** The caller is its sender, or an admin who stands in for a sender who can no longer send. */
-  canManage: z.boolean(),
   canCancel: z.boolean(),
   /** The automatic retries are spent, and the caller may POST /documents/:id/stamps/retry. */
   canRetryStamps: z.boolean(),

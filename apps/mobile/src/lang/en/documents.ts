@@ -1,13 +1,4 @@
 export const documents = {
-  statuses: {
-    draft: 'Draft',
-    sent: 'Sent',
-    in_progress: 'In progress',
-    completed: 'Completed',
-    expired: 'Expired',
-    cancelled: 'Cancelled',
-    rejected: 'Rejected'
-  },
   filters: { all: 'All', to_sign: 'To sign', waiting: 'Waiting on others' },
   filterLabel: 'Status',
   search: 'Search documents',
@@ -16,6 +7,7 @@ export const documents = {
   waitingForYou: (count: number) =>
     count === 1 ? '1 document is waiting for you' : `${count} documents are waiting for you`,
   drafts: 'Drafts',
+  draftsMatching: (count: number) => (count === 1 ? '1 draft matches' : `${count} drafts match`),
   draftsHere: (count: number) => (count === 1 ? '1 not sent yet' : `${count} not sent yet`),
 
   yourTurn: (sender: string) => `Your turn · from ${sender}`,
@@ -26,6 +18,23 @@ export const documents = {
   endedOn: (day: string) => `Was due ${day}`,
   completedOn: (day: string) => `Completed ${day}`,
   sentOn: (day: string) => `Sent ${day}`,
+  confidential: 'Confidential',
+  heldUp: {
+    left: (name: string) => `${name} has left the company.`,
+    role_cannot_sign: (name: string) => `${name} has a role that cannot sign.`,
+    identity_pending: (name: string) => `${name} is not verified yet.`,
+    identity_rejected: (name: string) => `The identity of ${name} was rejected.`,
+    mail_failed: (name: string) => `Mail to ${name} was not delivered.`,
+    copy_failed: (email: string) => `The copy for ${email} was not delivered.`
+  },
+  remedies: {
+    left: 'Replace them.',
+    role_cannot_sign: 'Have it changed, or replace them.',
+    identity_pending: 'Check their registration.',
+    identity_rejected: 'Have them try again, or replace them.',
+    mail_failed: 'Remind or replace them.',
+    copy_failed: 'Correct the address.'
+  },
 
   noneTitle: 'No documents yet',
   noneForSender: 'Pick a PDF, choose who signs it, and follow it here.',

@@ -1,15 +1,6 @@
 import type { documents as english } from '../en/documents';
 
 export const documents: typeof english = {
-  statuses: {
-    draft: 'Draf',
-    sent: 'Terkirim',
-    in_progress: 'Dalam proses',
-    completed: 'Selesai',
-    expired: 'Kedaluwarsa',
-    cancelled: 'Dibatalkan',
-    rejected: 'Ditolak'
-  },
   filters: { all: 'Semua', to_sign: 'Perlu ditandatangani', waiting: 'Menunggu pihak lain' },
   filterLabel: 'Status',
   search: 'Cari dokumen',
@@ -17,6 +8,7 @@ export const documents: typeof english = {
   bulkSign: 'Tanda tangan massal',
   waitingForYou: count => `${count} dokumen menunggu Anda`,
   drafts: 'Draf',
+  draftsMatching: count => `${count} draf cocok`,
   draftsHere: count => `${count} belum dikirim`,
 
   yourTurn: sender => `Giliran Anda · dari ${sender}`,
@@ -27,6 +19,23 @@ export const documents: typeof english = {
   endedOn: day => `Berakhir ${day}`,
   completedOn: day => `Selesai ${day}`,
   sentOn: day => `Dikirim ${day}`,
+  confidential: 'Rahasia',
+  heldUp: {
+    left: name => `${name} bukan lagi anggota perusahaan.`,
+    role_cannot_sign: name => `Peran ${name} tidak dapat menandatangani.`,
+    identity_pending: name => `${name} belum terverifikasi.`,
+    identity_rejected: name => `Identitas ${name} ditolak.`,
+    mail_failed: name => `Email untuk ${name} tidak terkirim.`,
+    copy_failed: email => `Salinan untuk ${email} tidak terkirim.`
+  },
+  remedies: {
+    left: 'Ganti penanda tangan.',
+    role_cannot_sign: 'Minta perannya diubah, atau ganti.',
+    identity_pending: 'Periksa pendaftarannya.',
+    identity_rejected: 'Minta daftar ulang, atau ganti.',
+    mail_failed: 'Ingatkan, atau ganti.',
+    copy_failed: 'Perbaiki alamatnya.'
+  },
 
   noneTitle: 'Belum ada dokumen',
   noneForSender: 'Pilih PDF, tentukan penanda tangannya, lalu pantau di sini.',

@@ -1,21 +1,36 @@
-import { isOpen, type DocumentDetail } from '@esign/domain';
-import { Card, Row } from '@/components';
+import { isOpen } from '@esign/domain';
+import { Card, Row, Text } from '@/components';
 import { useFormat, useStrings } from '@/lang';
+import type { MendableProps } from './mending/mend';
 
-export function CopiesCard({ document: { status, copyRecipients } }: { document: DocumentDetail }) {
+export function CopiesCard({
+  document: { status, copyRecipients, canManage },
+  onMend
+}: MendableProps) {
   const t = useStrings().detail;
   const format = useFormat();
   const notYet =
     status === 'completed' ? t.copySending : isOpen(status) ? t.copyLater : t.copyNever;
+  const canMend = canManage && (status === 'completed' || isOpen(status));
   return (
     <Card inset="icon" heading={t.copies}>
-      {copyRecipients.map(({ email, notifiedAt }) => (
+      {copyRecipients.map(({ email, notifiedAt, problem }) => (
         <Row
           key={email}
-          icon={notifiedAt ? 'mail-open-outline' : 'mail-outline'}
+          icon={problem ? 'warning-outline' : notifiedAt ? 'mail-open-outline' : 'mail-outline'}
           title={email}
-          subtitle={notifiedAt ? t.copySent(format.dateTime(notifiedAt)) : notYet}
-        />
+          onPress={canMend ? () => onMend({ kind: 'copy', email }) : undefined}
+        >
+          {problem ? (
+            <Text variant="caption" tone="caution">
+              {canMend ? `${t.copyFailed} ${t.copyRemedy}` : t.copyFailed}
+            </Text>
+          ) : (
+            <Text variant="caption" tone="muted">
+              {notifiedAt ? t.copySent(format.dateTime(notifiedAt)) : notYet}
+            </Text>
+          )}
+        </Row>
       ))}
     </Card>
   );

@@ -1,13 +1,28 @@
-import type { DocumentDetail } from '@esign/domain';
-import { useState } from 'react';
+import { isOpen } from '@esign/domain';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { isOffline } from '@/api';
-import { FailureNotice, Hero, PendingState, Screen, Segmented } from '@/components';
+import {
+  Button,
+  Card,
+  FailureNotice,
+  Hero,
+  Notice,
+  PendingState,
+  Screen,
+  Segmented,
+  Text
+} from '@/components';
+import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { DocumentStatusPill, STATUS_LOOKS } from '../documents/DocumentStatusPill';
-import { CancelDocument } from './CancelDocument';
+import { holdUpOf } from '../documents/hold-up';
 import { CopiesCard } from './CopiesCard';
 import { DownloadAction } from './DownloadAction';
 import { FactsCard } from './FactsCard';
+import { FollowUpCard } from './FollowUpCard';
+import type { Mend, MendableProps } from './mending/mend';
+import { MendDialog } from './mending/MendDialog';
 import { PreviewCard } from './PreviewCard';
 import { QrCard } from './QrCard';
 import { RejectDialog } from './RejectDialog';
@@ -18,12 +33,31 @@ import { standingOf } from './standing';
 import { Timeline } from './Timeline';
 import { useRoutedDocument } from './use-routed-document';
 
+const CONFIRMATION_MS = 8000;
+
 export function DocumentDetailScreen() {
   const t = useStrings();
   const query = useRoutedDocument();
   const [tab, setTab] = useState<'overview' | 'timeline'>('overview');
   const [rejecting, setRejecting] = useState(false);
+  const [mend, setMend] = useState<Mend>();
+  const [confirmation, setConfirmation] = useState<string>();
+  const scroll = useRef<ScrollView>(null);
   const document = query.data;
+
+  useEffect(() => {
+    if (!confirmation) return;
+    const timer = setTimeout(() => setConfirmation(undefined), CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [confirmation]);
+
+  function endMend(done?: string) {
+    setMend(undefined);
+    setConfirmation(done);
+    if (!done) return;
+    haptics.succeed();
+    if (mend?.kind === 'cancel') scroll.current?.scrollTo({ y: 0 });
+  }
 
   if (!document) {
     return (
@@ -42,8 +76,21 @@ export function DocumentDetailScreen() {
     ) : (
       canSign && <SignerActions documentId={id} onReject={() => setRejecting(true)} />
     );
+  const holdUp = holdUpOf(document, t);
   return (
-    <Screen title={t.detail.title} onRefresh={query.refetch} footer={mainAction}>
+    <Screen
+      title={t.detail.title}
+      scrollRef={scroll}
+      onRefresh={query.refetch}
+      footer={
+        (confirmation || mainAction) && (
+          <>
+            {confirmation && <Notice tone="good" message={confirmation} />}
+            {mainAction}
+          </>
+        )
+      }
+    >
       <FailureNotice error={isOffline(query.error) ? null : query.error} />
       <Hero
         icon="document-text"
@@ -53,6 +100,7 @@ export function DocumentDetailScreen() {
       >
         <DocumentStatusPill large status={status} />
       </Hero>
+      {holdUp && <Notice tone="caution" message={holdUp} />}
       <Segmented
         tabs
         label={t.detail.title}
@@ -63,22 +111,46 @@ export function DocumentDetailScreen() {
           { value: 'timeline', label: t.detail.timeline }
         ]}
       />
-      {tab === 'overview' ? <Overview document={document} /> : <Timeline document={document} />}
+      {tab === 'overview' ? (
+        <Overview document={document} onMend={setMend} />
+      ) : (
+        <Timeline document={document} />
+      )}
       <RejectDialog documentId={id} visible={rejecting} onClose={() => setRejecting(false)} />
+      {/* A dialog outlasts its button, to say why if the document has ended meanwhile. */}
+      {mend && <MendDialog mend={mend} document={document} onClose={endMend} />}
     </Screen>
   );
 }
 
-function Overview({ document }: { document: DocumentDetail }) {
+function Overview({ document, onMend }: MendableProps) {
+  const t = useStrings().detail;
   return (
     <>
+      {document.note ? (
+        <Card padded heading={t.noteFrom(document.senderName)}>
+          <Text selectable>{document.note}</Text>
+        </Card>
+      ) : null}
       <PreviewCard document={document} />
-      <SignersCard document={document} />
+      <SignersCard document={document} onMend={onMend} />
+      {document.canManage && isOpen(document.status) && (
+        <FollowUpCard document={document} onMend={onMend} />
+      )}
       {document.stamps.length > 0 && <StampsCard document={document} />}
-      {document.copyRecipients.length > 0 && <CopiesCard document={document} />}
+      {document.copyRecipients.length > 0 && <CopiesCard document={document} onMend={onMend} />}
       <FactsCard document={document} />
       <QrCard verifyUrl={document.verifyUrl} />
-      <CancelDocument document={document} />
+      {document.canCancel && (
+        <Button
+          variant="tinted"
+          destructive
+          icon="ban-outline"
+          label={t.cancel.action}
+          needsConnection
+          onPress={() => onMend({ kind: 'cancel' })}
+        />
+      )}
     </>
   );
 }

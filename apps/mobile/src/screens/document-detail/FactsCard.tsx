@@ -11,7 +11,15 @@ export function FactsCard({ document }: { document: DocumentDetail }) {
     <Card padded heading={t.facts}>
       <LabelledValue label={t.sender} value={document.senderName} />
       <LabelledValue label={t.sentAt} value={format.dateTime(document.createdAt)} />
-      <LabelledValue label={t.lastDay} value={day} />
+      {document.completedAt ? (
+        <LabelledValue label={t.completedAt} value={format.dateTime(document.completedAt)} />
+      ) : (
+        <LabelledValue label={t.lastDay} value={day} />
+      )}
+      <LabelledValue
+        label={t.seenBy}
+        value={document.confidential ? t.confidential : t.notConfidential}
+      />
     </Card>
   );
 }

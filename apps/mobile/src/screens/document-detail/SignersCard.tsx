@@ -1,10 +1,11 @@
-import { isOpen, type DocumentDetail } from '@esign/domain';
+import { FIELD_STATE_NAMES, isOpen, type DocumentDetail } from '@esign/domain';
 import { View } from 'react-native';
-import { Avatar, Card, Row, StatusPill, type StatusPillProps } from '@/components';
-import { useFormat, useStrings } from '@/lang';
+import { Avatar, Card, RoundButton, Row, StatusPill, type StatusPillProps } from '@/components';
+import { useFormat, useLanguage, useStrings } from '@/lang';
 import { gap } from '@/theme';
+import type { MendableProps, Signature } from './mending/mend';
+import { SignerRemedies } from './SignerRemedies';
 
-type Signature = DocumentDetail['signatures'][number];
 type Progress = 'signed' | 'rejected' | 'ready' | 'opened' | 'waiting' | 'unsigned';
 
 const LOOKS: Record<Progress, Omit<StatusPillProps, 'label'>> = {
@@ -28,7 +29,7 @@ function progressOf(
 }
 
 /** Who has signed and who is next, hidden signatures and external signers included. */
-export function SignersCard({ document }: { document: DocumentDetail }) {
+export function SignersCard({ document, onMend }: MendableProps) {
   const t = useStrings().detail;
   const { signatures, order } = document;
   const signed = signatures.filter(({ state }) => state === 'signed').length;
@@ -42,17 +43,26 @@ export function SignersCard({ document }: { document: DocumentDetail }) {
         <SignerRow
           key={signature.signerId}
           signature={signature}
-          progress={progressOf(signature, document)}
+          document={document}
+          onMend={onMend}
         />
       ))}
     </Card>
   );
 }
 
-function SignerRow({ signature, progress }: { signature: Signature; progress: Progress }) {
+function SignerRow({ signature, document, onMend }: MendableProps & { signature: Signature }) {
   const t = useStrings().detail;
   const format = useFormat();
-  const { fullName, isMine, isExternal, hidden, signedAt } = signature;
+  const { fullName, isMine, isExternal, hidden, signedAt, problem } = signature;
+  const progress = progressOf(signature, document);
+  const labels = {
+    ...FIELD_STATE_NAMES[useLanguage()],
+    ...t.progress,
+    ...(isMine && { ready: t.yourTurn })
+  };
+  const canReplace = document.canManage && isOpen(document.status) && progress !== 'signed';
+  const replace = () => onMend({ kind: 'replace', signature });
   const notes = [
     signedAt && format.dateTime(signedAt),
     isExternal && t.external,
@@ -64,13 +74,27 @@ function SignerRow({ signature, progress }: { signature: Signature; progress: Pr
       leading={<Avatar name={fullName} tone={LOOKS[progress].tone} />}
       title={isMine ? t.you(fullName) : fullName}
       subtitle={notes.filter(Boolean).join(' · ')}
+      trailing={
+        canReplace &&
+        !problem && (
+          <RoundButton
+            variant="bare"
+            tone="accent"
+            icon="swap-horizontal"
+            label={t.replace.title(fullName)}
+            onPress={replace}
+          />
+        )
+      }
     >
       <View style={{ paddingTop: gap.xs }}>
-        <StatusPill
-          label={progress === 'ready' && isMine ? t.yourTurn : t.progress[progress]}
-          {...LOOKS[progress]}
-        />
+        {problem ? (
+          <StatusPill tone="caution" icon="warning" label={t.problems[problem]} />
+        ) : (
+          <StatusPill label={labels[progress]} {...LOOKS[progress]} />
+        )}
       </View>
+      {canReplace && <SignerRemedies signature={signature} onReplace={replace} />}
     </Row>
   );
 }

@@ -6,7 +6,10 @@ import type { Strings } from '@/lang';
 export function standingOf(document: DocumentDetail, { detail: { standing } }: Strings): string {
   const { status, signatures, canSign, rejectReason, senderName } = document;
   if (status === 'completed' || status === 'expired') return standing[status];
-  if (status === 'cancelled') return standing.cancelled(senderName);
+  if (status === 'cancelled') {
+    const event = document.events.find(({ type }) => type === 'cancelled');
+    return standing.cancelled(event?.actorName ?? senderName);
+  }
 
   const rejecter = signatures.find(({ state }) => state === 'rejected');
   if (rejecter) return standing.rejected(rejecter.fullName, rejectReason ?? '');
@@ -20,8 +23,9 @@ export function standingOf(document: DocumentDetail, { detail: { standing } }: S
   const [next, ...others] = signatures.filter(({ state }) => state === 'ready');
   // The deadline has passed, and the server has yet to mark the document.
   if (!next) return standing.expired;
-  const isMineLater = signatures.some(({ isMine, state }) => isMine && state === 'waiting');
-  return isMineLater
+  const mine = signatures.find(({ isMine }) => isMine);
+  if (mine?.problem === 'role_cannot_sign') return standing.yourRole;
+  return mine?.state === 'waiting'
     ? standing.yourTurnLater(next.fullName)
     : standing.waitingFor(next.fullName, others.length);
 }

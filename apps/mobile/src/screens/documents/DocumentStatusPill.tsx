@@ -1,6 +1,6 @@
-import type { DocumentStatus } from '@esign/domain';
+import { STATUS_NAMES, type DocumentStatus } from '@esign/domain';
 import { StatusPill, type StatusPillProps } from '@/components';
-import { useStrings } from '@/lang';
+import { useLanguage } from '@/lang';
 
 export const STATUS_LOOKS: Record<DocumentStatus, Omit<StatusPillProps, 'label'>> = {
   draft: { tone: 'neutral', icon: 'pencil' },
@@ -13,6 +13,6 @@ export const STATUS_LOOKS: Record<DocumentStatus, Omit<StatusPillProps, 'label'>
 };
 
 export function DocumentStatusPill({ status, large }: { status: DocumentStatus; large?: boolean }) {
-  const label = useStrings().documents.statuses[status];
+  const label = STATUS_NAMES[useLanguage()][status];
   return <StatusPill label={label} large={large} {...STATUS_LOOKS[status]} />;
 }

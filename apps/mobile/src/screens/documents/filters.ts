@@ -1,6 +1,6 @@
-import { can, type DocumentFilter } from '@esign/domain';
+import { can, STATUS_NAMES, type DocumentFilter } from '@esign/domain';
 import { useCompany } from '@/contexts/CompanyContext';
-import { useStrings } from '@/lang';
+import { useLanguage, useStrings } from '@/lang';
 
 export type Filter = DocumentFilter | 'all';
 
@@ -24,9 +24,9 @@ const ORDER: DocumentFilter[] = [
 
 /** The filters for the user's role, starting with All. */
 export function useFilterTabs(): [FilterTab, ...FilterTab[]] {
-  const { statuses, filters } = useStrings().documents;
+  const { filters } = useStrings().documents;
   const { role } = useCompany();
-  const labels = { ...statuses, ...filters };
+  const labels = { ...STATUS_NAMES[useLanguage()], ...filters };
   const offered = ORDER.filter(filter => filter !== 'draft' || can(role, 'sendDocuments'));
   return [
     { value: 'all', label: labels.all },

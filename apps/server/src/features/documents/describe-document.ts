@@ -18,6 +18,7 @@ import { verifyUrl } from './links';
 import { latestMails } from './notices/latest-mails';
 import { hasLeft, partiesTo, type Party } from './people';
 import { findHoldUps, type HoldUp } from './problems';
+import { qrBoxOf } from './sending/qr-box';
 
 function summarize(
   document: Document,
@@ -34,6 +35,7 @@ function summarize(
     ...{ createdAt, expiresAt, completedAt, opened },
     nextSigner: fields.find(field => field.state === 'ready')?.fullName ?? null,
     canSign: can(member.role, 'sign') && ownState === 'ready',
+    canManage: mayManage(document, member),
     signedByMe: ownState === 'signed',
     heldUp: holdUp ? { name: holdUp.name, problem: holdUp.problem } : null
   };
@@ -50,8 +52,6 @@ export async function summarizeAll(services: Services, member: Member, documents
   return documents.map(document => summarize(document, member, viewed.has(document.id), holdUps));
 }
 
-export const isSender = mayManage;
-
 export async function describeDocument(
   services: Services,
   member: Member,
@@ -65,8 +65,8 @@ export async function describeDocument(
   const canManage = mayManage(document, member);
   return {
     ...summarize(document, member, opened, holdUps),
-    ...{ order, revision, rejectReason, canManage, events },
-    qr: null,
+    ...{ order, revision, rejectReason, events },
+    qr: await qrBoxOf(services, document),
     verifyUrl: verifyUrl(services, document.qrToken),
     sentByMe: document.senderId === member.userId,
     canCancel: canManage && isOpen(document.status),
@@ -95,7 +95,7 @@ function isExternal(party: Party, events: DocumentEvent[]) {
     : party.person.role === null && !hasLeft(party);
 }
 
-async function pageSizes({ db }: Services, id: string) {
+export async function pageSizes({ db }: Services, id: string) {
   const { pages } = await db
     .selectFrom('documentFiles')
     .select('pages')

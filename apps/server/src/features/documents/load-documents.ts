@@ -107,5 +107,3 @@ export async function lockDocument(tx: Tx, id: string): Promise<Document> {
   if (!document) throw new ApiError('not_found');
   return document;
 }
-
-export { visibleTo } from './access';

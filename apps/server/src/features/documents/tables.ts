@@ -21,7 +21,6 @@ export interface DocumentTables {
     companyId: string;
     senderId: string;
     title: string;
-    searchTitle: string | null;
     note: string | null;
     confidential: Generated<0 | 1>;
     order: SigningOrder;

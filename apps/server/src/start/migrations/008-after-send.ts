@@ -98,7 +98,6 @@ async function shelveByPerson(db: Database) {
 async function replaceSearchIndex(db: Database, dialect: Dialect) {
   await db.schema.dropTable('titleFragments').execute();
   await db.schema.alterTable('documents').dropColumn('searchTitle').execute();
-  await db.schema.alterTable('documents').addColumn('searchTitle', 'text').execute();
   await db.schema
     .createTable('searchTexts')
     .addColumn('companyId', 'text', required)

@@ -1,1 +1,0 @@
-export { announceEndingsJob as mailNoticesJob } from './announce';
