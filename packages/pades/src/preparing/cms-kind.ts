@@ -1,5 +1,6 @@
-import { Constructed, fromBER, ObjectIdentifier } from 'asn1js';
+import { Constructed, ObjectIdentifier } from 'asn1js';
 import type { BaseBlock } from 'asn1js';
+import { readBer } from '../signing/der';
 
 const SIGNED_DATA = '1.2.840.113549.1.7.2';
 /** By their identifiers, the most used first. */
@@ -37,15 +38,6 @@ export function cmsKind(cms: Uint8Array): 'with digest' | 'other' | 'unreadable'
   const contentType = oidOf(membersOf(signedData[2], IDENTIFIED)[0]);
   if (oidOf(type) !== SIGNED_DATA || !contentType || !digest) return 'unreadable';
   return digest in DIGESTS && attributes?.idBlock.tagNumber === 0 ? 'with digest' : 'other';
-}
-
-/** asn1js reports most faults, but throws at some, such as a time that is no time. */
-function readBer(cms: Uint8Array) {
-  try {
-    return fromBER(cms).result;
-  } catch {
-    return undefined;
-  }
 }
 
 /** None unless the block has that shape. */

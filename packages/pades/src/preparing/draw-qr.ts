@@ -1,5 +1,5 @@
 import type { Box } from '@esign/domain';
-import { annotationFace, PRINTED_AND_LOCKED } from '../appearance/annotation';
+import { annotationFace, formOf, PRINTED_AND_LOCKED } from '../appearance/annotation';
 import { qrDrawing } from '../appearance/qr';
 import { intersection, place } from '../geometry';
 import type { Rect } from '../geometry';
@@ -8,8 +8,8 @@ import { readRect } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { QR_RECTS_KEY } from '../reading/signatures';
-import { dictOf, PdfStream } from '../syntax/objects';
-import type { PdfDict, PdfValue } from '../syntax/objects';
+import { dictOf } from '../syntax/objects';
+import type { PdfDict, PdfStream, PdfValue } from '../syntax/objects';
 import { decimals } from '../syntax/serialize';
 import { drawOnPage, eraseLastArtifact } from './page-content';
 
@@ -21,16 +21,7 @@ export function drawQr(file: PdfFile, page: Page, box: Box, url: string): void {
   const placement = place(page.frame, box);
   const drawing = qrDrawing(url, placement);
   const addStream = (stream: PdfStream) => file.add(stream);
-  const ref = addStream(
-    new PdfStream(
-      dictOf({
-        Subtype: 'Form',
-        BBox: [0, 0, drawing.width, drawing.height],
-        Resources: drawing.resources(addStream)
-      }),
-      Buffer.from(drawing.content, 'latin1')
-    )
-  );
+  const ref = formOf(drawing, addStream);
   const isDrawn = drawOnPage(file, page.dict, [
     { ref, matrix: placement.matrix, isArtifact: true }
   ]);

@@ -27,49 +27,48 @@ export interface AcceptedPdf extends PdfInspection {
   emptyFields: Box[];
   /** Writes out the file as signers will see it, but for the QR. */
   shownBytes(): Uint8Array;
+  /**
+   * Makes the file that every signature is appended to, once. The plan of an unsigned upload may use
+   * the page after the last, which is then added. `store` is given the file before it is hashed, so
+   * that the two can overlap.
+   */
+  prepare(plan: PdfPlan, store?: (prepared: Uint8Array) => Promise<void>): Promise<PreparedPdf>;
 }
 
-/** Gives the verdict that `preparePdf` will give. */
-export function acceptPdf(bytes: Uint8Array): Promise<({ ok: true } & AcceptedPdf) | PdfRefusal> {
-  return accept(bytes).then(({ accepted }) => ({ ok: true, ...accepted }), refusalFrom);
-}
-
-/**
- * Checks an upload and makes the file that every signature is appended to. `plan` is asked once
- * the pages are known. For an unsigned upload it may use the page after the last, which is then
- * added. `store` is given the file before it is hashed, so that the two can overlap. Whatever either
- * throws passes through.
- */
-export async function preparePdf(
+/** Accepts and prepares in one step. `plan` is asked once the pages are known. */
+export function preparePdf(
   bytes: Uint8Array,
-  plan: (accepted: AcceptedPdf) => PdfPlan | Promise<PdfPlan>,
-  store?: (prepared: Uint8Array) => Promise<void>
+  plan: (inspection: PdfInspection) => PdfPlan
 ): Promise<PreparedPdf | PdfRefusal> {
-  try {
-    const { upload, accepted } = await accept(bytes);
-    const { inspection } = upload;
-    const signable = (inspection.signed ? keep : writeAnew)(upload, await plan(accepted));
-    const [, revision] = await Promise.all([store?.(signable.file.bytes), readState(signable)]);
-    return { ok: true, inspection, needsQrSeal: inspection.signed, ...revision };
-  } catch (error) {
-    return refusalFrom(error);
-  }
+  return acceptPdf(bytes)
+    .then(accepted => accepted.prepare(plan(accepted)))
+    .catch(refusalFrom);
 }
 
-async function accept(bytes: Uint8Array): Promise<{ upload: Upload; accepted: AcceptedPdf }> {
+/** It and its methods throw what is wrong with a file, for `refusalFrom` to read. */
+export async function acceptPdf(bytes: Uint8Array): Promise<AcceptedPdf> {
   const upload = readUpload(bytes);
   const { file, inspection } = upload;
+  const { signed } = inspection;
   checkSignatures(file.bytes, upload.signatures);
   const emptyFields = findEmptyFields(upload);
-  if (!inspection.signed) {
+  if (!signed) {
     upload.pages = tidyPages(file, upload.pages);
     await flattenForm(file, upload.pages);
     tidyMetadata(file);
     // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
     file.catalog.delete('Perms');
   }
-  const shownBytes = () => (inspection.signed ? file.bytes : rewrite(file));
-  return { upload, accepted: { ...inspection, emptyFields, shownBytes } };
+  return {
+    ...inspection,
+    emptyFields,
+    shownBytes: () => (signed ? file.bytes : rewrite(file)),
+    async prepare(plan, store) {
+      const signable = (signed ? keep : writeAnew)(upload, plan);
+      const [, revision] = await Promise.all([store?.(signable.file.bytes), readState(signable)]);
+      return { ok: true, inspection, needsQrSeal: signed, ...revision };
+    }
+  };
 }
 
 /** In an unsigned file, a signature field's value is only a blank that was set aside. */

@@ -1,4 +1,4 @@
-import { isDigit, isWhiteSpace, lastIndexOfWord } from '../syntax/bytes';
+import { isDigit, isWhiteSpace, lastIndexOfWord, latin1 } from '../syntax/bytes';
 import { decodeStream } from '../syntax/filters';
 import { Byte } from '../syntax/lexer';
 import { Malformed } from '../syntax/malformed';
@@ -12,6 +12,8 @@ import { Refused } from './refusal';
 const MAX_OBJECTS = 1_000_000;
 /** For any one stream, and for all object streams together. */
 export const MAX_UNPACKED_BYTES = 96 * 1024 * 1024;
+/** A trailer starts within this many bytes of the file's end, or of a section in stream form. */
+const GLANCE = 2048;
 
 /** Where an object is: at a position in the bytes, inside an object stream, or deleted. */
 export type Location = { position: number; generation: number } | { containerId: number } | null;
@@ -34,11 +36,24 @@ export interface LastSection {
 /** Tables are read before any reference can be followed. */
 export const directOnly: Resolve = value => (value instanceof PdfRef ? null : (value ?? null));
 
+function newestSection(bytes: Uint8Array): number | undefined {
+  const keyword = lastIndexOfWord(bytes, 'startxref');
+  return keyword < 0 ? undefined : new Parser(bytes, keyword + 'startxref'.length).unsigned();
+}
+
+/** How many objects the file says that it has, found at a glance and without reading its tables. */
+export function declaredObjects(bytes: Uint8Array): number {
+  const sizes = [newestSection(bytes) ?? 0, -GLANCE].map(start => {
+    const text = latin1(bytes.subarray(start).subarray(0, GLANCE));
+    return Number(/\/Size\s+(\d+)/.exec(text)?.[1] ?? 0);
+  });
+  return Math.max(...sizes);
+}
+
 /** Follows the file's own cross-reference sections, newest first. */
 export function readCrossReference(bytes: Uint8Array, origin: number) {
-  const keyword = lastIndexOfWord(bytes, 'startxref');
-  const newest = new Parser(bytes, keyword + 'startxref'.length).unsigned();
-  if (keyword < 0 || newest === undefined) throw new Malformed('There is no startxref');
+  const newest = newestSection(bytes);
+  if (newest === undefined) throw new Malformed('There is no startxref');
 
   const flaws = new Map<number, Flaw>();
   const index: ObjectIndex = { locations: new Map(), trailer: new Map(), flaws };

@@ -1,8 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const corpusFolder = fileURLToPath(new URL('../../../../../shared/pdf-corpus', import.meta.url));
+const sharedFolder = fileURLToPath(new URL('../../../../../shared', import.meta.url));
+const corpusFolder = join(sharedFolder, 'pdf-corpus');
 
 const EXPECTATIONS = ['accept', 'either', 'refuse-encrypted', 'refuse-certified'] as const;
 
@@ -36,4 +37,11 @@ export function readCorpus(): CorpusFile[] {
       existingSignatures: Number(signatures)
     };
   });
+}
+
+/** One folder of sample documents, likewise kept beside the checkout. */
+export function readSamples(kind: 'alike' | 'pdfa' | 'placing') {
+  const folder = join(sharedFolder, 'samples', kind);
+  const names = existsSync(folder) ? readdirSync(folder).filter(name => name.endsWith('.pdf')) : [];
+  return names.map(name => ({ name, bytes: readFileSync(join(folder, name)) }));
 }

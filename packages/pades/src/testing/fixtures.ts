@@ -75,6 +75,48 @@ export async function formPdf() {
   return save(pdf);
 }
 
+/** Pages of text from edge to edge, but for those that are named, which are blank. */
+export async function crowdedPdf(pages = 1, blankPages: number[] = []) {
+  const pdf = await PDFDocument.create();
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  const text = `${CLAUSES.join(' ')}\n`.repeat(70);
+  for (let number = 1; number <= pages; number++) {
+    const page = pdf.addPage(A4);
+    if (!blankPages.includes(number))
+      page.drawText(text, { font, x: 4, y: 830, size: 10, lineHeight: 12 });
+  }
+  return save(pdf);
+}
+
+/** A page that ends in a signature block, with the names side by side at 70% of its height. */
+export async function contractPdf(...names: string[]) {
+  const pdf = await documentOf([{}]);
+  const page = pdf.getPage(0);
+  names.forEach((name, index) => {
+    const style = { x: 70 + 280 * index, size: 11 };
+    page.drawText(index === 0 ? 'Pihak Pertama,' : 'Pihak Kedua,', {
+      ...style,
+      y: 0.3 * A4[1] + 80
+    });
+    page.drawText(name, { ...style, y: 0.3 * A4[1] - 11 });
+  });
+  return save(pdf);
+}
+
+/** One page and that many small objects, as a long tagged document has. */
+export async function manyObjectsPdf(count: number) {
+  const pdf = await documentOf([{}]);
+  const { context, catalog } = pdf;
+  const root = context.nextRef();
+  const page = pdf.getPage(0).ref;
+  const elements = Array.from({ length: count }, (_, index) =>
+    context.register(context.obj({ Type: 'StructElem', S: 'P', P: root, Pg: page, K: index }))
+  );
+  context.assign(root, context.obj({ Type: 'StructTreeRoot', K: elements }));
+  catalog.set(PDFName.of('StructTreeRoot'), root);
+  return save(pdf);
+}
+
 /** A scan of about that many bytes, a megabyte of grey noise to a page at most. */
 export async function sizedPdf(bytes: number) {
   const count = Math.ceil(bytes / MEGABYTE);

@@ -18,12 +18,22 @@ export function renderPage(bytes: Uint8Array, page: number, dpi = 72): Promise<R
 }
 
 async function render(bytes: Uint8Array, page: number, scale: string[]): Promise<Rendering> {
-  const options = ['-gray', '-cropbox', ...scale, ...onePage(page), '-'];
-  const image = await outputOf('pdftoppm', options, bytes);
-  const [header, width, height] =
-    /^P5\s(\d+)\s(\d+)\s255\s/.exec(image.toString('latin1', 0, 40)) ?? [];
-  if (!header) throw new Error(`pdftoppm drew nothing for page ${page}`);
-  return { width: Number(width), height: Number(height), pixels: image.subarray(header.length) };
+  const [rendering] = await renderPages(bytes, [...scale, ...onePage(page)]);
+  if (!rendering) throw new Error(`pdftoppm drew nothing for page ${page}`);
+  return rendering;
+}
+
+/** Every page, unless the options say otherwise. `program` picks one of several Popplers. */
+export async function renderPages(bytes: Uint8Array, options: string[], program = 'pdftoppm') {
+  const images = await outputOf(program, ['-gray', '-cropbox', ...options, '-'], bytes);
+  const pages: Rendering[] = [];
+  for (let at = 0; ;) {
+    const header = /^P5\s(\d+)\s(\d+)\s255\s/.exec(images.toString('latin1', at, at + 40));
+    if (!header) return pages;
+    const [width, height, start] = [Number(header[1]), Number(header[2]), at + header[0].length];
+    at = start + width * height;
+    pages.push({ width, height, pixels: images.subarray(start, at) });
+  }
 }
 
 /** The smallest rectangle around all that differs, in fractions of the page. */

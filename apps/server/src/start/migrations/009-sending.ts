@@ -9,6 +9,7 @@ export async function addSending(db: Database): Promise<void> {
       .execute();
   }
   await db.schema.alterTable('documentFiles').addColumn('qr', 'text').execute();
+  await db.schema.alterTable('documentFiles').addColumn('addedPage', 'integer').execute();
 
   await db.schema
     .createTable('heldUploads')

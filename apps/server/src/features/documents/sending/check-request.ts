@@ -6,29 +6,30 @@ import {
   LIMITS,
   newDocumentRequest,
   spotSchema,
-  type Layout,
   type NewDocument
 } from '@esign/domain';
 import { z } from 'zod';
 import { problemsOf } from '../../../platform/http/api-error';
 import type { Services } from '../../../platform/services';
+import type { NamedLayout } from './tasks/place';
 import { addressedSigners, whyUnfit } from './unfit-signers';
 
 const ifValid = <Schema extends z.ZodType>(schema: Schema) => schema.nullish().catch(null);
+
+const readableSigner = z.object({
+  signerId: ifValid(idInput),
+  hidden: ifValid(z.boolean()),
+  box: ifValid(boxSchema),
+  moreBoxes: ifValid(z.array(boxSchema).max(LIMITS.moreBoxes)),
+  initials: ifValid(z.boolean())
+});
 
 /** What can still be read of a request that has faults, so that all of them are named at once. */
 const readableParts = z
   .object({
     expiresAt: ifValid(instant),
-    signers: z
-      .array(ifValid(z.object({ signerId: ifValid(idInput), box: ifValid(boxSchema) })))
-      .max(LIMITS.signers)
-      .catch([]),
-    // A stamp that cannot be read keeps its place in the list, on no page.
-    stamps: z
-      .array(spotSchema.catch({ page: 0, x: 0, y: 0 }))
-      .max(LIMITS.stamps)
-      .catch([]),
+    signers: z.array(ifValid(readableSigner)).max(LIMITS.signers).catch([]),
+    stamps: z.array(spotSchema.partial().catch({})).max(LIMITS.stamps).catch([]),
     qr: ifValid(spotSchema)
   })
   .catch({ signers: [], stamps: [] });
@@ -36,7 +37,7 @@ const readableParts = z
 export interface CheckedRequest {
   /** Present if its form is right, even when there are other problems. */
   request: NewDocument | undefined;
-  layout: Layout;
+  layout: NamedLayout;
   problems: Record<string, string>;
 }
 
@@ -56,11 +57,11 @@ export async function checkRequest(
 
   const ids = signers.map(signer => signer?.signerId ?? '');
   const known = await addressedSigners(services, companyId, ids);
-  ids.forEach((id, index) => {
-    const problem = whyUnfit(known.find(signer => signer.id === id));
+  const named = signers.map((signer, index) => {
+    const record = known.get(signer?.signerId ?? '');
+    const problem = whyUnfit(record);
     if (problem) problems[`signers.${index}.signerId`] ??= problem;
+    return { ...signer, name: record?.fullName ?? '' };
   });
-
-  const layout = { signers: signers.map(signer => ({ box: signer?.box })), stamps, qr };
-  return { request: parsed.data, layout, problems };
+  return { request: parsed.data, layout: { signers: named, stamps, qr }, problems };
 }

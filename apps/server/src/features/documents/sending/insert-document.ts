@@ -1,4 +1,4 @@
-import { fieldsInTurn, isSpot, squareBox, type NewDocument } from '@esign/domain';
+import { fieldsInTurn, type NewDocument } from '@esign/domain';
 import type { Revision } from '@esign/pades';
 import type { Member } from '../../../platform/http/caller';
 import { instant } from '../../../platform/clock';
@@ -8,7 +8,7 @@ import { actorOf } from '../audit';
 import type { Document } from '../document';
 import { loadDocument } from '../load-documents';
 import { saveChanges } from '../save-changes';
-import type { PreparedUpload } from './prepare-upload';
+import type { PreparedUpload } from './tasks/prepare-upload';
 import type { SendKey } from './send-keys';
 
 interface Sending {
@@ -48,7 +48,13 @@ export async function insertDocument(tx: Tx, sender: Member, sending: Sending): 
     .execute();
   await db
     .insertInto('documentFiles')
-    .values({ documentId, fileKey, pages: JSON.stringify(prepared.pages) })
+    .values({
+      documentId,
+      fileKey,
+      pages: JSON.stringify(prepared.pages),
+      qr: JSON.stringify(prepared.layout.qr),
+      addedPage: prepared.hasAddedPage ? prepared.pages.length : null
+    })
     .execute();
   if (sendKey)
     await db
@@ -74,12 +80,17 @@ export async function insertDocument(tx: Tx, sender: Member, sending: Sending): 
 }
 
 async function insertParties({ db }: Tx, { id: documentId, request, prepared }: Sending) {
-  const fields = request.signers.map(({ signerId, box }, index) => ({
-    signerId,
-    sequence: index + 1,
-    box: box ? JSON.stringify(box) : null,
-    state: 'waiting' as const
-  }));
+  const fields = request.signers.map(({ signerId }, index) => {
+    const { box, moreBoxes = [], initials = [] } = prepared.layout.signers[index] ?? {};
+    return {
+      signerId,
+      sequence: index + 1,
+      box: box ? JSON.stringify(box) : null,
+      moreBoxes: JSON.stringify(moreBoxes),
+      initials: JSON.stringify(initials),
+      state: 'waiting' as const
+    };
+  });
   const inTurn = fieldsInTurn(request.order, fields);
   await db
     .insertInto('signatureFields')
@@ -92,13 +103,14 @@ async function insertParties({ db }: Tx, { id: documentId, request, prepared }: 
     )
     .execute();
 
-  const stamps = request.stamps.filter(isSpot).flatMap((spot, position) => {
-    const page = prepared.pages[spot.page - 1];
-    const box = page && JSON.stringify(squareBox('stamp', spot, page));
-    return box
-      ? { id: newId(), documentId, position, box, state: 'pending' as const, failures: 0 }
-      : [];
-  });
+  const stamps = prepared.layout.stamps.map((box, position) => ({
+    id: newId(),
+    documentId,
+    position,
+    box: JSON.stringify(box),
+    state: 'pending' as const,
+    failures: 0
+  }));
   if (stamps.length > 0) await db.insertInto('stampFields').values(stamps).execute();
 
   const copies = request.copyRecipients.map((email, position) => ({ documentId, position, email }));

@@ -1,60 +1,65 @@
-import { fileURLToPath } from 'node:url';
-import type { Pool } from 'workerpool';
 import { SECOND } from '../../../platform/clock';
 import { ApiError } from '../../../platform/http/api-error';
-import { systemErrorCode } from '../../../platform/storage/error-code';
-import type { UploadResult, UploadTask } from './prepare-upload';
+import { createWorkerPool, type WorkerLimits } from '../../../platform/workers/worker-pool';
+import { RefusedFile } from './refused-file';
+import type { PdfSource } from './tasks/pdf-source';
+import type { PdfTasks, runPdfTask } from './tasks/pdf-tasks';
+
+type OffThread<Task> = Task extends (bytes: Uint8Array, ...rest: infer Rest) => infer Result
+  ? (source: PdfSource, ...rest: Rest) => Promise<Awaited<Result>>
+  : never;
 
 /** The work that parses a whole PDF, and so must stay off the request thread. */
-export interface PdfWorkers {
-  prepareUpload(task: UploadTask): Promise<UploadResult>;
-  rebuildState(wholeFile: Uint8Array, pages: number[]): Promise<string>;
+export type PdfWorkers = { [Name in keyof PdfTasks]: OffThread<PdfTasks[Name]> } & {
   close(): Promise<void>;
+};
+
+const SHARED = { waiting: 100, overLimit: 'pdf_too_complex' } as const;
+/** A file can take both times in turn, and together they are less than the 20 s that the app waits. */
+const LANES: Record<'light' | 'heavy', WorkerLimits> = {
+  light: { ...SHARED, threads: 2, time: 3 * SECOND, heapMegabytes: 64 },
+  heavy: { ...SHARED, threads: 1, time: 15 * SECOND, heapMegabytes: 256, waiting: 20 }
+};
+
+/**
+ * Heavy files take turns on one thread, which bounds their memory and keeps them out of the way of
+ * the others. A file is heavy if it says so, or once it passes the light threads' limits.
+ */
+export function createPdfWorkers(script: URL, lanes = LANES): PdfWorkers {
+  const light = createWorkerPool(script, lanes.light);
+  const heavy = createWorkerPool(script, lanes.heavy);
+
+  const run: typeof runPdfTask = async (...task) => {
+    const done = await light
+      .run<{ result: unknown } | undefined>('runIfLight', task)
+      .catch(unlessOverLimit);
+    return done ? done.result : heavy.run('run', task);
+  };
+  return pdfWorkersOn(
+    (...task) => run(...task).catch(reviveRefusal),
+    async () => void (await Promise.all([light.close(), heavy.close()]))
+  );
 }
 
-/** Two threads bound the memory that uploads take, and one hard file does not hold up the rest. */
-const THREADS = 2;
-const IDLE_TIME = 60 * SECOND;
-/** The time is counted from a task's start, and is less than the 20 s that the app waits. */
-const LIMITS = { time: 15 * SECOND, heapMegabytes: 512 };
+function unlessOverLimit(error: unknown): undefined {
+  if (!(error instanceof ApiError && error.code === SHARED.overLimit)) throw error;
+}
 
-/** Threads start on first use and end when idle, so a resting server does not carry them. */
-export function createPdfWorkers(script: URL, limits = LIMITS): PdfWorkers {
-  let pool: Pool | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
-  let running = 0;
+/** An error leaves its thread with its properties, but not its class. */
+function reviveRefusal(error: Partial<RefusedFile>): never {
+  throw error.code && error.flaw ? new RefusedFile(error.code, error.flaw) : error;
+}
 
-  async function close() {
-    clearTimeout(idleTimer);
-    const ending = pool;
-    pool = undefined;
-    await ending?.terminate();
-  }
-
-  async function run<Result>(method: string, parameters: unknown[]): Promise<Result> {
-    const { default: workerpool } = await import('workerpool');
-    pool ??= workerpool.pool(fileURLToPath(script), {
-      maxWorkers: THREADS,
-      workerType: 'thread',
-      workerThreadOpts: { resourceLimits: { maxOldGenerationSizeMb: limits.heapMegabytes } }
-    });
-    clearTimeout(idleTimer);
-    running++;
-    try {
-      return (await pool.exec(method, parameters).timeout(limits.time)) as Result;
-    } catch (error) {
-      const isOverLimit =
-        error instanceof workerpool.Promise.TimeoutError ||
-        (error instanceof Error && systemErrorCode(error.cause) === 'ERR_WORKER_OUT_OF_MEMORY');
-      throw isOverLimit ? new ApiError('pdf_too_complex') : error;
-    } finally {
-      if (--running === 0) idleTimer = setTimeout(() => void close(), IDLE_TIME).unref();
-    }
-  }
-
+export function pdfWorkersOn(run: typeof runPdfTask, close = async () => {}): PdfWorkers {
+  const task = <Name extends keyof PdfTasks>(name: Name) =>
+    ((source: PdfSource, ...rest: unknown[]) => run(name, source, rest)) as PdfWorkers[Name];
   return {
-    prepareUpload: task => run('prepareUpload', [task]),
-    rebuildState: (wholeFile, pages) => run('rebuildState', [wholeFile, pages]),
+    readUpload: task('readUpload'),
+    proposePlaces: task('proposePlaces'),
+    prepareUpload: task('prepareUpload'),
+    rebuildState: task('rebuildState'),
+    findQr: task('findQr'),
+    withoutQr: task('withoutQr'),
     close
   };
 }

@@ -16,7 +16,3 @@ export interface SendingTables {
   /** Idempotency-Keys that can no longer make a document. */
   withdrawnKeys: { key: string; withdrawnAt: string };
 }
-
-declare module '../../../platform/storage/tables' {
-  interface Tables extends SendingTables {}
-}

@@ -1,9 +1,9 @@
-import { can, type FieldProblem } from '@esign/domain';
+import { can, type FieldProblem, type Role, type Signer } from '@esign/domain';
 import type { Services } from '../../../platform/services';
 
 /** Those of the ids that are this company's signers, each with their role if they are a member. */
-export function addressedSigners({ db }: Services, companyId: string, ids: string[]) {
-  return db
+export async function addressedSigners({ db }: Services, companyId: string, ids: string[]) {
+  const rows = await db
     .selectFrom('signers')
     .leftJoin('memberships', join =>
       join
@@ -15,11 +15,12 @@ export function addressedSigners({ db }: Services, companyId: string, ids: strin
     .where('signers.companyId', '=', companyId)
     .where('signers.id', 'in', ['', ...ids])
     .execute();
+  return new Map(rows.map(row => [row.id, row]));
 }
 
-type AddressedSigner = Awaited<ReturnType<typeof addressedSigners>>[number];
-
-export function whyUnfit(signer: AddressedSigner | undefined): FieldProblem | undefined {
+export function whyUnfit(
+  signer: { verification: Signer['verification']; role: Role | null } | undefined
+): FieldProblem | undefined {
   if (!signer) return 'signer_unknown';
   if (signer.verification === 'rejected') return 'signer_rejected';
   return signer.role && !can(signer.role, 'sign') ? 'signer_cannot_sign' : undefined;
@@ -30,7 +31,7 @@ export async function unfitSigners(services: Services, companyId: string, ids: s
   const known = await addressedSigners(services, companyId, ids);
   const problems = new Map<string, FieldProblem>();
   for (const id of ids) {
-    const problem = whyUnfit(known.find(signer => signer.id === id));
+    const problem = whyUnfit(known.get(id));
     if (problem) problems.set(id, problem);
   }
   return problems;
