@@ -30,5 +30,8 @@ it('validators read each name from its certificate, and still trust a leaver', a
   const root = (await server.api.get('/ca.pem')).body.toString();
   const [result] = await validatePdfs([(await admin.get(`/documents/${id}/signed`)).body], root);
   expect(result.problems).toEqual([]);
-  expect(result.signatures.map(({ signer }) => signer)).toEqual(NAMES);
+  expect(result.signatures.map(({ signer }) => signer)).toEqual([
+    ...NAMES.slice(0, -1),
+    `${NAMES[3].slice(0, 63)}…`
+  ]);
 });

@@ -3,6 +3,7 @@ import { version as hashVersion } from 'hash-wasm/package.json';
 import { createHash } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { appendSignature, isCurrentState, preparePdf, rebuildState } from '../src';
+import { initialsOf } from '../src/appearance/initials';
 import { shownTime } from '../src/appearance/time';
 import { canDrawName } from '../src/names';
 import { plainPdf } from '../src/testing';
@@ -119,4 +120,15 @@ test.each([
   ['Budi\u202e', false]
 ])('%s can be drawn: %s', async (name, drawable) => {
   expect(await canDrawName(name)).toBe(drawable);
+});
+
+test.each([
+  ['Sukarno', 'S'],
+  ["Dr. Ir. Hj. Siti Nur'aini, S.H., M.Kn.", 'SN'],
+  ['Irwan Hadi', 'IH'],
+  ['M. Rizky', 'MR'],
+  ['I Gusti Ngurah Rai', 'IGR'],
+  ['đặng thị ấm'.normalize('NFD'), 'ĐTẤ']
+])('the initials of %s are %s', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
 });

@@ -141,6 +141,38 @@ it('the CRL is always fresh, and lists what the operator declares compromised', 
   expect(+list.nextUpdate!).toBeGreaterThan(+server.clock.now());
 });
 
+it('lists a key as compromised since the time that the operator gives, and takes no doubtful one', async () => {
+  const { server, request, state, crl } = await start();
+  const { serial } = await request();
+  const declare = (since?: string) => declareCompromised(server.services, serial, since);
+  for (const unclear of ['yesterday', '2026-03-04', '2026-03-04 09:00', '2026-02-30T09:00Z', '']) {
+    await expect(declare(unclear)).rejects.toThrow('not a time with its zone');
+  }
+  await expect(declare(instant(server.clock, DAY))).rejects.toThrow('in the future');
+  expect(await state()).toBe('active');
+
+  for (const since of [undefined, '2026-03-04 09:00+07:00', undefined]) await declare(since);
+  expect((await crl()).entries[0].revocationDate).toEqual(new Date('2026-03-04T02:00:00Z'));
+});
+
+it('has a timestamp authority for decades, and no certificate that outlives its issuer', async () => {
+  const { server } = await startWithCompany();
+  const [first, second] = await atOnce(2, () => loadAuthority(server.services));
+  expect(second).toEqual(first);
+  const [root, issuer, timestamps] = [first.rootDer, first.issuerDer, first.timestampDer].map(
+    der => new X509Certificate(der)
+  );
+  expect(timestamps.verify(root.publicKey)).toBe(true);
+  expect(timestamps.keyUsage).toEqual(['1.3.6.1.5.5.7.3.8']);
+  expect(Date.parse(timestamps.validTo) - Date.now()).toBeGreaterThan(29 * 365 * DAY);
+  expect(timestamps.validTo).toBe(root.validTo);
+  expect(root.validTo + issuer.validTo).not.toContain('.');
+
+  server.clock.advance(Date.parse(issuer.validTo) - Date.now() - 100 * DAY);
+  const [late] = (await sealIdentity(server.services)).certificates;
+  expect(new X509Certificate(late).validTo).toBe(issuer.validTo);
+});
+
 it('the seal is made once, and replaces itself when old or compromised', async () => {
   const { server } = await startWithCompany();
   const serial = async () => (await sealIdentity(server.services)).serial;
@@ -152,7 +184,7 @@ it('the seal is made once, and replaces itself when old or compromised', async (
   expect(serials.add(await serial()).size).toBe(3);
 });
 
-it('any name is one common name, letter for letter', async () => {
+it('any name is in its certificate letter for letter, and the common name stays within 64', async () => {
   const { server, company } = await startWithCompany();
   const piece = fc.constantFrom(
     'ễ',
@@ -175,8 +207,15 @@ it('any name is one common name, letter for letter', async () => {
     const id = await server.seed.signer({ ...person, withCertificate: true });
     const [der] = (await memberIdentity(server.services, id)).certificates;
     const { subject } = new X509Certificate(der).toLegacyObject();
-    expect({ ...subject }).toEqual({ CN: fullName, serialNumber: id });
+    const names =
+      fullName.length > 64 ? { CN: `${fullName.slice(0, 63)}…`, name: fullName } : { CN: fullName };
+    expect({ ...subject }).toEqual({ ...names, serialNumber: id });
   });
-  const examples: [string][] = [['#0c0141'], ['Ir. H. Budi, S.T.+OU=x'], ['Đ'.repeat(150)]];
+  const examples: [string][] = [
+    ['#0c0141'],
+    ['Ir. H. Budi, S.T.+OU=x'],
+    ['Đ'.repeat(64)],
+    ['Đ'.repeat(150)]
+  ];
   await fc.assert(keepsName, { seed: 1, numRuns: 30, examples });
 });

@@ -1,4 +1,6 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
+import { MOST_DOCUMENTS_AT_ONCE } from '../../src/features/signing/sign-documents';
 import { eventsOf, signaturesIn, startOffice, type Office } from '../support';
 
 /** Runs `before` as the next transaction is about to begin, and `within` just before it commits. */
@@ -43,4 +45,66 @@ describe('between computing a signature and storing it', () => {
     expect((await sign(a, id, proof)).body.code).toBe('certificate_required');
     expect(eventsOf(await detail(id))).toEqual(['sent']);
   });
+});
+
+describe('settling a sign request', () => {
+  async function start(count: number) {
+    const office = await startOffice();
+    const documentIds: string[] = [];
+    while (documentIds.length < count) documentIds.push(await office.send());
+    const proof = await office.a.proof(documentIds);
+    const sign = async (attemptId: string) =>
+      (await office.a.post('/documents/bulk-sign', { documentIds, proof, attemptId })).body.results;
+    const settle = async (attemptId: string, as = office.a) =>
+      (await as.post('/documents/settle-signing', { documentIds, attemptId })).body.documentIds;
+    return { office, documentIds, proof, sign, settle };
+  }
+
+  it('stops one that has yet to arrive, and neither the next one nor someone else’s', async () => {
+    const { office, documentIds, proof, sign, settle } = await start(2);
+    expect(await settle('first-try')).toEqual([]);
+    const stopped = { ok: false, code: 'signing_stopped', retryable: true };
+    expect(await sign('first-try')).toMatchObject([stopped, stopped]);
+    const single = await office.a.post(`/documents/${documentIds[0]}/sign`, {
+      proof,
+      attemptId: 'first-try'
+    });
+    expect(single.body.code).toBe('signing_stopped');
+
+    await settle('second-try', office.b);
+    expect(await sign('second-try')).toMatchObject([{ ok: true }, { ok: true }]);
+    expect(await settle('second-try')).toEqual(documentIds);
+  });
+
+  it('waits for an open transaction, counts what that stored, and stops the rest', async () => {
+    const { office, documentIds, sign, settle } = await start(12);
+    let settling: Promise<string[]>;
+    atNextTransaction(office, {
+      async within() {
+        settling = settle('cut-short');
+        await Promise.race([settling, pause(500)]);
+      }
+    });
+    const results = await sign('cut-short');
+    expect(await settling).toEqual(documentIds.slice(0, 10));
+    expect(results.filter(({ ok }) => ok).map(({ documentId }) => documentId)).toEqual(
+      await settling
+    );
+    expect(signaturesIn(await office.file(documentIds[11]))).toBe(0);
+  });
+});
+
+it('answers 503 past what it can hold, and takes calls again once it has caught up', async () => {
+  const office = await startOffice();
+  const id = await office.send();
+  const documentIds = Array<string>(50).fill(id);
+  const proof = await office.a.proof([id]);
+  const sign = () => office.a.post('/documents/bulk-sign', { documentIds, proof });
+  atNextTransaction(office, { before: () => Promise.race(calls) });
+  const calls = Array.from({ length: MOST_DOCUMENTS_AT_ONCE / 50 + 1 }, sign);
+
+  const refused = (await Promise.all(calls)).filter(({ status }) => status !== 200);
+  expect(refused).toMatchObject([{ status: 503, body: { code: 'server_busy' } }]);
+  expect(Number(refused[0].headers.get('retry-after'))).toBeGreaterThan(0);
+  expect((await sign()).status).toBe(200);
 });

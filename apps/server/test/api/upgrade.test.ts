@@ -1,68 +1,112 @@
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { expect, it, onTestFinished } from 'vitest';
-import { argon2Hasher } from '../../src/features/accounts/password-hasher';
-import { createVault } from '../../src/platform/keys/vault';
-import { connect } from '../../src/platform/storage/connect';
-import type { Connection } from '../../src/platform/storage/database';
-import { openFileStore } from '../../src/platform/storage/file-store';
+import { describe, expect, it } from 'vitest';
+import { loadDocument } from '../../src/features/documents/load-documents';
+import { readPdf } from '../../src/features/documents/stored-pdf';
+import { DAY, HOUR } from '../../src/platform/clock';
 import { migrate } from '../../src/platform/storage/migrate';
 import { migrations } from '../../src/start/migrations';
-import { readSnapshot, type Snapshot } from '../releases/snapshot';
-import { freshDatabaseUrl, startServer, tempFolder } from '../support';
+import { carryOnFrom, emptyDatabase, releases } from '../releases/carry-on';
+import { formOf } from '../support';
 import { signWithCode } from '../support/demo';
 
-const folder = join(import.meta.dirname, '../releases');
-const releases = readdirSync(folder).filter(name => name.endsWith('.json.gz'));
-
-async function emptyDatabase() {
-  const connection = await connect(await freshDatabaseUrl(), ':memory:');
-  onTestFinished(() => connection.db.destroy());
-  return connection;
-}
-
-async function load(connection: Connection, snapshot: Snapshot) {
-  await migrate(connection, migrations, snapshot.lastMigration);
-  for (const [table, rows] of Object.entries(snapshot.tables)) {
-    for (const row of rows)
-      await connection.db
-        .insertInto(table as never)
-        .values(row)
-        .execute();
-  }
-  if (connection.dialect === 'postgres') {
-    await sql`select setval(oid, 1000) from pg_class where relkind = 'S'`.execute(connection.db);
-  }
-  const files = tempFolder();
-  for (const [path, bytes] of Object.entries(snapshot.files)) {
-    mkdirSync(dirname(join(files, path)), { recursive: true });
-    writeFileSync(join(files, path), bytes);
-  }
-  return openFileStore(files);
-}
+const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
+const sizeOf = ({ tables, completed }) =>
+  tables.revisions.find(row => row.sha256 === completed.sha256).size;
 
 it.each(releases)("today's server carries on from the data in %s", async release => {
-  const snapshot = readSnapshot(join(folder, release));
-  const connection = await emptyDatabase();
-  const files = await load(connection, snapshot);
-  await migrate(connection, migrations);
-  const vault = createVault(snapshot.masterKey);
-  const clock = { now: () => new Date(snapshot.takenAt) };
-  const server = await startServer({
-    services: { ...connection, files, vault, clock, passwords: argon2Hasher }
-  });
-
+  const { server, snapshot } = await carryOnFrom(release);
   const signer = await server.signIn('signer@a.test');
   const copy = await signer.get(`/documents/${snapshot.completed.id}/signed`);
-  expect(createHash('sha256').update(copy.body).digest('hex')).toBe(snapshot.completed.sha256);
+  expect(sha256(copy.body.subarray(0, sizeOf(snapshot)))).toBe(snapshot.completed.sha256);
+  expect(copy.body.includes('/DocTimeStamp')).toBe(true);
   expect((await signer.get('/documents?status=to_sign&q=supply')).body.items).toHaveLength(1);
 
   await signWithCode(signer, snapshot.halfSignedId);
   await server.mailTo('copy@a.test');
   expect((await signer.get(`/documents/${snapshot.halfSignedId}`)).body.status).toBe('completed');
   expect((await signer.get('/stamp-quota')).body).toEqual({ remaining: 3, reserved: 0 });
+});
+
+describe('files that were signed without timestamps', () => {
+  async function start() {
+    const { server, snapshot } = await carryOnFrom('0.1.0.json.gz');
+    const { services } = server;
+    const file = async (id: string) => readPdf(services, await loadDocument(services, id));
+    const timestampsIn = async (id: string) =>
+      String(await file(id)).split('/DocTimeStamp').length - 1;
+    return { server, snapshot, db: services.db, id: snapshot.completed.id, file, timestampsIn };
+  }
+
+  it('gain them once, unasked, and an older download still counts as complete', async () => {
+    const { server, snapshot, db, id, file, timestampsIn } = await start();
+    const signer = await server.signIn('signer@a.test');
+    const [old, before] = [await file(id), (await signer.get(`/documents/${id}`)).body];
+    await server.runJobs();
+    expect(await timestampsIn(id)).toBe(2);
+    expect((await signer.get(`/documents/${id}/signed`)).body).toEqual(await file(id));
+    const { status, completedAt, events } = before;
+    expect((await signer.get(`/documents/${id}`)).body).toMatchObject({
+      status,
+      completedAt,
+      events
+    });
+
+    const check = async (pdf: Buffer) => {
+      const request = {
+        method: 'POST',
+        body: formOf({ file: pdf }),
+        headers: { 'accept-language': 'en' }
+      };
+      return (await server.fetch(new Request(before.verifyUrl, request))).text();
+    };
+    expect(await check(old)).toContain('this document, unchanged. It is complete');
+    expect(await check(await file(id))).toContain('this document, unchanged.');
+    expect(await check(await readPdf(server.services, { id, revision: 2 }))).toContain(
+      'earlier version'
+    );
+
+    const signed = await db
+      .selectFrom('auditEvents')
+      .select('certificateSerial')
+      .where('type', '=', 'signed')
+      .where('documentId', '=', id)
+      .orderBy('at')
+      .execute();
+    expect(signed.map(event => event.certificateSerial)).toEqual(
+      snapshot.tables.certificates.filter(row => row.signerId).map(row => row.serial)
+    );
+  });
+
+  it('wait for completion while open, unless a signer’s certificate is about to run out', async () => {
+    const { server, snapshot, db, timestampsIn } = await start();
+    const id = snapshot.halfSignedId;
+    const expiresAt = '2099-01-01T00:00:00.000Z';
+    await db
+      .updateTable('documents')
+      .set({ expiresAt, dueAt: expiresAt })
+      .where('id', '=', id)
+      .execute();
+    await server.runJobs();
+    expect(await timestampsIn(id)).toBe(0);
+    server.clock.advance(355 * DAY);
+    await server.runJobs();
+    expect(await timestampsIn(id)).toBe(2);
+  });
+
+  it('are left alone while damaged, and gain them once put back', async () => {
+    const { server, snapshot, id, timestampsIn } = await start();
+    const { files } = server.services;
+    const key = snapshot.tables.documentFiles.find(row => row.documentId === id).fileKey as string;
+    const bytes = snapshot.files[`${key.slice(0, 2)}/${key}`];
+    await files.put(key, Buffer.from(bytes).fill(0, 100, 101));
+    await server.runJobs();
+    await files.put(key, bytes);
+    expect(await timestampsIn(id)).toBe(0);
+    server.clock.advance(HOUR);
+    await server.runJobs();
+    expect(await timestampsIn(id)).toBe(2);
+  });
 });
 
 it('refuses a database that a later version has migrated', async () => {

@@ -7,6 +7,7 @@ import {
   readCorpus,
   renderPage,
   sizedPdf,
+  TEN_YEARS_AHEAD,
   validatePdfs
 } from '@esign/pades/testing';
 import { PDFDocument, PDFName } from 'pdf-lib';
@@ -17,7 +18,7 @@ import { codeIn, linkIn, startOffice } from '../support';
 type Office = Awaited<ReturnType<typeof startOffice>>;
 
 const validate = async ({ server }: Office, files: Uint8Array[]) =>
-  validatePdfs(files, String((await server.api.get('/ca.pem')).body));
+  validatePdfs(files, String((await server.api.get('/ca.pem')).body), TEN_YEARS_AHEAD);
 
 /** Has `a` and `b` sign, and the stamps affixed. */
 async function complete(office: Office, id: string): Promise<Buffer> {

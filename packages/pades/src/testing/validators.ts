@@ -6,6 +6,7 @@ import { inTemporaryFolder, outputOf, runTool } from './tools';
 
 interface SignatureVerdict {
   field: string;
+  isTimestamp?: boolean;
   /** The certificate's common name. */
   signer: string;
   intact: boolean;
@@ -15,7 +16,7 @@ interface SignatureVerdict {
 }
 
 interface Validation {
-  /** pyHanko's verdicts, oldest signature first. */
+  /** pyHanko's verdicts, oldest signature first, without the document timestamps. */
   signatures: SignatureVerdict[];
   /**
    * Empty when pyHanko, pdfsig and qpdf are all content. Signatures that an upload already had are
@@ -31,31 +32,84 @@ interface PyHankoVerdict {
 
 const QPDF_ERRORS = 2;
 
-/** Has three independent programs judge each file, with no network. Batch files: starting is slow. */
-export function validatePdfs(files: Uint8Array[], rootPem: string): Promise<Validation[]> {
+export const TEN_YEARS_AHEAD = new Date(Date.now() + 3653 * 24 * 60 * 60 * 1000);
+
+/**
+ * Has three independent programs judge each file, with no network. Batch files: starting is slow.
+ * With `longTermAt`, pyHanko judges as at that time, by its `pades-lta` profile.
+ */
+export function validatePdfs(
+  files: Uint8Array[],
+  rootPem: string,
+  longTermAt?: Date
+): Promise<Validation[]> {
   return inTemporaryFolder(async folder => {
     const root = join(folder, 'root.pem');
-    const paths = files.map((_, index) => join(folder, `${index}.pdf`));
+    const paths = await writeFiles(folder, files);
     await writeFile(root, rootPem);
-    await Promise.all(files.map((bytes, index) => writeFile(join(folder, `${index}.pdf`), bytes)));
 
     const [verdicts, others] = await Promise.all([
-      askPyHanko(root, paths),
+      askPyHanko([root, longTermAt?.toISOString() ?? '', ...paths]),
       askPdfsigAndQpdf(folder, root, paths)
     ]);
     return verdicts.map((verdict, index) => ({
-      signatures: verdict.signatures,
+      signatures: verdict.signatures.filter(({ isTimestamp }) => !isTimestamp),
       problems: [...pyHankoProblems(verdict), ...(others[index] ?? [])]
     }));
   });
 }
 
-async function askPyHanko(root: string, paths: string[]): Promise<PyHankoVerdict[]> {
+/** Runs a script of this folder with the Python that has pyHanko. */
+function runWithPyHanko(script: string, args: string[], input?: Uint8Array) {
   const home = process.env.PATH?.split(delimiter).find(bin => existsSync(join(bin, 'pyhanko')));
   if (!home) throw new Error('pyhanko is not on PATH');
-  const script = fileURLToPath(new URL('./validate.py', import.meta.url));
-  const output = await outputOf(join(home, 'python3'), [script, root, ...paths]);
-  return JSON.parse(output.toString()) as PyHankoVerdict[];
+  const path = fileURLToPath(new URL(script, import.meta.url));
+  return outputOf(join(home, 'python3'), [path, ...args], input);
+}
+
+async function askPyHanko(args: string[]) {
+  return JSON.parse(String(await runWithPyHanko('./validate.py', args))) as PyHankoVerdict[];
+}
+
+/** What another program makes of a file, saving incrementally: it fills the field, or signs in it. */
+export function editElsewhere(pdf: Uint8Array, action: 'fill' | 'sign', field: string) {
+  return runWithPyHanko('./edit-elsewhere.py', [action, field], pdf);
+}
+
+interface VeraPdfReport {
+  report: {
+    jobs: {
+      validationResult: {
+        profileName: string;
+        details: { ruleSummaries: { clause: string; description: string }[] };
+      }[];
+    }[];
+  };
+}
+
+/** For each file, the PDF/A level that it claims and the rules of that level that veraPDF finds broken. */
+export function judgePdfA(files: Uint8Array[]) {
+  return inTemporaryFolder(async folder => {
+    const paths = await writeFiles(folder, files);
+    const { stdout } = await runTool('verapdf', ['--format', 'json', ...paths]);
+    const { jobs } = (JSON.parse(stdout.toString()) as VeraPdfReport).report;
+    return jobs
+      .flatMap(job => job.validationResult)
+      .map(({ profileName, details }) => ({
+        profile: profileName,
+        broken: details.ruleSummaries.map(rule => `${rule.clause}: ${rule.description}`)
+      }));
+  });
+}
+
+function writeFiles(folder: string, files: Uint8Array[]): Promise<string[]> {
+  return Promise.all(
+    files.map(async (bytes, index) => {
+      const path = join(folder, `${index}.pdf`);
+      await writeFile(path, bytes);
+      return path;
+    })
+  );
 }
 
 function pyHankoProblems({ signatures, error }: PyHankoVerdict): string[] {
@@ -94,8 +148,11 @@ function pdfsigProblems(report: string): string[] {
   const firstOfOurs = entries.findIndex(isTrusted);
   const faulty = entries.filter(
     (entry, index) =>
-      // pdfsig cannot verify an upload's document timestamps, and says so.
-      !(index < firstOfOurs && entry.includes('Signature has not yet been verified')) &&
+      // pdfsig cannot verify document timestamps, and says so.
+      !(
+        (index < firstOfOurs || entry.includes('Timestamp-')) &&
+        entry.includes('Signature has not yet been verified')
+      ) &&
       (!entry.includes('Signature is Valid') || (!isTrusted(entry) && index > firstOfOurs))
   );
   const uncovered = report.includes('- Total document signed') ? [] : ['the end is not signed'];

@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { DAY, HOUR, instant, MINUTE } from '../../platform/clock';
 import type { Job } from '../../platform/jobs/job';
 import { OperatorError } from '../../platform/operator-error';
@@ -16,22 +18,39 @@ export async function destroyKeys(tx: Tx, signerId: string): Promise<void> {
     .execute();
 }
 
-/** Destroys the key and lists it on the CRL. The serial may be spelt as any PDF reader shows it. */
-export async function declareCompromised({ db, clock }: Services, typed: string): Promise<string> {
+/**
+ * Destroys the key and lists it on the CRL, as compromised since the given time or else since it was
+ * first declared. The serial may be spelt as any PDF reader shows it.
+ */
+export async function declareCompromised(services: Services, typed: string, typedSince?: string) {
   const serial = typed.replace(/^\s*0x|[\s:]/gi, '').toUpperCase();
-  const now = instant(clock);
-  const listed = await db
+  const now = instant(services.clock);
+  const since = typedSince === undefined ? undefined : readPastTime(typedSince, now);
+  const listed = await services.db
     .updateTable('certificates')
     .set(({ fn, val }) => ({
       sealedKey: null,
       revokedAt: fn.coalesce('revokedAt', val(now)),
-      compromisedAt: fn.coalesce('compromisedAt', val(now))
+      compromisedAt: since ?? fn.coalesce('compromisedAt', val(now))
     }))
     .where('serial', '=', serial)
-    .returning('serial')
+    .returning(['serial', 'compromisedAt as since'])
+    .$narrowType<{ since: string }>()
     .executeTakeFirst();
   if (!listed) throw new OperatorError(`No certificate here has the serial number ${typed}.`);
-  return serial;
+  return listed;
+}
+
+/** Without a zone, a time would mean something else on each machine. */
+function readPastTime(typed: string, now: string): string {
+  const time = parseISO(typed.trim());
+  if (!isValid(time) || !/^\d{4}-.*[T ].*(Z|[+-]\d\d(:?\d\d)?)$/.test(typed.trim())) {
+    throw new OperatorError(
+      `"${typed}" is not a time with its zone, such as 2027-01-06T09:00+07:00.`
+    );
+  }
+  if (time.toISOString() > now) throw new OperatorError(`${typed} is still in the future.`);
+  return time.toISOString();
 }
 
 export async function compromisedKeys({ db }: Services): Promise<CompromisedKey[]> {

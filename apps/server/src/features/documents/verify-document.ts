@@ -2,6 +2,7 @@ import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import type { Document } from './document';
 import { loadCurrent } from './expire-documents';
+import { formerlyCompleteRevision } from './long-term/upgrade';
 
 export async function documentByQr(services: Services, qrToken: string): Promise<Document> {
   const found = await services.db
@@ -13,19 +14,24 @@ export async function documentByQr(services: Services, qrToken: string): Promise
   return loadCurrent(services, found.id);
 }
 
-/** The SHA-256 of the whole file after each step, oldest first. The last is the file as it stands. */
-export async function fileHashes({ db }: Services, { id, revision }: Document): Promise<string[]> {
-  const rows = await db
+/** The SHA-256 of each file that has ever been this document. */
+export async function fileHashes(services: Services, { id, revision }: Document) {
+  const rows = await services.db
     .selectFrom('revisions')
-    .select('sha256')
+    .select(['revision', 'sha256'])
     .where('documentId', '=', id)
     .where('revision', '<=', revision)
-    .orderBy('revision')
     .execute();
-  return rows.map(row => row.sha256);
+  const hashAt = (wanted?: number) => rows.find(row => row.revision === wanted)?.sha256;
+  return {
+    current: hashAt(revision),
+    formerlyComplete: hashAt(await formerlyCompleteRevision(services, id)),
+    all: rows.map(row => row.sha256)
+  };
 }
 
-export function compareHash(hashes: string[], hash: string): 'same' | 'earlier' | 'different' {
-  if (hash === hashes.at(-1)) return 'same';
-  return hashes.includes(hash) ? 'earlier' : 'different';
+export function compareHash(hashes: Awaited<ReturnType<typeof fileHashes>>, hash: string) {
+  if (hash === hashes.current) return 'same';
+  if (hash === hashes.formerlyComplete) return 'complete';
+  return hashes.all.includes(hash) ? 'earlier' : 'different';
 }

@@ -18,10 +18,13 @@ export function rejectDocument(
 
     const now = tx.clock.now();
     requireTurn(before, field, now);
-    const after = settle({
-      ...withField(before, field, { state: 'rejected' }),
-      rejectReason: reason
-    });
+    const after = settle(
+      {
+        ...withField(before, field, { state: 'rejected' }),
+        rejectReason: reason
+      },
+      'rejected'
+    );
     const actor = { actorId: signatory.actorId, actorName: field.fullName };
     await saveChanges(tx, [
       { before, after, event: { type: 'rejected', at: now.toISOString(), ...actor } }

@@ -11,6 +11,10 @@ import { createTurns } from './turns';
 /** Few enough that storing them keeps no other call waiting. */
 const DOCUMENTS_PER_COMMIT = 10;
 
+/** A few seconds' work. A call that waited much longer would be given up by its caller. */
+export const MOST_DOCUMENTS_AT_ONCE = 4000;
+let documentsInHand = 0;
+
 // The whole process shares them, as it does its thread. Only PostgreSQL leaves that idle at times.
 const turns = { sqlite: createTurns(1), postgres: createTurns(4) };
 
@@ -23,6 +27,16 @@ export async function signDocuments(
   signatory: ConfirmedSignatory,
   ids: string[]
 ): Promise<Map<string, Outcome>> {
+  if (documentsInHand + ids.length > MOST_DOCUMENTS_AT_ONCE) throw new ApiError('server_busy');
+  documentsInHand += ids.length;
+  try {
+    return await signInCommits(services, signatory, ids);
+  } finally {
+    documentsInHand -= ids.length;
+  }
+}
+
+async function signInCommits(services: Services, signatory: ConfirmedSignatory, ids: string[]) {
   const pen = penOf(services, signatory);
   const outcomes = new Map<string, Outcome>();
   const left = [...new Set(ids)];

@@ -1,39 +1,43 @@
 interface Turn {
   ids: string[];
-  isRunning: boolean;
+  place: number;
   start(): void;
 }
 
-/** Lets work on documents run in the order asked: `width` at once, and never two on one document. */
+/** Each document puts a turn this far back in line, so a single one passes the batches that wait. */
+const PLACES_PER_DOCUMENT = 10;
+
+/** Lets work on documents run in turns: `width` at once, and never two on one document. */
 export function createTurns(width: number) {
-  const line = new Set<Turn>();
-  let running = 0;
+  let line: Turn[] = [];
+  const running = new Set<Turn>();
+  let asked = 0;
 
   function startNext() {
-    // Those who wait claim their documents too, so that nobody is overtaken for ever.
-    const claimed = new Set<string>();
+    const claimed = new Set([...running].flatMap(turn => turn.ids));
     for (const turn of line) {
-      if (running === width) return;
-      if (!turn.isRunning && !turn.ids.some(id => claimed.has(id))) {
-        turn.isRunning = true;
-        running++;
+      if (running.size === width) break;
+      if (!turn.ids.some(id => claimed.has(id))) {
+        running.add(turn);
         turn.start();
       }
+      // Those who wait claim their documents too, so that nobody is overtaken for ever.
       for (const id of turn.ids) claimed.add(id);
     }
+    line = line.filter(turn => !running.has(turn));
   }
 
   return async function inTurn<T>(ids: string[], work: () => Promise<T>): Promise<T> {
     const turn = await new Promise<Turn>(resolve => {
-      const waiting = { ids, isRunning: false, start: () => resolve(waiting) };
-      line.add(waiting);
+      const place = asked++ + PLACES_PER_DOCUMENT * ids.length;
+      const waiting = { ids, place, start: () => resolve(waiting) };
+      line = [...line, waiting].sort((one, other) => one.place - other.place);
       startNext();
     });
     try {
       return await work();
     } finally {
-      line.delete(turn);
-      running--;
+      running.delete(turn);
       startNext();
     }
   };

@@ -6,9 +6,14 @@ import type { View } from '../layout';
 import { definePage } from '../page';
 import { fact, notice } from '../parts';
 import { detailsCard, headline, signersCard } from './parts';
-import { TEXT } from './text';
+import { VERIFY_TEXT } from './verify-text';
 
-const TONES = { same: 'success', earlier: 'warning', different: 'danger' } as const;
+const TONES = {
+  same: 'success',
+  complete: 'success',
+  earlier: 'warning',
+  different: 'danger'
+} as const;
 
 /** Anyone who sees the QR code can open this, so it shows neither the file nor anyone's email or ID. */
 async function verifyView(
@@ -17,16 +22,20 @@ async function verifyView(
   language: Language,
   heldHash?: string
 ): Promise<View> {
-  const text = TEXT[language];
+  const text = VERIFY_TEXT[language];
   const document = await documentByQr(services, qrToken);
   const hashes = await fileHashes(services, document);
   const comparison = heldHash === undefined ? undefined : compareHash(hashes, heldHash);
+  const { current, formerlyComplete = current } = hashes;
+  const hashFact = (label: string, hash?: string) =>
+    fact(label, html`<span class="mono">${hash}</span>`);
+  const facts = html`${hashFact(text.hash, current)}
+  ${formerlyComplete !== current && hashFact(text.formerHash, formerlyComplete)}`;
   return {
     title: document.title,
     body: html`${headline(document, language)}
       ${comparison && notice(TONES[comparison], text.comparison[comparison])}
-      ${signersCard(document, language)}
-      ${detailsCard(document, language, fact(text.hash, html`<span class="mono">${hashes.at(-1)}</span>`))}
+      ${signersCard(document, language)} ${detailsCard(document, language, facts)}
       <form class="card" method="post" enctype="multipart/form-data">
         <h2>${text.check}</h2>
         <p class="muted">${text.checkHow}</p>
