@@ -3,6 +3,7 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { storage } from '@/device/storage';
 import { nextStep } from '@/screens/tutorial/next-step';
 import {
   act,
@@ -70,12 +71,13 @@ describe('the rehearsal', () => {
     await see('5 selected');
     await turn(1);
 
-    await press(/Office lease/, 'checkbox');
+    await press(/office lease/, 'checkbox');
     await see(/That one is fine/);
-    await press(/Office lease/, 'checkbox');
-    await press('Preview Invoice: furniture');
-    await see('Rp 70,000,000');
-    await see('In words: Seven million rupiah');
+    await press(/office lease/, 'checkbox');
+    await press('Read this one in full: Invoice: laptops');
+    await press('Close preview');
+    await press('Changed · Page 1. Total Rp 70,000,000. The first says: Total Rp 26,000,000');
+    await see('Seven million rupiah');
     await press('Include in this batch', 'checkbox');
     await press('Close preview');
     await see(/Well spotted/);
@@ -84,6 +86,7 @@ describe('the rehearsal', () => {
 
     await see('Sign 4 documents?');
     await see(/Signing cannot be undone/);
+    await see('You have not opened or compared 1 of 4 documents.');
     await press('Confirm and sign');
     await see(Platform.OS === 'ios' ? 'Confirm with Face ID' : 'Confirm with fingerprint');
     await press('Tap to pretend');
@@ -102,7 +105,7 @@ describe('the rehearsal', () => {
     await see('The sender cancelled this document.');
     await see('Retrying will not help.');
     await press('Retry Invoice: freight');
-    await see(/Signed, with no second prompt/);
+    await see(/Signed, with no new prompt/);
     await turn(1);
 
     expect(screen.getByLabelText('3 signed')).toBeVisible();
@@ -134,7 +137,7 @@ describe('the rehearsal', () => {
       /Well spotted/,
       /That was the only prompt/,
       null,
-      /Signed, with no second prompt/
+      /Signed, with no new prompt/
     ];
     for (const outcome of outcomes) {
       await turn(1);
@@ -150,12 +153,16 @@ describe('the rehearsal', () => {
   test('no page blocks, and changing an earlier choice changes what follows', async () => {
     await turn(2);
     expect(ticked()).toBe(5);
-    await turn(3);
+    await turn(1);
+    await see('Sign 5 documents?');
+    await turn(2);
     await see('The connection dropped before this was signed.');
     await turn(1);
-    await see('The wrong invoice was left out.');
+    await see(/The wrong invoice was signed/);
+    expect(button('Skip')).toBeNull();
 
     await turn(-5);
+    await press('Clear');
     await press(/Invoice: furniture/, 'checkbox');
     await turn(2);
     await see('Sign 1 document?');
@@ -164,7 +171,7 @@ describe('the rehearsal', () => {
     await see('Final (an example)');
     await see('Retrying will not help.');
     await turn(1);
-    await see(/The wrong invoice went through/);
+    await see(/Only a dropped connection kept it unsigned/);
   });
 
   test('a swipe turns one page and moves the screen reader, and a short one springs back', async () => {
@@ -221,7 +228,7 @@ test('at 200% text the bars and the coach grow with it, and keep every control',
   expect((await see(/five separate signatures/)).props.maxFontSizeMultiplier).toBe(2);
   await turn(1);
   await press('Skip');
-  await waitFor(() => expect(currentUrl()).toBe('/bulk-sign'));
+  await waitFor(() => expect(currentUrl()).toBe('/'));
 });
 
 test('an interrupted run resumes on its page, with its ticks', async () => {
@@ -236,10 +243,26 @@ test('an interrupted run resumes on its page, with its ticks', async () => {
   expect(ticked()).toBe(1);
 });
 
+test('a run that format 1 stored resumes too', async () => {
+  const { dewi } = await seedOffice();
+  const rehearsal = {
+    introPlayed: true,
+    ticked: ['lease', 'order'],
+    tickedInReview: true,
+    sawWrongInvoice: true,
+    confirmedBy: null,
+    retried: false
+  };
+  await storage.write(`tutorial:${dewi.userId}`, { seen: false, page: 3, rehearsal });
+  await openTutorial(DEWI, '/bulk-sign');
+  await see('Sign 2 documents?');
+});
+
 test('someone with no certificate can take it, and its last button is their next step', async () => {
   await (await seedOffice()).register('Agus Pratama');
-  await openTutorial(AGUS, '/tutorial?page=ready');
-  await see('None yet');
+  await openTutorial(AGUS);
+  await turn(6);
+  await see('No certificate');
   await press('Request a certificate');
   await waitFor(() => expect(currentUrl()).toBe('/certificate'));
 });

@@ -1,4 +1,4 @@
-import axios, { AxiosError, AxiosHeaders, type AxiosAdapter } from 'axios';
+import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import type { FileKey } from '@/types/files';
 import { writeAside } from './files';
@@ -23,7 +23,7 @@ export function downloadTo(key: FileKey): AxiosAdapter {
             loaded,
             bytes: loaded,
             lengthComputable: total > 0,
-            progress: total > 0 ? loaded / total : undefined
+            total: total > 0 ? total : undefined
           })
       );
       config.signal?.addEventListener?.('abort', () => void task.cancelAsync());
@@ -32,8 +32,11 @@ export function downloadTo(key: FileKey): AxiosAdapter {
       await task.cancelAsync();
       if (!answer) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-      const { status, headers } = answer;
+      const { status } = answer;
+      const headers = Object.fromEntries(
+        Object.entries(answer.headers).map(([name, value]) => [name.toLowerCase(), value])
+      );
       const data = status < 300 ? await keep() : await partial.text();
-      return { status, statusText: '', headers: new AxiosHeaders(headers), data, config };
+      return { status, statusText: '', headers, data, config };
     });
 }

@@ -19,7 +19,9 @@ import {
   screen,
   see,
   server,
-  startApp
+  startApp,
+  storedOnDevice,
+  waitFor
 } from '../support';
 
 const SIGN = 'POST /documents/:id/sign';
@@ -39,9 +41,9 @@ async function openAs(email: string, document = {}) {
 
 describe('the sign flow', () => {
   test('shows the document before it can be confirmed, and ends with the result', async () => {
-    const showFile = network.delay('GET /documents/:id/file', { times: 2 });
+    const showFile = network.delay('GET /documents/:id/pages/1', { times: 9 });
     await office.send({ title: 'Another' });
-    await openAs(DEWI);
+    await openAs(DEWI, { note: 'On last year’s terms' });
     await press('Sign');
     await see('Read before you sign');
     expect(button('Continue')).toBeDisabled();
@@ -50,6 +52,7 @@ describe('the sign flow', () => {
     await press('Continue');
     await see('PT Nusantara Jaya');
     await see('Shown on page 1 of 1');
+    await see('On last year’s terms');
     await press('Confirm and sign');
     await enterMailedCode(DEWI);
     await see('Document signed');
@@ -83,7 +86,7 @@ describe('the sign flow', () => {
     const id = await openAs(DEWI);
     network.dropAnswer(SIGN);
     await readAndConfirm();
-    const answer = network.delay('GET /documents/:id', { times: 9 });
+    const answer = network.delay(/^GET .documents.[^/]+$|settle-signing/, { times: 9 });
     await enterMailedCode(DEWI);
     await see('Checking your signature');
     await answer();
@@ -97,10 +100,23 @@ describe('the sign flow', () => {
     await readAndConfirm();
     await enterMailedCode(DEWI);
     await see(/nothing was signed/);
+    // The request turns up after all, and must not make that untrue.
+    await (await server.signIn(DEWI)).post(`/documents/${id}/sign`, network.calls(SIGN)[0].body);
     expect(await signingsOf(id)).toBe(0);
 
     await press('Confirm and sign');
     await see('Document signed');
+    expect(network.calls('POST /auth/otp/send')).toHaveLength(1);
+  });
+
+  test('a restart while the code is being fetched returns to code entry, from Home', async () => {
+    const id = await openAs(DEWI);
+    await readAndConfirm();
+    await waitFor(async () => expect(await storedOnDevice()).toContain('challengeId'));
+    await startApp();
+    await enterMailedCode(DEWI);
+    await see('Document signed');
+    expect(currentUrl()).toBe(`/documents/${id}/sign`);
     expect(network.calls('POST /auth/otp/send')).toHaveLength(1);
   });
 

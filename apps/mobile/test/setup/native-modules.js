@@ -164,8 +164,8 @@ jest.mock('expo-file-system/legacy', () => ({
       headers,
       responseType: 'arraybuffer',
       signal: cancelling.signal,
-      onDownloadProgress: ({ progress }) =>
-        onProgress({ totalBytesWritten: progress, totalBytesExpectedToWrite: 1 })
+      onDownloadProgress: ({ loaded, total }) =>
+        onProgress({ totalBytesWritten: loaded, totalBytesExpectedToWrite: total })
     };
     return {
       cancelAsync: async () => cancelling.abort(),

@@ -2,6 +2,11 @@ export const reader = {
   downloading: 'Downloading the document',
   pageOf: (page: number, count: number) => `Page ${page} of ${count}`,
   pageFailed: 'This page could not be shown.',
+  pageOffline: 'This page is not on this device yet. It will open once you are back online.',
+  retry: 'Retry',
+  retryPage: (page: number) => `Retry page ${page}`,
+  downloadEvidence: 'Download evidence sheet',
+  evidenceName: (title: string) => `Evidence - ${title}`,
   allPages: 'Pages of the document',
   previousPage: 'Previous page',
   nextPage: 'Next page',
@@ -16,6 +21,5 @@ export const reader = {
   stamp: 'Stamp',
   signHere: 'You sign here',
   youSignOn: (page: number) => `You sign on page ${page}`,
-  fieldStates: { waiting: 'Waiting', ready: 'To sign', signed: 'Signed', rejected: 'Rejected' },
   notSigned: 'Not signed'
 };

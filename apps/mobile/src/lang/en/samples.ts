@@ -1,45 +1,46 @@
-/** The tutorial's practice documents. `lines` name the amounts that `practice-documents` holds. */
+/** The tutorial's practice documents. Their amounts are in its `practice/documents.ts`. */
 export const samples = {
   to: 'To',
+  item: 'For',
   total: 'Total',
   inWords: 'In words',
   signHere: 'Approved by',
   wrongTotal: 'This total is ten times too high',
   documents: {
     order: {
-      title: 'Purchase order: laptops',
-      kind: 'Purchase order',
-      lines: ['Laptop, 14 inch', 'Docking station'],
+      title: 'Invoice: laptops',
+      kind: 'Invoice',
+      item: 'laptops',
       inWords: 'Twenty-six million rupiah'
     },
     freight: {
       title: 'Invoice: freight',
       kind: 'Invoice',
-      lines: ['Trucking to Surabaya', 'Warehouse, per week'],
+      item: 'truckloads',
       inWords: 'Five million rupiah'
     },
     furniture: {
       title: 'Invoice: furniture',
       kind: 'Invoice',
-      lines: ['Office chair', 'Work desk'],
+      item: 'chairs',
       inWords: 'Seven million rupiah'
     },
     lease: {
-      title: 'Office lease renewal',
-      kind: 'Lease',
-      lines: ['Rent, per month', 'Deposit'],
-      inWords: 'Sixty-five million rupiah'
+      title: 'Invoice: office lease',
+      kind: 'Invoice',
+      item: 'months',
+      inWords: 'Sixty million rupiah'
     },
     cleaning: {
       title: 'Cleaning contract',
       kind: 'Contract',
-      lines: ['Cleaning, per month', 'Window washing'],
+      item: 'months',
       inWords: 'Fourteen million rupiah'
     },
     training: {
       title: 'Training budget',
       kind: 'Budget',
-      lines: ['Course seat', 'Meeting room, per day'],
+      item: 'seats',
       inWords: 'Nine million rupiah'
     }
   }

@@ -2,6 +2,7 @@ export const sign = {
   readTitle: 'Read before you sign',
   proceed: 'Continue',
   confirmTitle: 'Confirm',
+  noteFrom: (sender: string) => `Note from ${sender}`,
   signingAs: 'Signing as',
   company: 'Company',
   sender: 'Sent by',
@@ -16,7 +17,7 @@ export const sign = {
   findingOutTitle: 'Checking your signature',
   findingOut:
     'The answer was lost on its way. We’ll ask the server what happened as soon as it can be reached. You can leave: nothing is ever signed twice.',
-  notReceived: 'Your signature did not reach the server, so nothing was signed. Try again.',
+  notReceived: 'The connection dropped, and nothing was signed. Try again.',
 
   signedTitle: 'Document signed',
   document: 'Document',

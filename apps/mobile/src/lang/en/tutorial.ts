@@ -6,6 +6,7 @@ export const tutorial = {
   place: (page: number, pages: number) => `${page} of ${pages}`,
   showMe: 'Show me',
   yourMove: 'Your move',
+  tickedForYou: (count: number) => `Nothing was ticked, so we ticked all ${count}.`,
   backToList: 'Close the preview to get back to the list.',
 
   intro: {
@@ -20,26 +21,29 @@ export const tutorial = {
   select: {
     title: 'Select your documents',
     instruction: 'Tick a few rows, or tap Select all, and watch the count.',
-    limit: (limit: number) => `With a longer list, Select all takes the first ${limit}.`,
+    limit: (limit: number) =>
+      `A real list can be searched. Select all then takes what is found, up to ${limit}.`,
     hint: 'Select all ticks every row that you can sign.',
     more: 'Tick at least three to make it worth a batch.',
     notYourTurn: (name: string) => `${name} signs that one first. Then it will be your turn.`,
     outcome: (count: number) => `${count} selected. The row that is not your turn stays out.`
   },
   review: {
-    title: 'Read before you sign',
-    instruction: 'One of the two invoices has a wrong total. Find it and untick it.',
-    openHint: 'Tap the eye to preview an invoice.',
-    addsUp: 'This one adds up. Check the next invoice.',
-    notAnInvoice: 'Nothing wrong here. Go back and open an invoice.',
-    untickHint: 'The lines add up to 7 million, but the total says 70. Untick it.',
-    closeHint: 'That’s the one. Now close the preview.',
+    title: 'Read only what differs',
+    untickIt: 'One invoice has a wrong total. Find it and untick it.',
+    pointAtIt: 'An invoice that is not ticked has a wrong total. Find that total and tap it.',
+    done: 'You found the invoice with the wrong total, and it is not ticked.',
+    readHint: 'Begin by reading the first one in full.',
+    addsUp: 'This one adds up. Close it and check the others.',
+    untickHint: 'Ten chairs come to 7 million, not 70. Untick it.',
+    pointHint: 'Ten chairs come to 7 million, not 70. Tap that total.',
     nothingWrong: 'That one is fine. Tick it again, unless you mean to leave it out.',
-    outcome: 'Well spotted: one zero too many. Your other ticks are still there.'
+    outcome: (count: number) => `Well spotted: one zero too many. That leaves ${count} selected.`
   },
   confirm: {
     title: 'Confirm once',
-    instruction: 'Check the company and the count. Then prove it’s you, once for them all.',
+    instruction: 'Check the list. Then prove it’s you, once for them all.',
+    done: 'You have confirmed this batch.',
     confirmHint: 'Tap “Confirm and sign”. It is safe: this is practice.',
     simulated: 'Simulated',
     prompt: (method: string) => `Confirm with ${method}`,
@@ -61,31 +65,38 @@ export const tutorial = {
   watch: {
     title: 'Watch them go',
     instruction: 'Your documents are signed one by one. A failure does not stop the rest.',
+    unconfirmed: 'You skipped the confirmation, which a real batch needs. This is what follows it.',
     running: 'Nothing to tap. Each row reports for itself.',
     carryingOn: 'That one failed, and the batch carries on.',
     again: 'Watch again',
-    outcome: 'The batch has finished. Next, the ones that failed.'
+    outcome: (failed: number) =>
+      failed > 0
+        ? `The batch has finished, with ${failed} not signed.`
+        : 'The batch has finished, and everything is signed.'
   },
   recover: {
     title: 'When one fails',
     instruction: 'Each failure says why. Retry the one that lost its connection.',
-    hint: 'Tap Retry. It needs no second prompt.',
-    retrying: 'Retrying, under the same confirmation.',
+    done: 'Each failure says why. You have retried the one that lost its connection.',
+    hint: 'Tap Retry. It needs no new prompt.',
+    retrying: 'Retrying, with no new prompt.',
+    example: 'Last month’s order',
     worthRetrying: 'Worth another try',
     final: 'Final',
     finalExample: 'Final (an example)',
     askSender: 'Still need it? Ask its sender for a new one.',
-    outcome: 'Signed, with no second prompt. The cancelled one stays as it is.'
+    outcome: 'Signed, with no new prompt. A cancelled document stays as it is.'
   },
   ready: {
     title: 'That’s bulk signing',
-    instruction: 'Here is what you did, and what you need to do it for real.',
+    instruction: 'Here is how the practice went, and what you need to do it for real.',
     selected: 'selected',
-    prompts: 'prompt',
+    failed: 'not signed',
     signed: 'signed',
     caught: 'You caught the wrong invoice.',
-    leftOut: 'The wrong invoice was left out.',
-    missed: 'The wrong invoice went through. Preview first when it is real.',
+    leftOut: 'The wrong invoice was not ticked, though you did not point it out.',
+    missed: 'The wrong invoice was signed. Check the differences when it is real.',
+    nearlyMissed: 'The wrong invoice was ticked. Only a dropped connection kept it unsigned.',
     recovered: 'Retry mended the dropped connection.',
     unrecovered: 'One document still waits for Retry.',
     readiness: 'Ready for the real thing?',
@@ -93,20 +104,8 @@ export const tutorial = {
     unknown: 'Not checked',
     checking: 'Checking',
     identity: 'Identity',
-    identities: {
-      none: 'Not verified yet',
-      pending: 'Being reviewed',
-      verified: 'Verified',
-      rejected: 'Rejected'
-    },
+    unverified: 'Not verified yet',
     certificate: 'Certificate',
-    certificates: {
-      none: 'None yet',
-      requested: 'Requested',
-      active: 'Active',
-      expired: 'Expired',
-      revoked: 'Revoked'
-    },
     biometrics: 'Biometrics',
     biometricsOn: 'On',
     biometricsOff: 'Off: you will get a code by email',

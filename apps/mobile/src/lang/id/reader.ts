@@ -4,6 +4,12 @@ export const reader: typeof english = {
   downloading: 'Mengunduh dokumen',
   pageOf: (page, count) => `Halaman ${page} dari ${count}`,
   pageFailed: 'Halaman ini tidak dapat ditampilkan.',
+  pageOffline:
+    'Halaman ini belum tersimpan di perangkat. Akan terbuka begitu Anda tersambung lagi.',
+  retry: 'Coba lagi',
+  retryPage: page => `Coba lagi halaman ${page}`,
+  downloadEvidence: 'Unduh lembar bukti',
+  evidenceName: title => `Bukti - ${title}`,
   allPages: 'Halaman dokumen',
   previousPage: 'Halaman sebelumnya',
   nextPage: 'Halaman berikutnya',
@@ -18,11 +24,5 @@ export const reader: typeof english = {
   stamp: 'Meterai',
   signHere: 'Tanda tangan Anda',
   youSignOn: page => `Tanda tangan Anda di hlm. ${page}`,
-  fieldStates: {
-    waiting: 'Menunggu',
-    ready: 'Gilirannya',
-    signed: 'Ditandatangani',
-    rejected: 'Menolak'
-  },
   notSigned: 'Tidak ditandatangani'
 };

@@ -4,6 +4,7 @@ export const sign: typeof english = {
   readTitle: 'Baca dahulu',
   proceed: 'Lanjutkan',
   confirmTitle: 'Konfirmasi',
+  noteFrom: sender => `Catatan dari ${sender}`,
   signingAs: 'Menandatangani sebagai',
   company: 'Perusahaan',
   sender: 'Dikirim oleh',
@@ -19,8 +20,7 @@ export const sign: typeof english = {
   findingOutTitle: 'Memeriksa tanda tangan Anda',
   findingOut:
     'Jawaban server tidak sampai. Kami akan memastikan hasilnya begitu server dapat dihubungi. Anda boleh keluar: dokumen tidak akan ditandatangani dua kali.',
-  notReceived:
-    'Tanda tangan Anda tidak sampai ke server, jadi dokumen belum ditandatangani. Silakan coba lagi.',
+  notReceived: 'Koneksi terputus, dan dokumen belum ditandatangani. Silakan coba lagi.',
 
   signedTitle: 'Dokumen ditandatangani',
   document: 'Dokumen',

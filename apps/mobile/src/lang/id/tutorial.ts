@@ -6,6 +6,7 @@ export const tutorial: typeof english = {
   place: (page, pages) => `${page} dari ${pages}`,
   showMe: 'Tunjukkan',
   yourMove: 'Silakan coba',
+  tickedForYou: count => `Kami centangkan ${count} dokumen untuk Anda.`,
   backToList: 'Tutup pratinjau untuk kembali ke daftar.',
 
   intro: {
@@ -20,27 +21,30 @@ export const tutorial: typeof english = {
   select: {
     title: 'Pilih dokumennya',
     instruction: 'Centang beberapa baris atau ketuk Pilih semua, lalu lihat jumlahnya.',
-    limit: limit => `Jika daftarnya panjang, Pilih semua mengambil ${limit} dokumen teratas.`,
+    limit: limit =>
+      `Daftar sungguhan bisa dicari. Pilih semua lalu mengambil hasilnya, paling banyak ${limit}.`,
     hint: 'Pilih semua mencentang tiap dokumen yang bisa Anda tanda tangani.',
     more: 'Centang paling tidak tiga supaya terasa bedanya.',
     notYourTurn: name => `${name} tanda tangan lebih dulu. Setelah itu, baru giliran Anda.`,
     outcome: count => `${count} dipilih. Yang belum giliran Anda tidak ikut.`
   },
   review: {
-    title: 'Baca dulu, baru tanda tangan',
-    instruction: 'Ada satu faktur yang keliru totalnya. Temukan, lalu hapus centangnya.',
-    openHint: 'Ketuk ikon mata untuk melihat isi faktur.',
-    addsUp: 'Yang ini sudah cocok. Periksa faktur berikutnya.',
-    notAnInvoice: 'Yang ini aman. Tutup, lalu buka salah satu faktur.',
-    untickHint: 'Rinciannya 7 juta, tetapi totalnya 70 juta. Hapus centangnya.',
-    closeHint: 'Betul, yang ini. Sekarang tutup pratinjaunya.',
+    title: 'Baca bedanya saja',
+    untickIt: 'Satu faktur keliru totalnya. Temukan, lalu hapus centangnya.',
+    pointAtIt: 'Satu faktur yang tidak dicentang keliru totalnya. Temukan, lalu ketuk total itu.',
+    done: 'Faktur yang keliru totalnya sudah Anda temukan, dan tidak dicentang.',
+    readHint: 'Baca dulu faktur pertama seluruhnya.',
+    addsUp: 'Yang ini cocok. Tutup, lalu periksa yang lain.',
+    untickHint: 'Sepuluh kursi itu 7 juta, bukan 70. Hapus centangnya.',
+    pointHint: 'Sepuluh kursi itu 7 juta, bukan 70. Ketuk totalnya.',
     nothingWrong: 'Yang itu tidak bermasalah. Centang lagi jika ingin ikut ditandatangani.',
-    outcome: 'Jeli sekali: nolnya kelebihan satu. Centang lainnya tetap utuh.'
+    outcome: count => `Jeli sekali: nolnya kelebihan satu. Kini ${count} dipilih.`
   },
   confirm: {
     title: 'Konfirmasi sekali saja',
-    instruction: 'Periksa perusahaan dan jumlahnya, lalu konfirmasi identitas Anda.',
-    confirmHint: 'Ketuk “Konfirmasi dan tanda tangani”. Tenang, ini hanya latihan.',
+    instruction: 'Periksa daftarnya, lalu konfirmasi identitas Anda.',
+    done: 'Dokumen-dokumen ini sudah Anda konfirmasi.',
+    confirmHint: 'Ketuk tombol biru. Tenang, ini hanya latihan.',
     simulated: 'Simulasi',
     prompt: method => `Konfirmasi dengan ${method}`,
     promptFor: count => `untuk menandatangani ${count} dokumen`,
@@ -61,31 +65,39 @@ export const tutorial: typeof english = {
   watch: {
     title: 'Tinggal dipantau',
     instruction: 'Dokumen ditandatangani satu per satu. Jika ada yang gagal, sisanya jalan terus.',
+    unconfirmed: 'Anda melewati konfirmasi, yang sebenarnya wajib. Beginilah kelanjutannya.',
     running: 'Tidak perlu mengetuk apa pun. Hasilnya muncul di tiap baris.',
     carryingOn: 'Ada yang gagal, tetapi prosesnya berlanjut.',
     again: 'Putar ulang',
-    outcome: 'Selesai. Berikutnya, kita urus yang gagal.'
+    outcome: failed =>
+      failed > 0
+        ? `Selesai, dengan ${failed} dokumen gagal.`
+        : 'Selesai, semuanya sudah ditandatangani.'
   },
   recover: {
     title: 'Kalau ada yang gagal',
     instruction: 'Alasannya selalu tertulis. Coba lagi dokumen yang koneksinya terputus.',
-    hint: 'Ketuk Coba lagi. Tidak perlu konfirmasi ulang.',
-    retrying: 'Sedang dicoba lagi dengan konfirmasi yang tadi.',
+    hint: 'Ketuk Coba lagi. Tidak perlu konfirmasi baru.',
+    done: 'Alasannya selalu tertulis. Yang koneksinya terputus sudah Anda ulangi.',
+    retrying: 'Sedang dicoba lagi, tanpa konfirmasi baru.',
+    example: 'Pesanan bulan lalu',
     worthRetrying: 'Bisa dicoba lagi',
     final: 'Tidak bisa diulang',
     finalExample: 'Tidak bisa diulang (contoh)',
     askSender: 'Masih diperlukan? Minta pengirimnya mengirim ulang.',
-    outcome: 'Berhasil, tanpa konfirmasi ulang. Yang dibatalkan cukup dibiarkan.'
+    outcome: 'Berhasil, tanpa konfirmasi baru. Yang dibatalkan cukup dibiarkan.'
   },
   ready: {
     title: 'Semudah itu',
     instruction: 'Ini hasil latihan Anda, dan yang diperlukan untuk tanda tangan sungguhan.',
     selected: 'dipilih',
-    prompts: 'konfirmasi',
+    failed: 'gagal',
     signed: 'berhasil',
     caught: 'Anda menemukan faktur yang keliru.',
-    leftOut: 'Faktur yang keliru tidak ikut ditandatangani.',
-    missed: 'Faktur yang keliru ikut terpilih. Nanti, periksa dulu isinya.',
+    leftOut: 'Faktur yang keliru tidak dicentang, meski belum Anda temukan.',
+    missed: 'Faktur yang keliru ikut ditandatangani. Nanti, periksa dulu perbedaannya.',
+    nearlyMissed:
+      'Faktur yang keliru ikut dicentang, dan hanya tertahan oleh koneksi yang terputus.',
     recovered: 'Koneksi yang terputus beres dengan Coba lagi.',
     unrecovered: 'Satu dokumen masih perlu dicoba lagi.',
     readiness: 'Sudah siap yang sungguhan?',
@@ -93,20 +105,8 @@ export const tutorial: typeof english = {
     unknown: 'Belum diperiksa',
     checking: 'Memeriksa',
     identity: 'Identitas',
-    identities: {
-      none: 'Belum diverifikasi',
-      pending: 'Sedang ditinjau',
-      verified: 'Terverifikasi',
-      rejected: 'Ditolak'
-    },
+    unverified: 'Belum diverifikasi',
     certificate: 'Sertifikat',
-    certificates: {
-      none: 'Belum ada',
-      requested: 'Sudah diajukan',
-      active: 'Aktif',
-      expired: 'Kedaluwarsa',
-      revoked: 'Dicabut'
-    },
     biometrics: 'Biometrik',
     biometricsOn: 'Aktif',
     biometricsOff: 'Nonaktif: kode dikirim lewat email',

@@ -36,7 +36,7 @@ export function MailedCodeForm(errand: CodeErrand) {
         onComplete={mail.check}
         busy={mail.isChecking}
         error={mail.isSpent && !sendError ? t.authentication.spent : problem}
-        resendAt={code.resendAt}
+        resendAt={new Date(code.resendAt)}
         onResend={mail.resend}
       />
     </>

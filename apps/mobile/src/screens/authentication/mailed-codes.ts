@@ -2,40 +2,40 @@ import { OTP, type OtpChallenge } from '@esign/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { clamp } from 'date-fns/clamp';
-import { companyKey, queryClient } from '@/api';
+import { keptStore } from '@/api/kept';
 
 /** A code that is in the user's mailbox. Its times are on this device's clock, which may be off. */
 interface MailedCode {
   challengeId: string;
   /** What the code allows. It is of no use for anything else. */
   scope: string;
-  expiresAt: Date;
-  resendAt: Date;
+  expiresAt: number;
+  resendAt: number;
 }
 
-// In the query cache, so that it outlives the sheet and ends with the session or the company.
-const cacheKey = () => companyKey('mailed-code');
+// A phone may close the app while its owner reads their mail.
+const mailedCode = keptStore<MailedCode | null>('mailed-code', null);
 
 export function rememberCode(scope: string, { challengeId }: OtpChallenge): MailedCode {
   const now = new Date();
   const code = {
     challengeId,
     scope,
-    expiresAt: addMinutes(now, OTP.validMinutes),
-    resendAt: addSeconds(now, OTP.resendSeconds)
+    expiresAt: addMinutes(now, OTP.validMinutes).getTime(),
+    resendAt: addSeconds(now, OTP.resendSeconds).getTime()
   };
-  queryClient.setQueryData(cacheKey(), code);
+  mailedCode.set(code);
   return code;
 }
 
 export function forgetCode() {
-  queryClient.removeQueries({ queryKey: cacheKey() });
+  mailedCode.set(null);
 }
 
 /** The code that was mailed for this very purpose, if it can still be entered. */
 export function usableCode(scope: string): MailedCode | undefined {
-  const code = queryClient.getQueryData<MailedCode>(cacheKey());
-  return code?.scope === scope && code.expiresAt > new Date() ? code : undefined;
+  const code = mailedCode.get();
+  return code?.scope === scope && code.expiresAt > Date.now() ? code : undefined;
 }
 
 /** When to ask again after "too soon", kept within reason in case the two clocks disagree. */

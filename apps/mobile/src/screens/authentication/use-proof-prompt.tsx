@@ -1,11 +1,12 @@
 import type { Proof } from '@esign/domain';
+import { useNavigation, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { refusalOf } from '@/api';
 import { proveWithBiometrics } from '@/api/biometrics';
 import { sendSigningCode, verifySigningCode } from '@/api/codes';
-import { Sheet } from '@/components';
 import { useUser } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
+import { interruptedPrompt, openPrompt, scopeOf } from './interrupted-prompt';
 import { MailedCodeForm } from './MailedCodeForm';
 import { useDeviceBiometrics } from './use-device-biometrics';
 
@@ -16,14 +17,18 @@ interface CodeRequest {
 
 /**
  * The one way to a proof, for one document or many: a single biometric prompt where that is turned
- * on, and an emailed code otherwise. The screen renders `proofSheet`.
+ * on, and an emailed code otherwise. The screen spreads `codeSheet` on a `Sheet`.
  */
 export function useProofPrompt() {
   const t = useStrings();
   const user = useUser();
   const { method, isEnrolled } = useDeviceBiometrics();
   const [request, setRequest] = useState<CodeRequest>();
+  const path = usePathname();
+  const navigation = useNavigation();
+  const [interrupted, setInterrupted] = useState(interruptedPrompt);
 
+  useEffect(() => navigation.addListener('beforeRemove', () => openPrompt.set(null)), [navigation]);
   // Leaving the screen is backing out. A promise that is already settled ignores this.
   useEffect(() => () => request?.settle(null), [request]);
 
@@ -39,25 +44,38 @@ export function useProofPrompt() {
 
   /** Answers null when the user backs out. */
   const requestProof = async (documentIds: readonly string[], { byCode = false } = {}) => {
+    setInterrupted(null);
     const outcome = byCode ? 'fallback' : await tryBiometrics(documentIds);
     if (outcome === 'cancelled') return null;
     if (outcome !== 'fallback') return outcome;
+    openPrompt.set({ path, documentIds });
     const proof = await new Promise<Proof | null>(settle => setRequest({ documentIds, settle }));
     setRequest(undefined);
     return proof;
   };
 
-  const proofSheet = request ? (
-    <Sheet visible guarded title={t.authentication.codeTitle} onClose={() => request.settle(null)}>
-      <MailedCodeForm
-        scope={[...request.documentIds].sort().join()}
-        send={() => sendSigningCode(request.documentIds)}
-        verify={async (challengeId, code) =>
-          request.settle(await verifySigningCode(challengeId, code))
-        }
-      />
-    </Sheet>
-  ) : null;
+  const finish = (proof: Proof | null) => {
+    openPrompt.set(null);
+    request?.settle(proof);
+  };
 
-  return { requestProof, proofSheet, biometricMethod: isEnrolled ? method : null };
+  return {
+    requestProof,
+    biometricMethod: isEnrolled ? method : null,
+    /** The documents whose code this screen was waiting for when the app was closed. */
+    interrupted: interrupted?.path === path ? interrupted.documentIds : undefined,
+    codeSheet: {
+      visible: request !== undefined,
+      guarded: true,
+      title: t.authentication.codeTitle,
+      onClose: () => finish(null),
+      children: request && (
+        <MailedCodeForm
+          scope={scopeOf(request.documentIds)}
+          send={() => sendSigningCode(request.documentIds)}
+          verify={async (challengeId, code) => finish(await verifySigningCode(challengeId, code))}
+        />
+      )
+    }
+  };
 }

@@ -1,13 +1,22 @@
-import { memo, useEffect } from 'react';
+import { router, type Href } from 'expo-router';
+import { memo, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { Button, defineStyles, Icon, Text, usePalette, type IconName } from '@/components';
+import {
+  Button,
+  defineStyles,
+  Icon,
+  Notice,
+  Text,
+  useAnnouncement,
+  usePalette,
+  type IconName
+} from '@/components';
 import { useStrings } from '@/lang';
 import { gap, size, type Tone } from '@/theme';
-import { canRetry, hasFailed, type Batch, type ItemState } from './batch';
+import { canRetry, remedyFor, type ItemState, type Remedy } from './item-state';
 import type { BulkDocument } from './selection';
 import { Spotlight } from './Spotlight';
-import { useBatchItem, useBatchRunning } from './use-batch';
 
 const MARK = 24;
 
@@ -23,20 +32,21 @@ const LOOKS: Record<ItemState['step'], { tone: Tone; icon?: IconName }> = {
 };
 
 interface BatchRowProps {
-  batch: Batch;
-  document: BulkDocument;
-  needsConnection?: boolean;
+  document: Pick<BulkDocument, 'id' | 'title' | 'senderName'>;
+  item: ItemState;
+  /** The batch is running, so nothing else can begin. */
+  held: boolean;
+  /** In the tutorial, which needs no connection and leads to no other screen. */
+  practice?: boolean;
   onRetry: (documentIds: string[]) => void;
-  onHelp?: () => void;
 }
 
 export const BatchRow = memo(function BatchRow(props: BatchRowProps) {
-  const { batch, document, onHelp } = props;
+  const { document, item, held, practice, onRetry } = props;
   const styles = useStyles();
   const t = useStrings().bulk;
-  const item = useBatchItem(batch, document.id);
-  const { tone } = LOOKS[item.step];
-  const troubled = hasFailed(item) || canRetry(item);
+  const [isAsking, setIsAsking] = useState(false);
+  const remedy = remedyFor(item);
 
   return (
     <View testID={`batch-row-${document.id}`} style={styles.row}>
@@ -44,26 +54,42 @@ export const BatchRow = memo(function BatchRow(props: BatchRowProps) {
         <StepMark step={item.step} />
         <View style={styles.words}>
           <Text variant="strong">{document.title}</Text>
-          <Text variant="label" tone={tone}>
+          <Text variant="label" tone={LOOKS[item.step].tone}>
             {t.steps[item.step]}
           </Text>
-          {troubled && <Reason item={item} />}
+          <Reason item={item} />
+          {remedy && !canRetry(item) && <Text variant="label">{t.final}</Text>}
         </View>
       </View>
-      {troubled && (onHelp || canRetry(item)) && (
+      {remedy && (canRetry(item) || !practice) && (
         <View style={styles.actions}>
-          {canRetry(item) && <RetryButton {...props} />}
-          {onHelp && (
+          {canRetry(item) && (
+            <View style={styles.retry}>
+              <Button
+                compact
+                variant="tinted"
+                icon="refresh"
+                label={t.retry}
+                spokenLabel={t.retryOne(document.title)}
+                disabled={held}
+                needsConnection={!practice}
+                onPress={() => onRetry([document.id])}
+              />
+              <Spotlight on={`retry:${document.id}`} />
+            </View>
+          )}
+          {!practice && (
             <Button
               compact
               variant="plain"
-              icon="help-circle-outline"
+              icon={isAsking ? 'chevron-up' : 'help-circle-outline'}
               label={t.whatNow}
-              onPress={onHelp}
+              onPress={() => setIsAsking(!isAsking)}
             />
           )}
         </View>
       )}
+      {remedy && isAsking && <Advice {...{ remedy, document, held }} />}
     </View>
   );
 });
@@ -89,33 +115,40 @@ function StepMark({ step }: { step: ItemState['step'] }) {
 
 function Reason({ item }: { item: ItemState }) {
   const t = useStrings().bulk;
-  const ours = item.step === 'dropped' ? t.dropped : t.unconfirmed;
+  if (item.step !== 'refused' && item.step !== 'dropped' && item.step !== 'unconfirmed')
+    return null;
   return (
-    <>
-      <Text variant="caption" tone="muted">
-        {item.step === 'refused' ? item.message : ours}
-      </Text>
-      {!canRetry(item) && <Text variant="label">{t.final}</Text>}
-    </>
+    <Text variant="caption" tone="muted">
+      {item.step === 'refused' ? item.message : t[item.step]}
+    </Text>
   );
 }
 
-function RetryButton({ batch, document, needsConnection, onRetry }: BatchRowProps) {
-  const t = useStrings().bulk;
+function Advice({
+  remedy,
+  document,
+  held
+}: { remedy: Remedy } & Pick<BatchRowProps, 'document' | 'held'>) {
+  const { remedies, ways } = useStrings().bulk;
+  const advice = remedies[remedy];
+  const message = typeof advice === 'string' ? advice : advice(document.senderName);
+  useAnnouncement(message);
+  const toDocument = [ways.openDocument, `/documents/${document.id}`] as const;
+  const destinations: Partial<Record<Remedy, readonly [label: string, href: Href]>> = {
+    renew: [ways.renew, '/certificate'],
+    verify: [ways.verify, '/certificate'],
+    awaitTurn: toDocument,
+    askForAnother: toDocument,
+    readReason: toDocument,
+    askSender: toDocument
+  };
+  const [label, href] = destinations[remedy] ?? [];
   return (
-    <View style={useStyles().retry}>
-      <Button
-        compact
-        variant="tinted"
-        icon="refresh"
-        label={t.retry}
-        spokenLabel={t.retryOne(document.title)}
-        disabled={useBatchRunning(batch)}
-        needsConnection={needsConnection}
-        onPress={() => onRetry([document.id])}
-      />
-      <Spotlight on={`retry:${document.id}`} />
-    </View>
+    <Notice icon="bulb-outline" message={message}>
+      {label && href && (
+        <Button compact label={label} disabled={held} onPress={() => router.push(href)} />
+      )}
+    </Notice>
   );
 }
 

@@ -1,18 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { refreshDocuments, useDocumentCounts } from '@/api/documents';
-import { Button, CardList, FailureNotice, goBack, LeaveGuard, Screen } from '@/components';
-import { useOnline } from '@/contexts/ConnectionContext';
+import { useDocumentCounts } from '@/api/documents';
+import { useStore } from '@/api/store';
+import { Button, CardList, FailureNotice, goBack, LeaveGuard, Screen, Sheet } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { useProofPrompt } from '@/screens/authentication/use-proof-prompt';
-import { canRetry, type Batch } from './batch';
+import type { Batch } from './batch';
 import { BatchRow } from './BatchRow';
 import { BatchSummary } from './BatchSummary';
 import { HelpButton } from './HelpButton';
+import { canRetry, remedyFor, tallyOf, type BatchTally, type ItemState } from './item-state';
 import type { BulkDocument } from './selection';
-import { useBatchRunning, useBatchTally } from './use-batch';
 
 interface BatchScreenProps {
   batch: Batch;
@@ -20,60 +19,71 @@ interface BatchScreenProps {
   onSignMore: () => void;
 }
 
-const openRecoverPage = () => router.push('/tutorial?page=recover');
-
 /** A real batch, from its first signature to its last retry. */
 export function BatchScreen({ batch, documents, onSignMore }: BatchScreenProps) {
   const t = useStrings();
-  const online = useOnline();
-  const running = useBatchRunning(batch);
-  const { requestProof, proofSheet } = useProofPrompt();
+  const items = useStore(batch.items);
+  const tally = tallyOf([...items.values()]);
+  const { running, unconfirmed } = tally;
+  const isAllSigned = tally.signed === tally.total;
+  const { requestProof, codeSheet } = useProofPrompt();
 
-  const { mutate: retry, error } = useMutation({
-    mutationFn: async (documentIds: string[]) => {
-      // A new proof covers every retry still to come, so that one prompt is enough.
-      const proof = batch.lastingProof() ?? (await requestProof(batch.idsWhere(canRetry)));
-      if (proof) await batch.sign(proof, documentIds);
+  const {
+    mutate: retry,
+    error,
+    isPending
+  } = useMutation({
+    async mutationFn(documentIds: string[]) {
+      if (batch.proof) await batch.sign(batch.proof, documentIds);
+      if (batch.proof) return;
+      // The proof has run out. A new one covers every retry still to come, so one prompt is enough.
+      const renewed = await requestProof(batch.idsWhere(canRetry));
+      if (renewed) await batch.sign(renewed.proof, documentIds);
     }
   });
 
   useEffect(() => {
-    if (online) void batch.settleDoubts();
-  }, [batch, online]);
-
-  useEffect(() => {
-    if (running) return;
-    const { signed, total } = batch.tally();
-    haptics[signed === total ? 'succeed' : 'warn']();
-    void refreshDocuments();
-  }, [batch, running]);
+    if (!running) haptics[isAllSigned ? 'succeed' : 'warn']();
+  }, [isAllSigned, running]);
 
   // Once a run is over, what needs attention comes first, rather than somewhere among fifty.
   const troubled = useFirstTroubles(batch, running);
   const rows = useMemo(
-    () => [...documents].sort((a, b) => Number(troubled.has(b.id)) - Number(troubled.has(a.id))),
-    [documents, troubled]
+    () =>
+      documents
+        .flatMap(document => {
+          const item = items.get(document.id);
+          return item ? [{ id: document.id, document, item }] : [];
+        })
+        .sort((a, b) => Number(troubled.has(b.id)) - Number(troubled.has(a.id))),
+    [documents, items, troubled]
   );
   const renderRow = useCallback(
-    (document: BulkDocument) => (
+    ({ document, item }: { document: BulkDocument; item: ItemState }) => (
+      // Only a row that failed has buttons to hold, so the others need not render for that.
       <BatchRow
-        needsConnection
-        batch={batch}
-        document={document}
+        {...{ document, item }}
+        held={running && Boolean(remedyFor(item))}
         onRetry={retry}
-        onHelp={openRecoverPage}
       />
     ),
-    [batch, retry]
+    [retry, running]
   );
 
   return (
     <Screen
       title={t.bulk.title}
       scroll={false}
-      actions={<HelpButton />}
+      // The tutorial says that nothing is signed, so it never lies over a batch that may still sign.
+      actions={!running && !isPending && unconfirmed === 0 && <HelpButton />}
       footer={
-        running ? undefined : <Afterwards batch={batch} onRetry={retry} onSignMore={onSignMore} />
+        running ? undefined : (
+          <Afterwards
+            tally={tally}
+            onRetryAll={() => retry(batch.idsWhere(canRetry))}
+            onSignMore={onSignMore}
+          />
+        )
       }
     >
       <CardList
@@ -82,7 +92,7 @@ export function BatchScreen({ batch, documents, onSignMore }: BatchScreenProps) 
         renderRow={renderRow}
         header={
           <>
-            <BatchSummary batch={batch} />
+            <BatchSummary tally={tally} />
             <FailureNotice error={error} />
           </>
         }
@@ -94,7 +104,7 @@ export function BatchScreen({ batch, documents, onSignMore }: BatchScreenProps) 
         confirmLabel={t.bulk.stop}
         cancelLabel={t.bulk.stay}
       />
-      {proofSheet}
+      <Sheet {...codeSheet} />
     </Screen>
   );
 }
@@ -109,24 +119,17 @@ function useFirstTroubles(batch: Batch, running: boolean): ReadonlySet<string> {
 
 const NONE: ReadonlySet<string> = new Set();
 
-function Afterwards(props: {
-  batch: Batch;
-  onRetry: (ids: string[]) => void;
-  onSignMore: () => void;
-}) {
-  const { batch, onRetry, onSignMore } = props;
+function Afterwards(props: { tally: BatchTally; onRetryAll: () => void; onSignMore: () => void }) {
+  const { tally, onRetryAll, onSignMore } = props;
   const t = useStrings();
-  const { retryable } = useBatchTally(batch);
+  const { retryable, unconfirmed } = tally;
   const counts = useDocumentCounts();
-  const moreToSign = counts.isFetchedAfterMount && (counts.data?.toSign ?? 0) > retryable;
+  const moreToSign =
+    counts.isFetchedAfterMount && (counts.data?.toSign ?? 0) > retryable + unconfirmed;
   return (
     <>
       {retryable > 1 ? (
-        <Button
-          needsConnection
-          label={t.bulk.retryAll(retryable)}
-          onPress={() => onRetry(batch.idsWhere(canRetry))}
-        />
+        <Button needsConnection label={t.bulk.retryAll(retryable)} onPress={onRetryAll} />
       ) : (
         moreToSign && <Button variant="tinted" label={t.bulk.signMore} onPress={onSignMore} />
       )}

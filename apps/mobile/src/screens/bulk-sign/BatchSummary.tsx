@@ -10,8 +10,7 @@ import {
 } from '@/components';
 import { useStrings, type Strings } from '@/lang';
 import { gap, type Tone } from '@/theme';
-import type { Batch, BatchTally } from './batch';
-import { useBatchTally } from './use-batch';
+import type { BatchTally } from './item-state';
 
 interface Verdict {
   icon: IconName;
@@ -23,27 +22,31 @@ interface Verdict {
 function verdictOn(tally: BatchTally, t: Strings['bulk']): Verdict {
   const { total, signed, failed, unconfirmed, running } = tally;
   const soFar = t.someSigned(signed, total);
-  if (running || signed + failed + unconfirmed < total) {
+  if (running) {
     return { icon: 'create-outline', tone: 'info', title: t.signing, detail: soFar };
   }
   if (signed === total) {
     return { icon: 'checkmark-done', tone: 'good', title: t.allSigned(total), detail: '' };
   }
-  const troubles = [failed > 0 && t.failures(failed), unconfirmed > 0 && t.doubts(unconfirmed)];
+  const troubles = [
+    unconfirmed > 0 && signed > 0 && t.allSigned(signed),
+    failed > 0 && t.failures(failed),
+    unconfirmed > 0 && t.doubts(unconfirmed)
+  ];
   return {
     icon: 'alert',
     tone: 'caution',
-    title: soFar,
+    // "0 of 5 signed" would be a claim about documents whose fate is not known.
+    title: unconfirmed > 0 ? t.unsettled : soFar,
     detail: troubles.filter(Boolean).join(' · ')
   };
 }
 
 /** `quiet` is for one that is out of view, and must not announce itself. */
-export function BatchSummary({ batch, quiet }: { batch: Batch; quiet?: boolean }) {
+export function BatchSummary({ tally, quiet }: { tally: BatchTally; quiet?: boolean }) {
   const styles = useStyles();
   const t = useStrings().bulk;
   const { fontScale } = useWindowDimensions();
-  const tally = useBatchTally(batch);
   const { icon, tone, title, detail } = verdictOn(tally, t);
   const settled = tone !== 'info';
   useAnnouncement(settled && !quiet ? `${title}. ${detail}` : null);

@@ -1,19 +1,16 @@
 import type { Proof } from '@esign/domain';
 import { useEffect, useState } from 'react';
-import { askWhichSigned, signInBulk } from '@/api/bulk-sign';
+import * as signing from '@/api/signing';
 import { EmptyState, Screen } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
 import { useStrings } from '@/lang';
 import { SigningGate } from '@/screens/sign/SigningGate';
 import { useTutorialOnFirstUse } from '@/screens/tutorial/progress';
-import { Batch, type BatchSource } from './batch';
+import { Batch } from './batch';
 import { BatchScreen } from './BatchScreen';
 import { HelpButton } from './HelpButton';
 import type { BulkDocument } from './selection';
 import { SelectionScreen } from './SelectionScreen';
-
-/** Runs of five keep the rows live, and cost a full batch only ten round trips. */
-const server: BatchSource = { runLength: 5, sign: signInBulk, whichSigned: askWhichSigned };
 
 export function BulkSignScreen() {
   const t = useStrings().bulk;
@@ -22,10 +19,10 @@ export function BulkSignScreen() {
   // Nothing is signed out of sight: leaving, signing out or changing company ends the batch.
   useEffect(() => () => run?.batch.stop(), [run]);
 
-  function start(documents: readonly BulkDocument[], proof: Proof) {
+  function start(documents: readonly BulkDocument[], { proof }: Proof) {
     const batch = new Batch(
       documents.map(({ id }) => id),
-      server
+      signing
     );
     void batch.sign(proof);
     setRun({ batch, documents });

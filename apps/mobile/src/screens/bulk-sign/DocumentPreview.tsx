@@ -1,19 +1,47 @@
-import type { ComponentProps } from 'react';
+import { isOpen, LIMITS } from '@esign/domain';
+import { useCallback, useEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDocument } from '@/api/documents';
-import { defineStyles, Loaded } from '@/components';
+import { refusalOf } from '@/api';
+import { refreshDocuments, useDocument } from '@/api/documents';
+import { defineStyles, Docked, Loaded } from '@/components';
+import { useStrings } from '@/lang';
+import { RejectDialog } from '@/screens/document-detail/RejectDialog';
+import { standingOf } from '@/screens/document-detail/standing';
 import { DocumentReader } from '@/screens/reader/DocumentReader';
-import { corner, gap, size } from '@/theme';
+import { SendersNote } from '@/screens/sign/SendersNote';
+import { gap, size } from '@/theme';
 import { PreviewPanel } from './PreviewPanel';
+import { noteOpened } from './reading';
+import type { Selection } from './selection';
+import type { OpenPreview } from './use-preview';
+import { ticks } from './use-selection';
 
 /** A real document's pages over the list, which keeps its ticks and its scroll position. */
-export function DocumentPreview(props: Omit<ComponentProps<typeof PreviewPanel>, 'children'>) {
-  const { document, onPreview } = props;
+export function DocumentPreview(props: OpenPreview & { selection: Selection }) {
+  const { document: listed, documents, marked, bookmark, onPreview, selection } = props;
+  const { id } = listed;
   const styles = useStyles();
+  const t = useStrings();
   const { top, bottom } = useSafeAreaInsets();
-  const detail = useDocument(document.id);
+  const [rejecting, setRejecting] = useState(false);
+  const onDrawn = useCallback(() => noteOpened(id), [id]);
+
+  const detail = useDocument(id);
+  // A detail from an earlier visit may be older than the list.
+  const latest = detail.isFetchedAfterMount ? detail.data : undefined;
+  const document = latest ?? listed;
+  const isGone = refusalOf(detail.error, 'not_found') !== undefined;
+  const hasEnded = latest !== undefined && !isOpen(latest.status);
+  const isOvertaken = listed.canSign && (isGone || !document.canSign);
+  useEffect(() => {
+    if (!isOvertaken) return;
+    ticks.keepOnly(tickedId => tickedId !== id);
+    void refreshDocuments();
+  }, [id, isOvertaken]);
+
+  const gone = isGone ? t.bulk.remedies.noLongerYours(listed.senderName) : undefined;
   return (
     <Modal
       statusBarTranslucent
@@ -28,25 +56,42 @@ export function DocumentPreview(props: Omit<ComponentProps<typeof PreviewPanel>,
           { paddingTop: top + gap.sm, paddingBottom: Math.max(bottom, gap.md) }
         ]}
       >
-        <PreviewPanel {...props} style={styles.column}>
+        <PreviewPanel
+          {...{ document, documents, onPreview }}
+          selected={selection.has(id)}
+          isFull={selection.size >= LIMITS.bulkDocuments}
+          ending={hasEnded ? standingOf(latest, t) : gone}
+          onToggle={() => ticks.toggle(listed)}
+          onReject={document.canSign && !isGone ? () => setRejecting(true) : undefined}
+          style={styles.column}
+        >
+          {document.note ? (
+            <Docked share={1 / 6}>
+              <SendersNote {...document} />
+            </Docked>
+          ) : null}
           <View style={styles.pages}>
             <Loaded query={detail}>
-              {data => <DocumentReader key={data.id} document={data} />}
+              {data => (
+                <DocumentReader key={id} document={data} {...{ bookmark, marked, onDrawn }} />
+              )}
             </Loaded>
           </View>
         </PreviewPanel>
+        <RejectDialog
+          key={id}
+          documentId={id}
+          visible={rejecting}
+          onClose={() => setRejecting(false)}
+        />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = defineStyles(palette => ({
-  ground: {
-    flex: 1,
-    alignItems: 'center',
-    paddingHorizontal: gap.md,
-    backgroundColor: palette.ground
-  },
-  column: { flex: 1, width: '100%', maxWidth: size.column },
-  pages: { flex: 1, overflow: 'hidden', borderRadius: corner.card }
+  ground: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: size.column, paddingHorizontal: gap.lg },
+  // The reader brings margins of its own.
+  pages: { flex: 1, marginHorizontal: -gap.lg }
 }));

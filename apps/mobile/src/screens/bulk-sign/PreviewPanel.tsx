@@ -1,10 +1,11 @@
+import { LIMITS } from '@esign/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Checkbox, defineStyles, RoundButton, Row, Text } from '@/components';
+import { Button, Checkbox, defineStyles, RoundButton, Row, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import type { BulkDocument } from './selection';
-import { useByline } from './SelectionRow';
+import { useByline, useHold } from './SelectionRow';
 import { Spotlight } from './Spotlight';
 
 interface PreviewPanelProps {
@@ -12,6 +13,11 @@ interface PreviewPanelProps {
   /** The list that the arrows step through. */
   documents: readonly BulkDocument[];
   selected: boolean;
+  /** The batch has no room for another. */
+  isFull?: boolean;
+  /** How the document has ended, if it has. */
+  ending?: string;
+  onReject?: () => void;
   onToggle: (document: BulkDocument) => void;
   /** Opens a neighbour, or closes the preview. */
   onPreview: (document: BulkDocument | null) => void;
@@ -22,7 +28,8 @@ interface PreviewPanelProps {
 
 /** A document with its tick box, so that a batch can be read through without going back. */
 export function PreviewPanel(props: PreviewPanelProps) {
-  const { document, documents, selected, onToggle, onPreview, style, children } = props;
+  const { document, documents, selected, isFull, ending, style, children } = props;
+  const { onToggle, onPreview, onReject } = props;
   const styles = useStyles();
   const t = useStrings().bulk;
   const { fontScale } = useWindowDimensions();
@@ -30,10 +37,29 @@ export function PreviewPanel(props: PreviewPanelProps) {
   const signable = documents.filter(({ canSign }) => canSign);
   const turn = signable.findIndex(({ id }) => id === document.id) + 1;
   const byline = useByline(document);
+  const hold = useHold(document);
   const arrow = (neighbour: BulkDocument | undefined) => ({
+    repeatable: true,
     disabled: !neighbour,
     onPress: () => neighbour && onPreview(neighbour)
   });
+
+  function choice() {
+    if (ending)
+      return <Row icon="close-circle-outline" tone="bad" title={t.ended} subtitle={ending} />;
+    if (!selected && !document.canSign) return <Row {...hold} />;
+    const isShutOut = isFull && !selected;
+    return (
+      <Checkbox
+        label={t.include}
+        subtitle={isShutOut ? t.full(LIMITS.bulkDocuments) : undefined}
+        checked={selected}
+        disabled={isShutOut}
+        onChange={() => onToggle(document)}
+        style={styles.tick}
+      />
+    );
+  }
 
   return (
     <View style={[styles.panel, style]}>
@@ -46,6 +72,9 @@ export function PreviewPanel(props: PreviewPanelProps) {
             {turn > 0 ? `${t.place(turn, signable.length)} · ${byline}` : byline}
           </Text>
         </View>
+        {onReject && (
+          <Button compact destructive variant="tinted" label={t.reject} onPress={onReject} />
+        )}
         <View>
           <RoundButton icon="close" label={t.closePreview} onPress={() => onPreview(null)} />
           <Spotlight on="closePreview" />
@@ -54,20 +83,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
       {children}
       <View style={styles.controls}>
         <View style={[styles.choice, { flexBasis: 170 * fontScale }]}>
-          {document.canSign || selected ? (
-            <Checkbox
-              label={t.include}
-              checked={selected}
-              onChange={() => onToggle(document)}
-              style={styles.tick}
-            />
-          ) : (
-            <Row
-              icon="hourglass-outline"
-              tone="caution"
-              title={t.notYourTurn(document.nextSigner)}
-            />
-          )}
+          {choice()}
           <Spotlight on="include" radius={corner.card - 4} reach={-4} />
         </View>
         <View style={styles.arrows}>
@@ -77,15 +93,12 @@ export function PreviewPanel(props: PreviewPanelProps) {
             label={t.previous}
             {...arrow(documents[place - 1])}
           />
-          <View>
-            <RoundButton
-              variant="bare"
-              icon="chevron-down"
-              label={t.following}
-              {...arrow(documents[place + 1])}
-            />
-            <Spotlight on="following" reach={-2} />
-          </View>
+          <RoundButton
+            variant="bare"
+            icon="chevron-down"
+            label={t.following}
+            {...arrow(documents[place + 1])}
+          />
         </View>
       </View>
     </View>
@@ -94,7 +107,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
 
 const useStyles = defineStyles(palette => ({
   panel: { gap: gap.sm },
-  top: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingLeft: gap.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingLeft: gap.xs },
   grow: { flex: 1 },
   controls: {
     flexDirection: 'row',

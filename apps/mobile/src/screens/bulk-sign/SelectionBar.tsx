@@ -3,17 +3,20 @@ import { View } from 'react-native';
 import { Button, defineStyles, Glass, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
+import { filledFrom, type BulkDocument, type Selection } from './selection';
 import { Spotlight } from './Spotlight';
 
 interface SelectionBarProps {
-  count: number;
-  /** Nothing more can be ticked, so the button clears instead. */
-  complete: boolean;
-  onSelectAll: () => void;
+  selection: Selection;
+  /** What Select all takes from. Once none of it can be ticked, the button clears instead. */
+  documents: readonly BulkDocument[];
+  onSelectAll: (documents: readonly BulkDocument[]) => void;
   onClear: () => void;
 }
 
-export function SelectionBar({ count, complete, onSelectAll, onClear }: SelectionBarProps) {
+export function SelectionBar({ selection, documents, onSelectAll, onClear }: SelectionBarProps) {
+  const count = selection.size;
+  const complete = count > 0 && filledFrom(selection, documents).size === count;
   const styles = useStyles();
   const t = useStrings().bulk;
   return (
@@ -31,7 +34,7 @@ export function SelectionBar({ count, complete, onSelectAll, onClear }: Selectio
           compact
           variant="tinted"
           label={complete ? t.clear : t.selectAll}
-          onPress={complete ? onClear : onSelectAll}
+          onPress={complete ? onClear : () => onSelectAll(documents)}
         />
         <Spotlight on="selectAll" reach={3} />
       </View>

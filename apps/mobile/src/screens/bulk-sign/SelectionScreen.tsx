@@ -1,117 +1,171 @@
 import { LIMITS, type Proof } from '@esign/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Button, EmptyState, FailureNotice, Notice, PagedList, Screen, Sheet } from '@/components';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchBox,
+  StepBack,
+  Text,
+  useSearchTerm
+} from '@/components';
 import { useStrings } from '@/lang';
-import { useProofPrompt } from '@/screens/authentication/use-proof-prompt';
-import { BatchConfirmation } from './BatchConfirmation';
+import { gap } from '@/theme';
+import { CompareOffer } from './comparison/CompareOffer';
+import { ComparisonList } from './comparison/ComparisonList';
+import { ConfirmationSheet } from './ConfirmationSheet';
 import { DocumentPreview } from './DocumentPreview';
 import { HelpButton } from './HelpButton';
-import type { BulkDocument } from './selection';
+import { useReading } from './reading';
+import { reviewOf, type BulkDocument } from './selection';
 import { SelectionBar } from './SelectionBar';
 import { SelectionRow } from './SelectionRow';
-import { useSelection } from './use-selection';
+import { usePreview } from './use-preview';
+import { ticks, useSelection } from './use-selection';
+
+/** On a screen with less height than this, for its size of text, the bar scrolls away with the rows. */
+const ROOM_FOR_BAR = 660;
 
 interface SelectionScreenProps {
   onAuthenticated: (documents: readonly BulkDocument[], proof: Proof) => void;
 }
 
+/** Choosing a batch: from the list, or from the differences between some of its documents. */
 export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
   const t = useStrings().bulk;
-  const { list, selection, chosen, complete, leavesSome, toggle, selectAll, clear } =
-    useSelection();
-  const [previewed, setPreviewed] = useState<BulkDocument | null>(null);
+  const [typed, setTyped] = useState('');
+  const term = useSearchTerm(typed);
+  const { list, selection, chosen, leavesSome } = useSelection(term);
+  const reading = useReading();
+  const { open, preview } = usePreview();
+  const [comparing, setComparing] = useState<readonly BulkDocument[]>();
   const [confirming, setConfirming] = useState(false);
-  const { requestProof, biometricMethod, proofSheet } = useProofPrompt();
 
-  const authenticate = useMutation({
-    mutationFn: ({ byCode }: { byCode: boolean }) =>
-      requestProof(
-        chosen.map(({ id }) => id),
-        { byCode }
-      )
-  });
-
-  function confirm(how: { byCode: boolean }) {
-    setConfirming(false);
-    // Given here, `onSuccess` is not called for a user who has left the screen meanwhile.
-    authenticate.mutate(how, { onSuccess: proof => proof && onAuthenticated(chosen, proof) });
-  }
-
+  const rows = useMemo(() => list.items ?? [], [list.items]);
+  const onPreview = useCallback(
+    (document: BulkDocument) => open({ document, documents: rows }),
+    [open, rows]
+  );
   const renderRow = useCallback(
     (document: BulkDocument) => {
       const selected = selection.has(document.id);
       // A row that cannot be ticked can still be read.
-      const onToggle = document.canSign || selected ? toggle : setPreviewed;
-      return <SelectionRow {...{ document, selected, onToggle }} onPreview={setPreviewed} />;
+      const onToggle = document.canSign || selected ? ticks.toggle : onPreview;
+      return (
+        <SelectionRow
+          {...{ document, selected, onToggle, onPreview }}
+          review={reviewOf(document, reading)}
+        />
+      );
     },
-    [selection, toggle]
+    [onPreview, reading, selection]
   );
 
-  const rows = list.items ?? [];
-  const count = selection.size;
-  const anyRows = rows.length > 0;
-  const bar = anyRows && (
-    <>
-      <SelectionBar {...{ count, complete }} onSelectAll={selectAll} onClear={clear} />
-      {count === LIMITS.bulkDocuments && leavesSome && <Notice message={t.full(count)} />}
-    </>
+  const count = chosen.length;
+  const showing = comparing ?? rows;
+  const bar = showing.length > 0 && (
+    <SelectionBar
+      selection={selection}
+      documents={showing}
+      onSelectAll={ticks.fillFrom}
+      onClear={ticks.clear}
+    />
   );
-  // In large text the bar scrolls away with the rows, or it would leave them no room.
-  const barStays = useWindowDimensions().fontScale <= 1.3;
+  const { height, fontScale } = useWindowDimensions();
+  const barStays = !comparing && height / fontScale >= ROOM_FOR_BAR;
+  const isInUse = showing.length > 0 || typed !== '' || term !== '' || !list.items;
+  const backToList = comparing && (() => setComparing(undefined));
+
   return (
     <Screen
-      title={t.title}
+      title={comparing ? t.comparison.title : t.title}
       scroll={false}
+      onBack={backToList}
       actions={<HelpButton />}
-      toolbar={barStays && bar}
+      toolbar={
+        isInUse &&
+        !comparing && (
+          <View style={styles.tools}>
+            <SearchBox label={t.search} value={typed} onChange={setTyped} />
+            {barStays && bar}
+          </View>
+        )
+      }
       footer={
-        anyRows && (
+        isInUse && (
           <>
-            <FailureNotice error={authenticate.error} />
+            {count === LIMITS.bulkDocuments && leavesSome && (
+              <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
+                {t.full(count)}
+              </Text>
+            )}
             <Button
               needsConnection
               label={count > 0 ? t.sign(count) : t.selectFirst}
               disabled={count === 0}
-              busy={authenticate.isPending}
               onPress={() => setConfirming(true)}
             />
           </>
         )
       }
     >
-      <PagedList
-        inset="icon"
-        list={list}
-        header={!barStays && bar}
-        renderRow={renderRow}
-        empty={
-          <EmptyState icon="checkmark-done" tone="good" title={t.emptyTitle} message={t.empty} />
-        }
-      />
-      {previewed && (
-        <DocumentPreview
-          document={previewed}
-          documents={rows}
-          selected={selection.has(previewed.id)}
-          onToggle={toggle}
-          onPreview={setPreviewed}
+      <StepBack onBack={backToList} />
+      {comparing ? (
+        <ComparisonList
+          documents={comparing}
+          header={bar}
+          {...{ selection, reading }}
+          onOpen={open}
+        />
+      ) : (
+        <PagedList
+          // Another search starts at the top.
+          key={term}
+          inset="icon"
+          list={list}
+          header={
+            rows.length > 0 && (
+              <>
+                {!barStays && bar}
+                <CompareOffer chosen={chosen} found={rows} onCompare={setComparing} />
+              </>
+            )
+          }
+          renderRow={renderRow}
+          empty={
+            term ? (
+              <EmptyState
+                icon="search-outline"
+                tone="neutral"
+                title={t.notFoundTitle}
+                message={t.notFound(term)}
+              />
+            ) : (
+              <EmptyState
+                icon="checkmark-done"
+                tone="good"
+                title={t.emptyTitle}
+                message={t.empty}
+              />
+            )
+          }
         />
       )}
-      <Sheet
+      {preview && <DocumentPreview {...preview} selection={selection} />}
+      <ConfirmationSheet
         visible={confirming}
-        title={t.confirmTitle(count)}
+        documents={chosen}
+        reading={reading}
         onClose={() => setConfirming(false)}
-      >
-        <BatchConfirmation
-          needsConnection
-          count={count}
-          offersCode={biometricMethod !== null}
-          onConfirm={confirm}
-        />
-      </Sheet>
-      {proofSheet}
+        onAuthenticated={(documents, proof) => {
+          onAuthenticated(documents, proof);
+          ticks.clear();
+        }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tools: { gap: gap.sm } });

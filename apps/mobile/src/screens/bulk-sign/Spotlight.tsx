@@ -19,9 +19,8 @@ export type Control =
   | 'confirm'
   | 'sensor'
   | 'code'
-  | 'following'
   | 'next'
-  | `${'tick' | 'preview' | 'retry'}:${string}`;
+  | `${'tick' | 'read' | 'difference' | 'retry'}:${string}`;
 
 interface Beam {
   on: Control | null;

@@ -1,44 +1,65 @@
 import fc from 'fast-check';
+import { ApiFailure } from '@/api/failure';
 import { Batch } from './batch';
+import { canRetry, remedyFor } from './item-state';
 
-test('a batch never reports what is not so, whatever is lost on the way', async () => {
-  const fates = fc.array(fc.constantFrom('answered', 'answer lost', 'request lost'), {
-    minLength: 1
-  });
-  const lookups = fc.array(fc.boolean(), { minLength: 1 });
+const fates = fc.record({
+  ends: fc.constantFrom('answered', 'answer lost', 'broke down', 'failed items', 'stopped'),
+  /** How many it has stored by then, and how many more it stores before it is settled. */
+  storedFirst: fc.nat(50),
+  storedLate: fc.nat(50),
+  settling: fc.constantFrom('at once', 'delayed', 'never')
+});
+
+test('a batch never reports what is not so, whatever is lost or lands late', async () => {
+  const tries = fc.array(fates, { minLength: 1, maxLength: 3 });
   await fc.assert(
-    fc.asyncProperty(
-      fc.integer({ min: 1, max: 50 }),
-      fates,
-      lookups,
-      async (size, fate, answers) => {
-        const ids = Array.from({ length: size }, (_, id) => String(id));
-        const signed = new Set<string>();
-        let [calls, asked] = [0, 0];
-        const batch = new Batch(ids, {
-          runLength: 5,
-          async sign(run) {
-            const happens = fate[calls++ % fate.length];
-            if (happens !== 'request lost') run.forEach(id => signed.add(id));
-            return happens === 'answered'
-              ? run.map(documentId => ({ documentId, ok: true }))
-              : null;
+    fc.asyncProperty(fc.integer({ min: 1, max: 50 }), tries, async (size, eachFate) => {
+      const stored = new Set<string>();
+      const store = (ids: string[]) => ids.forEach(id => stored.add(id));
+      const breakdown = { code: 'internal_error', message: 'Something went wrong' };
+      let fate;
+      const batch = new Batch(
+        Array.from({ length: size }, (_, id) => String(id)),
+        {
+          attemptOn: documentIds => ({ attemptId: 'attempt', documentIds }),
+          signedSoFar: async () => [...stored],
+          async signInBulk({ documentIds }) {
+            const ok = fate.ends === 'answered';
+            store(ok ? documentIds : documentIds.slice(0, fate.storedFirst));
+            if (ok || fate.ends === 'failed items')
+              return documentIds.map(documentId => ({ documentId, ok, ...breakdown }));
+            if (fate.ends === 'broke down') throw new ApiFailure('refused', 500, breakdown);
+            throw new ApiFailure(fate.ends === 'stopped' ? 'abandoned' : 'offline');
           },
-          whichSigned: async run =>
-            answers[asked++ % answers.length] ? run.filter(id => signed.has(id)) : null
-        });
-        for (let tries = 0; tries < 3; tries += 1) {
-          await batch.sign(
-            { proof: 'p' },
-            batch.idsWhere(({ step }) => step !== 'signed')
-          );
-          for (const id of ids) {
-            const truth = signed.has(id) ? 'signed' : 'dropped';
-            expect([truth, 'unconfirmed']).toContain(batch.item(id).step);
+          async settle({ documentIds }, onDelay) {
+            if (fate.settling !== 'at once') onDelay();
+            store(documentIds.slice(0, fate.storedFirst + fate.storedLate));
+            if (fate.settling === 'never') throw new ApiFailure('abandoned');
+            return documentIds.filter(id => stored.has(id));
           }
         }
+      );
+
+      for (fate of eachFate) {
+        const calledUnsigned = new Set<string>();
+        const stopListening = batch.items.subscribe(() => {
+          expect(
+            batch.idsWhere(({ step }) => step === 'signed').filter(id => !stored.has(id))
+          ).toEqual([]);
+          batch.idsWhere(remedyFor).forEach(id => calledUnsigned.add(id));
+        });
+        const asked = batch.idsWhere(canRetry);
+        await batch.sign('proof', asked);
+        stopListening();
+
+        expect([...calledUnsigned].filter(id => stored.has(id))).toEqual([]);
+        const open = asked.filter(
+          id => !calledUnsigned.has(id) && batch.items.get().get(id).step !== 'signed'
+        );
+        expect(open).toEqual(fate.ends !== 'answered' && fate.settling === 'never' ? asked : []);
       }
-    ),
-    { seed: 7, numRuns: 60 }
+    }),
+    { seed: 7, numRuns: 100 }
   );
 });

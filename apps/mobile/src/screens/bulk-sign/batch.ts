@@ -1,177 +1,122 @@
-import type { BulkResult, ErrorCode, Proof } from '@esign/domain';
+import { ERRORS, type BulkResult, type ErrorCode } from '@esign/domain';
+import { refusalOf } from '@/api/failure';
+import type * as signing from '@/api/signing';
+import { createStore } from '@/api/store';
+import { isUnderWay, type ItemState } from './item-state';
 
-/** Where a batch is signed: the server, or the tutorial's practice documents. */
-export interface BatchSource {
-  /** How many documents go in one call. */
-  runLength: number;
-  /** One result per document, or `null` when no answer came, so that any of them may be signed. */
-  sign(documentIds: string[], proof: string): Promise<BulkResult[] | null>;
-  /** Those that bear the user's signature, or `null` when that cannot be found out. */
-  whichSigned(documentIds: string[]): Promise<string[] | null>;
+/** How often the rows catch up with a call that is still open. */
+const GLANCE_EVERY_MS = 300;
+
+type Server = Pick<typeof signing, 'attemptOn' | 'signInBulk' | 'signedSoFar' | 'settle'>;
+type Items = ReadonlyMap<string, ItemState>;
+
+function refused(reason: Pick<BulkResult, 'code' | 'message'>): ItemState {
+  return { step: 'refused', code: reason.code as ErrorCode, message: reason.message ?? '' };
 }
 
-export type ItemState =
-  | { step: 'queued' | 'signing' | 'checking' | 'signed' }
-  /** The server said no, in its own words. */
-  | { step: 'refused'; message: string; retryable: boolean }
-  /** Known not to be signed: the request was lost, or was never sent. */
-  | { step: 'dropped' }
-  /** The answer was lost, and so was the question about it. */
-  | { step: 'unconfirmed' };
-
-export interface BatchTally {
-  total: number;
-  signed: number;
-  failed: number;
-  unconfirmed: number;
-  retryable: number;
-  running: boolean;
-}
-
-const PROOF_REFUSED: ErrorCode = 'proof_invalid';
-
-export function canRetry(item: ItemState): boolean {
-  if (item.step === 'refused') return item.retryable;
-  return item.step === 'dropped' || item.step === 'unconfirmed';
-}
-
-export function hasFailed(item: ItemState): boolean {
-  return item.step === 'refused' || item.step === 'dropped';
+/** With no answer, or one from a server that broke down, the document may be signed after all. */
+function isInDoubt(item: ItemState) {
+  if (item.step !== 'refused') return item.step === 'dropped';
+  return !(item.code in ERRORS) || ERRORS[item.code].status >= 500;
 }
 
 /**
- * Signs documents in order under one proof, and keeps a state for each. It is a store that React
- * subscribes to: an item's state is a new object only when that item changed.
+ * Signs documents under one proof, in one call, and keeps a state for each. It calls a document
+ * unsigned only once the request for it can no longer succeed.
  */
 export class Batch {
-  private readonly items = new Map<string, ItemState>();
-  private readonly listeners = new Set<() => void>();
-  private proof: Proof | null = null;
-  private running = false;
-  private stopped = false;
-  private totals: BatchTally;
+  /** An item's state is a new object only when that item changed. */
+  readonly items;
+  /** The proof to retry under. Only the server's refusal ends it: this device's clock may be wrong. */
+  proof: string | null = null;
+  private readonly stopping = new AbortController();
 
   constructor(
     documentIds: readonly string[],
-    private readonly source: BatchSource
+    private readonly server: Server
   ) {
-    for (const id of documentIds) this.items.set(id, { step: 'queued' });
-    this.totals = this.count();
-  }
-
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
-
-  tally = (): BatchTally => this.totals;
-
-  item(documentId: string): ItemState {
-    const item = this.items.get(documentId);
-    if (!item) throw new Error(`Document ${documentId} is not in this batch`);
-    return item;
+    this.items = createStore<Items>(new Map(documentIds.map(id => [id, { step: 'dropped' }])));
   }
 
   idsWhere(test: (item: ItemState) => boolean): string[] {
-    return [...this.items.keys()].filter(id => test(this.item(id)));
+    return [...this.items.get()].filter(([, item]) => test(item)).map(([id]) => id);
   }
 
-  /** The proof to retry under, unless it has run out or the server has refused it. */
-  lastingProof(): Proof | null {
-    return this.proof && Date.parse(this.proof.expiresAt) > Date.now() ? this.proof : null;
-  }
+  /** Signs the named documents, or all of them. Does nothing while another call is under way. */
+  async sign(proof: string, documentIds = [...this.items.get().keys()]): Promise<void> {
+    if (this.idsWhere(isUnderWay).length > 0) return;
+    const attempt = this.server.attemptOn(documentIds);
+    this.proof = proof;
+    const outcomes = await this.outcomesOf(attempt, proof);
+    if (outcomes.some(([, item]) => item.step === 'refused' && item.code === 'proof_invalid'))
+      this.proof = null;
 
-  /** Signs the named documents, or all of them. Does nothing while another run is under way. */
-  async sign(proof: Proof, documentIds = [...this.items.keys()]): Promise<void> {
-    await this.exclusively(async () => {
-      this.proof = proof;
-      const before = new Map(this.items);
-      const queue = [...documentIds];
-      this.mark(queue, { step: 'queued' });
-      let reachable = true;
-      while (queue.length > 0 && reachable && !this.stopped) {
-        reachable = await this.signRun(queue.splice(0, this.source.runLength), proof);
-      }
-      // What was never sent is as it was: unsigned, or still in doubt from an earlier try.
-      for (const id of queue) {
-        this.mark([id], {
-          step: before.get(id)?.step === 'unconfirmed' ? 'unconfirmed' : 'dropped'
-        });
-      }
-    });
-  }
+    const doubts = outcomes.filter(([, item]) => isInDoubt(item));
+    this.update(outcomes.map(([id, item]) => [id, isInDoubt(item) ? { step: 'checking' } : item]));
+    if (doubts.length === 0) return;
 
-  /** Asks again about the documents whose fate is unknown. It signs nothing. */
-  async settleDoubts(): Promise<void> {
-    const doubted = this.idsWhere(item => item.step === 'unconfirmed');
-    if (doubted.length > 0) await this.exclusively(() => this.findOut(doubted));
-  }
-
-  /** Sends nothing further, for good. A call that is already on its way still counts. */
-  stop(): void {
-    this.stopped = true;
-  }
-
-  /** Answers whether the source can still be reached. */
-  private async signRun(run: string[], proof: Proof): Promise<boolean> {
-    this.mark(run, { step: 'signing' });
-    const results = await this.source.sign(run, proof.proof);
-    if (!results) return this.findOut(run);
-    for (const { documentId, ok, code, message, retryable } of results) {
-      // A new proof mends this one refusal, so it is worth a retry whatever the server says.
-      const needsProof = code === PROOF_REFUSED;
-      if (needsProof) this.proof = null;
-      this.mark(
-        [documentId],
-        ok
-          ? { step: 'signed' }
-          : { step: 'refused', message: message ?? '', retryable: retryable || needsProof }
+    const admitDoubt = () => this.update(doubts.map(([id]) => [id, { step: 'unconfirmed' }]));
+    await this.server
+      .settle(attempt, admitDoubt)
+      .then(
+        signed =>
+          this.update(
+            doubts.map(([id, item]) => [id, signed.includes(id) ? { step: 'signed' } : item])
+          ),
+        admitDoubt
       );
-    }
-    return true;
   }
 
-  private async findOut(documentIds: string[]): Promise<boolean> {
-    this.mark(documentIds, { step: 'checking' });
-    const signed = await this.source.whichSigned(documentIds);
-    if (!signed) {
-      this.mark(documentIds, { step: 'unconfirmed' });
-      return false;
-    }
-    for (const id of documentIds)
-      this.mark([id], { step: signed.includes(id) ? 'signed' : 'dropped' });
-    return true;
+  /** Gives up on the open call, for good. Settling it then stops the server too. */
+  stop(): void {
+    this.stopping.abort();
   }
 
-  private async exclusively(work: () => Promise<unknown>): Promise<void> {
-    if (this.running) return;
-    this.running = true;
+  private async outcomesOf(
+    attempt: signing.Attempt,
+    proof: string
+  ): Promise<[string, ItemState][]> {
+    const stopWatching = this.watch(attempt);
     try {
-      await work();
+      const results = await this.server.signInBulk(attempt, proof, this.stopping.signal);
+      return results.map(result => [
+        result.documentId,
+        result.ok ? { step: 'signed' } : refused(result)
+      ]);
+    } catch (error) {
+      const reason = refusalOf(error);
+      return attempt.documentIds.map(id => [id, reason ? refused(reason) : { step: 'dropped' }]);
     } finally {
-      this.running = false;
-      this.publish();
+      stopWatching();
     }
   }
 
-  private mark(documentIds: string[], state: ItemState): void {
-    for (const id of documentIds) this.items.set(id, state);
-    this.publish();
-  }
-
-  private publish(): void {
-    this.totals = this.count();
-    for (const listener of this.listeners) listener();
-  }
-
-  private count(): BatchTally {
-    return {
-      total: this.items.size,
-      signed: this.idsWhere(item => item.step === 'signed').length,
-      failed: this.idsWhere(hasFailed).length,
-      unconfirmed: this.idsWhere(item => item.step === 'unconfirmed').length,
-      retryable: this.idsWhere(canRetry).length,
-      running: this.running
+  /** The server stores a few documents at a time, in order, so the rows can follow it. */
+  private watch(attempt: signing.Attempt) {
+    let isOpen = true;
+    let next: ReturnType<typeof setTimeout>;
+    const show = (signed: string[]) => {
+      if (!isOpen) return;
+      const current = attempt.documentIds.find(id => !signed.includes(id));
+      const stepOf = (id: string) =>
+        signed.includes(id) ? 'signed' : id === current ? 'signing' : 'queued';
+      this.update(attempt.documentIds.map(id => [id, { step: stepOf(id) }]));
+      const glance = () => void this.server.signedSoFar(attempt).then(show, () => show(signed));
+      next = setTimeout(glance, GLANCE_EVERY_MS);
     };
+    show([]);
+    return () => {
+      isOpen = false;
+      clearTimeout(next);
+    };
+  }
+
+  private update(changes: [string, ItemState][]): void {
+    const items = this.items.get();
+    const news = changes.filter(([id, { step }]) => {
+      const before = items.get(id)?.step;
+      return before !== 'signed' && before !== step;
+    });
+    if (news.length > 0) this.items.set(new Map([...items, ...news]));
   }
 }

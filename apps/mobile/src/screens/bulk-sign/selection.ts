@@ -1,10 +1,7 @@
 import { LIMITS, type DocumentSummary } from '@esign/domain';
 
-/** What a row needs to know of a document, real or for practice. */
-export type BulkDocument = Pick<
-  DocumentSummary,
-  'id' | 'title' | 'senderName' | 'pageCount' | 'canSign' | 'nextSigner'
->;
+/** A row's document, real or for practice. */
+export type BulkDocument = DocumentSummary;
 
 /**
  * The ticked documents, as they were when ticked. Holding them rather than their ids means that one
@@ -12,7 +9,8 @@ export type BulkDocument = Pick<
  */
 export type Selection = ReadonlyMap<string, BulkDocument>;
 
-export const NOTHING_SELECTED: Selection = new Map();
+export const selectionOf = (documents: readonly BulkDocument[]): Selection =>
+  new Map(documents.map(document => [document.id, document]));
 
 /** Unticks a ticked document. Ticks any other, if it is the user's turn and the batch has room. */
 export function toggled(selection: Selection, document: BulkDocument): Selection {
@@ -32,4 +30,22 @@ export function filledFrom(selection: Selection, documents: readonly BulkDocumen
 export function withSelected(documents: readonly BulkDocument[], selection: Selection) {
   const listed = new Set(documents.map(({ id }) => id));
   return [...[...selection.values()].filter(({ id }) => !listed.has(id)), ...documents];
+}
+
+/** What a signer has looked at. */
+export interface Reading {
+  opened: readonly string[];
+  /** Each document whose differences have all been on screen, with the one that it differs from. */
+  compared: readonly (readonly [documentId: string, referenceId: string])[];
+}
+
+export type Review = 'opened' | 'compared' | 'unread';
+
+/** Differences tell nothing to someone who has not opened the document that they differ from. */
+export function reviewOf(document: BulkDocument, { opened, compared }: Reading): Review {
+  if (document.opened || opened.includes(document.id)) return 'opened';
+  const isCompared = compared.some(
+    ([id, referenceId]) => id === document.id && opened.includes(referenceId)
+  );
+  return isCompared ? 'compared' : 'unread';
 }

@@ -28,6 +28,7 @@ export function PageControls({ page, count, onPage, zoom, onZoom }: PageControls
     <View style={styles.bar}>
       <View style={[styles.group, styles.paging]}>
         <RoundButton
+          repeatable
           variant="bare"
           icon="chevron-back"
           label={reader.previousPage}
@@ -47,6 +48,7 @@ export function PageControls({ page, count, onPage, zoom, onZoom }: PageControls
           >{`${page}/${count}`}</Text>
         </Tappable>
         <RoundButton
+          repeatable
           variant="bare"
           icon="chevron-forward"
           label={reader.nextPage}
@@ -56,6 +58,7 @@ export function PageControls({ page, count, onPage, zoom, onZoom }: PageControls
       </View>
       <View style={styles.group}>
         <RoundButton
+          repeatable
           variant="bare"
           icon="remove"
           label={reader.zoomOut}
@@ -63,6 +66,7 @@ export function PageControls({ page, count, onPage, zoom, onZoom }: PageControls
           onPress={() => onZoom(further ?? zoom)}
         />
         <RoundButton
+          repeatable
           variant="bare"
           icon="add"
           label={reader.zoomIn}

@@ -50,3 +50,24 @@ export function pageInView(rows: readonly PageRow[], scrolled: number, viewHeigh
     offset + length - scrolled > Math.min(length, viewHeight) / 2;
   return isAtEnd ? last.page : (rows.find(inView)?.page ?? rows.length);
 }
+
+/** Where a reader is: the page at the top of the window, and how far down it, as a fraction. */
+export interface Bookmark {
+  page: number;
+  y: number;
+  zoom: number;
+  /** Points scrolled sideways. */
+  across: number;
+}
+
+export const AT_THE_START: Bookmark = { page: 1, y: 0, zoom: 1, across: 0 };
+
+export function placeAt(rows: readonly PageRow[], scrolled: number) {
+  const row = rows.find(({ offset, length }) => scrolled < offset + length - 1) ?? rows.at(-1);
+  return { page: row?.page ?? 1, y: row ? (scrolled - row.offset) / row.length : 0 };
+}
+
+export function offsetOf(rows: readonly PageRow[], { page, y }: Pick<Bookmark, 'page' | 'y'>) {
+  const row = rows[page - 1];
+  return row ? row.offset + y * row.length : 0;
+}

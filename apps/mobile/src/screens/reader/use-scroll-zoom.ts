@@ -1,11 +1,12 @@
 import type { PageSize } from '@esign/domain';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { FlatList, ScrollView } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStore } from '@/api/store';
-import { clamp, MAX_ZOOM, type PageRow } from './page-fit';
+import { gap } from '@/theme';
+import { clamp, MAX_ZOOM, offsetOf, placeAt, stackPages, type PageRow } from './page-fit';
+import type { BookmarkStore } from './use-bookmark';
 
 type Axis = 'x' | 'y';
 
@@ -13,23 +14,32 @@ type Axis = 'x' | 'y';
  * Zoom for a list that scrolls down inside a view that scrolls across. A pinch only stretches the
  * picture; when it ends the pages are laid out again, sharp, around the same point.
  */
-export function useScrollZoom(room: PageSize) {
+export function useScrollZoom(pages: readonly PageSize[], room: PageSize, bookmark: BookmarkStore) {
   const down = useRef<FlatList<PageRow>>(null);
   const across = useRef<ScrollView>(null);
-  // Neither is drawn, so neither is state.
-  const [scrolled] = useState(() => ({ x: createStore(0), y: createStore(0) }));
-  const [destination] = useState(() => new Map<Axis, number>());
-  const [zoom, setZoom] = useState(1);
+  const [zoom, setZoom] = useState(bookmark.get().zoom);
+  const rows = useMemo(
+    () => stackPages(pages, (room.width - gap.lg * 2) * zoom, gap.md * zoom),
+    [pages, room.width, zoom]
+  );
+  const [destination] = useState(
+    () =>
+      new Map<Axis, number>([
+        ['x', bookmark.get().across],
+        ['y', offsetOf(rows, bookmark.get())]
+      ])
+  );
   const [pinching, setPinching] = useState(false);
   const stretch = useSharedValue({ scale: 1, x: 0, y: 0 });
 
   function zoomTo(next: number, x = room.width / 2, y = room.height / 2) {
     const ratio = next / zoom;
     if (ratio !== 1) {
-      destination.set('x', (scrolled.x.get() + x) * ratio - x);
-      destination.set('y', (scrolled.y.get() + y) * ratio - y);
+      destination.set('x', (bookmark.get().across + x) * ratio - x);
+      destination.set('y', (offsetOf(rows, bookmark.get()) + y) * ratio - y);
     }
     setZoom(next);
+    bookmark.set({ ...bookmark.get(), zoom: next });
     stretch.set({ scale: 1, x, y });
   }
 
@@ -70,9 +80,14 @@ export function useScrollZoom(room: PageSize) {
     else down.current?.scrollToOffset({ offset, animated: false });
   }
 
-  const noteScroll = (axis: Axis, offset: number) => scrolled[axis].set(offset);
+  const noteScroll = (axis: Axis, offset: number) =>
+    bookmark.set({
+      ...bookmark.get(),
+      ...(axis === 'x' ? { across: offset } : placeAt(rows, offset))
+    });
 
   return {
+    rows,
     zoom,
     zoomTo,
     pinching,

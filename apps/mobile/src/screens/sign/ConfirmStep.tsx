@@ -8,12 +8,14 @@ import {
   LabelledValue,
   Notice,
   Screen,
+  Sheet,
   Text
 } from '@/components';
 import { useCompany } from '@/contexts/CompanyContext';
 import { useOnline } from '@/contexts/ConnectionContext';
 import { useStrings } from '@/lang';
 import { useBiometricWording } from '../authentication/biometric-wording';
+import { SendersNote } from './SendersNote';
 import type { SignAttempt } from './use-sign-attempt';
 
 interface ConfirmStepProps {
@@ -29,6 +31,7 @@ export function ConfirmStep({ document, attempt, onBack }: ConfirmStepProps) {
   return (
     <Screen title={t.confirmTitle} onBack={onBack} footer={<ConfirmActions attempt={attempt} />}>
       <Hero icon="create" title={document.title} message={t.agreement} />
+      <SendersNote {...document} />
       <Card padded>
         <LabelledValue label={t.signingAs} value={mine?.fullName} />
         <LabelledValue label={t.company} value={company.name} />
@@ -38,7 +41,7 @@ export function ConfirmStep({ document, attempt, onBack }: ConfirmStepProps) {
           value={mine?.box ? t.visibleOn(mine.box.page, document.pageCount) : t.invisible}
         />
       </Card>
-      {attempt.proofSheet}
+      <Sheet {...attempt.codeSheet} />
     </Screen>
   );
 }

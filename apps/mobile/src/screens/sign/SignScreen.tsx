@@ -1,8 +1,9 @@
 import type { DocumentDetail } from '@esign/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isSignedByMe } from '@/api/documents';
 import { PendingState, Screen, StepBack } from '@/components';
 import { useRoutedDocument } from '../document-detail/use-routed-document';
+import { useBookmark } from '../reader/use-bookmark';
 import { ConfirmStep } from './ConfirmStep';
 import { FindingOut, NotSigned } from './OtherOutcomes';
 import { ReadStep } from './ReadStep';
@@ -29,8 +30,15 @@ export function SignScreen() {
 /** The result is read from the document as the server has it, never from how a call ended. */
 function SignFlow({ document }: { document: DocumentDetail }) {
   const attempt = useSignAttempt(document.id);
-  const [hasRead, setHasRead] = useState(false);
+  const bookmark = useBookmark();
+  const awaitedCode = attempt.interrupted !== undefined;
+  const [hasRead, setHasRead] = useState(awaitedCode);
   const readAgain = () => setHasRead(false);
+
+  const resume = useEffectEvent(() => {
+    if (awaitedCode && document.canSign) void attempt.sign({ byCode: true });
+  });
+  useEffect(() => resume(), []);
 
   const isFindingOut = attempt.phase === 'findingOut';
   const isConfirming = hasRead && document.canSign && !isFindingOut;
@@ -39,7 +47,10 @@ function SignFlow({ document }: { document: DocumentDetail }) {
     if (isSignedByMe(document)) return <SignedResult document={document} />;
     if (isFindingOut) return <FindingOut />;
     if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
-    if (!hasRead) return <ReadStep document={document} onContinue={() => setHasRead(true)} />;
+    if (!hasRead)
+      return (
+        <ReadStep document={document} bookmark={bookmark} onContinue={() => setHasRead(true)} />
+      );
     return <ConfirmStep document={document} attempt={attempt} onBack={readAgain} />;
   }
 

@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap, size, type Tone } from '@/theme';
-import { DOCKED_TEXT_SCALE } from './layout';
+import { DOCKED_TEXT_SCALE, useShortScreen } from './layout';
 import { useSlide } from './Pager';
 
 const MOODS = {
@@ -40,6 +40,7 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
 
   const { width, fontScale } = useWindowDimensions();
   const largeText = useLargeText();
+  const isShort = useShortScreen();
   const cramped = largeText || (onShowMe && mood !== 'waiting' && width / fontScale < 360);
 
   const settled = useSharedValue(1);
@@ -50,7 +51,14 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
   const nodding = useAnimatedStyle(() => ({ transform: [{ scale: 0.5 + 0.5 * settled.get() }] }));
 
   return (
-    <View style={[styles.bubble, largeText && styles.stacked, { backgroundColor }]}>
+    <View
+      style={[
+        styles.bubble,
+        isShort && styles.low,
+        largeText && styles.stacked,
+        { backgroundColor }
+      ]}
+    >
       {!cramped && (
         <Animated.View style={nodding}>
           <Icon name={icon} tone={tone} />
@@ -61,7 +69,7 @@ export function Coach({ mood, words, onShowMe }: Advice & { onShowMe?: () => voi
           {/* In large text, "Your move" is not worth the room that it would take from the page. */}
           {!(largeText && mood === 'waiting' && onShowMe) && (
             <Text
-              variant="label"
+              variant={isShort ? 'micro' : 'label'}
               tone={tone}
               maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
               style={styles.words}
@@ -92,6 +100,7 @@ const useStyles = defineStyles(palette => ({
     paddingLeft: gap.md + 2,
     borderRadius: corner.card
   },
+  low: { minHeight: size.target + gap.xs, padding: gap.xxs, borderRadius: corner.control + 2 },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingLeft: gap.sm - 2 },
   beside: { flex: 1, flexGrow: 1 },
   words: { paddingVertical: gap.xs, paddingHorizontal: gap.xs },

@@ -1,12 +1,12 @@
 import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { defineStyles, Text } from '@/components';
+import { defineStyles, Text, useLargeText } from '@/components';
 import { moveReaderTo } from '@/device/reader-focus';
 import { useStrings } from '@/lang';
 import { SpotlightContext } from '@/screens/bulk-sign/Spotlight';
 import { gap } from '@/theme';
 import { Coach, type Advice } from './Coach';
-import { column } from './layout';
+import { column, useShortScreen } from './layout';
 import { Parallax, useSlide } from './Pager';
 import { PAGES } from './practice/rehearsal';
 import { useCoaching, type Cue } from './use-coaching';
@@ -15,16 +15,8 @@ import { useReveal } from './use-reveal';
 /** Tells the screen whether the page in view is done. */
 export const SolvedContext = createContext<(solved: boolean) => void>(() => undefined);
 
-interface LessonState {
-  /** The coach is hinting, so the content may give the answer away. */
-  hinting: boolean;
-  reveal: (view: View | null) => void;
-}
-
-export const LessonContext = createContext<LessonState>({
-  hinting: false,
-  reveal: () => undefined
-});
+/** Scrolls a part of the page into sight. */
+export const RevealContext = createContext<(view: View | null) => void>(() => undefined);
 
 interface LessonProps {
   title: string;
@@ -40,6 +32,8 @@ interface LessonProps {
   remark?: string | null;
   /** Takes the coach's place. */
   action?: ReactNode;
+  /** Stays in view above the coach, as a sheet's buttons do. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -54,6 +48,7 @@ export function Lesson(props: LessonProps) {
     outcome,
     remark,
     action,
+    footer,
     children
   } = props;
   const styles = useStyles();
@@ -77,7 +72,10 @@ export function Lesson(props: LessonProps) {
   const { scroller, content, onInstructionLayout, reveal } = useReveal(scene);
   // Scrolling to the control before the hint would take the instruction away unread.
   const beam = useMemo(() => ({ on, onLit: hinting ? reveal : undefined }), [hinting, on, reveal]);
-  const lesson = useMemo(() => ({ hinting, reveal }), [hinting, reveal]);
+  const dockedBeam = useMemo(() => ({ on }), [on]);
+  const isShort = useShortScreen();
+  // In large text a title that stayed would leave the page no room.
+  const titleStays = !useLargeText();
 
   function advice(): Advice {
     if (remark) return { mood: 'explaining', words: remark };
@@ -88,8 +86,26 @@ export function Lesson(props: LessonProps) {
       : { mood: 'waiting', words: t.yourMove };
   }
 
+  const titleView = (
+    <Parallax lag={70}>
+      <View
+        ref={heading}
+        accessible
+        role="heading"
+        aria-label={`${title}, ${t.place(index + 1, PAGES.length)}`}
+        tabIndex={-1}
+        style={styles.unringed}
+      >
+        <Text variant={isShort ? 'heading' : 'headline'} maxFontSizeMultiplier={1.6}>
+          {title}
+        </Text>
+      </View>
+    </Parallax>
+  );
+
   return (
     <>
+      {titleStays && <View style={[column, styles.title]}>{titleView}</View>}
       <ScrollView
         {...scroller}
         keyboardShouldPersistTaps="handled"
@@ -98,30 +114,20 @@ export function Lesson(props: LessonProps) {
       >
         <View ref={content} collapsable={false} style={[column, styles.content]}>
           <View onLayout={onInstructionLayout} style={styles.words}>
-            <Parallax lag={70}>
-              <View
-                ref={heading}
-                accessible
-                role="heading"
-                aria-label={`${title}, ${t.place(index + 1, PAGES.length)}`}
-                tabIndex={-1}
-                style={styles.unringed}
-              >
-                <Text variant="headline" maxFontSizeMultiplier={1.6}>
-                  {title}
-                </Text>
-              </View>
-            </Parallax>
+            {!titleStays && titleView}
             <Parallax lag={130}>
-              <Text tone="muted">{instruction}</Text>
+              <Text variant={isShort ? 'caption' : 'body'} tone="muted">
+                {instruction}
+              </Text>
             </Parallax>
           </View>
           <SpotlightContext value={beam}>
-            <LessonContext value={lesson}>{children}</LessonContext>
+            <RevealContext value={reveal}>{children}</RevealContext>
           </SpotlightContext>
         </View>
       </ScrollView>
       <View style={[column, styles.dock]}>
+        <SpotlightContext value={dockedBeam}>{footer}</SpotlightContext>
         {action ?? <Coach {...advice()} onShowMe={cue && !showing ? showMe : undefined} />}
       </View>
     </>
@@ -132,8 +138,9 @@ const useStyles = defineStyles(() => ({
   // Without `pan-y` a browser takes sideways touches in a scroller for itself.
   scroller: { touchAction: 'pan-y', userSelect: 'none' },
   tall: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: gap.md, paddingTop: gap.xs, paddingBottom: gap.md },
-  words: { gap: gap.xs, paddingHorizontal: gap.xs, paddingBottom: gap.xs },
+  content: { flexGrow: 1, gap: gap.md, paddingBottom: gap.md },
+  words: { gap: gap.xs, paddingHorizontal: gap.xs },
   unringed: { outlineStyle: 'solid', outlineWidth: 0 },
-  dock: { paddingTop: gap.xs }
+  title: { paddingHorizontal: gap.lg + gap.xs, paddingTop: gap.sm - 2, paddingBottom: gap.xs },
+  dock: { gap: gap.sm - 2, paddingTop: gap.xs }
 }));

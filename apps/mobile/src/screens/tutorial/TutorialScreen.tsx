@@ -1,13 +1,13 @@
-import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '@/components';
-import { useCan } from '@/contexts/CompanyContext';
 import { useUser } from '@/contexts/SessionContext';
 import { watchArrowKeys } from '@/device/arrow-keys';
 import { gap } from '@/theme';
+import { useShortScreen } from './layout';
 import { SolvedContext } from './Lesson';
 import { Pager } from './Pager';
 import { ConfirmPage } from './pages/ConfirmPage';
@@ -17,23 +17,18 @@ import { RecoverPage } from './pages/RecoverPage';
 import { ReviewPage } from './pages/ReviewPage';
 import { SelectPage } from './pages/SelectPage';
 import { WatchPage } from './pages/WatchPage';
-import { PracticeProvider } from './practice/PracticeContext';
-import { PAGES } from './practice/rehearsal';
+import { PracticeContext } from './practice/use-practice';
 import { readProgress, type Progress } from './progress';
 import { BottomBar, TopBar } from './TutorialBars';
 import { useProgress } from './use-progress';
 
-/** Opens where the user left off, or on the page that `?page=` names. */
+/** Opens where the user left off. */
 export function TutorialScreen() {
   const styles = useStyles();
   const userId = useUser().id;
-  const { page: pageName } = useLocalSearchParams<{ page?: string }>();
   const [start, setStart] = useState<Progress | null>(null);
 
-  useEffect(() => {
-    const page = PAGES.findIndex(name => name === pageName);
-    void readProgress(userId).then(saved => setStart(page < 0 ? saved : { ...saved, page }));
-  }, [pageName, userId]);
+  useEffect(() => void readProgress(userId).then(setStart), [userId]);
 
   return (
     <View style={styles.ground}>
@@ -48,12 +43,13 @@ function Walkthrough({ start }: { start: Progress }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { page, rehearsal, turnTo, record, leaveFor } = useProgress(start);
+  const { page, rehearsal, turnTo, make, leaveFor } = useProgress(start);
+  const isShort = useShortScreen();
   const position = useSharedValue(page);
   const [solved, setSolved] = useState(false);
   const focused = useIsFocused();
-  const afterSkip = useCan('sign') ? '/bulk-sign' : '/documents';
-  const skip = () => void leaveFor(afterSkip);
+  const practice = useMemo(() => ({ page, rehearsal, make }), [page, rehearsal, make]);
+  const leave = () => void leaveFor();
 
   useEffect(() => {
     if (focused) return watchArrowKeys(direction => turnTo(page + direction));
@@ -77,16 +73,19 @@ function Walkthrough({ start }: { start: Progress }) {
       <View
         style={[
           styles.stage,
-          { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap.md) }
+          {
+            paddingTop: insets.top,
+            paddingBottom: Math.max(insets.bottom, isShort ? gap.xs : gap.md)
+          }
         ]}
       >
-        <TopBar onSkip={skip} />
-        <PracticeProvider rehearsal={rehearsal} record={record}>
+        <TopBar page={page} onLeave={leave} />
+        <PracticeContext value={practice}>
           <SolvedContext value={setSolved}>
             <Pager {...{ pages, page, width, position }} onSwipe={turnTo} />
           </SolvedContext>
-        </PracticeProvider>
-        <BottomBar {...{ page, position, solved }} onTurn={turnTo} onSkip={skip} />
+        </PracticeContext>
+        <BottomBar {...{ page, position, solved }} onTurn={turnTo} onLeave={leave} />
       </View>
     </KeyboardAvoidingView>
   );

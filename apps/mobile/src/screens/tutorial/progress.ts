@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useUser } from '@/contexts/SessionContext';
 import { storage } from '@/device/storage';
+import { SIGNABLE } from './practice/documents';
 import { FRESH_REHEARSAL, type Rehearsal } from './practice/rehearsal';
 
 /** Kept per user on this device, whichever company is active, and through sign-outs. */
@@ -18,7 +19,10 @@ const keyOf = (userId: string) => `tutorial:${userId}`;
 
 // Storage that fails costs only a place in the tutorial, which is not worth an error.
 export async function readProgress(userId: string): Promise<Progress> {
-  return (await storage.read<Progress>(keyOf(userId)).catch(() => null)) ?? NOT_BEGUN;
+  const saved = (await storage.read<Progress>(keyOf(userId)).catch(() => null)) ?? NOT_BEGUN;
+  // An earlier version kept less of a rehearsal, and its ticks in the order that they were made.
+  const ticked = SIGNABLE.filter(id => saved.rehearsal.ticked.includes(id));
+  return { ...saved, rehearsal: { ...FRESH_REHEARSAL, ...saved.rehearsal, ticked } };
 }
 
 export function writeProgress(userId: string, progress: Progress): Promise<void> {

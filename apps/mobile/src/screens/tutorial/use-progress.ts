@@ -1,17 +1,30 @@
 import { router, useNavigation, type Href } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { goBack } from '@/components';
 import { useUser } from '@/contexts/SessionContext';
-import { PAGES, type Rehearsal } from './practice/rehearsal';
+import { haptics } from '@/device/haptics';
+import { after, isPlaying, PAGES, type Move } from './practice/rehearsal';
 import { NOT_BEGUN, writeProgress, type Progress } from './progress';
 
 const LAST_PAGE = PAGES.length - 1;
+/** Slow enough to be watched. */
+const BEAT_MS = 750;
+
+function turned({ seen, rehearsal }: Progress, wanted: number): Progress {
+  const page = Math.min(LAST_PAGE, Math.max(0, wanted));
+  return {
+    page,
+    seen: seen || page === LAST_PAGE,
+    rehearsal: after(rehearsal, { type: 'arrive', page })
+  };
+}
 
 /** The run under way, saved at every change. */
 export function useProgress(start: Progress) {
   const userId = useUser().id;
   const navigation = useNavigation();
-  const [progress, setProgress] = useState(start);
+  const [progress, setProgress] = useState(() => turned(start, start.page));
   const finished = useRef(false);
 
   useEffect(() => {
@@ -24,25 +37,32 @@ export function useProgress(start: Progress) {
   }, [navigation, progress, userId]);
 
   const turnTo = useCallback((wanted: number) => {
-    const page = Math.min(LAST_PAGE, Math.max(0, wanted));
     Keyboard.dismiss();
-    setProgress(now => ({ ...now, page, seen: now.seen || page === LAST_PAGE }));
+    setProgress(now => turned(now, wanted));
   }, []);
 
-  const record = useCallback((change: Partial<Rehearsal>) => {
-    setProgress(now => ({ ...now, rehearsal: { ...now.rehearsal, ...change } }));
+  const make = useCallback((move: Move) => {
+    if (['toggle', 'selectAll'].includes(move.type)) haptics.select();
+    setProgress(now => ({ ...now, rehearsal: after(now.rehearsal, move) }));
   }, []);
 
-  /** Ends the run, so that a replay starts afresh. A screen underneath is returned to as it was. */
+  useEffect(() => {
+    if (progress.page < PAGES.indexOf('watch') || !isPlaying(progress.rehearsal)) return;
+    const next = setTimeout(() => make({ type: 'beat' }), BEAT_MS);
+    return () => clearTimeout(next);
+  }, [make, progress]);
+
+  /** Ends the run, so that a replay starts afresh. With no destination, it goes back. */
   const leaveFor = useCallback(
-    async (destination: Href) => {
+    async (destination?: Href) => {
       if (finished.current) return;
       finished.current = true;
       await writeProgress(userId, { ...NOT_BEGUN, seen: true });
-      router.dismissTo(destination);
+      if (destination) router.dismissTo(destination);
+      else goBack();
     },
     [userId]
   );
 
-  return { ...progress, turnTo, record, leaveFor };
+  return { ...progress, turnTo, make, leaveFor };
 }

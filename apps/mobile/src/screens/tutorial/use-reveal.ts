@@ -10,7 +10,7 @@ const SETTLE_MS = 100;
 export function useReveal(scene: string | undefined) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const frame = useRef({ top: 0, height: 0, sceneTop: 0, scene });
+  const frame = useRef({ top: 0, height: 0, sceneTop: 0, listTop: 0, scene });
   const pending = useRef<ReturnType<typeof setTimeout>>(undefined);
   const animated = !useReducedMotion();
 
@@ -32,10 +32,13 @@ export function useReveal(scene: string | undefined) {
 
   useEffect(() => {
     if (scene === frame.current.scene) return;
-    frame.current.scene = scene;
-    // Someone who had scrolled down must not meet the new scene halfway through it.
     const { top, sceneTop } = frame.current;
-    if (top > sceneTop) scroll.current?.scrollTo({ y: sceneTop, animated: false });
+    if (frame.current.scene === undefined) frame.current.listTop = top;
+    frame.current.scene = scene;
+    // A new scene starts at its top, and the list comes back as it was left, once it is laid out.
+    const y = scene === undefined ? frame.current.listTop : Math.min(top, sceneTop);
+    const soon = requestAnimationFrame(() => scroll.current?.scrollTo({ y, animated: false }));
+    return () => cancelAnimationFrame(soon);
   }, [scene]);
 
   const handlers: ScrollViewProps = {

@@ -5,11 +5,11 @@ import { Button, Card, defineStyles, Hero, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { useBiometricWording } from '@/screens/authentication/biometric-wording';
 import { useDeviceBiometrics } from '@/screens/authentication/use-device-biometrics';
-import { BatchConfirmation } from '@/screens/bulk-sign/BatchConfirmation';
+import { BatchContents, ConfirmButtons } from '@/screens/bulk-sign/BatchConfirmation';
 import { corner, gap } from '@/theme';
 import { Lesson } from '../Lesson';
-import { usePractice } from '../practice/PracticeContext';
 import { PRACTICE_CODE, SimulatedCode, SimulatedSensor } from '../practice/SimulatedPrompts';
+import { usePractice } from '../practice/use-practice';
 import type { Cue } from '../use-coaching';
 
 type Way = 'biometrics' | 'code';
@@ -18,13 +18,13 @@ export function ConfirmPage() {
   const { tutorial, bulk } = useStrings();
   const t = tutorial.confirm;
   const styles = useStyles();
-  const { run, rehearsal, record } = usePractice();
+  const { batch, reading, rehearsal, make, confirm: words } = usePractice();
   const { method } = useDeviceBiometrics();
   const { name, icon } = useBiometricWording(method);
   const [prompt, setPrompt] = useState<Way | null>(null);
   const [remark, setRemark] = useState<string | null>(null);
   const { confirmedBy } = rehearsal;
-  const count = run.documents.length;
+  const count = batch.length;
 
   function open(way: Way | null, why: string | null = null) {
     setPrompt(way);
@@ -33,7 +33,7 @@ export function ConfirmPage() {
   function pass(way: Way) {
     Keyboard.dismiss();
     open(null);
-    record({ confirmedBy: way });
+    make({ type: 'confirm', by: way });
   }
   const confirm = ({ byCode }: { byCode: boolean }) =>
     open(byCode || !method ? 'code' : 'biometrics');
@@ -90,7 +90,7 @@ export function ConfirmPage() {
         <Text role="heading" variant="heading" style={styles.title}>
           {bulk.confirmTitle(count)}
         </Text>
-        <BatchConfirmation count={count} offersCode={method !== null} onConfirm={confirm} />
+        <BatchContents documents={batch} reading={reading} />
       </View>
     );
   }
@@ -99,7 +99,11 @@ export function ConfirmPage() {
   return (
     <Lesson
       title={t.title}
-      instruction={t.instruction}
+      instruction={words.instruction}
+      footer={
+        !prompt &&
+        !confirmedBy && <ConfirmButtons offersCode={method !== null} onConfirm={confirm} />
+      }
       scene={prompt ?? (confirmedBy ? 'confirmed' : undefined)}
       cue={next}
       outcome={next ? null : t.outcome}
@@ -121,5 +125,5 @@ const useStyles = defineStyles(palette => ({
     backgroundColor: palette.raised,
     boxShadow: palette.lift
   },
-  title: { paddingHorizontal: gap.xs, paddingTop: gap.xs }
+  title: { paddingTop: gap.xs }
 }));

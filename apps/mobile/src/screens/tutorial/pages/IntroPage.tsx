@@ -9,19 +9,19 @@ import { Spotlight } from '@/screens/bulk-sign/Spotlight';
 import { corner, gap } from '@/theme';
 import { Lesson } from '../Lesson';
 import { DocumentFan } from '../pictures/DocumentFan';
-import { usePractice } from '../practice/PracticeContext';
+import { usePractice } from '../practice/use-practice';
 
 export function IntroPage() {
   const styles = useStyles();
   const t = useStrings().tutorial.intro;
   const signs = useCan('sign');
   const { icon } = useBiometricWording(useDeviceBiometrics().method);
-  const { rehearsal, record } = usePractice();
+  const { rehearsal, make } = usePractice();
   const [tellings, setTellings] = useState(rehearsal.introPlayed ? 1 : 0);
 
   function play() {
     setTellings(tellings + 1);
-    record({ introPlayed: true });
+    make({ type: 'playIntro' });
   }
 
   return (

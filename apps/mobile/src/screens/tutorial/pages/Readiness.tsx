@@ -1,7 +1,8 @@
+import { CERTIFICATE_STATE_NAMES, VERIFICATION_NAMES } from '@esign/domain';
 import { router, type Href } from 'expo-router';
 import type { useCertificate } from '@/api/certificate';
 import { Card, Icon, Row, Text } from '@/components';
-import { useStrings } from '@/lang';
+import { useLanguage, useStrings } from '@/lang';
 import { useDeviceBiometrics } from '@/screens/authentication/use-device-biometrics';
 
 interface CheckProps {
@@ -40,6 +41,8 @@ function Check({ title, state, met, fix, href }: CheckProps) {
 export function Readiness({ query }: { query: ReturnType<typeof useCertificate> }) {
   const { tutorial, common } = useStrings();
   const t = tutorial.ready;
+  const language = useLanguage();
+  const identities = { ...VERIFICATION_NAMES[language], none: t.unverified };
   const { method, isEnrolled } = useDeviceBiometrics();
   const { data, isPaused, isFetching } = query;
   const unanswered = isFetching ? t.checking : t.unknown;
@@ -62,14 +65,14 @@ export function Readiness({ query }: { query: ReturnType<typeof useCertificate> 
     <Card heading={t.readiness} inset="icon">
       <Check
         title={t.identity}
-        state={identity ? t.identities[identity] : unknown}
+        state={identity ? identities[identity] : unknown}
         met={identity === 'verified'}
         fix={identityFix}
         href="/certificate"
       />
       <Check
         title={t.certificate}
-        state={state ? t.certificates[state] : unknown}
+        state={state ? CERTIFICATE_STATE_NAMES[language][state] : unknown}
         met={state === 'active'}
         fix={state ? certificateFixes[state] : t.fixes.view}
         href="/certificate"

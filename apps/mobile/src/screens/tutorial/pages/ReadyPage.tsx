@@ -5,14 +5,12 @@ import { useDocumentCounts } from '@/api/documents';
 import { Button, Card, defineStyles, Icon, Notice, Text } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
 import { useStrings } from '@/lang';
-import { useBatchTally } from '@/screens/bulk-sign/use-batch';
 import { gap } from '@/theme';
 import { Lesson } from '../Lesson';
 import { DESTINATIONS, nextStep } from '../next-step';
 import { Parallax } from '../Pager';
 import { Rosette } from '../pictures/Rosette';
-import { WRONG_INVOICE } from '../practice/documents';
-import { useFinishedRun, usePractice } from '../practice/PracticeContext';
+import { usePractice } from '../practice/use-practice';
 import { Readiness } from './Readiness';
 
 export function ReadyPage({ onLeave }: { onLeave: (destination: Href) => Promise<void> }) {
@@ -37,23 +35,7 @@ export function ReadyPage({ onLeave }: { onLeave: (destination: Href) => Promise
 
 function Recap() {
   const styles = useStyles();
-  const t = useStrings().tutorial.ready;
-  const { sawWrongInvoice, retried } = usePractice().rehearsal;
-  const { batch, documents } = useFinishedRun();
-  const { total, signed } = useBatchTally(batch);
-  const missed = documents.some(({ id }) => id === WRONG_INVOICE);
-  const avoided = sawWrongInvoice ? t.caught : t.leftOut;
-
-  const figures = [
-    [total, t.selected],
-    [1, t.prompts],
-    [signed, t.signed]
-  ] as const;
-  const lessons = [
-    { learnt: !missed, words: missed ? t.missed : avoided },
-    { learnt: retried, words: retried ? t.recovered : t.unrecovered }
-  ];
-
+  const { figures, lessons } = usePractice().ready;
   return (
     <Card padded>
       <View style={styles.top}>

@@ -1,75 +1,89 @@
 import { useState } from 'react';
-import { useStrings } from '@/lang';
-import type { BulkDocument } from '@/screens/bulk-sign/selection';
+import { View } from 'react-native';
+import { useFormat, useStrings } from '@/lang';
+import { ComparisonEntry } from '@/screens/bulk-sign/comparison/ComparisonEntry';
+import { comparisonRows, differenceId } from '@/screens/bulk-sign/comparison/rows';
+import { reviewOf, type BulkDocument } from '@/screens/bulk-sign/selection';
+import type { Passage } from '@/screens/reader/DocumentPage';
+import { useRoom } from '@/screens/reader/use-room';
+import { gap } from '@/theme';
 import { Lesson } from '../Lesson';
-import { RIGHT_INVOICE, WRONG_INVOICE } from '../practice/documents';
-import { usePractice } from '../practice/PracticeContext';
-import { PracticeList, usePracticeTicks } from '../practice/PracticeList';
-import { ticksInReview } from '../practice/rehearsal';
+import { SampleLine } from '../pictures/SamplePage';
+import { FIRST_INVOICE, WRONG_INVOICE } from '../practice/documents';
+import { PracticePreview } from '../practice/PracticePreview';
+import { lineAt, practiceComparisons, TOTAL_LINE } from '../practice/sample-lines';
+import { usePractice } from '../practice/use-practice';
 import type { Cue } from '../use-coaching';
 
 export function ReviewPage() {
-  const t = useStrings().tutorial.review;
-  const { documents, rehearsal, record } = usePractice();
+  const { tutorial, samples } = useStrings();
+  const t = tutorial.review;
+  const { number } = useFormat();
+  const { room, onLayout } = useRoom();
+  const { selection, reading, review, make, ...practice } = usePractice();
   const [remark, setRemark] = useState<string | null>(null);
   const [previewed, setPreviewed] = useState<BulkDocument | null>(null);
-  const [sawRightInvoice, setSawRightInvoice] = useState(false);
+  const documents = practice.documents.filter(({ canSign }) => canSign);
 
-  const ticked = ticksInReview(rehearsal, documents);
-  const ticks = usePracticeTicks(ticked, true, document => {
-    const wronglyDropped =
-      document && document.id !== WRONG_INVOICE && ticked.includes(document.id);
-    setRemark(wronglyDropped ? t.nothingWrong : null);
-  });
-  const signable = documents.filter(({ canSign }) => canSign);
-  const caught = rehearsal.sawWrongInvoice && !ticks.selection.has(WRONG_INVOICE);
-
-  function preview(document: BulkDocument | null) {
-    setRemark(null);
-    setPreviewed(document);
-    if (document?.id === RIGHT_INVOICE) setSawRightInvoice(true);
-    if (document?.id === WRONG_INVOICE) record({ sawWrongInvoice: true });
+  function onToggle({ id }: Pick<BulkDocument, 'id'>) {
+    setRemark(id !== WRONG_INVOICE && selection.has(id) ? t.nothingWrong : null);
+    make({ type: 'toggle', id, inReview: true });
   }
-  const opening = (id: string) => () =>
-    preview(documents.find(document => document.id === id) ?? null);
+  function open(id: string | undefined, atTotal?: boolean) {
+    setRemark(null);
+    setPreviewed(documents.find(document => document.id === id) ?? null);
+    if (id) make({ type: 'open', id, atTotal });
+  }
+  const onPreview = (document: BulkDocument | null, marked?: Passage) =>
+    open(document?.id, marked && lineAt(marked) === TOTAL_LINE);
 
   function cue(): Cue | null {
-    const close = { on: 'closePreview', perform: () => preview(null) } as const;
-    if (caught) return previewed?.id === WRONG_INVOICE ? { ...close, hint: t.closeHint } : null;
-    if (!previewed) {
-      // Pointing at the sound invoice first leaves the other one for the user to find.
-      const id = sawRightInvoice || rehearsal.sawWrongInvoice ? WRONG_INVOICE : RIGHT_INVOICE;
-      return { on: `preview:${id}`, hint: t.openHint, perform: opening(id) };
-    }
-    if (previewed.id === RIGHT_INVOICE)
-      return { on: 'following', hint: t.addsUp, perform: opening(WRONG_INVOICE) };
-    if (previewed.id !== WRONG_INVOICE) return { ...close, hint: t.notAnInvoice };
-    return {
-      on: 'include',
+    if (review.outcome) return null;
+    const untick = {
       hint: t.untickHint,
       slow: true,
-      perform: () => ticks.toggle(previewed)
+      perform: () => onToggle({ id: WRONG_INVOICE })
+    };
+    const isTicked = selection.has(WRONG_INVOICE);
+    if (previewed?.id === WRONG_INVOICE && isTicked) return { on: 'include', ...untick };
+    if (previewed) {
+      const hint = previewed.id === FIRST_INVOICE ? t.addsUp : tutorial.backToList;
+      return { on: 'closePreview', hint, slow: true, perform: () => open(undefined) };
+    }
+    if (!reading.opened.includes(FIRST_INVOICE) && !practice.rehearsal.sawWrongInvoice)
+      return {
+        on: `read:${FIRST_INVOICE}`,
+        hint: t.readHint,
+        slow: true,
+        perform: () => open(FIRST_INVOICE)
+      };
+    if (isTicked) return { on: `tick:${WRONG_INVOICE}`, ...untick };
+    return {
+      on: `difference:${differenceId(WRONG_INVOICE, FIRST_INVOICE, TOTAL_LINE)}`,
+      hint: t.pointHint,
+      slow: true,
+      perform: () => open(WRONG_INVOICE, true)
     };
   }
 
-  const next = cue();
   return (
-    <Lesson
-      title={t.title}
-      instruction={t.instruction}
-      scene={previewed?.id}
-      cue={next}
-      narration={caught ? next?.hint : null}
-      outcome={next ? null : t.outcome}
-      remark={remark}
-    >
-      <PracticeList
-        {...ticks}
-        documents={signable}
-        previewed={previewed}
-        found={caught}
-        onPreview={preview}
-      />
+    <Lesson {...review} title={t.title} scene={previewed?.id} cue={cue()} remark={remark}>
+      {previewed ? (
+        <PracticePreview document={previewed} {...{ documents, onToggle, onPreview }} />
+      ) : (
+        <View onLayout={onLayout} style={{ marginTop: -gap.lg }}>
+          {comparisonRows(documents, practiceComparisons(samples, number)).map(row => (
+            <ComparisonEntry
+              key={row.id}
+              {...{ row, onToggle, onPreview }}
+              width={room.width}
+              selected={selection.has(row.document.id)}
+              review={reviewOf(row.document, reading)}
+              Lines={SampleLine}
+            />
+          ))}
+        </View>
+      )}
     </Lesson>
   );
 }

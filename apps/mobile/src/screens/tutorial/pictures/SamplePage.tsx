@@ -1,12 +1,13 @@
-import { use, type ComponentProps } from 'react';
+import { useEffect, useEffectEvent, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Text } from '@/components';
 import { useCompany } from '@/contexts/CompanyContext';
 import { useFormat, useStrings } from '@/lang';
+import type { LinesProps } from '@/screens/bulk-sign/comparison/DifferenceView';
 import { corner, gap, paper, signerColour } from '@/theme';
-import { LessonContext } from '../Lesson';
-import { SAMPLES, WRONG_INVOICE } from '../practice/documents';
+import { SAMPLES } from '../practice/documents';
+import { COLUMNS, lineAt, linesOf, TOTAL_LINE } from '../practice/sample-lines';
 
 function Print({ faint, style, ...text }: ComponentProps<typeof Text> & { faint?: boolean }) {
   return (
@@ -18,18 +19,41 @@ function Print({ faint, style, ...text }: ComponentProps<typeof Text> & { faint?
   );
 }
 
-/** A practice document's one page. A wrong total is ringed in red once it is found, or hinted at. */
-export function SamplePage({ id, found }: { id: string; found?: boolean }) {
+/** One line of a practice page, in the place of the server's picture of it. */
+export function SampleLine({ strip, frame, onDrawn }: LinesProps) {
+  const t = useStrings().samples;
+  const { number } = useFormat();
+  const report = useEffectEvent(onDrawn);
+  useEffect(() => report(), []);
+  const sample = SAMPLES.find(({ id }) => id === strip.documentId);
+  const line = sample && linesOf(sample, t, number)[lineAt(strip)];
+  const type = {
+    position: 'absolute',
+    fontSize: frame.height * 0.7,
+    lineHeight: frame.height
+  } as const;
+  return (['label', 'value'] as const).map(part => (
+    <Print
+      key={part}
+      faint={part === 'label'}
+      allowFontScaling={false}
+      style={[type, { left: COLUMNS[part] * frame.width }]}
+    >
+      {line?.[part]}
+    </Print>
+  ));
+}
+
+/** A practice document's one page. `ringed` puts a proofreader's ring around its total. */
+export function SamplePage({ id, ringed }: { id: string; ringed: boolean }) {
   const t = useStrings().samples;
   const { number } = useFormat();
   const company = useCompany();
-  const { hinting } = use(LessonContext);
   const sample = SAMPLES.find(candidate => candidate.id === id);
   if (!sample) return null;
 
   const wording = t.documents[sample.id];
-  const brand = signerColour(SAMPLES.indexOf(sample) + 3);
-  const ringed = id === WRONG_INVOICE && found !== undefined && (found || hinting);
+  const brand = signerColour(SAMPLES.findIndex(({ issuer }) => issuer === sample.issuer));
 
   return (
     <View style={styles.page}>
@@ -41,30 +65,30 @@ export function SamplePage({ id, found }: { id: string; found?: boolean }) {
         <View style={styles.grow}>
           <Print variant="label">{sample.issuer}</Print>
           <Print variant="micro" style={{ color: brand.ink }}>
-            {`${wording.kind.toUpperCase()} ${sample.number}`}
+            {wording.kind.toUpperCase()}
           </Print>
         </View>
       </View>
       <Print faint>{`${t.to}: ${company.name}`}</Print>
       <View>
-        {sample.lines.map(([quantity, price], line) => (
-          <View key={line} accessible style={[styles.spread, styles.line]}>
-            <View style={styles.shrink}>
-              <Print>{wording.lines[line]}</Print>
-              <Print faint>{`${quantity} × ${number(price)}`}</Print>
+        {linesOf(sample, t, number).map(({ label, value }, line) => (
+          <View
+            key={label}
+            accessible
+            style={[styles.line, line === TOTAL_LINE && { backgroundColor: brand.wash }]}
+          >
+            <Print faint style={styles.label}>
+              {label}
+            </Print>
+            <View style={styles.value}>
+              <Print variant={line === TOTAL_LINE ? 'strong' : 'caption'}>{value}</Print>
+              {ringed && line === TOTAL_LINE && (
+                <View role="img" aria-label={t.wrongTotal} style={styles.ring} />
+              )}
             </View>
-            <Print style={styles.amount}>{number(quantity * price)}</Print>
           </View>
         ))}
-        <View accessible style={[styles.spread, styles.total, { backgroundColor: brand.wash }]}>
-          <Print variant="label">{t.total}</Print>
-          <View style={styles.amount}>
-            <Print variant="strong">{`Rp\u00A0${number(sample.total)}`}</Print>
-            {ringed && <View role="img" aria-label={t.wrongTotal} style={styles.ring} />}
-          </View>
-        </View>
       </View>
-      <Print faint>{`${t.inWords}: ${wording.inWords}`}</Print>
       <View style={styles.signature}>
         <Print faint variant="micro">
           {t.signHere}
@@ -85,17 +109,16 @@ const styles = StyleSheet.create({
   },
   letterhead: { flexDirection: 'row', alignItems: 'center', gap: gap.sm + 2 },
   grow: { flex: 1 },
-  shrink: { maxWidth: '100%' },
-  spread: {
+  line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: gap.sm,
-    paddingHorizontal: gap.sm
+    gap: gap.sm,
+    padding: gap.sm,
+    borderTopWidth: 1,
+    borderColor: paper.rule
   },
-  line: { paddingVertical: gap.sm - 2, borderTopWidth: 1, borderColor: paper.rule },
-  total: { paddingVertical: gap.sm + 2 },
-  amount: { marginLeft: 'auto' },
+  label: { minWidth: 64 },
+  value: { flexShrink: 1 },
   ring: {
     position: 'absolute',
     insetBlock: -8,

@@ -1,100 +1,72 @@
+import { addDays } from 'date-fns/addDays';
 import type { Strings } from '@/lang';
 import type { BulkDocument } from '@/screens/bulk-sign/selection';
 
 type SampleId = keyof Strings['samples']['documents'];
 
-interface Sample {
+export interface Sample {
   id: SampleId;
   senderName: string;
   issuer: string;
-  number: string;
-  /** Quantity and unit price, in rupiah. */
-  lines: [number, number][];
-  /** What the page says, which for one of them is not the sum of its lines. */
+  quantity: number;
+  /** In rupiah. */
+  price: number;
+  /** What the page says, which for one of them is not the quantity times the price. */
   total: number;
   waitingFor?: string;
 }
 
-export const RIGHT_INVOICE: SampleId = 'freight';
+export const FIRST_INVOICE: SampleId = 'order';
 export const WRONG_INVOICE: SampleId = 'furniture';
 
+/** Documents from one issuer share a template. */
+const supplier = { senderName: 'Rina Wulandari', issuer: 'PT Sarana Kantor' };
+
 export const SAMPLES: readonly Sample[] = [
-  {
-    id: 'order',
-    senderName: 'Yusuf Hakim',
-    issuer: 'Toko Cahaya Komputer',
-    number: 'PO-0231',
-    lines: [
-      [2, 11_500_000],
-      [2, 1_500_000]
-    ],
-    total: 26_000_000
-  },
-  {
-    id: 'freight',
-    senderName: 'Rina Wulandari',
-    issuer: 'PT Lintas Samudra',
-    number: 'INV-0412',
-    lines: [
-      [2, 1_800_000],
-      [2, 700_000]
-    ],
-    total: 5_000_000
-  },
-  {
-    id: 'furniture',
-    senderName: 'Rina Wulandari',
-    issuer: 'CV Mebel Jati Asri',
-    number: 'INV-0417',
-    lines: [
-      [10, 450_000],
-      [2, 1_250_000]
-    ],
-    total: 70_000_000
-  },
-  {
-    id: 'lease',
-    senderName: 'Made Wirawan',
-    issuer: 'PT Graha Cempaka',
-    number: 'SW-0088',
-    lines: [
-      [12, 5_000_000],
-      [1, 5_000_000]
-    ],
-    total: 65_000_000
-  },
+  { id: 'order', ...supplier, quantity: 2, price: 13_000_000, total: 26_000_000 },
+  { id: 'freight', ...supplier, quantity: 2, price: 2_500_000, total: 5_000_000 },
+  { id: 'furniture', ...supplier, quantity: 10, price: 700_000, total: 70_000_000 },
+  { id: 'lease', ...supplier, quantity: 12, price: 5_000_000, total: 60_000_000 },
   {
     id: 'cleaning',
     senderName: 'Yusuf Hakim',
     issuer: 'CV Bersih Selalu',
-    number: 'KT-0145',
-    lines: [
-      [6, 2_000_000],
-      [2, 1_000_000]
-    ],
+    quantity: 7,
+    price: 2_000_000,
     total: 14_000_000
   },
   {
     id: 'training',
     senderName: 'Made Wirawan',
     issuer: 'Akademi Pelita',
-    number: 'AG-0019',
-    lines: [
-      [8, 1_000_000],
-      [2, 500_000]
-    ],
+    quantity: 9,
+    price: 1_000_000,
     total: 9_000_000,
     waitingFor: 'Hendra Gunawan'
   }
 ];
 
+export const SIGNABLE: readonly string[] = SAMPLES.filter(({ waitingFor }) => !waitingFor).map(
+  ({ id }) => id
+);
+
 export function practiceDocuments(wording: Strings['samples']): BulkDocument[] {
-  return SAMPLES.map(({ id, senderName, waitingFor }) => ({
+  const now = new Date();
+  return SAMPLES.map(({ id, senderName, waitingFor }, place) => ({
     id,
     senderName,
     title: wording.documents[id].title,
     pageCount: 1,
     canSign: !waitingFor,
-    nextSigner: waitingFor ?? null
+    nextSigner: waitingFor ?? null,
+    status: 'sent',
+    createdAt: now.toISOString(),
+    expiresAt: addDays(now, 7 + 3 * place).toISOString(),
+    completedAt: null,
+    note: null,
+    heldUp: null,
+    confidential: false,
+    opened: false,
+    signedByMe: false
   }));
 }
