@@ -1,3 +1,4 @@
+import { pageRoutes } from '../features/pages/routes';
 import { biometricRoutes } from '../features/accounts/biometrics/routes';
 import { otpRoutes } from '../features/accounts/otp/routes';
 import { accountRoutes } from '../features/accounts/routes';
@@ -23,6 +24,7 @@ export const routeList: Route[] = [
   ...certificateRoutes,
   ...ownCertificateRoutes,
   ...signingRoutes,
+  ...pageRoutes,
   ...documentRoutes,
   ...stampRoutes
 ];
