@@ -8,7 +8,6 @@ import {
 } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
-import { isOffline } from './failure';
 import { useCompanyList } from './lists';
 import { companyKey, refreshCompanyData, useCompanyQuery } from './queries';
 import { queryClient } from './query-client';
@@ -95,22 +94,6 @@ async function adoptAnswer(answer: Promise<DocumentDetail>) {
 
 const actOn = (id: string, action: string, body?: unknown) =>
   adoptAnswer(api.post(`${pathOf(id)}/${action}`, body));
-
-export function signDocument(id: string, proof: string) {
-  return actOn(id, 'sign', { proof });
-}
-
-/** After a lost answer: the document as the server has it, however long it takes to reach. */
-export async function findOutWhatHappened(id: string) {
-  const document = await queryClient.fetchQuery({
-    queryKey: companyKey('outcome', id),
-    queryFn: () => fetchDocument(id),
-    networkMode: 'offlineFirst',
-    retry: (_, error) => isOffline(error),
-    gcTime: 0
-  });
-  return adoptDocument(document);
-}
 
 export function useRejectDocument(id: string) {
   return useMutation({ mutationFn: (reason: string) => actOn(id, 'reject', { reason }) });

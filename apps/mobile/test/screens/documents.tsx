@@ -87,6 +87,7 @@ describe('from sending to the end', () => {
     await signOpenDocument(BUDI);
     await press('Timeline', 'tab');
     await see('Signed by Budi Santoso');
+    await see(/ · Emailed code · Hidden signature$/);
     expect(screen.getAllByText(/Hidden signature/)).toHaveLength(1);
 
     await press('Download signed copy');
@@ -220,6 +221,7 @@ describe('the detail', () => {
     await press('Cancel document');
     await press('Yes, cancel it');
     await see('Cancelled');
+    await see(/^Document cancelled/);
 
     const { id } = await office.send();
     await open(id, AGUS);
@@ -247,5 +249,63 @@ describe('the detail', () => {
     await server.runJobs();
     await see('Affixed');
     await see('Completed');
+  });
+});
+
+describe('after sending', () => {
+  test('says in the list who is held up, and replaces them from the detail', async () => {
+    await office.send({ title: 'Lease', note: 'Same terms' });
+    const admin = await server.signIn(AGUS);
+    const members = `/companies/${office.companyId}/members`;
+    const dewi = (await admin.get(members)).body.items.find(({ email }) => email === DEWI);
+    await admin.delete(`${members}/${dewi.id}`);
+
+    await startApp({ as: AGUS, url: '/documents' });
+    await see('Dewi Lestari has left the company. Replace them.');
+    await press(/Lease/);
+    await see('Left the company');
+    await see('Same terms');
+    await seeNo(/Signs by email link|Their turn|Send a reminder/);
+    await press('Replace Dewi Lestari');
+    await press(/Budi Santoso/);
+    await press('Replace signer');
+    await see('Budi Santoso now signs in place of Dewi Lestari.');
+    await see('Their turn');
+    await press('Timeline', 'tab');
+    await see('From Dewi Lestari to Budi Santoso');
+  });
+
+  test('reminds once, says when the next may go, and extends', async () => {
+    await open((await office.send()).id, AGUS);
+    await press(/Send a reminder/);
+    await press('Remind');
+    await see('The reminder is on its way.');
+    await press(/Send a reminder/);
+    await press('Remind');
+    await see(/Try again in 60 min/);
+    await press('Cancel');
+
+    await press(/Extend the deadline/);
+    await press('Extend');
+    await see(/^Extended to /);
+    await press('Timeline', 'tab');
+    await see('Reminder sent by Agus Pratama');
+    await see('Extended by Agus Pratama');
+  });
+
+  test('corrects a copy’s address, which only the sender is offered', async () => {
+    const { id } = await office.send({ copyRecipients: ['legal@exmple.test', 'tax@example.test'] });
+    await open(id, DEWI);
+    await see('legal@exmple.test');
+    expect(button(/legal@|Extend|Replace/)).toBeNull();
+
+    await open(id, AGUS);
+    await press(/legal@exmple/);
+    await fillIn('Email address', 'tax@example.test');
+    await press('Save address');
+    await see('This address already gets a copy.');
+    await fillIn('Email address', 'Legal@example.test ');
+    await press('Save address');
+    await see('The copy will go to legal@example.test.');
   });
 });
