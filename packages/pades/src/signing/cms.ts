@@ -8,14 +8,9 @@ import {
   id_signedData,
   IssuerAndSerialNumber
 } from '@peculiar/asn1-cms';
-import {
-  ESSCertIDv2,
-  id_aa_signingCertificateV2,
-  IssuerSerial,
-  SigningCertificateV2
-} from '@peculiar/asn1-ess';
+import { ESSCertIDv2, id_aa_signingCertificateV2, SigningCertificateV2 } from '@peculiar/asn1-ess';
 import { AsnConvert, OctetString } from '@peculiar/asn1-schema';
-import { AlgorithmIdentifier, Certificate, GeneralName, GeneralNames } from '@peculiar/asn1-x509';
+import { AlgorithmIdentifier, Certificate } from '@peculiar/asn1-x509';
 import { Integer, ObjectIdentifier } from 'asn1js';
 import { LRUCache } from 'lru-cache';
 import { createHash, X509Certificate } from 'node:crypto';
@@ -60,7 +55,7 @@ function newWriter(own: Uint8Array, chain: Uint8Array[], contentType: string) {
   }
   const { issuer, serialNumber } = AsnConvert.parse(own, Certificate).tbsCertificate;
   const signerId = new IssuerAndSerialNumber({ issuer, serialNumber });
-  const attributesFor = signedAttributes(contentType, own, signerId);
+  const attributesFor = signedAttributes(contentType, own);
   const signerStart = Buffer.concat([VERSION_1, encode(signerId), DIGEST_ALGORITHM]);
   const algorithm = encode(SIGNATURE_ALGORITHMS[asymmetricKeyType]);
   const version = contentType === id_data ? VERSION_1 : VERSION_3;
@@ -93,12 +88,8 @@ function newWriter(own: Uint8Array, chain: Uint8Array[], contentType: string) {
   };
 }
 
-function signedAttributes(contentType: string, own: Uint8Array, id: IssuerAndSerialNumber) {
-  const issuer = new GeneralNames([new GeneralName({ directoryName: id.issuer })]);
-  const certificateId = new ESSCertIDv2({
-    certHash: new OctetString(sha256(own)),
-    issuerSerial: new IssuerSerial({ issuer, serialNumber: id.serialNumber })
-  });
+function signedAttributes(contentType: string, own: Uint8Array) {
+  const certificateId = new ESSCertIDv2({ certHash: new OctetString(sha256(own)) });
   const certificate = new SigningCertificateV2({ certs: [certificateId] });
   const attribute = (attrType: string, value: ArrayBuffer) =>
     encode(new Attribute({ attrType, attrValues: [value] }));

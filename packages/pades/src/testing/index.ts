@@ -1,3 +1,4 @@
+export { timestampTokens } from '../signing/timestamp';
 export { testAuthority } from './authority';
 export * from './corpus';
 export * from './fixtures';
