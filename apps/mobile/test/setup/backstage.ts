@@ -1,5 +1,16 @@
 // What the tests need from plain Node, outside React Native's sandbox.
-export { plainPdf, encryptedPdf, landscapePdf, mixedSizesPdf } from '@esign/pades/testing';
+import { drawPaper } from '../../../server/src/start/demo/draw-paper';
+import { PAPERS } from '../../../server/src/start/demo/papers';
+
+export {
+  contractPdf,
+  crowdedPdf,
+  signedPdf,
+  plainPdf,
+  encryptedPdf,
+  landscapePdf,
+  mixedSizesPdf
+} from '@esign/pades/testing';
 export { codeIn, linkIn } from '../../../server/test/support/api-client';
 export { openServer } from '../../../server/test/support/in-process';
 export { SEED_PASSWORD } from '../../../server/src/start/seeding';
@@ -22,3 +33,9 @@ export function multipart(parts: Part[]) {
 }
 
 export const request = (url: string, init: RequestInit) => new Request(url, init);
+
+/** The demo document whose title ends with this. */
+export async function demoPdf(ending: string) {
+  const paper = PAPERS.find(({ title }) => title.endsWith(ending));
+  return (await drawPaper(paper, 'Dewi Lestari', new Date())).pdf;
+}

@@ -198,12 +198,23 @@ jest.mock('expo-image', () => {
   };
 });
 
+// As on Android: any render with new props loads the file again, and only `setPage` does not.
 jest.mock('react-native-pdf', () => {
-  const { createElement, useEffect } = require('react');
+  const { createElement, useEffect, useImperativeHandle, useState } = require('react');
   return function Pdf(props) {
-    const { onLoadComplete } = props;
-    useEffect(() => onLoadComplete(), [onLoadComplete]);
-    return createElement('NativePdf', props);
+    const { ref, ...rest } = props;
+    const [view, setView] = useState({ loads: 0, showing: 1 });
+    useEffect(() => {
+      setView(now => ({ loads: now.loads + 1, showing: 1 }));
+      props.onLoadComplete();
+    }, [props]);
+    useImperativeHandle(ref, () => ({
+      setPage(showing) {
+        setView(now => (now.showing === showing ? now : { ...now, showing }));
+        props.onPageChanged(showing);
+      }
+    }));
+    return createElement('NativePdf', { ...rest, ...view });
   };
 });
 

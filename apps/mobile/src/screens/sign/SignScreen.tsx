@@ -1,6 +1,5 @@
 import type { DocumentDetail } from '@esign/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isSignedByMe } from '@/api/documents';
 import { PendingState, Screen, StepBack } from '@/components';
 import { useRoutedDocument } from '../document-detail/use-routed-document';
 import { useBookmark } from '../reader/use-bookmark';
@@ -44,7 +43,7 @@ function SignFlow({ document }: { document: DocumentDetail }) {
   const isConfirming = hasRead && document.canSign && !isFindingOut;
 
   function step() {
-    if (isSignedByMe(document)) return <SignedResult document={document} />;
+    if (document.signedByMe) return <SignedResult document={document} />;
     if (isFindingOut) return <FindingOut />;
     if (!document.canSign) return <NotSigned document={document} refusal={attempt.failure} />;
     if (!hasRead)

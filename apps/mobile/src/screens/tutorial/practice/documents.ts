@@ -66,6 +66,7 @@ export function practiceDocuments(wording: Strings['samples']): BulkDocument[] {
     note: null,
     heldUp: null,
     confidential: false,
+    canManage: false,
     opened: false,
     signedByMe: false
   }));
