@@ -117,8 +117,7 @@ describe('the phone and the server give one verdict', () => {
     ['endless nesting', 'pdf_damaged', () => spelledPdf(onePage({ page: `/A${'['.repeat(1e5)}` }))],
     ['a table that unpacks without end', 'pdf_damaged', () => unpacksTo(100)],
     ['the most pages', 'accepted', () => withPages(LIMITS.pages)],
-    ['one page too many', 'too_many_pages', () => withPages(LIMITS.pages + 1)],
-    ['one byte too many', 'file_too_large', () => Buffer.concat([simple], LIMITS.pdfBytes + 1)]
+    ['one page too many', 'too_many_pages', () => withPages(LIMITS.pages + 1)]
   ])('%s: %s', async (_, verdict, make) => {
     const bytes = await make();
     expect(verdictOf(inspectPdf(bytes))).toBe(verdict);
@@ -138,6 +137,12 @@ describe('the phone and the server give one verdict', () => {
       expect.arrayContaining(['accepted', 'pdf_damaged', 'pdf_signature_broken'])
     );
   });
+});
+
+test('the phone refuses one byte too many, as the server does while receiving', () => {
+  expect(verdictOf(inspectPdf(Buffer.concat([simple], LIMITS.pdfBytes + 1)))).toBe(
+    'file_too_large'
+  );
 });
 
 test.for(fixtures.readCorpus())('$name gives what its manifest says', file => {

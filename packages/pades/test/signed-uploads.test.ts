@@ -19,7 +19,7 @@ describe('syntax that stops a validator', () => {
     ['<12\xa034>', 'a bad hexadecimal string'],
     ['[0 0 R]', 'a reference to object 0'],
     ['<</Length 1>>stream\nabc\nendstream', 'a wrong stream length'],
-    ['(unending', 'no readable value']
+    ['('.repeat(80), 'no readable value']
   ])('is mended in an unsigned file, and named in a signed one: %j', async (body, cause) => {
     expect(await prepare(withObject(body))).toMatchObject({ ok: true });
     expect(inspectPdf(await signedPdf(withObject(body), 'hidden'))).toMatchObject({
@@ -43,7 +43,7 @@ describe('syntax that stops a validator', () => {
     ['a row of a table', /0(\d{9} 00000 n \ntrailer)/, ' $1'],
     ['a trailer', '/Size 5', '/Sixe 5'],
     ['the last startxref', /startxref(\n\d+\n%%EOF\n)$/, 'startxxxx$1'],
-    ['the list of fields', 'Fields [6 0 R', 'Fields [6 0 1'],
+    ['the list of fields', /(Fields \[\d+ 0) R/, '$1 1'],
     ['a ByteRange', '/ByteRange', '/ByteRang1']
   ])('is refused in %s', (_, from, to) => {
     expect(inspectPdf(edited(signed, from, to))).toMatchObject({ code: 'pdf_damaged' });
@@ -53,7 +53,7 @@ describe('syntax that stops a validator', () => {
 test.each<[string, string | RegExp, string]>([
   ['its page is changed', '280 380', '290 380'],
   ['its value is no CMS', '/Contents <30', '/Contents <31'],
-  ['its value and its format are both damaged', /<30(.*)CAdES/, '<31$1CAdEx'],
+  ['its value and its format are both damaged', /CAdES(.*)<30/, 'CAdEx$1<31'],
   ['its value is longer than it says', /Contents <30820./, 'Contents <308201']
 ])('a signature is broken when %s', async (_, from, to) => {
   expect(await prepare(edited(signed, from, to))).toMatchObject({ code: 'pdf_signature_broken' });
@@ -66,7 +66,7 @@ test('a signature in a format that we cannot check is kept', async () => {
 });
 
 test('a signature that was void already, since the file was saved anew, is kept', async () => {
-  const [signature] = /<<\/ByteRange.*>>/.exec(textOf(signed));
+  const [signature] = /<<.*\/ByteRange.*>>/.exec(textOf(signed));
   const savedAnew = spelledPdf([
     ...onePage({ catalog: '/AcroForm<</Fields[5 0 R]>>' }),
     '<</FT/Sig/T(earlier)/V 6 0 R>>',
@@ -81,6 +81,6 @@ test('bytes put before the header after signing are taken off again', async () =
 });
 
 test('no new object takes the number of a missing one', async () => {
-  const upload = await signedPdf(spelledPdf(onePage({ page: '/Thumb 9 0 R' })), 'hidden');
-  expect(textOf((await signFully(upload)).bytes)).not.toContain('\n9 0 obj');
+  const upload = await signedPdf(spelledPdf(onePage({ page: '/Thumb 30 0 R' })), 'hidden');
+  expect(textOf((await signFully(upload)).bytes)).not.toContain('\n30 0 obj');
 });
