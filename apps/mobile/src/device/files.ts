@@ -60,6 +60,8 @@ export const files: FileStore = {
       return keep();
     }),
 
+  readBytes: key => fileAt(key).bytes(),
+
   readText: key => fileAt(key).text(),
 
   list(keyStart) {

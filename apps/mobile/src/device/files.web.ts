@@ -34,6 +34,8 @@ export const files: FileStore = {
 
   write: (key, bytes) => keepBlob(key, asPdf(bytes)),
 
+  readBytes: async key => new Uint8Array(await (await fileBlob(key)).arrayBuffer()),
+
   readText: async key => (await fileBlob(key)).text(),
 
   list: keyStart => [...downloads.keys()].filter(key => key.startsWith(keyStart)),

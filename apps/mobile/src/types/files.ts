@@ -9,6 +9,7 @@ export type FileKey = `drafts/${string}` | `downloads/${string}`;
 export interface FileStore {
   has(key: FileKey): Promise<boolean>;
   write(key: FileKey, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  readBytes(key: FileKey): Promise<Uint8Array<ArrayBuffer>>;
   readText(key: FileKey): Promise<string>;
   /** Every download whose key starts with this. */
   list(keyStart: FileKey): FileKey[];
