@@ -84,7 +84,6 @@ test('a new company goes from an empty folder to its first signed document', asy
     await expect(page.getByText('a photo of a print or a screen')).toBeVisible();
 
     await press(page, 'Submit again');
-    await photograph(page, /^ID card photo/, card);
     await photograph(page, /^Selfie/, selfie);
     await press(page, 'Submit');
     await expect(page.getByText('An admin still has to review this identity.')).toBeVisible();
@@ -99,6 +98,7 @@ test('a new company goes from an empty folder to its first signed document', asy
     await expect(page.getByRole('img', { name: 'ID card photo' }).first()).toBeVisible();
     await expect(page.getByRole('img', { name: 'Selfie' }).first()).toBeVisible();
     await press(page, 'Approve');
+    await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
     await expect(page.getByText('Reviewed and approved by an admin.')).toBeVisible();
     const file = { name: 'First agreement.pdf', bytes: await plainPdf() };
     await sendDocument(page, { file, signers: ['Budi Santoso'] });

@@ -27,7 +27,7 @@ export function readPastedPeople(pasted: string): PastedPerson[] {
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     // Mail programs repeat an address as its link.
     .replace(/(@[\w.-]+)\]? ?[<(]mailto:[^>)]*[>)]/gi, '$1')
-    .replace(/mailto:|^\ufeff?sep=.$/gim, '');
+    .replace(/mailto:|^\ufeff?sep=.$|^(to|cc|bcc|from|kepada|dari):/gim, '');
   const people = readHeadedTable(text) ?? readLines(text);
 
   const seen = new Set<string>();
@@ -43,10 +43,11 @@ const hasLetters = (text: string) => /\p{L}/u.test(text);
 const hasAddress = (text: string) => text.includes('@');
 const isNameLike = (cell: string) => hasLetters(cell) && !/[@\d]/.test(cell);
 
+const tidyRows = (rows: string[][]) =>
+  rows.map(cells => cells.map(tidyLine)).filter(cells => cells.some(hasLetters));
+
 const toRows = (text: string, delimiter: string) =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n' })
-    .data.map(cells => cells.map(tidyLine))
-    .filter(cells => cells.some(hasLetters));
+  tidyRows(Papa.parse<string[]>(text, { delimiter, newline: '\n' }).data);
 
 function nameColumnsOf(row: string[]): number[] {
   const headings = row.map(cell => foldForSearch(cell).replace(/_|(?<=[lt])(?=name)/g, ' '));
@@ -73,17 +74,25 @@ function readHeadedTable(text: string): PastedPerson[] | undefined {
     return rows
       .slice(start)
       .filter(row => nameColumnsOf(row).length === 0)
-      .map(row => readCells(row, columns.map(column => row[column] ?? '').join(' ')));
+      .map((row): PastedPerson => {
+        const person = readCells(row, columns.map(column => row[column] ?? '').join(' '));
+        // A stray delimiter has cut the name or the address in two.
+        const isTooWide = row.slice(rows[start]?.length).some(Boolean);
+        return isTooWide ? { ...person, problem: 'bad_email' } : person;
+      });
   }
   return undefined;
 }
 
 function readLines(text: string): PastedPerson[] {
-  // Only a spreadsheet's tabs make a line's opening quote the start of a cell.
-  const rows = text.includes('\t')
-    ? toRows(text, '\t').map(cells => cells.filter(Boolean))
-    : text.split('\n').flatMap(line => (hasLetters(line) ? [[tidyLine(line)]] : []));
-  return rows.flatMap(cells => (cells.length > 1 ? readCells(cells) : readProse(cells.join(''))));
+  // A spreadsheet quotes a cell that holds a line break. Elsewhere a quote ends with its line.
+  const isSheet = text.includes('\t') && Papa.parse(text, { delimiter: '\t' }).errors.length === 0;
+  const rows = isSheet
+    ? toRows(text, '\t')
+    : tidyRows(text.split('\n').map(line => line.split('\t')));
+  return rows
+    .map(cells => cells.filter(Boolean))
+    .flatMap(cells => (cells.length > 1 ? readCells(cells) : readProse(cells.join(''))));
 }
 
 function readCells(cells: string[], name = cells.find(isNameLike) ?? ''): PastedPerson {
@@ -94,15 +103,14 @@ function readCells(cells: string[], name = cells.find(isNameLike) ?? ''): Pasted
 
 /** One person, or several that a mail program parted with commas or semicolons. */
 function readProse(line: string): PastedPerson[] {
-  const entries = line.replace(/^(to|cc|bcc|from|kepada|dari):/i, '');
-  const isList = (entries.match(ADDRESS) ?? []).length > 1;
-  return (isList ? entries.replace(/(@[^\s,;]*) ?[,;]/g, '$1\n').split('\n') : [entries])
+  const isList = (line.match(ADDRESS) ?? []).length > 1;
+  return (isList ? line.replace(/(@[^\s,;]*) ?[,;]/g, '$1\n').split('\n') : [line])
     .filter(hasLetters)
     .map(entry => readEntry(entry.trim()));
 }
 
 function readEntry(source: string): PastedPerson {
-  const address = [...new Set(source.match(ADDRESS))].join(' ');
+  const address = [...new Set(source.toLowerCase().match(ADDRESS))].join(' ');
   const [before = '', after = ''] = source.split(ADDRESS);
   const name = `${before};${after}`
     .replace(/^(\d+[.)]|\d+ |[-*•])\s*/, '')
@@ -116,17 +124,18 @@ function readEntry(source: string): PastedPerson {
 
 /** Whether a piece of the address may lie beside it: `dewi. lestari@…`, `john,doe@…`, `….co. id`. */
 function isTorn(before: string, address: string, after: string): boolean {
-  const piece = /(?:^|[\s,;<])([a-z0-9]+)(?:[._] |,)$/.exec(before)?.[1];
-  const isLowerCaseName = /^[a-z]+( [a-z]+)+,$/.test(before);
-  if (piece && hasLetters(piece) && !isLowerCaseName && !address.includes(piece)) return true;
-  return /^[ ,][a-z]{2,3}\W*$/.test(after) || /<\S+ $/.test(before);
+  const [, piece = '', joint] = /(?:^|[\s,;<])([a-z][a-z0-9]*)([._]? |,)$/.exec(before) ?? [];
+  // After capitals, a lower-case word is no part of the name.
+  const endsName = /^[a-z]+( [a-z]+)+[ ,]$/.test(before) || address.includes(piece);
+  if (joint && (joint.length > 1 || !endsName)) return true;
+  return /^[ ,.]+[a-z]{2,3}\W*$/.test(after) || /<\S+ $/.test(before);
 }
 
 const unwrap = (text: string) => text.trim().replace(/^["'“‘<](.*)["'”’>]$/, '$1');
 
 function toPerson(source: string, name: string, address: string): PastedPerson {
   const fullName = nameInput.safeParse(unwrap(name)).data ?? '';
-  const email = emailInput.safeParse(unwrap(address.replace(/[,;]$/, ''))).data ?? '';
+  const email = emailInput.safeParse(unwrap(address.replace(/[.,;]$/, ''))).data ?? '';
   const person = { source, fullName, email };
   if (!address) return { ...person, problem: 'no_email' };
   if (/@.+@/.test(address)) return { ...person, problem: 'several_emails' };

@@ -1,11 +1,7 @@
+import { CERTIFICATE_STATE_NAMES } from '@esign/domain';
+
 export const certificate = {
-  states: {
-    none: 'No certificate',
-    requested: 'Requested',
-    active: 'Active',
-    expired: 'Expired',
-    revoked: 'Revoked'
-  },
+  states: CERTIFICATE_STATE_NAMES.en,
   situations: {
     unregistered: {
       title: 'First, verify your identity',

@@ -1,8 +1,10 @@
+import { VERIFICATION_NAMES } from '@esign/domain';
+
 export const signers = {
   search: 'Search by name or email',
   filter: 'Verification',
   everyone: 'All',
-  states: { pending: 'Pending', verified: 'Verified', rejected: 'Rejected' },
+  states: VERIFICATION_NAMES.en,
   invited: 'Invited',
   toReview: 'To review',
   member: 'Member',

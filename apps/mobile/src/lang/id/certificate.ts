@@ -1,13 +1,8 @@
+import { CERTIFICATE_STATE_NAMES } from '@esign/domain';
 import type { certificate as english } from '../en/certificate';
 
 export const certificate: typeof english = {
-  states: {
-    none: 'Belum ada sertifikat',
-    requested: 'Diajukan',
-    active: 'Aktif',
-    expired: 'Kedaluwarsa',
-    revoked: 'Dicabut'
-  },
+  states: CERTIFICATE_STATE_NAMES.id,
   situations: {
     unregistered: {
       title: 'Verifikasi identitas Anda dahulu',

@@ -1,10 +1,11 @@
+import { VERIFICATION_NAMES } from '@esign/domain';
 import type { signers as english } from '../en/signers';
 
 export const signers: typeof english = {
   search: 'Cari nama atau email',
   filter: 'Verifikasi',
   everyone: 'Semua',
-  states: { pending: 'Menunggu', verified: 'Terverifikasi', rejected: 'Ditolak' },
+  states: VERIFICATION_NAMES.id,
   invited: 'Diundang',
   toReview: 'Perlu ditinjau',
   member: 'Anggota',

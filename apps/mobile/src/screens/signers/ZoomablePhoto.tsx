@@ -76,6 +76,7 @@ export function ZoomablePhoto({ uri, label, onBroken, children }: ZoomablePhotoP
       {children}
       <View style={styles.tools}>
         <RoundButton
+          repeatable
           variant="bare"
           icon="remove-circle-outline"
           label={`${t.zoomOut}: ${label}`}
@@ -83,6 +84,7 @@ export function ZoomablePhoto({ uri, label, onBroken, children }: ZoomablePhotoP
           onPress={() => step(-1)}
         />
         <RoundButton
+          repeatable
           variant="bare"
           icon="add-circle-outline"
           label={`${t.zoomIn}: ${label}`}
@@ -90,6 +92,7 @@ export function ZoomablePhoto({ uri, label, onBroken, children }: ZoomablePhotoP
           onPress={() => step(1)}
         />
         <RoundButton
+          repeatable
           variant="bare"
           icon="refresh-outline"
           label={`${t.rotate}: ${label}`}

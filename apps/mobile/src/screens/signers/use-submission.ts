@@ -1,9 +1,9 @@
 import type { RegisterSignerRequest, Signer, SignerDetail } from '@esign/domain';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ApiFailure } from '@/api/failure';
 import { useFindSigner, useRegisterSigner } from '@/api/signers';
 import { haptics } from '@/device/haptics';
+import { randomUUID } from '@/device/random';
 import type { TakenPhotos } from './use-photos';
 
 const wouldBeReplaced = ({ verification, awaiting }: Signer) =>

@@ -8,13 +8,13 @@ export interface View {
   title: string;
   body: Html;
   status?: ContentfulStatusCode;
-  /** The path of a script of our own that enhances the page. */
-  script?: string;
+  /** The paths of scripts of our own that enhance the page. */
+  script?: string | string[];
 }
 
 export const STYLES_PATH = '/portal/styles.css';
 
-export const layout = ({ title, body, script }: View, language: Language) =>
+export const layout = ({ title, body, script = [] }: View, language: Language) =>
   html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -24,7 +24,7 @@ export const layout = ({ title, body, script }: View, language: Language) =>
         <title>${title} · eSign Business</title>
         <link rel="icon" href="data:," />
         <link rel="stylesheet" href="${STYLES_PATH}" />
-        ${script && html`<script src="${script}" defer></script>`}
+        ${[script].flat().map(path => html`<script src="${path}" defer></script>`)}
       </head>
       <body>
         <header>eSign Business</header>

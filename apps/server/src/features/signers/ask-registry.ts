@@ -46,7 +46,7 @@ export const askRegistry: Job<Submission> = {
       }
       if (isMatch && !signer.invitedAs) return decide(tx, signer, { verifier: 'registry' });
       // The registry has been taken away since, or cannot say whether this is who was invited.
-      await changeIdentity(tx, signer.id, { verifier: 'admin' });
+      await changeIdentity(tx, signer, { verifier: 'admin' });
     });
   }
 };

@@ -9,16 +9,16 @@ import { personChanged } from './person-changed';
 import type { SignerRow } from './tables';
 
 /** Every change of an identity goes through here, so that everyone hears. Lock the holder first. */
-export async function changeIdentity(tx: Tx, id: string, columns: Partial<SignerRow>) {
+export async function changeIdentity(tx: Tx, before: SignerRow, columns: Partial<SignerRow>) {
   const signer = await tx.db
     .updateTable('signers')
     .set(columns)
-    .where('id', '=', id)
+    .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();
   const { companyId, email, verification, rejectCode, submissionId } = signer;
 
-  if (awaitsAdmin(signer)) await mailReviewers(tx, signer);
+  if (awaitsAdmin(signer) && !awaitsAdmin(before)) await mailReviewers(tx, signer);
   // An address whose reader seems to be someone else is offered no other way in.
   if (rejectCode && rejectCode !== 'address_not_shown') await mailRejection(tx, signer, rejectCode);
   const verifiedSubmission = verification === 'verified' ? submissionId : undefined;
@@ -38,7 +38,7 @@ interface Decision {
 /** Ends the verification, and issues a certificate that was waiting for it. Lock the holder first. */
 export async function decide(tx: Tx, signer: SignerRow, decision: Decision): Promise<void> {
   const isVerified = decision.rejectCode === undefined;
-  await changeIdentity(tx, signer.id, {
+  await changeIdentity(tx, signer, {
     ...decision,
     verification: isVerified ? 'verified' : 'rejected',
     decidedAt: instant(tx.clock),

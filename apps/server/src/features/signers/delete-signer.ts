@@ -3,6 +3,7 @@ import { ApiError } from '../../platform/http/api-error';
 import type { Member } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
+import { forgetDrawnSignature } from '../accounts/drawn-signature';
 import { lockHolder } from '../certificates/certificate-store';
 import { destroyKeys } from '../certificates/revocation';
 import { visibleSigner } from './find-signer';
@@ -51,6 +52,7 @@ export function deleteSigner(services: Services, caller: Member, id: string): Pr
       .execute();
     await removePhotos(tx, signer);
     await revokeRegistrationLinks(tx, id);
+    await forgetDrawnSignature(tx, id);
     await destroyKeys(tx, id);
   });
 }

@@ -32,7 +32,7 @@ export async function inviteSigner(
     if (known && !isOpenToSubmission(known)) throw new ApiError('signer_exists');
     if (known) await removePhotos(tx, known);
     const signer = known
-      ? await changeIdentity(tx, known.id, {
+      ? await changeIdentity(tx, known, {
           ...UNREGISTERED,
           ...nameColumns(person),
           submissionId: newId(),

@@ -75,7 +75,11 @@ export function sealPhoto(
   return vault.seal(`${photo}:${submissionId}`, jpeg);
 }
 
-export async function readPhoto({ files, vault }: Services, signer: SignerRow, photo: SignerPhoto) {
+export async function readPhoto(
+  { files, vault }: Pick<Services, 'files' | 'vault'>,
+  signer: SignerRow,
+  photo: SignerPhoto
+) {
   const key = signer[PHOTO_COLUMNS[photo]];
   return key ? vault.open(`${photo}:${signer.submissionId}`, await files.read(key)) : undefined;
 }

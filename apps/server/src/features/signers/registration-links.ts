@@ -8,14 +8,15 @@ import { signerById } from './find-signer';
 export const REGISTRATION_DAYS = 14;
 
 /** A link on which one person registers, and sees how that went. It opens no document. */
-export async function createRegistrationLink({ db, clock, settings }: Tx, signerId: string) {
+export function newRegistrationLink({ db, clock, settings }: Tx, signerId: string) {
   const token = newToken();
   const expiresAt = instant(clock, REGISTRATION_DAYS * DAY);
-  await db
-    .insertInto('registrationLinks')
-    .values({ hash: hashToken(token), signerId, createdAt: instant(clock), expiresAt })
-    .execute();
-  return { url: `${settings.publicUrl}/r/${token}`, expiresAt };
+  const link = { hash: hashToken(token), signerId, createdAt: instant(clock), expiresAt };
+  return {
+    url: `${settings.publicUrl}/r/${token}`,
+    expiresAt,
+    save: () => db.insertInto('registrationLinks').values(link).execute()
+  };
 }
 
 /** Reading spends nothing, since mail scanners open links. */

@@ -91,13 +91,14 @@ async function save(tx: Tx, { companyId, person, vouch }: Submission, checked: C
   await removePhotos(tx, replaced);
 
   const now = instant(tx.clock);
-  const { id, verifier } = await changeIdentity(tx, replaced.id, {
+  const { id, verifier } = await changeIdentity(tx, replaced, {
     ...UNREGISTERED,
     ...personColumns(tx, submissionId, person),
     ...origin,
     idPhotoKey: idPhoto.key,
     selfieKey: selfie.key,
     consentAt: now,
+    mailId: null,
     ...(rejectCode
       ? { verification: 'rejected', rejectCode, decidedAt: now }
       : { verifier: tx.registry ? 'registry' : 'admin' })

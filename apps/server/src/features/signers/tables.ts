@@ -16,6 +16,8 @@ interface SignerColumns {
   askedBy: string | null;
   /** The name that the company gave, if the person registered under another through their link. */
   invitedAs: string | null;
+  /** The mail with their latest link to register, until they have. */
+  mailId: string | null;
 
   /** From here to `consentAt`, null until they have registered. */
   phone: string | null;

@@ -15,7 +15,6 @@ const holderOf = ({ field }: ExternalSigner) => `signer:${field.signerId}`;
 export async function sendSigningCode(services: Services, signer: ExternalSigner): Promise<void> {
   const { document, field, email } = signer;
   requireTurn(document, field, services.clock.now());
-  if (!signer.isVerified) throw new ApiError('signer_not_verified');
   await sendOtp(services, {
     holder: holderOf(signer),
     purpose: 'sign',
@@ -32,14 +31,14 @@ export async function sendSigningCode(services: Services, signer: ExternalSigner
 export async function awaitedChallenge({ db, clock }: Services, signer: ExternalSigner) {
   const challenge = await db
     .selectFrom('otpChallenges')
-    .select('id')
+    .select(['id', 'attempts'])
     .where('holder', '=', holderOf(signer))
     .where('scope', '=', signer.document.id)
     .where('state', '=', 'open')
     .where('attempts', '<', OTP.attempts)
     .where('expiresAt', '>', instant(clock))
     .executeTakeFirst();
-  return challenge?.id;
+  return challenge && { id: challenge.id, attemptsLeft: OTP.attempts - challenge.attempts };
 }
 
 export async function signExternally(services: Services, signer: ExternalSigner, code: string) {
@@ -47,7 +46,7 @@ export async function signExternally(services: Services, signer: ExternalSigner,
   if (field.state === 'signed') return;
   requireTurn(document, field, services.clock.now());
 
-  const challengeId = await awaitedChallenge(services, signer);
+  const challengeId = (await awaitedChallenge(services, signer))?.id;
   if (!challengeId) throw new ApiError('otp_spent');
   const holder = holderOf(signer);
   const scope = await verifyOtp(services, { holder, purpose: 'sign', challengeId, code });
@@ -57,7 +56,7 @@ export async function signExternally(services: Services, signer: ExternalSigner,
       ...signer,
       method: 'otp',
       covers: id => id === scope,
-      identity: tx => consentingIdentity(tx, field.signerId, document.createdAt)
+      identity: tx => consentingIdentity(tx, field.signerId, field.addressedAt)
     },
     document.id
   );

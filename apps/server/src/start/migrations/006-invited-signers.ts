@@ -18,6 +18,7 @@ export async function addInvitedSigners(db: Database): Promise<void> {
     'nationalIdPrint',
     'submissionKey',
     'invitedAs',
+    'mailId',
     'addressShownAt',
     'deletedAt'
   ]) {

@@ -1,10 +1,33 @@
 import { html } from 'hono/html';
+import type { Services } from '../../../platform/services';
+import type { Document } from '../../documents/document';
 import { signedCopyResponse } from '../../documents/document-file';
 import { followLink } from '../../documents/links';
 import { loadDocument } from '../../documents/load-documents';
+import { upgradedDocument } from '../../documents/long-term/upgrade';
 import { definePage } from '../page';
-import { detailsCard, headline, signersCard, time } from './parts';
+import { copyButtons, detailsCard, headline, signersCard, time } from './parts';
 import { TEXT } from './text';
+
+const DOWNLOADS = { 'signed.pdf': signedCopyResponse };
+
+/** The signed copy and its evidence sheet, under a kind of link. */
+export const downloadPages = (
+  linkPath: '/c/{token}' | '/s/{token}',
+  documentAt: (services: Services, token: string) => Promise<Document>
+) =>
+  Object.entries(DOWNLOADS).map(([name, respond]) => ({
+    ...definePage({
+      method: 'get',
+      path: linkPath,
+      handle: async ({ services, params }) =>
+        respond(
+          services,
+          await upgradedDocument(services, await documentAt(services, params.token))
+        )
+    }),
+    path: `${linkPath}/${name}`
+  }));
 
 export const copyPages = [
   definePage({
@@ -18,7 +41,7 @@ export const copyPages = [
         title: document.title,
         body: html`${headline(document, language)}
           <section class="card">
-            <a class="button" href="/c/${params.token}/signed.pdf">${text.download}</a>
+            ${copyButtons(`/c/${params.token}`, language)}
             <p class="muted center">
               ${text.linkUntil} ${time(link.expiresAt, document, language)}
             </p>
@@ -27,12 +50,7 @@ export const copyPages = [
       };
     }
   }),
-  definePage({
-    method: 'get',
-    path: '/c/{token}/signed.pdf',
-    async handle({ services, params }) {
-      const link = await followLink(services, params.token, 'copy');
-      return signedCopyResponse(services, await loadDocument(services, link.documentId));
-    }
-  })
+  ...downloadPages('/c/{token}', async (services, token) =>
+    loadDocument(services, (await followLink(services, token, 'copy')).documentId)
+  )
 ];

@@ -1,9 +1,16 @@
-import { isOpen, type DocumentStatus, type FieldState, type Language } from '@esign/domain';
+import {
+  FIELD_STATE_NAMES,
+  isOpen,
+  STATUS_NAMES,
+  type DocumentStatus,
+  type FieldState,
+  type Language
+} from '@esign/domain';
 import { html } from 'hono/html';
-import type { Document } from '../../documents/document';
+import type { Document, Field } from '../../documents/document';
 import { formatTime } from '../../documents/format-time';
 import type { Html } from '../layout';
-import { fact, pill, type Tone } from '../parts';
+import { emblem, fact, pill, type Tone } from '../parts';
 import { TEXT } from './text';
 
 const TONES: Record<DocumentStatus | FieldState, Tone> = {
@@ -24,22 +31,24 @@ export const time = (instant: string, { timeZone }: Document, language: Language
 
 /** The icon over the page's title, and the status under it. */
 export const headline = ({ status }: Document, language: Language) =>
-  html`<svg class="emblem" viewBox="0 0 24 24" aria-hidden="true">
-      <path d="M14 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V8zm0 0v5h5M9 13h6M9 17h4" />
-    </svg>
-    <p class="status">${pill(TONES[status], TEXT[language].status[status])}</p>`;
+  html`${emblem('document')}
+    <p class="status">${pill(TONES[status], STATUS_NAMES[language][status])}</p>`;
 
-export function signersCard(document: Document, language: Language) {
+export const copyButtons = (path: string, language: Language) =>
+  html`<a class="button" href="${path}/signed.pdf">${TEXT[language].download}</a>
+    <a class="button secondary" href="${path}/evidence.pdf">${TEXT[language].evidence}</a>`;
+
+export function signersCard(document: Document, language: Language, own?: Field) {
   const text = TEXT[language];
   const rows = document.fields.map(
-    ({ fullName, state, signedAt, box }) =>
+    ({ signerId, fullName, state, signedAt, box }) =>
       html`<li class="person">
         <span>
           <strong>${fullName}</strong>
           ${signedAt && html`<span class="muted">${time(signedAt, document, language)}</span>`}
           ${!box && html`<span class="muted">${text.hidden}</span>`}
         </span>
-        ${pill(TONES[state], text.state[state])}
+        ${pill(TONES[state], state === 'ready' && signerId === own?.signerId ? text.yourTurn : FIELD_STATE_NAMES[language][state])}
       </li>`
   );
   return html`<section class="card">

@@ -1,16 +1,16 @@
-import { errorMessage, isOpen, type Language } from '@esign/domain';
+import { errorMessage, isOpen } from '@esign/domain';
 import { html } from 'hono/html';
 import type { ExternalSigner } from '../../signing/external-signer';
 import type { View } from '../layout';
 import { fact, field, notice } from '../parts';
-import { detailsCard, headline, signersCard } from './parts';
+import { pageScript, watch } from '../scripts';
+import { copyButtons, detailsCard, headline, signersCard } from './parts';
+import { readerScript } from './reader-script';
+import { boxLinks, reader, type Reading } from './reader-view';
 import { TEXT } from './text';
 
-export interface SigningState {
+export interface SigningState extends Reading {
   signer: ExternalSigner;
-  /** The page's own path. */
-  path: string;
-  language: Language;
   awaitsCode: boolean;
   /** What was wrong with the form just sent: with one of its fields, or as a `whole`. */
   errors?: Partial<Record<'whole' | 'consent' | 'code' | 'reason', string>>;
@@ -18,63 +18,69 @@ export interface SigningState {
 }
 
 export function signingView(state: SigningState): View {
-  const { signer, language, errors } = state;
+  const { signer, language } = state;
   const { document } = signer;
   return {
     title: document.title,
-    body: html`${headline(document, language)} ${errors?.whole && notice('danger', errors.whole)}
-    ${signer.field.state === 'ready' ? turn(state) : outcome(state)}
-    ${signersCard(document, language)} ${detailsCard(document, language)}`
+    script: [pageScript.path, readerScript.path],
+    body: html`${headline(document, language)}
+    ${signer.field.state === 'ready' ? turn({ ...state, field: signer.field }) : outcome(state)}
+    ${signersCard(document, language, signer.field)} ${detailsCard(document, language)}`
   };
 }
 
-const readButton = ({ path, language }: SigningState) =>
-  html`<a class="button secondary" href="${path}/document.pdf" target="_blank"
+const pdfLink = ({ path, language }: SigningState) =>
+  html`<a class="button plain" href="${path}/document.pdf" target="_blank"
     >${TEXT[language].read}</a
   >`;
 
 function turn(state: SigningState) {
-  const { signer, language, awaitsCode } = state;
+  const { signer, language, awaitsCode, errors } = state;
+  const { senderName, companyName, note } = signer.document;
   const text = TEXT[language];
-  const step = awaitsCode ? codeForms(state) : consentForm(state);
   return html`<section class="card">
-      ${fact(text.signAs, signer.field.fullName)} ${readButton(state)}
+      ${fact(text.sender, `${senderName}, ${companyName}`)}
+      ${note && fact(text.note, html`<span class="written">${note}</span>`)}
+      ${!signer.field.box && html`<p class="muted">${text.yoursIsHidden}</p>`} ${boxLinks(state)}
     </section>
-    ${signer.isVerified ? step : notice('warning', text.unverified)} ${rejectForm(state)}`;
+    ${reader(state)} ${pdfLink(state)}
+    <section id="sign" class="card">
+      ${fact(text.signAs, signer.field.fullName)} ${errors?.whole && notice('danger', errors.whole)}
+      ${awaitsCode ? codeForms(state) : consentForm(state)}
+    </section>
+    ${rejectForm(state)}`;
 }
 
 function consentForm({ path, language, errors }: SigningState) {
   const text = TEXT[language];
-  return html`<form class="card" method="post" action="${path}/code">
+  return html`<form method="post" action="${path}/code#sign">
     ${(errors?.code ?? errors?.consent) && notice('danger', errors?.code ?? text.consentNeeded)}
     <label class="choice">
       <input type="checkbox" name="consent" value="true" required /> <span>${text.consent}</span>
     </label>
-    <button type="submit">${text.sendCode}</button>
+    <button type="submit" data-after-reading>${text.sendCode}</button>
   </form>`;
 }
 
 function codeForms({ path, language, errors }: SigningState) {
   const text = TEXT[language];
-  const hints = { autocomplete: 'one-time-code', inputmode: 'numeric' } as const;
-  return html`<section class="card">
-    <form method="post" action="${path}/sign">
+  const hints = { autocomplete: 'one-time-code', inputmode: 'numeric', autofocus: true } as const;
+  return html`<form method="post" action="${path}/sign#sign">
       ${notice('info', text.codeSent)}
       ${field({ label: text.code, name: 'code', error: errors?.code, ...hints })}
       <button type="submit">${text.sign}</button>
     </form>
-    <form method="post" action="${path}/code">
+    <form method="post" action="${path}/code#sign">
       <input type="hidden" name="consent" value="true" />
       <button type="submit" class="secondary">${text.resendCode}</button>
-    </form>
-  </section>`;
+    </form>`;
 }
 
 function rejectForm({ path, language, errors, typedReason }: SigningState) {
   const text = TEXT[language];
-  return html`<details class="card" ${errors?.reason && 'open'}>
+  return html`<details id="reject" class="card" ${errors?.reason && 'open'}>
     <summary>${text.reject}</summary>
-    <form method="post" action="${path}/reject">
+    <form method="post" action="${path}/reject#reject">
       ${field({ label: text.reason, name: 'reason', value: typedReason, error: errors?.reason })}
       <button type="submit" class="danger">${text.rejectButton}</button>
     </form>
@@ -82,20 +88,26 @@ function rejectForm({ path, language, errors, typedReason }: SigningState) {
 }
 
 function outcome(state: SigningState) {
-  const { signer, path, language, errors } = state;
-  const { status } = signer.document;
+  const { signer, path, language } = state;
+  const { status, rejectReason } = signer.document;
   const text = TEXT[language];
   if (status === 'completed') {
     return html`${notice('success', text.youSigned)}
-      <section class="card">
-        <a class="button" href="${path}/signed.pdf">${text.download}</a>
-      </section>`;
+      <section class="card">${copyButtons(path, language)}</section>
+      ${reader(state)}`;
   }
   if (isOpen(status)) {
-    return html`${notice('success', `${text.youSigned} ${text.comeBack}`)}
-      <section class="card">${readButton(state)}</section>`;
+    const standing =
+      signer.field.state === 'signed'
+        ? notice('success', `${text.youSigned} ${text.comeBack}`)
+        : notice('info', errorMessage('not_your_turn', language));
+    return html`${standing} ${watch(path, status)} ${reader(state)} ${pdfLink(state)}`;
   }
-  if (signer.field.state === 'rejected') return notice('neutral', text.youRejected);
   const ended = status === 'expired' || status === 'cancelled' ? status : 'rejected';
-  return !errors?.whole && notice('warning', errorMessage(`document_${ended}`, language));
+  const why =
+    signer.field.state === 'rejected'
+      ? notice('neutral', text.youRejected)
+      : notice('warning', errorMessage(`document_${ended}`, language));
+  return html`${why}
+  ${rejectReason && html`<section class="card">${fact(text.reason, rejectReason)}</section>`}`;
 }

@@ -1,16 +1,7 @@
 import type { Language } from '@esign/domain';
 
 const en = {
-  status: {
-    draft: 'Draft',
-    sent: 'Awaiting signatures',
-    in_progress: 'In progress',
-    completed: 'Completed',
-    expired: 'Expired',
-    cancelled: 'Cancelled',
-    rejected: 'Rejected'
-  },
-  state: { waiting: 'Not signed', ready: 'Their turn', signed: 'Signed', rejected: 'Rejected' },
+  yourTurn: 'Your turn',
   signers: 'Signers',
   hidden: 'Hidden signature',
   details: 'Document',
@@ -20,19 +11,7 @@ const en = {
   expiresAt: 'Sign by',
   pages: 'Pages',
   stamp: 'Platform stamp (not an e-Meterai)',
-  hash: 'SHA-256 of the file',
-  check: 'Check your copy',
-  checkHow:
-    'A QR code can be copied onto any page. Choose the PDF that you hold to see whether it is this document, unchanged. The file is not kept.',
-  checkFile: 'PDF file',
-  checkButton: 'Check this file',
-  comparison: {
-    same: 'Your file is this document, unchanged.',
-    earlier:
-      'Your file is an earlier version of this document. It is unchanged, but lacks the signatures or stamps added since.',
-    different: 'Your file does not match. It is another document, or it was changed or saved again.'
-  },
-  read: 'Read the document (PDF)',
+  read: 'Open as a PDF',
   download: 'Download the signed copy',
   linkUntil: 'This link works until',
   signAs: 'You are signing as',
@@ -48,25 +27,26 @@ const en = {
   reason: 'Reason',
   rejectButton: 'Reject',
   youSigned: 'You have signed this document.',
-  comeBack: 'Once it is completed, you can download the signed copy on this page.',
+  comeBack: 'Once it is completed, the signed copy appears here, and we email you a link to it.',
   youRejected: 'You rejected this document. The sender has been told.',
-  unverified:
-    'Your identity has not been verified yet, so you cannot sign. Ask the sender, then open this link again.'
+  note: 'Note from the sender',
+  evidence: 'Download the evidence sheet',
+  pageOf: (page: number, count: number) => `Page ${page} of ${count}`,
+  morePages: (from: number, to: number) =>
+    from < to ? `Show pages ${from}–${to}` : `Show page ${from}`,
+  pageFailed: 'This page could not be loaded.',
+  retry: 'Retry',
+  toBox: (page: number) => `Go to your box on page ${page}`,
+  yourBox: 'Your signature',
+  yourInitials: 'Initials',
+  yoursIsHidden: 'Your signature will be in the file, but will not show on a page.',
+  draw: 'Draw your signature (optional)'
 };
 
 export const TEXT: Record<Language, typeof en> = {
   en,
   id: {
-    status: {
-      draft: 'Draf',
-      sent: 'Menunggu tanda tangan',
-      in_progress: 'Dalam proses',
-      completed: 'Selesai',
-      expired: 'Kedaluwarsa',
-      cancelled: 'Dibatalkan',
-      rejected: 'Ditolak'
-    },
-    state: { waiting: 'Belum', ready: 'Gilirannya', signed: 'Ditandatangani', rejected: 'Menolak' },
+    yourTurn: 'Giliran Anda',
     signers: 'Penanda tangan',
     hidden: 'Tanda tangan tersembunyi',
     details: 'Dokumen',
@@ -76,19 +56,7 @@ export const TEXT: Record<Language, typeof en> = {
     expiresAt: 'Batas waktu',
     pages: 'Jumlah halaman',
     stamp: 'Meterai platform (bukan e-Meterai)',
-    hash: 'SHA-256 berkas',
-    check: 'Periksa salinan Anda',
-    checkHow:
-      'Kode QR dapat disalin ke halaman mana pun. Pilih PDF yang Anda pegang untuk memastikan bahwa itu dokumen ini, tanpa perubahan. Berkas tidak disimpan.',
-    checkFile: 'Berkas PDF',
-    checkButton: 'Periksa berkas ini',
-    comparison: {
-      same: 'Berkas Anda adalah dokumen ini, tanpa perubahan.',
-      earlier:
-        'Berkas Anda adalah versi terdahulu dokumen ini. Isinya tidak diubah, tetapi belum memuat tanda tangan atau meterai yang ditambahkan kemudian.',
-      different: 'Berkas Anda tidak cocok. Itu dokumen lain, atau telah diubah atau disimpan ulang.'
-    },
-    read: 'Baca dokumen (PDF)',
+    read: 'Buka sebagai PDF',
     download: 'Unduh salinan bertanda tangan',
     linkUntil: 'Tautan ini berlaku hingga',
     signAs: 'Anda menandatangani sebagai',
@@ -104,9 +72,19 @@ export const TEXT: Record<Language, typeof en> = {
     reason: 'Alasan',
     rejectButton: 'Tolak',
     youSigned: 'Anda telah menandatangani dokumen ini.',
-    comeBack: 'Setelah dokumen selesai, Anda dapat mengunduh salinannya di halaman ini.',
+    comeBack:
+      'Setelah dokumen selesai, salinannya muncul di sini, dan tautannya dikirim ke email Anda.',
     youRejected: 'Anda menolak dokumen ini. Pengirim telah diberi tahu.',
-    unverified:
-      'Identitas Anda belum diverifikasi, sehingga Anda belum dapat menandatangani. Hubungi pengirim, lalu buka kembali tautan ini.'
+    note: 'Catatan pengirim',
+    evidence: 'Unduh lembar bukti',
+    pageOf: (page, count) => `Halaman ${page} dari ${count}`,
+    morePages: (from, to) => `Tampilkan halaman ${from < to ? `${from}–${to}` : from}`,
+    pageFailed: 'Halaman ini gagal dimuat.',
+    retry: 'Coba lagi',
+    toBox: page => `Ke kotak Anda di halaman ${page}`,
+    yourBox: 'Tanda tangan Anda',
+    yourInitials: 'Paraf',
+    yoursIsHidden: 'Tanda tangan Anda tersimpan dalam berkas, tetapi tidak tampak pada halaman.',
+    draw: 'Gambar tanda tangan (opsional)'
   }
 };
