@@ -34,6 +34,7 @@ export async function fillToPlacement(page: Page, document: NewDocument) {
   );
   await openWizard(page);
   await choosePdf(page, document.file);
+  await expect(page.getByText(/^Kept on the server/)).toBeVisible();
   if (document.title) await field(page, 'Title').fill(document.title);
   await press(page, 'Next');
 
@@ -48,8 +49,12 @@ export async function fillToPlacement(page: Page, document: NewDocument) {
   await page.getByLabel('Email address').fill(document.copyTo?.join(', ') ?? '');
   await press(page, 'Next');
 
-  for (let added = 0; added < (document.stamps ?? 0); added += 1) await press(page, 'Add stamp');
-  await expect(page.locator('[data-testid^=pdf-page-] canvas')).toBeVisible();
+  for (let added = 0; added < (document.stamps ?? 0); added += 1) {
+    await press(page, 'Add a stamp or a box');
+    await press(page, /^Add stamp/);
+  }
+  await expect(page.locator('[data-testid=page-stage][aria-busy=false] canvas')).toBeVisible();
+  await expect(page.locator('[data-testid^=pdf-page-]')).toHaveAttribute('aria-busy', 'false');
 }
 
 /** From Place fields to the sent document's detail. Returns the document's id. */

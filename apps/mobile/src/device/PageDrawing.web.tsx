@@ -1,9 +1,7 @@
 import type { RenderTask } from 'pdfjs-dist';
 import { useEffect, useRef } from 'react';
-import type { PageDrawingProps } from '@/types/files';
+import type { PageDrawingProps } from '@/types/page-drawing';
 import { borrowPdf, startRenderer } from './pdfjs.web';
-
-export const drawsSignatures = true;
 
 /** Spares the first page the wait for its renderer. After a failure, that page tries again. */
 export const prepareToDraw = () => void startRenderer().catch(() => undefined);
@@ -36,10 +34,10 @@ export function PageDrawing({ file, page, frame, onDrawn, onFailed }: PageDrawin
       await rendering.promise.finally(() => source.cleanup());
       if (!wanted) return;
       holder.current?.replaceChildren(canvas);
-      onDrawn();
+      onDrawn(file, page);
     }
 
-    draw().catch(() => wanted && onFailed());
+    draw().catch(() => wanted && onFailed(file));
     return () => {
       wanted = false;
       rendering?.cancel();

@@ -1,19 +1,24 @@
 import { LIMITS } from '@esign/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { PickedFile } from '@/types/files';
+import type { PickedFile } from '@/types/picked-file';
 
-/** Null when the user backs out. */
-export async function pickPdf(): Promise<PickedFile | null> {
+/** Hands `take` the chosen files, or none if the user backs out. They last only until it is done. */
+export async function pickPdfs<T>(multiple: boolean, take: (picked: PickedFile[]) => Promise<T>) {
   // Chat and mail apps often save a PDF with no type.
   const { assets } = await getDocumentAsync({
-    type: ['application/pdf', 'application/octet-stream']
+    type: ['application/pdf', 'application/octet-stream'],
+    multiple
   });
-  if (!assets?.[0]) return null;
-  const copy = new File(assets[0].uri);
+  const copies = (assets ?? []).map(({ name, uri }) => ({ name, copy: new File(uri) }));
   try {
-    return { name: assets[0].name, bytes: copy.size > LIMITS.pdfBytes ? null : await copy.bytes() };
+    return await take(
+      copies.map(({ name, copy }) => ({
+        name,
+        read: async () => (copy.size > LIMITS.pdfBytes ? null : copy.bytes())
+      }))
+    );
   } finally {
-    copy.delete();
+    copies.forEach(({ copy }) => copy.delete());
   }
 }

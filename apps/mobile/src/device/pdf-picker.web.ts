@@ -1,13 +1,17 @@
 import { LIMITS } from '@esign/domain';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '@/types/files';
+import type { PickedFile } from '@/types/picked-file';
 
-/** Null when the user backs out. */
-export async function pickPdf(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: 'application/pdf', base64: false });
-  if (!assets?.[0]?.file) return null;
-  const { file, uri } = assets[0];
-  URL.revokeObjectURL(uri);
-  const bytes = file.size > LIMITS.pdfBytes ? null : new Uint8Array(await file.arrayBuffer());
-  return { name: file.name, bytes };
+export async function pickPdfs<T>(multiple: boolean, take: (picked: PickedFile[]) => Promise<T>) {
+  const { assets } = await getDocumentAsync({ type: 'application/pdf', base64: false, multiple });
+  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
+  return take(
+    (assets ?? [])
+      .flatMap(({ file }) => file ?? [])
+      .map(file => ({
+        name: file.name,
+        read: async () =>
+          file.size > LIMITS.pdfBytes ? null : new Uint8Array(await file.arrayBuffer())
+      }))
+  );
 }

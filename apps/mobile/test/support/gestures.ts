@@ -40,6 +40,8 @@ export async function find(name: Name, role = 'button') {
 
 export async function press(name: Name, role = 'button') {
   const control = await find(name, role);
+  // A finger is slower than the dismissal of a sheet.
+  globalThis.phone.isDismissing = false;
   await act(async () => void fireEvent.press(control));
 }
 

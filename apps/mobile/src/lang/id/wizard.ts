@@ -20,27 +20,38 @@ export const wizard: typeof english = {
   leaveTitle: 'Lanjutkan nanti?',
   leaveMessage: 'Sudah tersimpan di perangkat ini. Buka lagi dari Dokumen, di bagian Draf.',
   keepDraft: 'Simpan draf',
+  done: 'Selesai',
+  sendAnother: 'Kirim lagi yang serupa',
   file: {
     pickTitle: 'Mulai dari berkas PDF Anda',
-    pickMessage:
-      'Pilih PDF maksimal 20 MB tanpa kata sandi. Berkas tetap di perangkat ini sampai Anda mengirimnya.',
+    pickMessage: most =>
+      `Pilih satu PDF, atau hingga ${most} untuk dikirim sekaligus: masing-masing maksimal 20 MB, tanpa kata sandi. Berkas langsung diunggah agar server menemukan tempat tanda tangannya.`,
     pick: 'Pilih PDF',
     replace: 'Pilih PDF lain',
     unreadable:
       'Berkas ini tidak dapat dibaca atau disimpan. Pastikan ruang penyimpanan cukup, lalu coba lagi.',
-    missing: 'PDF draf ini sudah tidak ada di perangkat. Pilih kembali berkasnya.',
+    missing: 'PDF ini sudah tidak ada di perangkat. Pilih kembali berkasnya.',
     pages: count => `${count} halaman`,
     alreadySigned: 'PDF ini sudah memiliki tanda tangan. Tanda tangan itu tetap utuh.',
     title: 'Judul',
-    titleHint: 'Penanda tangan melihatnya di daftar dokumen dan di email.'
+    titleHint: 'Penanda tangan melihatnya di daftar dokumen dan di email.',
+    add: 'Tambah PDF',
+    tooMany: most => `Paling banyak ${most} PDF dapat dikirim sekaligus.`,
+    repeated: 'Sudah ada di draf ini.',
+    upload: 'Unggahan',
+    handingOver:
+      'Sedang diunggah agar server menemukan tempat tanda tangan. Anda dapat melanjutkan.',
+    held: 'Disimpan di server selama sehari. Hanya Anda yang melihatnya sampai dikirim.',
+    onDeviceOnly: 'Hanya ada di perangkat ini sampai ada koneksi. Anda dapat melanjutkan.',
+    uploadsAtSend: 'Anda dapat melanjutkan: berkas diunggah saat dikirim.'
   },
   signers: {
     search: 'Cari penanda tangan',
     noneTitle: 'Belum ada penanda tangan',
-    none: 'Daftarkan orang yang akan menandatangani agar muncul di sini.',
+    none: 'Undang orang yang akan menandatangani agar muncul di sini.',
     noMatchTitle: 'Tidak ada yang cocok',
-    noMatch: 'Coba nama atau email lain, atau daftarkan orangnya.',
-    register: 'Daftarkan penanda tangan',
+    noMatch: 'Coba nama atau email lain, atau undang orangnya.',
+    register: 'Daftar langsung',
     chosen: count => `Lanjut (${count} orang)`,
     chooseSome: 'Pilih orangnya',
     add: 'Tambah penanda tangan',
@@ -58,7 +69,15 @@ export const wizard: typeof english = {
     hiddenHint: 'Tanda tangan tersembunyi sama sahnya, tetapi tidak tampak di halaman.',
     earlier: name => `Majukan ${name}`,
     later: name => `Mundurkan ${name}`,
-    drop: name => `Hapus ${name}`
+    drop: name => `Hapus ${name}`,
+    invite: 'Undang',
+    suggested: 'Tercantum di blok tanda tangan',
+    you: name => `${name} (Anda)`,
+    unregistered: 'Anggota, perlu verifikasi dahulu',
+    count: count => `${count} penanda tangan`,
+    initials: 'Paraf',
+    initialsFor: name => `Paraf ${name}`,
+    initialsHint: 'Paraf dibubuhkan di kaki setiap halaman yang tidak ia tanda tangani.'
   },
   copies: {
     intro:
@@ -78,7 +97,7 @@ export const wizard: typeof english = {
       `${name}, halaman ${page}, ${left}% dari kiri, ${top}% dari atas`,
     addStamp: 'Tambah meterai',
     removeStamp: 'Hapus meterai',
-    hint: 'Seret kolom untuk memindahkannya, atau ketuk untuk memakai tombol.',
+    hint: 'Seret kolom, atau ketuk untuk tombolnya. Meterai ada di Tambah.',
     emptyPageHint: 'Halaman ini tanpa kolom. Pilih satu di atas untuk dipindahkan ke sini.',
     bringHere: 'Pindah ke sini',
     showOn: page => `Buka hlm. ${page}`,
@@ -88,11 +107,32 @@ export const wizard: typeof english = {
     down: 'Geser ke bawah',
     smaller: 'Perkecil kotak',
     larger: 'Perbesar kotak',
-    noRoom: 'Tidak ada ruang. Pindahkan atau perkecil kolom lain dahulu.'
+    noRoom: 'Tidak ada ruang. Pindahkan atau perkecil kolom lain dahulu.',
+    add: 'Tambah',
+    addField: 'Tambah meterai atau kotak',
+    anotherBoxOn: page => `Kotak tambahan di halaman ${page}`,
+    anotherBoxFor: name => `Kotak tambahan untuk ${name}`,
+    anotherBoxHint: 'Misalnya untuk lampiran. Semua kotaknya ditandatangani sekaligus.',
+    removeBox: 'Hapus kotak',
+    putHere: 'Taruh di halaman ini',
+    addedPage: 'hlm. baru',
+    unplaced: 'belum ditaruh',
+    pageFailed: 'Halaman ini tidak dapat ditampilkan.',
+    blockOnPage: page => `Blok tanda tangan di halaman ${page}`,
+    movedToPage: (name, page) => `${name} pindah ke halaman ${page}.`,
+    movedOnPage: (name, page) => `${name} bergeser di halaman ${page}.`,
+    lostItsPlace: name => `${name} tidak lagi muat di tempat semula.`,
+    chooseItsPlace: names => `PDF bertanda tangan ini sudah penuh. Pilih tempat untuk: ${names}.`,
+    hidesText: names => `${names}: teks di bawahnya akan tertutup.`,
+    needsLook: names => `Perlu diperiksa: dokumen tidak menandai tempat untuk ${names}.`,
+    goesOnAddedPage: names =>
+      `Semua halaman penuh, jadi satu ditambahkan di akhir untuk: ${names}.`,
+    stillReading: 'Masih mengunggah. Kolom yang tidak Anda geser akan ditempatkan otomatis.',
+    unread: 'Server belum membaca berkas ini. Kolom yang tidak digeser ditempatkan otomatis.'
   },
   review: {
     hidden: 'Tanda tangan tersembunyi',
-    boxOnPage: page => `Tanda tangan di halaman ${page}`,
+    boxOnPage: pages => `Tanda tangan di halaman ${pages}`,
     signersInOrder: { serial: 'Penanda tangan, berurutan', parallel: 'Penanda tangan, paralel' },
     extras: 'Turut disertakan',
     stamps: 'Meterai',
@@ -104,31 +144,97 @@ export const wizard: typeof english = {
     lastDay: 'Hari terakhir',
     days: count => `${count} hari`,
     endsAt: zone => `Penandatanganan ditutup pada akhir hari itu, waktu ${zone}.`,
-    staleDay: 'Tanggal ini terlalu dekat atau sudah lewat. Pilih tanggal lain.',
     send: 'Kirim',
     uploading: percent => `Mengunggah: ${percent}%`,
     preparing: 'Menyiapkan dokumen untuk penanda tangan',
-    uploadProgress: 'Unggahan',
     stop: 'Hentikan',
     unanswered:
       'Kami belum dapat memastikan dokumen ini terkirim. Silakan kirim lagi: dokumen tidak akan terkirim dua kali.',
-    sentTitle: 'Dokumen ini ternyata sudah terkirim',
-    sentMessage:
-      'Percobaan sebelumnya sampai ke server, sehingga perubahan Anda sesudahnya mungkin tidak ikut terkirim.',
     openSent: 'Buka dokumen terkirim',
-    keepChanges: 'Simpan perubahan sebagai draf baru'
+    keepChanges: 'Simpan perubahan sebagai draf baru',
+    placedAtSend: 'Ditempatkan saat dikirim',
+    stampsInAll: count => `Total ${count}`,
+    dayRange: (first, last) => `Pilih hari terakhir antara ${first} dan ${last}.`,
+    confidential: 'Rahasia',
+    seenBy: (several, confidential) =>
+      `${several ? 'Tiap dokumen dapat' : 'Dapat'} dilihat oleh Anda, penanda tangannya, serta ${confidential ? 'admin perusahaan, tetapi tidak oleh pemantau' : 'admin dan pemantau perusahaan'}.`,
+    copiesToo: 'Penerima salinan mendapat salinan bertanda tangan.',
+    note: 'Catatan untuk penanda tangan',
+    noteHint: 'Opsional. Tampil di email dan sebelum menandatangani.',
+    stopped: 'Dihentikan. Dokumen tidak terkirim.',
+    didNotArrive: 'Koneksi terputus, dan dokumen tidak terkirim.',
+    leaveAsSent: 'Biarkan terkirim',
+    surprises: {
+      tooLate: {
+        title: 'Terlambat dihentikan',
+        message: title =>
+          `“${title}” sudah sampai dan terkirim. Anda dapat membatalkannya dari halaman dokumen.`
+      },
+      changedSince: {
+        title: 'Dokumen ini ternyata sudah terkirim',
+        message: title =>
+          `Percobaan sebelumnya untuk “${title}” sampai ke server, tanpa perubahan Anda sesudahnya.`
+      }
+    }
+  },
+  lot: {
+    count: count => `${count} dokumen`,
+    documentOf: (number, count) => `Dokumen ${number} dari ${count}`,
+    eachItsOwn: 'Setiap PDF menjadi dokumen tersendiri. Pilihan yang sama cukup diatur sekali.',
+    checking: 'Memeriksa',
+    removeRefused: count => `Hapus ${count} berkas`,
+    whoSignsAll: count =>
+      `Siapa yang menandatangani semua ${count} dokumen? Penanda tangan tiap berkas dikenali dari blok tanda tangannya.`,
+    whoSignsThis: title => `Siapa yang menandatangani “${title}”?`,
+    namedIn: (files, count) => `Di ${files} dari ${count} berkas`,
+    namedOnce: (name, count) =>
+      `${name} hanya tercantum di satu berkas, tetapi akan membaca dan menandatangani semua ${count} dokumen.`,
+    nobodySignsAll: 'Tidak ada',
+    invited: count =>
+      `${count} orang diundang. Masing-masing hanya menerima berkas yang mencantumkan namanya.`,
+    ownSigner: 'Penanda tangan tiap berkas',
+    ownSignerHint: 'Dikenali dari blok tanda tangannya',
+    hasOwnSigner: 'Tiap berkas punya penanda tangan sendiri',
+    hasOwnSignerHint: 'Matikan jika semuanya ditandatangani orang yang sama.',
+    stampsOnEach: 'Meterai di tiap dokumen',
+    placesItself: 'Kotak dan meterai ditempatkan otomatis. Buka dokumen untuk menggesernya.',
+    reading: 'Sedang dibaca',
+    needsLook: 'Perlu diperiksa',
+    cannotBeSent: 'Belum dapat dikirim',
+    chooseItsSigner: 'Pilih penanda tangannya',
+    notRead: 'Server belum membaca berkas ini, jadi penanda tangannya belum diketahui.',
+    noneMatch: 'Blok tanda tangannya tidak mencantumkan penanda tangan terdaftar lainnya.',
+    severalMatch: 'Lebih dari satu penanda tangan terdaftar cocok dengan blok tanda tangannya.',
+    stillReading: count => `Masih membaca ${count} berkas untuk mengenali penanda tangannya.`,
+    unfinished: count => `${count} dokumen menunggu pilihan Anda sebelum dikirim.`,
+    shortOfStamps: (needed, remaining) =>
+      `Kuota meterai tidak cukup: semua dokumen ini memerlukan ${needed}, sedangkan sisanya ${remaining}.`,
+    settle: 'Buka yang berikutnya',
+    remove: 'Hapus dokumen ini',
+    send: count => `Kirim ${count} dokumen`,
+    sendRest: count => `Kirim sisanya (${count})`,
+    sentOf: (sent, count) => `${sent} dari ${count} terkirim`,
+    keepOpen: 'Biarkan aplikasi terbuka sampai semuanya terkirim.',
+    allSent: 'Setiap penanda tangan dikabari saat gilirannya tiba.',
+    restIsKept: 'Sisanya tetap di draf ini. Tidak ada yang terkirim dua kali.',
+    sending: 'Mengirim',
+    sent: 'Terkirim',
+    notSent: 'Belum dikirim',
+    notConfirmed: 'Belum terkonfirmasi',
+    retry: 'Ulangi'
   },
   drafts: {
     noneTitle: 'Belum ada draf',
     none: 'Dokumen yang Anda tinggalkan sebelum dikirim tersimpan di sini.',
     noMatchTitle: 'Tidak ada draf yang cocok',
-    noMatch: 'Coba kata lain dari judulnya.',
+    noMatch: 'Coba kata lain dari judulnya, atau nama penanda tangan.',
     mayBeSent: 'Mungkin sudah terkirim',
     discard: 'Hapus',
     discardDraft: 'Hapus draf',
     discardNamed: title => `Hapus draf ${title}`,
     discardTitle: 'Hapus draf ini?',
     discardMessage: title =>
-      `“${title}” dihapus dari perangkat ini. Berkas asli Anda tidak berubah.`
+      `“${title}” dihapus dari perangkat ini. Berkas asli Anda tidak berubah.`,
+    andMore: (title, count) => `${title} dan ${count} lainnya`
   }
 };

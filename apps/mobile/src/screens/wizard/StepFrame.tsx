@@ -1,118 +1,82 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  defineStyles,
   Docked,
-  goBack,
-  Notice,
   RoundButton,
-  Screen,
+  ScreenFooter,
+  ScreenScroll,
   StepBack,
   useLargeText,
   type IconName
 } from '@/components';
 import { useStrings } from '@/lang';
-import { corner, gap } from '@/theme';
-import { STEPS } from './drafts/draft';
+import { gap } from '@/theme';
 import type { Wizard } from './use-wizard';
-import { LeaveSheet, StepsSheet, SupersededSheet } from './WizardSheets';
 
-interface StepFrameProps extends Pick<
-  ComponentProps<typeof Screen>,
-  'scroll' | 'scrollRef' | 'toolbar' | 'children'
-> {
+interface StepFrameProps {
   wizard: Wizard;
+  /** A `list` scrolls by itself, and what lies `underPage` leaves the page all the room it can. */
+  content?: 'form' | 'list' | 'underPage';
+  /** Stays above the content. */
+  toolbar?: ReactNode;
   /** Stays in view above the buttons. */
   status?: ReactNode;
   /** Replaces Next. */
   forward?: Omit<ComponentProps<typeof Button>, 'style'>;
   /** Replaces going to the step before. */
   backward?: { label: string; icon?: IconName; onPress: () => void };
+  /** For what is open on top of a step: its one button, and the system's Back, lead here. */
+  onDone?: () => void;
+  children: ReactNode;
 }
 
-/** What every step shares: the title, the progress, the way back and on, and the way out. */
-export function StepFrame({
-  wizard,
-  status,
-  forward,
-  backward,
-  toolbar,
-  ...screen
-}: StepFrameProps) {
-  const styles = useStyles();
+/** A step's content, and the way back and on. */
+export function StepFrame(props: StepFrameProps) {
+  const { wizard, content = 'form', toolbar, status, forward, backward, onDone, children } = props;
   const t = useStrings();
-  const [sheet, setSheet] = useState<'steps' | 'leave'>();
-  const { draft, sending } = wizard;
-  const position = STEPS.indexOf(draft.step);
-  const onBack = backward?.onPress ?? wizard.back;
-  const counter = `${position + 1}/${STEPS.length}`;
-  const closeSheet = () => setSheet(undefined);
   const largeText = useLargeText();
+  const onBack = onDone ? undefined : (backward?.onPress ?? wizard.back);
   const backLabel = backward?.label ?? t.common.goBack;
+  const usual = onDone
+    ? { label: t.wizard.done, onPress: onDone }
+    : { label: t.common.next, onPress: wizard.next };
 
   return (
     <>
-      <StepBack onBack={onBack} />
-      <Screen
-        {...screen}
-        title={t.wizard.steps[draft.step]}
-        leading={sending.isSending ? 'none' : 'close'}
-        onBack={draft.file ? () => setSheet('leave') : goBack}
-        actions={
-          <Button
-            compact
-            variant="tinted"
-            label={counter}
-            spokenLabel={`${counter}, ${t.wizard.allSteps}`}
-            disabled={!draft.file || sending.isSending}
-            onPress={() => setSheet('steps')}
-          />
-        }
-        toolbar={
-          <>
-            <View aria-hidden style={styles.track}>
-              {STEPS.map((step, index) => (
-                <View key={step} style={[styles.segment, index <= position && styles.reached]} />
-              ))}
-            </View>
-            {!wizard.isSaved && <Notice tone="bad" message={t.wizard.notSaved} />}
-            {toolbar}
-          </>
-        }
-        footer={
-          <>
-            {status ? <Docked>{status}</Docked> : null}
-            <View style={styles.buttons}>
-              {onBack &&
-                (largeText ? (
-                  <RoundButton
-                    icon={backward?.icon ?? 'chevron-back'}
-                    label={backLabel}
-                    onPress={onBack}
-                  />
-                ) : (
-                  <Button variant="tinted" label={backLabel} onPress={onBack} />
-                ))}
-              <Button
-                {...(forward ?? { label: t.common.next, onPress: wizard.next })}
-                style={styles.forward}
+      <StepBack onBack={onDone ?? onBack} />
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {content === 'form' ? (
+        <ScreenScroll>{children}</ScreenScroll>
+      ) : (
+        <View style={styles[content]}>{children}</View>
+      )}
+      <ScreenFooter>
+        {status ? (
+          <Docked share={content === 'underPage' ? 1 / 6 : undefined}>{status}</Docked>
+        ) : null}
+        <View style={styles.buttons}>
+          {onBack &&
+            (largeText ? (
+              <RoundButton
+                icon={backward?.icon ?? 'chevron-back'}
+                label={backLabel}
+                onPress={onBack}
               />
-            </View>
-          </>
-        }
-      />
-      {sending.superseded && !sheet && <SupersededSheet {...sending.superseded} />}
-      {sheet === 'steps' && <StepsSheet wizard={wizard} onClose={closeSheet} />}
-      {sheet === 'leave' && <LeaveSheet wizard={wizard} onClose={closeSheet} />}
+            ) : (
+              <Button variant="tinted" label={backLabel} onPress={onBack} />
+            ))}
+          <Button {...(forward ?? usual)} style={styles.forward} />
+        </View>
+      </ScreenFooter>
     </>
   );
 }
 
-const useStyles = defineStyles(palette => ({
-  track: { flexDirection: 'row', gap: gap.xs, paddingBottom: gap.xs },
-  segment: { flex: 1, height: 4, borderRadius: corner.round, backgroundColor: palette.hairline },
-  reached: { backgroundColor: palette.accent },
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: gap.lg, paddingBottom: gap.xs },
+  list: { flex: 1 },
+  underPage: { flexShrink: 1 },
   buttons: { flexDirection: 'row', alignItems: 'flex-start', gap: gap.sm },
   forward: { flex: 1 }
-}));
+});

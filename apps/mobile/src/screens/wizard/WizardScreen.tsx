@@ -1,32 +1,29 @@
-import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
 import { files } from '@/device/files';
+import { randomUUID } from '@/device/random';
 import { useStrings } from '@/lang';
-import { blankDraft, type Draft, type DraftOwner, type Step } from './drafts/draft';
+import { blankDraft, unsentOf, type Draft, type DraftOwner } from './drafts/draft';
 import { readDraft } from './drafts/draft-store';
 import { belongsTo, useDraftOwner } from './drafts/use-drafts';
-import { CopiesStep } from './steps/CopiesStep';
-import { FileStep } from './steps/FileStep';
-import { PlacementStep } from './steps/PlacementStep';
-import { ReviewStep } from './steps/ReviewStep';
-import { SignersStep } from './steps/SignersStep';
-import { useWizard, type Wizard } from './use-wizard';
-
-const stepScreens: Record<Step, ComponentType<{ wizard: Wizard }>> = {
-  file: FileStep,
-  signers: SignersStep,
-  copies: CopiesStep,
-  placement: PlacementStep,
-  review: ReviewStep
-};
+import { withFileFacts } from './file-edits';
+import { OpenWizard } from './OpenWizard';
 
 async function reopen(id: string, owner: DraftOwner): Promise<Draft | null> {
-  const draft = await readDraft(id);
-  if (!draft?.file || !belongsTo(draft, owner)) return null;
-  return (await files.has(draft.file.key)) ? draft : { ...draft, file: null, step: 'file' };
+  let draft = await readDraft(id);
+  if (!draft || !belongsTo(draft, owner)) return null;
+  for (const { file } of unsentOf(draft)) {
+    if (await files.has(file.key)) continue;
+    draft = {
+      ...withFileFacts(draft, file.key, { refusal: 'missing' }),
+      step: 'file',
+      opened: null,
+      run: null
+    };
+  }
+  return draft;
 }
 
 export function WizardScreen() {
@@ -79,18 +76,4 @@ export function WizardScreen() {
       )}
     </Screen>
   );
-}
-
-function OpenWizard({ opened }: { opened: Draft }) {
-  const wizard = useWizard(opened);
-  const { id, file, step } = wizard.draft;
-  const hasFile = file !== null;
-  const StepScreen = stepScreens[step];
-
-  // With the id in the address, a browser's reload resumes the draft.
-  useEffect(() => {
-    if (hasFile) router.setParams({ draft: id });
-  }, [hasFile, id]);
-
-  return <StepScreen wizard={wizard} />;
 }

@@ -62,17 +62,23 @@ export function LeaveSheet({ wizard, onClose }: WizardSheetProps) {
   );
 }
 
-export function SupersededSheet({
-  open,
-  keepChanges
-}: NonNullable<Wizard['sending']['superseded']>) {
+type SurpriseSheetProps = NonNullable<Wizard['sending']['surprise']> & { isOneOfMany: boolean };
+
+export function SurpriseSheet({
+  kind,
+  title,
+  accept,
+  keepChanges,
+  isOneOfMany
+}: SurpriseSheetProps) {
   const t = useStrings().wizard.review;
-  // Closing decides nothing: the draft stays as it is, and asks again when it is next opened.
+  const hasChanges = kind === 'changedSince';
+  // Closing drops no changes: the draft stays as it is, and asks again when it is next opened.
   return (
-    <Sheet visible guarded title={t.sentTitle} onClose={goBack}>
-      <Text tone="muted">{t.sentMessage}</Text>
-      <Button label={t.openSent} onPress={open} />
-      <Button variant="plain" label={t.keepChanges} onPress={keepChanges} />
+    <Sheet visible guarded title={t.surprises[kind].title} onClose={hasChanges ? goBack : accept}>
+      <Text tone="muted">{t.surprises[kind].message(title)}</Text>
+      <Button label={isOneOfMany ? t.leaveAsSent : t.openSent} onPress={accept} />
+      {hasChanges && <Button variant="plain" label={t.keepChanges} onPress={keepChanges} />}
     </Sheet>
   );
 }

@@ -1,24 +1,14 @@
-import { LIMITS, tidyLine, type PdfErrorCode } from '@esign/domain';
+import type { PdfErrorCode } from '@esign/domain';
 import { inspectPdf } from '@esign/pades/inspect';
-import { randomUUID } from 'expo-crypto';
 import { files } from '@/device/files';
-import type { PickedFile } from '@/types/files';
+import { randomUUID } from '@/device/random';
 import type { DraftFile } from './drafts/draft';
 import { draftFileKey } from './drafts/draft-store';
 
-export function titleFromFileName(name: string) {
-  const words = tidyLine(
-    name
-      .trim()
-      .replace(/(\.docx?|\.xlsx?)?(\.pdf)+$/i, '')
-      .replace(/_+/g, ' ')
-  );
-  return tidyLine(words.slice(0, LIMITS.titleLength));
-}
-
-/** Gives a picked file the server's verdict, and keeps a copy of one that passes. */
+/** Checks what can be checked of a file without the server, and keeps a copy of one that passes. */
 export async function takeIn(
-  { name, bytes }: PickedFile,
+  name: string,
+  bytes: Uint8Array<ArrayBuffer> | null,
   draftId: string
 ): Promise<DraftFile | PdfErrorCode> {
   if (!bytes) return 'file_too_large';

@@ -1,17 +1,34 @@
 import { fieldMessage } from '@esign/domain';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useCompany } from '@/contexts/CompanyContext';
 import { haptics } from '@/device/haptics';
 import { useLanguage } from '@/lang';
-import { STEPS, type Draft, type Step } from './drafts/draft';
+import {
+  documentInHand,
+  STEPS,
+  withDocumentChanged,
+  type DocumentChange,
+  type Draft,
+  type DraftDocument,
+  type Step
+} from './drafts/draft';
 import { useDraftEditor } from './drafts/use-draft-editor';
-import { withStartingPlaces } from './placement/marks';
+import { firstStepWith, problemsOf, stepOfField, type Problems } from './problems';
+import { useFreshPeople } from './reading/use-fresh-people';
+import { useReadings } from './reading/use-readings';
 import { withTypedRecipients } from './recipients';
-import { firstStepWith, problemsOf, stepOfField, type Problems } from './request';
-import { useSending } from './use-sending';
+import { useSending } from './sending/use-sending';
 
 export type Wizard = ReturnType<typeof useWizard>;
+
+export interface DocumentProps {
+  wizard: Wizard;
+  document: DraftDocument;
+}
+
+/** A lot whose sending was interrupted carries on by itself this soon. Later, it waits for a tap. */
+const RESUMES_WITHIN_MS = 10 * 60_000;
 
 const comesBefore = (a: Step, b: Step) => STEPS.indexOf(a) < STEPS.indexOf(b);
 
@@ -30,6 +47,8 @@ export function useWizard(opened: Draft) {
     editDraft(current => ({ ...current, step: firstStepWith(fields) ?? current.step }));
   });
   const { isSending } = sending;
+  const readings = useReadings(editor, isSending);
+  useFreshPeople(editor);
 
   const edit = useCallback(
     (change: (draft: Draft) => Draft) => {
@@ -39,17 +58,25 @@ export function useWizard(opened: Draft) {
     [editDraft, isSending]
   );
 
+  /** Changes the document in hand. */
+  const editDocument = useCallback(
+    (change: DocumentChange) =>
+      edit(current => withDocumentChanged(current, documentInHand(current)?.id, change)),
+    [edit]
+  );
+
   /** Goes to a step, or to an earlier one that is not finished. */
   function goTo(target: Step) {
     if (isSending) return;
     Keyboard.dismiss();
-    sending.forgetError();
+    sending.forgetFailures();
     const { step } = editDraft(current => {
       const typed = withTypedRecipients(current);
-      const ready = comesBefore(target, 'placement') ? typed : withStartingPlaces(typed);
-      const unfinished = firstStepWith({ ...problemsOf(ready, timeZone), ...refused });
+      const unfinished = firstStepWith({ ...problemsOf(typed, timeZone), ...refused });
       return {
-        ...ready,
+        ...typed,
+        opened: null,
+        run: null,
         step: unfinished && comesBefore(unfinished, target) ? unfinished : target
       };
     });
@@ -57,13 +84,21 @@ export function useWizard(opened: Draft) {
     if (step !== target) haptics.warn();
   }
 
-  function send() {
-    const unfinished = firstStepWith(problemsOf(draft, timeZone));
-    if (!unfinished) return void sending.send();
+  /** Sends these documents, or all that are left, unless something is unfinished. */
+  function send(ids?: string[]) {
+    const unfinished = firstStepWith(problemsOf(editor.current(), timeZone));
+    if (!unfinished) return void sending.send(ids);
     haptics.warn();
     goTo(unfinished);
     setShowsProblems(true);
   }
+
+  const resume = useEffectEvent(() => {
+    const wasJustCutOff =
+      opened.run === 'going' && Date.now() - Date.parse(opened.savedAt) < RESUMES_WITHIN_MS;
+    if (wasJustCutOff) void sending.send();
+  });
+  useEffect(() => resume(), []);
 
   const own = Object.entries(showsProblems ? problemsOf(draft, timeZone) : {});
   const worded: Problems = {
@@ -76,7 +111,10 @@ export function useWizard(opened: Draft) {
 
   return {
     draft,
+    current: editor.current,
+    document: documentInHand(draft),
     edit,
+    editDocument,
     isSaved: editor.isSaved,
     discard: editor.discard,
     /** This step's problems, in the user's language. */
@@ -86,7 +124,11 @@ export function useWizard(opened: Draft) {
     showProblems: setShowsProblems,
     goTo,
     back: previous && (() => goTo(previous)),
-    next: () => (following ? goTo(following) : send()),
+    next: () => following && goTo(following),
+    /** Opens one of several documents on top of the step, or with null returns to the step. */
+    open: (part: Draft['opened']) => void edit(current => ({ ...current, opened: part })),
+    readings,
+    send,
     sending
   };
 }

@@ -1,4 +1,3 @@
-import { foldForSearch } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -22,31 +21,37 @@ import {
 import { useCan } from '@/contexts/CompanyContext';
 import { useFormat, useStrings } from '@/lang';
 import { gap } from '@/theme';
-import { STEPS, type Draft } from './draft';
+import { STEPS, unsentOf, type Draft } from './draft';
 import { deleteDraft } from './draft-store';
 import { useDrafts } from './use-drafts';
 
-const nameOf = (draft: Draft) => draft.title.trim() || (draft.file?.name ?? '');
+function useDraftName() {
+  const { andMore } = useStrings().wizard.drafts;
+  return ({ documents: [first, ...rest] }: Draft) => {
+    const name = first?.title.trim() || (first?.file.name ?? '');
+    return rest.length > 0 ? andMore(name, rest.length) : name;
+  };
+}
 
 /** The drafts on this device, for the Documents screen. */
 export function DraftList({ search = '' }: { search?: string }) {
   const t = useStrings().wizard;
   const canSend = useCan('sendDocuments');
-  const { drafts, error } = useDrafts();
+  const { drafts, error } = useDrafts(search);
   const [doomed, setDoomed] = useState<Draft>();
   const deleting = useMutation({ mutationFn: deleteDraft, onSuccess: () => setDoomed(undefined) });
-  const term = foldForSearch(search);
+  const nameOf = useDraftName();
 
   if (!drafts) return error ? <ErrorState error={error} /> : <LoadingState />;
 
   return (
     <>
       <CardList
-        items={drafts.filter(draft => foldForSearch(nameOf(draft)).includes(term))}
+        items={drafts}
         inset="badge"
         renderRow={draft => <DraftRow draft={draft} onDelete={() => setDoomed(draft)} />}
         empty={
-          term ? (
+          search ? (
             <EmptyState
               icon="search-outline"
               title={t.drafts.noMatchTitle}
@@ -69,7 +74,7 @@ export function DraftList({ search = '' }: { search?: string }) {
           message={t.drafts.discardMessage(nameOf(doomed))}
           confirmLabel={t.drafts.discardDraft}
           error={deleting.error}
-          onConfirm={() => deleting.mutate(doomed.id)}
+          onConfirm={() => deleting.mutate(doomed)}
           onCancel={() => setDoomed(undefined)}
         />
       )}
@@ -80,6 +85,8 @@ export function DraftList({ search = '' }: { search?: string }) {
 function DraftRow({ draft, onDelete }: { draft: Draft; onDelete: () => void }) {
   const styles = useStyles();
   const t = useStrings().wizard;
+  const nameOf = useDraftName();
+  const sent = draft.documents.length - unsentOf(draft).length;
   const { relative } = useFormat();
   const swipeable = useRef<SwipeableMethods>(null);
   // A browser ends a swipe made with a mouse by clicking the row.
@@ -119,7 +126,14 @@ function DraftRow({ draft, onDelete }: { draft: Draft; onDelete: () => void }) {
           onPress={open}
           style={styles.row}
         >
-          {draft.unanswered !== null && (
+          {sent > 0 && (
+            <StatusPill
+              tone="info"
+              icon="paper-plane-outline"
+              label={t.lot.sentOf(sent, draft.documents.length)}
+            />
+          )}
+          {draft.documents.some(({ unanswered }) => unanswered) && (
             <StatusPill tone="caution" icon="help-circle-outline" label={t.drafts.mayBeSent} />
           )}
         </Row>

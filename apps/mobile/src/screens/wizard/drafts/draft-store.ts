@@ -1,32 +1,36 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { releaseUpload } from '@/api/send-document';
 import { files } from '@/device/files';
 import { storage } from '@/device/storage';
 import type { FileKey } from '@/types/files';
-import type { Draft } from './draft';
+import { unsentOf, type Draft, type DraftFile } from './draft';
+import { upgraded, type StoredDraft } from './upgrade';
 
 // One entry per draft, so that two browser tabs never overwrite each other's.
 const PREFIX = 'draft:';
 const listeners = new Set<() => void>();
 const announce = () => listeners.forEach(listener => listener());
 
-const storedKeys = async () =>
-  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX));
-
-/** Where a draft's PDF is kept. Each file that is picked gets a `version` of its own. */
-export const draftFileKey = (draftId: string, version = ''): FileKey =>
-  `drafts/${draftId}.${version}`;
+/** Where a draft's PDFs are kept. Each file that is picked gets a `name` of its own. */
+export const draftFileKey = (draftId: string, name = ''): FileKey => `drafts/${draftId}.${name}`;
 
 export function watchDrafts(listener: () => void) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
 
-export const readDraft = (id: string) => storage.read<Draft>(PREFIX + id);
+export async function readDraft(id: string) {
+  const stored = await storage.read<StoredDraft>(PREFIX + id);
+  return stored && upgraded(stored);
+}
 
-/** Every draft on this device, newest first. */
-export async function readDrafts(): Promise<Draft[]> {
-  const drafts = await Promise.all((await storedKeys()).map(key => storage.read<Draft>(key)));
-  return drafts.filter(draft => draft !== null).sort((a, b) => b.savedAt.localeCompare(a.savedAt));
+/** The drafts on this device, or one user's, newest first. */
+export async function readDrafts(userId?: string): Promise<Draft[]> {
+  const keys = await storage.keys(PREFIX);
+  const drafts = await Promise.all(keys.map(key => readDraft(key.slice(PREFIX.length))));
+  return drafts
+    .filter(draft => draft !== null)
+    .filter(draft => userId === undefined || draft.userId === userId)
+    .sort((a, b) => b.savedAt.localeCompare(a.savedAt));
 }
 
 export async function saveDraft(draft: Draft) {
@@ -34,14 +38,24 @@ export async function saveDraft(draft: Draft) {
   announce();
 }
 
-export async function deleteDraft(id: string) {
+/** For a file that has left its draft: removes it from the device and from the server. */
+export function forgetFile({ key, uploadId }: DraftFile) {
+  releaseUpload(uploadId);
+  return files.remove(key);
+}
+
+async function removeFromDevice({ id }: Draft) {
   await storage.remove(PREFIX + id);
   announce();
   await files.remove(draftFileKey(id));
 }
 
-/** For signing out: removes every draft and every file that the app keeps. */
-export async function clearDrafts() {
-  await Promise.all([files.clear(), ...(await storedKeys()).map(storage.remove)]);
-  announce();
+export async function deleteDraft(draft: Draft) {
+  await removeFromDevice(draft);
+  unsentOf(draft).forEach(({ file }) => releaseUpload(file.uploadId));
+}
+
+/** For signing out: removes one user's drafts, in every company, and nobody else's. */
+export async function clearDrafts(userId: string) {
+  await Promise.all((await readDrafts(userId)).map(removeFromDevice));
 }

@@ -1,8 +1,10 @@
+import { matchesSearch } from '@esign/domain';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useCompany } from '@/contexts/CompanyContext';
 import { useUser } from '@/contexts/SessionContext';
-import type { Draft, DraftOwner } from './draft';
+import { signersOf } from '../signer-edits';
+import { unsentOf, type Draft, type DraftOwner } from './draft';
 import { readDrafts, watchDrafts } from './draft-store';
 
 export function useDraftOwner(): DraftOwner {
@@ -12,8 +14,14 @@ export function useDraftOwner(): DraftOwner {
 export const belongsTo = (draft: Draft, owner: DraftOwner) =>
   draft.userId === owner.userId && draft.companyId === owner.companyId;
 
+const matches = (draft: Draft, search: string) =>
+  unsentOf(draft).some(document => {
+    const names = signersOf(document, draft).map(({ fullName }) => fullName);
+    return matchesSearch([document.title || document.file.name, ...names].join(' '), search);
+  });
+
 /** This user's drafts in the active company, newest first. Undefined until they are read. */
-export function useDrafts() {
+export function useDrafts(search = '') {
   const owner = useDraftOwner();
   const [stored, setStored] = useState<{ drafts?: Draft[]; error?: unknown }>({});
 
@@ -30,5 +38,10 @@ export function useDrafts() {
     }, [])
   );
 
-  return { drafts: stored.drafts?.filter(draft => belongsTo(draft, owner)), error: stored.error };
+  return {
+    drafts: stored.drafts?.filter(
+      draft => belongsTo(draft, owner) && (search === '' || matches(draft, search))
+    ),
+    error: stored.error
+  };
 }

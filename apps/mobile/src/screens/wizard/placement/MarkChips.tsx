@@ -21,21 +21,13 @@ interface MarkChipsProps {
   /** The page that is showing. Marks on any other say where they are. */
   page: number;
   onChoose: (id: string) => void;
-  onAddStamp: () => void;
+  onAdd: () => void;
 }
 
-/** Every mark of the document, whichever page it is on, and the way to add a stamp. */
-export function MarkChips({
-  marks,
-  lookOf,
-  selectedId,
-  page,
-  onChoose,
-  onAddStamp
-}: MarkChipsProps) {
+/** Every mark of the document, whichever page it is on, and the way to add one. */
+export function MarkChips({ marks, lookOf, selectedId, page, onChoose, onAdd }: MarkChipsProps) {
   const styles = useStyles();
-  const { wizard, reader } = useStrings();
-  const t = wizard.placement;
+  const t = useStrings().wizard.placement;
   const largeText = useLargeText();
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<string, number>());
@@ -58,7 +50,11 @@ export function MarkChips({
           {marks.map(mark => {
             const { shortName, spoken, icon = 'create-outline', ink } = lookOf(mark);
             const chosen = mark.id === selectedId;
-            const elsewhere = mark.box.page === page ? undefined : t.shortPage(mark.box.page);
+            const elsewhere = mark.box
+              ? mark.box.page !== page && t.shortPage(mark.box.page)
+              : mark.onAddedPage
+                ? t.addedPage
+                : t.unplaced;
             return (
               <Tappable
                 key={mark.id}
@@ -96,15 +92,15 @@ export function MarkChips({
         </View>
       </ScrollView>
       {largeText ? (
-        <RoundButton icon="ribbon-outline" tone="accent" label={t.addStamp} onPress={onAddStamp} />
+        <RoundButton icon="add" tone="accent" label={t.addField} onPress={onAdd} />
       ) : (
         <Button
           compact
           variant="tinted"
           icon="add"
-          label={reader.stamp}
-          spokenLabel={t.addStamp}
-          onPress={onAddStamp}
+          label={t.add}
+          spokenLabel={t.addField}
+          onPress={onAdd}
         />
       )}
     </View>
@@ -112,7 +108,13 @@ export function MarkChips({
 }
 
 const useStyles = defineStyles(palette => ({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingRight: gap.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    paddingRight: gap.lg,
+    paddingVertical: gap.xs
+  },
   scroller: { borderTopRightRadius: size.target / 2, borderBottomRightRadius: size.target / 2 },
   line: { flexDirection: 'row', gap: gap.sm, paddingLeft: gap.lg },
   target: { minHeight: size.target, paddingVertical: 4 },

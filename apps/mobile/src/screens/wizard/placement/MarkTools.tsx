@@ -1,10 +1,11 @@
 import type { PageSize } from '@esign/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import { defineStyles, Icon, RoundButton, Tappable, type IconName } from '@/components';
+import { defineStyles, Icon, Tappable, type IconName } from '@/components';
 import { useStrings } from '@/lang';
 import { size } from '@/theme';
-import { nudgedBy, scaledBy, type Adjustment, type Mark } from './marks';
+import { nudgedBy, scaledBy, type Adjustment } from './adjustments';
+import type { MarkKind } from './geometry';
 
 /** One press moves a mark by this share of the page's shorter side, and less when zoomed in. */
 const STEP = 1 / 60;
@@ -12,11 +13,11 @@ const GROWTH = 1.1;
 const REPEAT_MS = 70;
 
 interface MarkToolsProps {
-  kind: Mark['kind'];
+  kind: MarkKind;
   pageSize: PageSize;
   zoom: number;
   onAdjust: (adjust: Adjustment) => void;
-  onRemove: () => void;
+  onRemove: (() => void) | undefined;
 }
 
 /** Buttons for all that a drag can do. */
@@ -53,14 +54,14 @@ export function MarkTools({
           />
         </>
       )}
-      {kind === 'stamp' && (
-        <RoundButton
-          variant="bare"
-          tone="bad"
-          icon="trash-outline"
-          label={t.removeStamp}
+      {onRemove && (
+        <Tappable
+          aria-label={kind === 'stamp' ? t.removeStamp : t.removeBox}
           onPress={onRemove}
-        />
+          style={styles.button}
+        >
+          <Icon name="trash-outline" tone="bad" />
+        </Tappable>
       )}
     </View>
   );
@@ -89,6 +90,7 @@ function HeldButton({
   return (
     <Tappable
       aria-label={label}
+      repeatable
       delayLongPress={300}
       onPress={() => onPress()}
       onLongPress={() => setHeld(true)}
@@ -103,12 +105,13 @@ function HeldButton({
 const useStyles = defineStyles(palette => ({
   tools: {
     flexDirection: 'row',
-    justifyContent: 'space-evenly',
+    justifyContent: 'center',
     borderRadius: size.target / 2,
     backgroundColor: palette.card
   },
   button: {
-    width: size.target,
+    flex: 1,
+    minWidth: 44,
     height: size.target,
     alignItems: 'center',
     justifyContent: 'center'

@@ -1,23 +1,22 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { PdfPage } from '@/screens/reader/PdfPage';
-import { gap } from '@/theme';
-import type { FileKey } from '@/types/files';
-import type { useStage } from './use-stage';
+import { gap, signerColour } from '@/theme';
+import { FixedMark } from './FixedMark';
+import { PdfPage } from './PdfPage';
+import { PlacedMark } from './PlacedMark';
+import { useMarkLook } from './use-mark-look';
+import type { Placement } from './use-placement';
 
-interface PageStageProps {
-  file: FileKey;
-  page: number;
-  camera: ReturnType<typeof useStage>;
-  /** The marks. They lie over the window and not in the page, so their handles never scale. */
-  children: ReactNode;
-}
-
-export function PageStage({ file, page, camera, children }: PageStageProps) {
-  const { stage, view, zoom, gesture, onLayout } = camera;
-  const [width, height] = [stage.fit.width * zoom, stage.fit.height * zoom];
+/**
+ * The wizard's one window onto a page. It folds away on the steps that have no use for it, and is
+ * never unmounted there: dropping the native view while it draws can crash Android.
+ */
+export function PageStage({ placement }: { placement: Placement }) {
+  const { use, onStage, camera, page, marks, signers } = placement;
+  const { stage, view, zoom } = camera;
+  const lookOf = useMarkLook(signers);
+  const frame = { width: stage.fit.width * zoom, height: stage.fit.height * zoom };
 
   const pageStyle = useAnimatedStyle(() => {
     const now = view.get();
@@ -26,19 +25,66 @@ export function PageStage({ file, page, camera, children }: PageStageProps) {
     };
   });
 
+  const initials = placement.initials.flatMap(({ signerId, initials: boxes }) => {
+    const box = boxes.find(each => each.page === page);
+    const colour = signerColour(signers.findIndex(({ id }) => id === signerId));
+    return box ? (
+      <FixedMark key={signerId} box={box} frame={frame} icon="pencil-outline" dashed {...colour} />
+    ) : (
+      []
+    );
+  });
+
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={onLayout} style={styles.window}>
+    <GestureDetector gesture={camera.gesture}>
+      <View
+        testID="page-stage"
+        aria-busy={placement.isAsking}
+        collapsable={false}
+        onLayout={camera.onLayout}
+        style={[styles.window, styles[use ?? 'folded']]}
+      >
         <Animated.View aria-hidden style={[styles.page, pageStyle]}>
-          <PdfPage file={file} page={page} width={width} height={height} />
+          {onStage && (
+            <PdfPage
+              file={onStage.file.key}
+              pages={onStage.file.pages}
+              page={onStage.page}
+              {...frame}
+            />
+          )}
+          {initials}
         </Animated.View>
-        {children}
+        {/* Over the window and not in the page, so that their handles never scale. */}
+        {marks.map(
+          mark =>
+            mark.box?.page === page && (
+              <PlacedMark
+                key={`${page} ${mark.id}`}
+                id={mark.id}
+                box={mark.box}
+                {...lookOf(mark)}
+                resizable={mark.kind === 'signature'}
+                selected={mark.id === placement.selected?.id}
+                pageSize={placement.pageSize}
+                fit={stage.fit}
+                zoom={zoom}
+                view={view}
+                pagePan={camera.pan}
+                onSelect={placement.select}
+                onAdjust={placement.adjust}
+              />
+            )
+        )}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, minHeight: 120, marginVertical: gap.xs, overflow: 'hidden' },
+  window: { overflow: 'hidden' },
+  folded: { height: 0 },
+  preview: { flex: 1, minHeight: '20%' },
+  placing: { flex: 1, minHeight: 120, marginBottom: gap.xs },
   page: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' }
 });

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MarkFace } from '@/screens/reader/MarkFace';
 import { paper, size } from '@/theme';
 import { movedBy, resizedBy } from './geometry';
-import { droppedAt, stretchedTo, type Adjustment } from './marks';
+import { droppedAt, stretchedTo, type Adjustment } from './adjustments';
 import { useWhereabouts, type MarkLook } from './use-mark-look';
 import { onScreen, type Viewpoint } from './viewpoint';
 
@@ -35,7 +35,7 @@ interface PlacedMarkProps extends MarkLook {
   pagePan: GestureType;
   onSelect: (id: string) => void;
   /** Returns where the mark ended up. */
-  onAdjust: (id: string, adjust: Adjustment) => Box | undefined;
+  onAdjust: (id: string, adjust: Adjustment) => Box | null | undefined;
 }
 
 /** A box on the page. It follows the finger on the UI thread, and React hears only of the drop. */

@@ -1,5 +1,15 @@
-import { liesOnPage, overlaps, type Box, type BoxSize, type PageSize } from '@esign/domain';
+import {
+  liesOnPage,
+  overlaps,
+  squareSize,
+  type Box,
+  type BoxSize,
+  type PageSize,
+  type SquareKind
+} from '@esign/domain';
 import { clamp } from '@/screens/reader/page-fit';
+
+export type MarkKind = 'signature' | SquareKind;
 
 /** Distances here are in points of the page, so that they mean the same on every paper size. */
 const MIN_SIGNATURE = { width: 60, height: 24 };
@@ -87,9 +97,21 @@ export function stepped(box: Box, dx: number, dy: number, taken: readonly Box[])
 }
 
 /** The same size in points and the same relative centre, on a page that may differ in size. */
-export function carriedOver(box: Box, from: PageSize, to: PageSize, page: number): Box {
+export function carriedOver(
+  kind: MarkKind,
+  box: Box,
+  from: PageSize,
+  to: PageSize,
+  page: number
+): Box {
+  if (from.width === to.width && from.height === to.height) return { ...box, page };
   const least = minSignatureSize(to);
-  const w = clamp((box.w * from.width) / to.width, least.w, 1);
-  const h = clamp((box.h * from.height) / to.height, least.h, 1);
-  return { page, w, h, x: box.x + (box.w - w) / 2, y: box.y + (box.h - h) / 2 };
+  const { w, h } =
+    kind === 'signature'
+      ? {
+          w: clamp((box.w * from.width) / to.width, least.w, 1),
+          h: clamp((box.h * from.height) / to.height, least.h, 1)
+        }
+      : squareSize(kind, to);
+  return movedBy({ page, w, h, x: box.x, y: box.y }, (box.w - w) / 2, (box.h - h) / 2);
 }

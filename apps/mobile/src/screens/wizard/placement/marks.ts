@@ -1,143 +1,99 @@
-import { LIMITS, squareSize, type Box, type SquareKind } from '@esign/domain';
-import type { Draft } from '../drafts/draft';
-import {
-  carriedOver,
-  isFree,
-  nearestFree,
-  resizedBy,
-  resizeUntilBlocked,
-  stepped
-} from './geometry';
-import { startQr, startSignature, startStamp, type Paper } from './starting-places';
+import type { Box } from '@esign/domain';
+import type { Draft, DraftDocument, Placing } from '../drafts/draft';
+import { signersOf } from '../signer-edits';
+import type { MarkKind } from './geometry';
 
-/** Something that the sender has put on a page. */
-export interface Mark {
+/** Something that will show on a page. */
+export interface Mark extends Placing {
   id: string;
-  kind: 'signature' | SquareKind;
-  /** The place among the draft's signers, or among its stamps. */
+  kind: MarkKind;
+  /** The place of its signer among the document's, or its own among the stamps. */
   position: number;
-  box: Box;
+  /** Which of its signer's boxes it is, from 1. */
+  ordinal: number;
 }
 
-const QR_ID = 'qr';
-export const stampId = (position: number) => `stamp-${position}`;
+export const QR_ID = 'qr';
+const UNPLACED: Placing = { box: null, by: 'device' };
+/** A shift of less than this share of the page is not worth a word. */
+const NOTICEABLE = 0.02;
 
-export function marksOf({ signers, stamps, qr }: Draft): Mark[] {
+export function marksOf(document: DraftDocument, draft: Draft): Mark[] {
+  const mark = (id: string, kind: MarkKind, position = 0, ordinal = 1): Mark => ({
+    ...(document.places[id] ?? UNPLACED),
+    id,
+    kind,
+    position,
+    ordinal
+  });
   return [
-    ...signers.flatMap(({ id, box }, position): Mark[] =>
-      box ? [{ id, kind: 'signature', position, box }] : []
-    ),
-    ...stamps.map((box, position): Mark => ({
-      id: stampId(position),
-      kind: 'stamp',
-      position,
-      box
-    })),
-    ...(qr ? [{ id: QR_ID, kind: 'qr', position: 0, box: qr } as const] : [])
+    ...signersOf(document, draft).flatMap((signer, position) => {
+      const more = document.moreBoxes.filter(({ signerId }) => signerId === signer.id);
+      const boxes = signer.hidden ? [] : [signer, ...more];
+      return boxes.map(({ id }, index) => mark(id, 'signature', position, index + 1));
+    }),
+    ...document.stamps.map((id, position) => mark(id, 'stamp', position)),
+    mark(QR_ID, 'qr')
   ];
 }
 
-/** The pages, and all that is in the way on them apart from one mark. */
-function paperOf(draft: Draft, exceptId?: string): Paper {
-  const others = marksOf(draft).filter(mark => mark.id !== exceptId);
-  return {
-    pages: draft.file?.pages ?? [],
-    taken: [...(draft.file?.takenAreas ?? []), ...others.map(mark => mark.box)]
-  };
+export function hasMoved({ was, box }: Placing) {
+  if (!was) return false;
+  return box?.page !== was.page || Math.hypot(box.x - was.x, box.y - was.y) > NOTICEABLE;
 }
 
-function withBox(draft: Draft, id: string, box: Box): Draft {
-  return {
-    ...draft,
-    signers: draft.signers.map(signer => (signer.id === id ? { ...signer, box } : signer)),
-    stamps: draft.stamps.map((stamp, position) => (stampId(position) === id ? box : stamp)),
-    qr: id === QR_ID ? box : draft.qr
-  };
+/** Nobody but the sender can find it a place: the server adds no page to a signed file. */
+export function awaitsSender({ box, onAddedPage, ordinal }: Mark, { file }: DraftDocument) {
+  return !box && !onAddedPage && (file.signed || ordinal > 1);
 }
 
-/** Works out a mark's next box. Undefined leaves it where it is. */
-export type Adjustment = (mark: Mark, paper: Paper) => Box | undefined;
+/** A signature lets the page show through. A stamp and the QR code do not. */
+export const hidesText = (mark: Mark) => mark.kind !== 'signature' && Boolean(mark.hidesContent);
 
-export function adjusted(draft: Draft, id: string, adjust: Adjustment): Draft {
-  const mark = marksOf(draft).find(candidate => candidate.id === id);
-  const box = mark && adjust(mark, paperOf(draft, id));
-  return box ? withBox(draft, id, box) : draft;
+/** The page that Place fields shows. */
+export function pageShown({ showing }: DraftDocument, marks: readonly Mark[]) {
+  if (showing && 'page' in showing) return showing.page;
+  const placed = marks.filter(({ box }) => box);
+  return (placed.find(({ id }) => id === showing?.markId) ?? placed[0])?.box?.page ?? 1;
 }
 
-export const droppedAt =
-  (wanted: Box): Adjustment =>
-  (_, { pages, taken }) => {
-    const size = pages[wanted.page - 1];
-    return size && nearestFree(wanted, taken, size);
-  };
-
-export const stretchedTo =
-  (wanted: Box): Adjustment =>
-  ({ box }, { taken }) =>
-    resizeUntilBlocked(box, wanted, taken);
-
-/** By fractions of the page's width and height. */
-export const nudgedBy =
-  (dx: number, dy: number): Adjustment =>
-  ({ box }, { taken }) =>
-    stepped(box, dx, dy, taken);
-
-/** A box that cannot grow where it lies, against an edge or a neighbour, shifts to make room. */
-export const scaledBy =
-  (factor: number): Adjustment =>
-  ({ box }, { pages, taken }) => {
-    const size = pages[box.page - 1];
-    if (!size) return undefined;
-    const { w, h } = resizedBy(
-      { ...box, x: 0, y: 0 },
-      box.w * (factor - 1),
-      box.h * (factor - 1),
-      size
-    );
-    return nearestFree({ ...box, w, h }, taken, size);
-  };
-
-export const broughtToPage =
-  (page: number): Adjustment =>
-  ({ kind, box }, { pages, taken }) => {
-    const [from, to] = [pages[box.page - 1], pages[page - 1]];
-    if (!from || !to) return undefined;
-    const carried = carriedOver(box, from, to, page);
-    return nearestFree(
-      kind === 'signature' ? carried : { ...carried, ...squareSize(kind, to) },
-      taken,
-      to
-    );
-  };
-
-/** Gives the QR code and each visible signer a place if they have none. */
-export function withStartingPlaces(draft: Draft): Draft {
-  let placed = draft.qr ? draft : { ...draft, qr: startQr(paperOf(draft)) ?? null };
-  for (const signer of draft.signers) {
-    const box = !signer.hidden && !signer.box && startSignature(paperOf(placed));
-    if (box) placed = withBox(placed, signer.id, box);
+function unusedId({ places }: DraftDocument, kind: 'stamp' | 'box') {
+  for (let number = 1; ; number += 1) {
+    const id = `${kind}-${number}`;
+    if (!places[id]) return id;
   }
-  return placed;
 }
 
-export function withStamp(draft: Draft, page: number): Draft {
-  if (draft.stamps.length >= LIMITS.stamps) return draft;
-  const signatures = draft.signers.flatMap(({ box }) => box ?? []);
-  const box = startStamp(paperOf(draft), page, signatures);
-  return box ? { ...draft, stamps: [...draft.stamps, box] } : draft;
+/** Without a box, it is left to the server to place. */
+export function withStamp(document: DraftDocument, box?: Box): DraftDocument {
+  const id = unusedId(document, 'stamp');
+  return {
+    ...document,
+    stamps: [...document.stamps, id],
+    places: { ...document.places, [id]: box ? { box, by: 'sender' } : UNPLACED }
+  };
 }
 
-export function withoutStamp(draft: Draft, position: number): Draft {
-  return { ...draft, stamps: draft.stamps.filter((_, index) => index !== position) };
+/** It starts as a copy of the signer's first box, which must then be given a place of its own. */
+export function withMoreBox(document: DraftDocument, signerId: string) {
+  const id = unusedId(document, 'box');
+  const moreBoxes = [...document.moreBoxes, { id, signerId }];
+  const places = { ...document.places, [id]: document.places[signerId] };
+  return { id, document: { ...document, moreBoxes, places } };
 }
 
-/** A corrected file with the same pages keeps its marks. Any other has them placed afresh. */
-export function withFile(draft: Draft, file: NonNullable<Draft['file']>): Draft {
-  const stillFit =
-    JSON.stringify(draft.file?.pages) === JSON.stringify(file.pages) &&
-    marksOf(draft).every(({ box }) => isFree(box, file.takenAreas));
-  if (stillFit) return { ...draft, file };
-  const signers = draft.signers.map(signer => ({ ...signer, box: null }));
-  const cleared = withStartingPlaces({ ...draft, file, signers, stamps: [], qr: null });
-  return draft.stamps.reduce(next => withStamp(next, file.pages.length), cleared);
+/** Removes a stamp, or a box other than a signer's first. */
+export function withoutMark(document: DraftDocument, id: string): DraftDocument {
+  return {
+    ...document,
+    stamps: document.stamps.filter(stamp => stamp !== id),
+    moreBoxes: document.moreBoxes.filter(box => box.id !== id),
+    places: { ...document.places, [id]: undefined }
+  };
+}
+
+export function withStampCount(document: DraftDocument, count: number): DraftDocument {
+  return document.stamps.length < count
+    ? withStampCount(withStamp(document), count)
+    : document.stamps.slice(count).reduce(withoutMark, document);
 }

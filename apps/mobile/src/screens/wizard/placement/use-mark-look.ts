@@ -1,7 +1,8 @@
+import type { Box } from '@esign/domain';
 import type { IconName } from '@/components';
 import { useStrings } from '@/lang';
 import { paper, signerColour } from '@/theme';
-import type { Draft } from '../drafts/draft';
+import type { Person } from '../drafts/draft';
 import type { Mark } from './marks';
 
 export interface MarkLook {
@@ -18,17 +19,18 @@ export interface MarkLook {
 /** Runs past an initial or a title, as in "I Made" or "Dr. Ani". */
 const firstName = (fullName: string) => /^.*?\p{L}{3,}(?= |$)/u.exec(fullName)?.[0] ?? fullName;
 
-export function useMarkLook(signers: Draft['signers']) {
+export function useMarkLook(signers: readonly Person[]) {
   const t = useStrings().wizard.placement;
-  return ({ kind, position }: Mark): MarkLook => {
+  return ({ kind, position, ordinal }: Mark): MarkLook => {
     if (kind === 'signature') {
       const name = signers[position]?.fullName ?? '';
       const isShared =
         signers.filter(other => firstName(other.fullName) === firstName(name)).length > 1;
+      const numbered = (words: string) => (ordinal > 1 ? `${words} (${ordinal})` : words);
       return {
         name,
-        shortName: isShared ? name : firstName(name),
-        spoken: t.signatureOf(name),
+        shortName: numbered(isShared ? name : firstName(name)),
+        spoken: numbered(t.signatureOf(name)),
         ...signerColour(position)
       };
     }
@@ -43,6 +45,6 @@ export function useMarkLook(signers: Draft['signers']) {
 /** Says in words where a mark lies. */
 export function useWhereabouts() {
   const { whereabouts } = useStrings().wizard.placement;
-  return (name: string, { page, x, y }: Mark['box']) =>
+  return (name: string, { page, x, y }: Box) =>
     whereabouts(name, page, Math.round(x * 100), Math.round(y * 100));
 }

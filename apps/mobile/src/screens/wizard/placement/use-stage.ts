@@ -7,16 +7,20 @@ import { fitInside } from '@/screens/reader/page-fit';
 import { useRoom } from '@/screens/reader/use-room';
 import { onScreen, revealing, settled, STAGE_MARGIN, zoomedAbout } from './viewpoint';
 
+/** Any narrower, and a page's lines cannot be told apart. It is then panned rather than shrunk. */
+const WORKING_WIDTH = 260;
+
+function stageFor(page: PageSize, room: PageSize, isWorkedOn: boolean) {
+  const inside = (length: number) => Math.max(1, length - STAGE_MARGIN * 2);
+  const leastHeight = isWorkedOn ? (WORKING_WIDTH * page.height) / page.width : 0;
+  const height = Math.max(inside(room.height), leastHeight);
+  return { room, fit: fitInside(page, { width: inside(room.width), height }) };
+}
+
 /** The window onto one page: fitting, panning and zooming, with the `focus` box kept in sight. */
-export function useStage(pageSize: PageSize, focus: Box | undefined) {
+export function useStage(pageSize: PageSize, focus: Box | undefined, isWorkedOn: boolean) {
   const { room, onLayout } = useRoom();
-  const stage = useMemo(() => {
-    const inside = (length: number) => Math.max(1, length - STAGE_MARGIN * 2);
-    return {
-      room,
-      fit: fitInside(pageSize, { width: inside(room.width), height: inside(room.height) })
-    };
-  }, [pageSize, room]);
+  const stage = useMemo(() => stageFor(pageSize, room, isWorkedOn), [pageSize, room, isWorkedOn]);
   const view = useSharedValue(settled({ x: 0, y: 0, zoom: 1 }, stage));
   // Follows the view once a pinch ends, so that the page is drawn again only then.
   const [zoom, setZoom] = useState(1);

@@ -52,11 +52,14 @@ export function onScreen(box: Box, view: Viewpoint, fit: PageSize) {
   };
 }
 
+/** Room for the words around a box, such as the name under a signature. */
+const SURROUNDINGS = 32;
+
 /** The least shift that brings a box into the window. */
 export function revealing(box: Box, view: Viewpoint, stage: Stage): Viewpoint {
   const { left, top, width, height } = onScreen(box, view, stage.fit);
   const shift = (start: number, length: number, room: number) => {
-    const [atStart, atEnd] = [STAGE_MARGIN, room - STAGE_MARGIN - length];
+    const [atStart, atEnd] = [SURROUNDINGS, room - SURROUNDINGS - length];
     return clamp(start, Math.min(atStart, atEnd), Math.max(atStart, atEnd)) - start;
   };
   const [dx, dy] = [shift(left, width, stage.room.width), shift(top, height, stage.room.height)];

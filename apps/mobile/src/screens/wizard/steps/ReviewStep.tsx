@@ -1,105 +1,59 @@
-import { useEffect, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
-import { useStore } from '@/api/store';
-import { Button, FailureNotice, Notice, ProgressBar, Text } from '@/components';
-import { useCan } from '@/contexts/CompanyContext';
-import { haptics } from '@/device/haptics';
+import { Card, Notice } from '@/components';
 import { useStrings } from '@/lang';
-import { gap } from '@/theme';
-import { AddStampsSheet } from '../../home/AddStampsSheet';
-import { StepFrame } from '../StepFrame';
-import { useQuotaShortfall } from '../use-quota-shortfall';
-import type { Sending } from '../use-sending';
-import type { Wizard } from '../use-wizard';
-import { DraftSummary } from './DraftSummary';
+import { unsentOf } from '../drafts/draft';
+import { LotList } from '../lot/LotList';
+import { useAdvice } from '../placement/use-advice';
+import { SendFrame } from '../sending/SendFrame';
+import { useQuotaShortfall } from '../sending/use-quota-shortfall';
+import type { DocumentProps, Wizard } from '../use-wizard';
+import { ExtrasCard, FileRow, SignersCard } from './DraftSummary';
 import { ExpiryCard } from './ExpiryCard';
-
-/** Send appears where Next was, so the second half of a double tap must not reach it. */
-const SETTLE_MS = 400;
+import { SharedTerms } from './SharedTerms';
+import { SignerWarnings } from './SignerWarnings';
 
 export function ReviewStep({ wizard }: { wizard: Wizard }) {
-  const { home, wizard: words } = useStrings();
-  const t = words.review;
-  const { draft, sending } = wizard;
-  const quota = useQuotaShortfall(draft.stamps.length);
-  const managesQuota = useCan('manageQuota');
-  const [addingStamps, setAddingStamps] = useState(false);
-  const scroller = useRef<ScrollView>(null);
-  const [settled, setSettled] = useState(false);
-  const hasProblem = Object.keys(wizard.problems).length > 0;
+  const t = useStrings().wizard;
+  const { draft, document } = wizard;
+  const quota = useQuotaShortfall(draft);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  useEffect(() => {
-    if (hasProblem) scroller.current?.scrollTo({ y: 0 });
-  }, [hasProblem]);
-
-  function send() {
-    if (!quota.message) return wizard.next();
-    haptics.warn();
-    // An admin may have added stamps meanwhile.
-    quota.recheck();
-  }
-
-  const status = sending.isSending ? (
-    <UploadProgress progress={sending.progress} />
-  ) : quota.message ? (
-    <Notice tone="bad" message={quota.message}>
-      {managesQuota && (
-        <Button
-          compact
-          variant="tinted"
-          icon="add"
-          label={home.stamps.add}
-          needsConnection
-          onPress={() => setAddingStamps(true)}
-        />
-      )}
-    </Notice>
-  ) : sending.error ? (
-    <FailureNotice error={sending.error} />
-  ) : (
-    draft.unanswered !== null && <Notice tone="caution" message={t.unanswered} />
+  const terms = (
+    <>
+      {document && <OnlyDocument wizard={wizard} document={document} />}
+      <SignerWarnings draft={draft} />
+      <ExpiryCard wizard={wizard} />
+      <SharedTerms wizard={wizard} />
+      <ExtrasCard wizard={wizard} stampsLeft={quota.remaining} />
+    </>
   );
 
-  return (
-    <StepFrame
+  return document ? (
+    <SendFrame wizard={wizard} quota={quota} label={t.review.send}>
+      {terms}
+    </SendFrame>
+  ) : (
+    <SendFrame
       wizard={wizard}
-      scrollRef={scroller}
-      status={status}
-      backward={
-        sending.isSending ? { label: t.stop, icon: 'stop', onPress: sending.stop } : undefined
-      }
-      forward={{
-        label: t.send,
-        icon: 'paper-plane-outline',
-        needsConnection: true,
-        disabled: !settled,
-        busy: sending.isSending,
-        onPress: send
-      }}
+      quota={quota}
+      content="list"
+      label={t.lot.send(unsentOf(draft).length)}
     >
-      <ExpiryCard wizard={wizard} />
-      {draft.file && (
-        <DraftSummary wizard={wizard} file={draft.file} stampsLeft={quota.remaining} />
-      )}
-      {addingStamps && <AddStampsSheet onClose={() => setAddingStamps(false)} />}
-    </StepFrame>
+      <LotList wizard={wizard} opens="summary" header={terms} />
+    </SendFrame>
   );
 }
 
-function UploadProgress({ progress }: Pick<Sending, 'progress'>) {
-  const t = useStrings().wizard.review;
-  const fraction = useStore(progress);
+function OnlyDocument(props: DocumentProps) {
+  const advice = useAdvice(props);
   return (
-    <View style={{ gap: gap.sm, paddingBottom: gap.xs }}>
-      <Text variant="caption" tone="muted">
-        {fraction < 1 ? t.uploading(Math.floor(fraction * 100)) : t.preparing}
-      </Text>
-      <ProgressBar value={fraction} label={t.uploadProgress} />
-    </View>
+    <>
+      <Card>
+        <FileRow {...props} />
+      </Card>
+      <SignersCard {...props} onPress={() => props.wizard.goTo('signers')} />
+      {advice.map(
+        ({ tone, message, lasts }) =>
+          lasts && <Notice key={message} tone={tone} message={message} />
+      )}
+    </>
   );
 }

@@ -1,107 +1,190 @@
-import { fieldMessage, LIMITS, type Signer } from '@esign/domain';
+import {
+  fieldMessage,
+  LIMITS,
+  matchesSearch,
+  type Signer,
+  type UnregisteredMember
+} from '@esign/domain';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSigners } from '@/api/signers';
+import { useState, type ComponentProps } from 'react';
+import { useAddMemberAsSigner, useSigners, useUnregisteredMembers } from '@/api/signers';
 import {
   Button,
+  Card,
   Checkbox,
+  defineStyles,
   EmptyState,
+  FailureNotice,
   Notice,
   PagedList,
-  RoundButton,
   SearchBox,
+  Text,
   useSearchTerm
 } from '@/components';
+import { View } from 'react-native';
+import { useUser } from '@/contexts/SessionContext';
 import { haptics } from '@/device/haptics';
 import { useLanguage, useStrings } from '@/lang';
+import { InviteSignersSheet } from '@/screens/signers/InviteSignersSheet';
 import { VerificationPill } from '@/screens/signers/Verification';
 import { gap } from '@/theme';
-import { withoutSigner, withSigner } from '../signer-edits';
+import type { Person } from '../drafts/draft';
+import { problemWithPerson } from '../problems';
 import { StepFrame } from '../StepFrame';
-import type { Wizard } from '../use-wizard';
 
-const register = () => router.push('/signers/new');
+interface SignerPickerProps extends Pick<
+  ComponentProps<typeof StepFrame>,
+  'wizard' | 'forward' | 'backward' | 'status'
+> {
+  intro?: string;
+  chosen: readonly string[];
+  /** Offered first. */
+  suggested: readonly { person: Person; note?: string }[];
+  onChoose: (person: Person, wanted: boolean) => void;
+  /** Leaves out inviting a pasted list. */
+  invitesOne?: boolean;
+  onInvited: (people: Person[]) => void;
+}
 
-export function SignerPicker({ wizard, onDone }: { wizard: Wizard; onDone: () => void }) {
-  const { common, wizard: words } = useStrings();
-  const t = words.signers;
+export function SignerPicker(props: SignerPickerProps) {
+  const { wizard, intro, chosen, suggested, onChoose, invitesOne, onInvited, status, ...frame } =
+    props;
+  const styles = useStyles();
+  const t = useStrings().wizard.signers;
   const language = useLanguage();
+  const { email: myEmail } = useUser();
   const [typed, setTyped] = useState('');
+  const [inviting, setInviting] = useState(false);
   const term = useSearchTerm(typed);
-  const list = useSigners(term);
-  const chosen = wizard.draft.signers;
-  const [cameFromList] = useState(chosen.length > 0);
+  const signers = useSigners(term);
+  const members = useUnregisteredMembers(term);
+  const addMember = useAddMemberAsSigner();
   const isFull = chosen.length >= LIMITS.signers;
-  const problem = isFull ? fieldMessage('too_many_signers', language) : wizard.problems.signers;
 
-  function renderRow(signer: Signer) {
-    const isChosen = chosen.some(({ id }) => id === signer.id);
-    const { verification } = signer;
+  const first = suggested.filter(
+    ({ person }) => person.roleCanSign && matchesSearch(`${person.fullName} ${person.email}`, term)
+  );
+  const isListed = ({ id, roleCanSign }: Signer) =>
+    roleCanSign && !first.some(({ person }) => person.id === id);
+  const isMe = ({ email }: { email: string }) => email === myEmail;
+  // The sender comes first. Other members without a signer record follow the last signer.
+  const items = signers.items && [
+    ...(members.items ?? []).filter(isMe),
+    ...signers.items.filter(isListed),
+    ...(members.items ?? []).filter(member => !signers.hasMore && !isMe(member))
+  ];
+  const loadMore = signers.hasMore ? signers.loadMore : members.loadMore;
+  const nameOf = (who: UnregisteredMember) => (isMe(who) ? t.you(who.fullName) : who.fullName);
+
+  function personRow(person: Person, note = person.isMember ? undefined : t.external) {
+    const isChosen = chosen.includes(person.id);
     return (
       <Checkbox
-        label={signer.fullName}
-        subtitle={signer.isMember ? signer.email : `${signer.email} · ${t.external}`}
+        key={person.id}
+        label={nameOf(person)}
+        subtitle={note ? `${person.email}\n${note}` : person.email}
         checked={isChosen}
-        disabled={!isChosen && (isFull || verification === 'rejected')}
+        disabled={!isChosen && (isFull || problemWithPerson(person) !== undefined)}
         onChange={wanted => {
           haptics.select();
-          wizard.edit(draft =>
-            wanted ? withSigner(draft, signer) : withoutSigner(draft, signer.id)
-          );
+          onChoose(person, wanted);
         }}
       >
-        {verification !== 'verified' && <VerificationPill state={verification} />}
+        {person.verification !== 'verified' && (
+          <VerificationPill state={person.verification} awaiting={person.awaiting} />
+        )}
       </Checkbox>
     );
   }
 
+  const memberRow = (member: UnregisteredMember) => (
+    <Checkbox
+      label={nameOf(member)}
+      subtitle={`${member.email}\n${t.unregistered}`}
+      checked={addMember.variables === member.email && !addMember.isError}
+      disabled={isFull || addMember.isPending}
+      onChange={() =>
+        void addMember
+          .mutateAsync(member.email)
+          .then(signer => onChoose(signer, true), haptics.fail)
+      }
+    />
+  );
+
+  const adder = { compact: true, variant: 'tinted', style: styles.adder } as const;
+
   return (
     <StepFrame
+      {...frame}
       wizard={wizard}
-      scroll={false}
-      toolbar={
-        <View style={styles.tools}>
-          <View style={styles.search}>
-            <SearchBox label={t.search} value={typed} onChange={setTyped} />
-          </View>
-          <RoundButton
-            icon="person-add-outline"
-            tone="accent"
-            label={t.register}
-            onPress={register}
-          />
-        </View>
+      content="list"
+      toolbar={<SearchBox label={t.search} value={typed} onChange={setTyped} />}
+      status={
+        addMember.error ? (
+          <FailureNotice error={addMember.error} />
+        ) : isFull ? (
+          <Notice tone="caution" message={fieldMessage('too_many_signers', language)} />
+        ) : (
+          status
+        )
       }
-      status={problem && <Notice tone="caution" message={problem} />}
-      backward={
-        cameFromList && chosen.length > 0 ? { label: common.goBack, onPress: onDone } : undefined
-      }
-      forward={{
-        label: chosen.length > 0 ? t.chosen(chosen.length) : t.chooseSome,
-        disabled: chosen.length === 0,
-        onPress: onDone
-      }}
     >
-      <PagedList
-        list={list}
-        renderRow={renderRow}
+      <PagedList<Signer | UnregisteredMember>
+        list={{ ...signers, items, loadMore }}
+        renderRow={who => ('verification' in who ? personRow(who) : memberRow(who))}
         inset="icon"
+        header={
+          <>
+            {intro ? <Text tone="muted">{intro}</Text> : null}
+            {first.length > 0 && (
+              <Card heading={t.suggested} inset="icon">
+                {first.map(({ person, note }) => personRow(person, note))}
+              </Card>
+            )}
+            <View style={styles.adders}>
+              <Button
+                {...adder}
+                icon="mail-outline"
+                label={t.invite}
+                onPress={() => setInviting(true)}
+              />
+              <Button
+                {...adder}
+                icon="camera-outline"
+                label={t.register}
+                onPress={() => router.push('/signers/new')}
+              />
+            </View>
+          </>
+        }
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={term ? t.noMatchTitle : t.noneTitle}
-            message={term ? t.noMatch : t.none}
-          >
-            <Button variant="tinted" label={t.register} onPress={register} />
-          </EmptyState>
+          first.length > 0 ? undefined : (
+            <EmptyState
+              icon="people-outline"
+              title={term ? t.noMatchTitle : t.noneTitle}
+              message={term ? t.noMatch : t.none}
+            />
+          )
         }
       />
+      {inviting && (
+        <InviteSignersSheet
+          single={invitesOne}
+          initialName={term.includes('@') ? undefined : term}
+          onClose={() => setInviting(false)}
+          onInvited={invited => {
+            setInviting(false);
+            setTyped('');
+            wizard.readings.rereadNames();
+            onInvited(invited.filter(person => !problemWithPerson(person)));
+          }}
+        />
+      )}
     </StepFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
-  search: { flex: 1 }
-});
+const useStyles = defineStyles(() => ({
+  adders: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
+  adder: { flexGrow: 1 }
+}));

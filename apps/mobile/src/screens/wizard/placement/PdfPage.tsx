@@ -6,64 +6,56 @@ import { PageDrawing } from '@/device/PageDrawing';
 import { useStrings } from '@/lang';
 import { gap, paper } from '@/theme';
 import type { FileKey } from '@/types/files';
+import type { PageDrawingProps } from '@/types/page-drawing';
 
-interface PdfPageProps {
-  file: FileKey;
-  page: number;
+interface PdfPageProps extends Pick<PageDrawingProps, 'file' | 'pages' | 'page'> {
   /** Together, in the page's own proportions. */
   width: number;
   height: number;
 }
 
 /** One page of a PDF on the device, as a picture that takes no touches. */
-export const PdfPage = memo(function PdfPage(props: PdfPageProps) {
-  return <Leaf key={`${props.file} ${props.page}`} {...props} />;
-});
-
-function Leaf({ file, page, width, height }: PdfPageProps) {
+export const PdfPage = memo(function PdfPage({ width, height, ...wanted }: PdfPageProps) {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStrings().wizard.placement;
   const online = useOnline();
-  const [state, setState] = useState<'drawing' | 'drawn' | 'failed'>('drawing');
-  const onDrawn = useCallback(() => setState('drawn'), []);
-  const onFailed = useCallback(() => setState('failed'), []);
+  const [drawn, setDrawn] = useState<string>();
+  const [failed, setFailed] = useState<FileKey>();
+  const onDrawn = useCallback((file: FileKey, page: number) => setDrawn(`${file} ${page}`), []);
+  const hasFailed = failed === wanted.file;
+  const isDrawing = !hasFailed && drawn !== `${wanted.file} ${wanted.page}`;
 
-  // A browser fetches its renderer on first use, so a failure may end with the outage.
-  const [wasOnline, setWasOnline] = useState(online);
-  if (online !== wasOnline) {
-    setWasOnline(online);
-    if (state === 'failed') setState('drawing');
+  // Another page may fare better. So may this one after an outage: a browser fetches its renderer.
+  const chance = `${wanted.page} ${online}`;
+  const [lastChance, setLastChance] = useState(chance);
+  if (chance !== lastChance) {
+    setLastChance(chance);
+    setFailed(undefined);
   }
 
   return (
     <View
-      testID={`pdf-page-${page}`}
-      aria-busy={state === 'drawing'}
+      testID={`pdf-page-${wanted.page}`}
+      aria-busy={isDrawing}
       style={[styles.sheet, { width, height }]}
     >
-      {state !== 'failed' && (
-        <PageDrawing
-          file={file}
-          page={page}
-          frame={{ width, height }}
-          onDrawn={onDrawn}
-          onFailed={onFailed}
-        />
+      {!hasFailed && (
+        <PageDrawing {...wanted} frame={{ width, height }} onDrawn={onDrawn} onFailed={setFailed} />
       )}
-      {state !== 'drawn' && (
+      {(isDrawing || hasFailed) && (
         <View style={styles.cover}>
-          {state === 'drawing' ? (
+          {isDrawing ? (
             <ActivityIndicator aria-hidden color={paper.inkMuted} />
           ) : (
             <Text variant="caption" centered style={styles.failure}>
-              {t.reader.pageFailed}
+              {t.pageFailed}
             </Text>
           )}
         </View>
       )}
     </View>
   );
-}
+});
 
 const useStyles = defineStyles(palette => ({
   sheet: {
