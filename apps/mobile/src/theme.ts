@@ -129,13 +129,15 @@ export const paper = {
   ink: '#111827',
   inkMuted: '#596071',
   rule: '#DCDDE4',
+  /** A drawn signature's ink. */
+  pen: '#08498A',
   stamp: '#9A3412',
   /** A proofreader's red pen. */
   correction: '#D92D20',
   /** Laid over what differs from the document that was read. */
   highlighter: '#FFD60A4D',
   /** Laid over that document's own line, to set it back. */
-  tracing: '#E6E7EE8C',
+  tracing: '#8A90A22E',
   /** Laid over lines that were added or removed. */
   correctionWash: '#D92D201A',
   stampWash: '#9A34121F',

@@ -3,6 +3,7 @@ import { online } from '@/api/reachability';
 import { parseServerAddress, serverAddress } from '@/api/server-address';
 import { exchange, http } from '@/api/transport';
 import { palettes, paper, signerColour } from '@/theme';
+import { progressEvent } from './support/network-progress';
 
 function contrast(first: string, second: string) {
   const [dark, light] = [first, second]
@@ -69,7 +70,7 @@ describe('a call', () => {
     http.defaults.adapter = config =>
       new Promise((resolve, reject) => {
         sent = config;
-        answer = (status, data) => resolve({ status, data, headers: {}, config });
+        answer = (status, data, headers = {}) => resolve({ status, data, headers, config });
         config.signal.addEventListener('abort', () => reject(new CanceledError()));
       });
   });
@@ -91,20 +92,74 @@ describe('a call', () => {
     expect(online.get()).toBe(false);
   });
 
-  test.each([
-    ['onUploadProgress', { method: 'POST', data: new FormData() }],
-    ['onDownloadProgress', { responseType: 'arraybuffer' }]
-  ])('goes on while %s shows movement, and ends 20 s after it stops', async (event, call) => {
+  test('goes on while a download moves, and ends 20 s after it stops', async () => {
     const onProgress = jest.fn();
-    const { outcome } = await begin({ ...call, onProgress });
-    for (const progress of [0.25, 0.5, 0.75]) {
+    const { outcome } = await begin({ responseType: 'arraybuffer', onProgress });
+    for (const loaded of [25, 50, 75]) {
       await jest.advanceTimersByTimeAsync(15_000);
-      sent[event]({ progress });
+      sent.onDownloadProgress({ loaded, total: 100 });
     }
     expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75]);
     expect(sent.signal.aborted).toBe(false);
     await jest.advanceTimersByTimeAsync(20_000);
     expect(await outcome).toMatchObject({ kind: 'offline' });
+  });
+
+  test('counts each uploaded byte once, and waits for the socket’s buffer to drain', async () => {
+    const onProgress = jest.fn();
+    const { outcome } = await begin({ method: 'POST', data: new FormData(), onProgress });
+    for (const fraction of [0.25, 0.5, 1]) {
+      sent.onUploadProgress(progressEvent('upload', fraction, 4_000_000));
+      // 512 KB at 64 kbit/s.
+      await jest.advanceTimersByTimeAsync(66_000);
+    }
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 1]);
+    expect(sent.signal.aborted).toBe(false);
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(await outcome).toMatchObject({ kind: 'offline' });
+  });
+
+  const unavailable = (code: string) =>
+    answer(503, { code, message: code }, { 'retry-after': '10' });
+
+  test('that finds the server busy waits as told, and carries on', async () => {
+    const { outcome } = await begin({ method: 'POST' });
+    const first = sent;
+    unavailable('server_busy');
+    await jest.advanceTimersByTimeAsync(9_999);
+    expect(sent).toBe(first);
+    await jest.advanceTimersByTimeAsync(5_001);
+    answer(200, 'done');
+    expect(await outcome).toBe('done');
+    expect(online.get()).toBe(true);
+  });
+
+  test('stops waiting for a busy server after two minutes, or when cancelled', async () => {
+    const { outcome } = await begin();
+    for (let tries = 0; tries < 13; tries++) {
+      unavailable('server_busy');
+      await jest.advanceTimersByTimeAsync(15_000);
+    }
+    expect(await outcome).toMatchObject({ kind: 'refused', status: 503 });
+
+    const controller = new AbortController();
+    const cancelled = await begin({ signal: controller.signal });
+    unavailable('server_busy');
+    await jest.advanceTimersByTimeAsync(1);
+    controller.abort();
+    expect(await cancelled.outcome).toMatchObject({ kind: 'abandoned' });
+  });
+
+  test('whose outcome the server does not know is repeated only if that is harmless', async () => {
+    const { outcome } = await begin({ method: 'POST' });
+    unavailable('not_ready');
+    expect(await outcome).toMatchObject({ kind: 'refused', status: 503 });
+
+    const keyed = await begin({ method: 'POST', headers: { 'Idempotency-Key': 'one' } });
+    unavailable('not_ready');
+    await jest.advanceTimersByTimeAsync(15_000);
+    answer(200, 'done');
+    expect(await keyed.outcome).toBe('done');
   });
 
   test('that its caller cancels leaves the app online', async () => {

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { problem } from './errors/field-problems';
+import type { Language } from './language';
 
 /** The grids that a signature and initials are drawn on, from the top left, and the pen's width there. */
 export const PADS = {
   signature: { width: 1000, height: 500, pen: 9, mostPoints: 2000 },
   initials: { width: 500, height: 400, pen: 9, mostPoints: 600 }
 } as const;
+
+/** A pad keeps a point once the finger has moved this far. */
+export const PAD_STEP = 5;
+
 export type PadName = keyof typeof PADS;
 
 /** Strokes, each a list of [x, y]. A stroke of one point is a dot. */
@@ -58,3 +63,37 @@ export function drawingPath(drawing: Drawing): string {
   );
   return strokes.flat().join('');
 }
+
+const en = {
+  title: 'Drawn signature',
+  intro:
+    'Draw with your finger. It appears in your box on what you sign from now on, above your name and the time.',
+  pads: { signature: 'Signature', initials: 'Initials (optional)' },
+  here: 'Draw here',
+  clear: 'Clear',
+  full: 'The pad is full. Clear it to start again.',
+  tooSmall: 'Draw it a little larger.',
+  save: 'Save signature',
+  saved: 'Your signature is saved.',
+  erase: 'Use my typed name instead',
+  erased: 'Your boxes will show your name in type.'
+};
+
+/** The app's pad and the portal's say the same. */
+export const DRAWING_WORDS: Record<Language, typeof en> = {
+  en,
+  id: {
+    title: 'Gambar tanda tangan',
+    intro:
+      'Gambar dengan jari. Mulai sekarang, gambar ini tampil di kotak Anda pada dokumen yang Anda tanda tangani, di atas nama dan waktu.',
+    pads: { signature: 'Tanda tangan', initials: 'Paraf (opsional)' },
+    here: 'Gambar di sini',
+    clear: 'Ulangi',
+    full: 'Bidang gambar sudah penuh. Ulangi dari awal.',
+    tooSmall: 'Gambar sedikit lebih besar.',
+    save: 'Simpan tanda tangan',
+    saved: 'Tanda tangan Anda tersimpan.',
+    erase: 'Pakai nama ketikan saja',
+    erased: 'Kotak Anda akan menampilkan nama dalam ketikan.'
+  }
+};

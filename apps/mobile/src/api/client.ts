@@ -1,4 +1,4 @@
-import { ApiFailure, refusalOf } from './failure';
+import { ApiFailure, isUnauthenticated, refusalOf } from './failure';
 import { MEMBERSHIPS_KEY, queryClient } from './query-client';
 import { accessToken, endSession, sessionState, tokenOlderThan, updateSession } from './session';
 import { exchange, type Call } from './transport';
@@ -10,8 +10,6 @@ type Options = Pick<
 
 /** A token lasts 15 minutes. An upload starts with a young one, so that a 401 does not send it twice. */
 const UPLOAD_TOKEN_AGE_MS = 3 * 60_000;
-
-const isUnauthenticated = (error: unknown) => error instanceof ApiFailure && error.status === 401;
 
 /** What a refusal says about the session, beyond the call that met it. */
 async function heed(error: unknown, call: Call) {

@@ -31,3 +31,10 @@ export function refusalOf(error: unknown, ...codes: ErrorCode[]): ErrorBody | un
   if (!(error instanceof ApiFailure) || !error.code) return undefined;
   return codes.length === 0 || codes.includes(error.code) ? error.body : undefined;
 }
+
+/** No answer came, or the server failed: the work may have been done all the same. */
+export const isUnsettled = (error: unknown) =>
+  isOffline(error) || (error instanceof ApiFailure && (error.status ?? 0) >= 500);
+
+export const isUnauthenticated = (error: unknown) =>
+  error instanceof ApiFailure && error.status === 401;

@@ -1,9 +1,9 @@
-import type { Member, Role } from '@esign/domain';
+import type { Member, MemberDocuments, Role } from '@esign/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useCompany } from '@/contexts/CompanyContext';
 import { api } from './client';
 import { useCompanyList } from './lists';
-import { refreshCompanyData } from './queries';
+import { refreshCompanyData, useCompanyQuery } from './queries';
 import { MEMBERSHIPS_KEY, queryClient } from './query-client';
 
 const useMembersPath = () => `/companies/${useCompany().companyId}/members`;
@@ -36,4 +36,14 @@ export function useChangeRole(memberId: string) {
 
 export function useRemoveMember(memberId: string) {
   return useMemberChange<void>(path => api.delete(`${path}/${memberId}`));
+}
+
+/** The open documents that a member's removal or demotion would hold up. Never taken from a cache. */
+export function useMemberDocuments(memberId: string) {
+  const path = `${useMembersPath()}/${memberId}/documents`;
+  return useCompanyQuery(
+    ['member-documents', memberId],
+    signal => api.get<MemberDocuments>(path, { signal }),
+    { gcTime: 0 }
+  );
 }

@@ -3,7 +3,7 @@ import { files } from '@/device/files';
 import { randomUUID } from '@/device/random';
 import { secureStore } from '@/device/secure-store';
 import { sessionCache } from '@/device/session-cache';
-import { ApiFailure } from './failure';
+import { ApiFailure, isUnauthenticated } from './failure';
 import { forgetServerData } from './query-client';
 import { createStore } from './store';
 import { exchange } from './transport';
@@ -17,6 +17,8 @@ export interface SessionState {
   company: Membership | null;
   /** The server ended the last session, so Sign-in should say why it is showing. */
   expired: boolean;
+  /** The company that they were working in when it removed them. */
+  removedFrom?: string;
 }
 
 interface Tokens {
@@ -26,6 +28,8 @@ interface Tokens {
   refresh: string;
   /** Names the try to spend `refresh`, which lets the server answer again if its answer is lost. */
   attempt?: string;
+  /** Another way in, should these turn out to have ended. In memory only. */
+  fallback?: () => Promise<Session>;
 }
 
 const keepTokens = ({ refresh, attempt }: Tokens) =>
@@ -110,15 +114,28 @@ async function renew(spent: Tokens) {
       url: '/auth/refresh',
       data,
       headers
+    }).catch((error: unknown) => {
+      if (!isUnauthenticated(error) || !spent.fallback || tokens !== spent) throw error;
+      return spent.fallback();
     });
-    if (tokens === spent) await adoptSession(session);
+    // A password change whose answer was lost may yet land.
+    const { passwordChangedAt } = sessionState.get().user ?? {};
+    const fallback =
+      session.user.passwordChangedAt === passwordChangedAt ? spent.fallback : undefined;
+    if (tokens === spent) await Promise.all([adoptSession(session), setFallback(fallback)]);
   } catch (error) {
     // A sign-out or a password change overtook this refresh, so its fate no longer matters.
     if (tokens !== spent) return;
-    if (error instanceof ApiFailure && error.status === 401) await endSession({ expired: true });
+    if (isUnauthenticated(error)) await endSession({ expired: true });
     throw error;
   }
 }
+
+export function setFallback(fallback: Tokens['fallback']) {
+  if (tokens) tokens.fallback = fallback;
+}
+
+export const renewSession = () => accessToken(tokens?.access);
 
 /** The access token, if it has been held for longer than this. */
 export const tokenOlderThan = (milliseconds: number) =>

@@ -21,13 +21,13 @@ export interface ListProps<T> {
   inset?: Inset;
   /** Room under the last row, for a bar that floats over the list. */
   bottomRoom?: number;
+  onRefresh?: () => Promise<unknown>;
   testID?: string;
 }
 
 interface CardListProps<T> extends ListProps<T> {
   items: readonly T[];
   footer?: ReactElement;
-  onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
   onRowsInView?: (rows: T[]) => void;
 }

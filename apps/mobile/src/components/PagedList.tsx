@@ -41,7 +41,7 @@ export function PagedList<T extends { id: string }>({
           />
         ) : undefined
       }
-      onRefresh={list.refetch}
+      onRefresh={rest.onRefresh ?? list.refetch}
       onEndReached={list.loadMore}
       onRowsInView={list.noteInView}
     />

@@ -30,3 +30,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { useAnnouncement } from './use-announcement';
 export { useLargeText } from './use-large-text';
+export { showToast, ToastHost } from './Toast';

@@ -2,6 +2,7 @@ import { can, type Membership, type Permission } from '@esign/domain';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { activateCompany, membershipsQuery } from '@/api/memberships';
+import { MEMBERSHIPS_KEY, queryClient } from '@/api/query-client';
 
 const CompanyContext = createContext<Membership | null>(null);
 
@@ -33,4 +34,11 @@ export function useCompany() {
 
 export function useCan(permission: Permission) {
   return can(useCompany().role, permission);
+}
+
+/** Asks the server for the user's role again each time that `place`, a screen or a step, changes. */
+export function useRoleCheck(place: unknown) {
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY }, { cancelRefetch: false });
+  }, [place]);
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@esign/domain';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { isOffline, refusalOf } from '@/api/failure';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import * as en from './en';
@@ -26,11 +27,20 @@ export function useFormat() {
 
 /** Words a failed call: the server's own reason, which comes in the user's language, if it gave one. */
 export function useFailureText() {
-  const { unreachable, unexpected } = useStrings().common;
+  const { unreachable, unexpected, tryAgainAt } = useStrings().common;
+  const format = useFormat();
   return (error: unknown) => {
     const refusal = refusalOf(error);
     if (!refusal) return isOffline(error) ? unreachable : unexpected;
     const details = new Set(Object.values(refusal.fields ?? {}));
+    if (refusal.lockedUntil) {
+      // Rounded up: at the minute shown, the lock is over.
+      details.add(
+        tryAgainAt(
+          format.time(roundToNearestMinutes(refusal.lockedUntil, { roundingMethod: 'ceil' }))
+        )
+      );
+    }
     return [refusal.message, ...details].join(' ');
   };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import {
   AGUS,
+  askServer,
   button,
   currentUrl,
   DEWI,
@@ -132,7 +133,10 @@ test('a 403 shows the role message, a new role applies, and a removal leaves "No
   await agus.delete(`${members}/${id}`);
   await press(/Completed/);
   await see('No companies');
-  await see('Ask an admin to invite sari@nusantara.test.');
+  await see(/You were removed from PT Nusantara Jaya/);
+
+  await startApp({ as: 'sari@nusantara.test' });
+  await see(/You were removed from PT Nusantara Jaya/);
 });
 
 test('an admin invites, changes a role and removes, and a 409 says why not', async () => {
@@ -162,20 +166,122 @@ test('an admin invites, changes a role and removes, and a 409 says why not', asy
   await press(/Agus Pratama \(you\)/);
   await press(/^Signer/, 'radio');
   await press('Change role');
+  await see(/You will no longer manage members/);
+  expect(network.calls(/^PATCH/)).toHaveLength(1);
+  await press('Change role');
   await see('A company needs at least one admin.');
 });
 
-test('an admin adds stamps from Home and finds them in the ledger', async () => {
-  await seedOffice();
+test('an admin adds stamps from Home once, finds them in the ledger, and takes some back', async () => {
+  const { send } = await seedOffice();
   await startApp({ as: AGUS });
   await press('Add stamps');
   await fillIn('Number of stamps', '1.5');
   await press('Add to quota');
   await see(/Enter a whole number/);
   await fillIn('Number of stamps', '1.000');
+  network.dropAnswer('POST /stamp-quota');
+  await press('Add to quota');
+  await see(/it will not count twice/);
   await press('Add to quota');
   await seeLabel('Stamps remaining 1,000');
+  await send({ stamps: 2 });
   await press('Stamp ledger');
   await see('Added by Agus Pratama');
   await see('+1,000');
+  await seeLabel('Reserved for open documents 2');
+  await seeLabel('Balance 1,000');
+
+  await press('Take back stamps');
+  await fillIn('Number of stamps', '999');
+  await press('Take from quota');
+  await see(/Free now: 998/);
+  await fillIn('Number of stamps', '900');
+  await press('Take from quota');
+  await see('Taken back by Agus Pratama');
+  await seeLabel('Stamps remaining 98');
+});
+
+test('a promoted viewer has New by the next screen, and is told why', async () => {
+  const { join, companyId } = await seedOffice();
+  await join('Putri', 'viewer');
+  await startApp({ as: 'putri@nusantara.test' });
+  await seeLabel('Stamps remaining 0');
+  const agus = await server.signIn(AGUS);
+  const members = `/companies/${companyId}/members`;
+  await agus.patch(`${members}/${(await agus.get(members)).body.items.at(-1).id}`, {
+    role: 'sender'
+  });
+
+  await press(/Completed/);
+  await see('Your role is now Sender.');
+  await press('New');
+});
+
+test('removing or demoting a member first counts their documents', async () => {
+  const { send, join } = await seedOffice();
+  await Promise.all([send(), send(), join('Sari', 'admin')]);
+  await startApp({ as: 'sari@nusantara.test', url: '/members' });
+  await press(/Dewi Lestari/);
+  await press(/^Viewer/, 'radio');
+  await press('Change role');
+  await see('2 documents wait on this member');
+  await press('Close');
+
+  await press(/Agus Pratama/);
+  await press('Remove from company');
+  await see('2 open documents were sent by them');
+  expect(network.calls(/^(PATCH|DELETE)/)).toEqual([]);
+});
+
+test('Home gives notice of a certificate that is about to end', async () => {
+  server.clock.advance(-350 * 24 * 3_600_000);
+  const { join, register } = await seedCompany();
+  await register('Dewi Lestari', { withCertificate: true });
+  server.clock.advance(350 * 24 * 3_600_000);
+  await join('Dewi Lestari', 'signer');
+  await startApp({ as: DEWI });
+  await see(/^It ends on/);
+  await press(/Renew your certificate/);
+  expect(currentUrl()).toBe('/certificate');
+});
+
+describe('a mailed link', () => {
+  async function seedLink() {
+    const other = await seedCompany('CV Sinar Baru');
+    await other.join('Dewi Lestari', 'viewer');
+    const { send, companyId } = await seedOffice();
+    await send({ title: 'Lease' });
+    const [{ id }] = (await askServer('/documents')).items;
+    return { url: `/documents/${id}?company=${companyId}`, id, companyId };
+  }
+
+  test('opens its document in its company after a restart and sign-in, over Home', async () => {
+    const { url, id } = await seedLink();
+    await startApp({ url });
+    await startApp({ url: '/sign-in' });
+    await signIn(DEWI);
+    await see('Lease');
+    expect(currentUrl()).toBe(`/documents/${id}`);
+    await press('Back');
+    await see('PT Nusantara Jaya · Signer');
+
+    await startApp();
+    await seeLabel('To sign 1');
+    expect(currentUrl()).toBe('/');
+  });
+
+  test('switches from another company, and keeps its filter', async () => {
+    const { companyId } = await seedLink();
+    await startApp({ as: DEWI, url: `/documents?status=to_sign&company=${companyId}` });
+    await see('Lease');
+    expect(currentUrl()).toBe('/documents?status=to_sign');
+  });
+
+  test('leaves the choice to someone who is not in its company', async () => {
+    await seedOffice();
+    await startApp({ as: DEWI, url: '/documents?company=another' });
+    await press(/PT Nusantara Jaya/);
+    await see('No documents yet');
+  });
 });

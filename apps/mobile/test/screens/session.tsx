@@ -1,17 +1,23 @@
+import { Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { companyKey, queryClient } from '@/api';
 import { files } from '@/device/files';
-import { saveDraft } from '@/screens/wizard/drafts/draft-store';
+import { readDrafts } from '@/screens/wizard/drafts/draft-store';
 import {
   act,
   AGUS,
+  askServer,
   backstage,
   button,
   changePassword,
   currentUrl,
+  filesIn,
   fillIn,
   fireEvent,
+  keepDraft,
   network,
   NEW_PASSWORD,
   openFromDrawer,
@@ -44,11 +50,106 @@ test('a password change checks its rules live, and shows a 422 beside its field'
   await see('This password is wrong.');
   await changePassword(backstage.SEED_PASSWORD, NEW_PASSWORD);
   await seeLabel('To sign 0');
+  await see('Your password is changed.');
   expect(router.canGoBack()).toBe(false);
 });
 
-test('401s share one refresh, and a refused refresh returns to Sign-in', async () => {
+test('a password change whose answer is lost is unconfirmed, until the server is reached', async () => {
   await seedOffice();
+  await startApp({ as: AGUS, url: '/settings' });
+  await press('Change password');
+  network.refuse('POST /auth/password', 'internal_error');
+  await changePassword(backstage.SEED_PASSWORD, NEW_PASSWORD);
+  await see(/not confirmed yet/);
+  expect(network.calls('POST /auth/login')).toEqual([]);
+
+  network.dropAnswer('POST /auth/password');
+  const reconnect = network.fail(/refresh|health/, { times: Infinity });
+  await press('Change password');
+  await see('Needs a connection');
+  await see(/not confirmed yet/);
+  reconnect();
+  await network.goOffline();
+  await network.goOnline();
+  await see('Your password is changed.');
+  await seeLabel('To sign 0');
+});
+
+test('the wrong current password that locks the account says until when', async () => {
+  await seedOffice();
+  await startApp({ as: AGUS, url: '/change-password' });
+  for (let tries = 0; tries < 4; tries++)
+    await server.api.post('/auth/login', { email: AGUS, password: 'wrong' });
+  await changePassword('wrong', NEW_PASSWORD);
+  await see(/locked.* Try again at \d\d:\d\d/);
+});
+
+test('a user corrects their name, and draws, redraws and erases a signature', async () => {
+  await seedOffice();
+  await startApp({ as: AGUS, url: '/settings' });
+  await press(/Name and phone/);
+  await fillIn('Full name', 'Agus P. Wibowo');
+  await fillIn('Phone', '0811 222 3334');
+  await press('Save');
+  await see('Agus P. Wibowo');
+  await see('+628112223334');
+
+  async function draw(pad: string, ...points: number[][]) {
+    await seeLabel('Signature');
+    const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
+    const touches = [{ state: State.BEGAN, ...first }, { state: State.ACTIVE, ...first }, ...rest];
+    await act(async () => fireGestureHandler(getByGestureTestId(`${pad}-pen`), touches));
+  }
+  await press(/Drawn signature/);
+  await draw('signature', [10, 10], [20, 20]);
+  await see('Draw it a little larger.');
+  expect(button('Save signature')).toBeDisabled();
+  await press('Clear: Signature');
+  await draw('signature', [100, 300], [101, 301], [400.4, -30]);
+  await press('Save signature');
+  await see('Your signature is saved.');
+
+  await press(/Drawn signature/);
+  await draw('initials', [50, 50], [200, 200]);
+  await press('Back');
+  await press('Keep drawing');
+  await press('Save signature');
+  await press(/Drawn signature/);
+  expect(JSON.stringify((await askServer('/me/drawn-signature')).drawn)).toBe(
+    '{"signature":[[[100,300],[400,0]]],"initials":[[[50,50],[200,200]]]}'
+  );
+
+  await press('Use my typed name instead');
+  await see(/^None yet/);
+  expect(await askServer('/me/drawn-signature')).toEqual({ drawn: null });
+});
+
+test('a second tap does nothing to the sheet that the first one opened, and a tap elsewhere does', async () => {
+  await seedOffice();
+  await startApp({ as: AGUS, url: '/settings' });
+  const tap = (name: string, pageY: number) => {
+    const currentTarget = {
+      getBoundingClientRect: () => ({ x: 0, y: pageY - 25, width: 390, height: 50 })
+    };
+    const control = screen.getAllByRole('button', { name }).at(-1);
+    fireEvent.press(control, { currentTarget, nativeEvent: { pageX: 200, pageY } });
+  };
+  await see('Name and phone');
+  jest.useFakeTimers();
+  tap('Name and phone', 200);
+  tap('Close', 205);
+  expect(button('Save')).not.toBeNull();
+  tap('Close', 300);
+  expect(button('Save')).toBeNull();
+
+  act(() => jest.advanceTimersByTime(400));
+  tap('Name and phone', 200);
+  expect(button('Save')).not.toBeNull();
+  act(() => jest.advanceTimersByTime(400));
+});
+
+test('401s share one refresh, and a refused refresh returns to Sign-in', async () => {
+  const { agus } = await seedOffice();
   await startApp({ as: AGUS });
   await seeLabel('Stamps remaining 0');
   const pull = () => act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
@@ -66,7 +167,7 @@ test('401s share one refresh, and a refused refresh returns to Sign-in', async (
   );
   expect(network.calls('POST /auth/refresh')).toHaveLength(refreshes + 1);
 
-  await saveDraft({ id: 'kept', savedAt: '2027' });
+  await keepDraft(agus.userId, 'kept');
   await (
     await server.signIn(AGUS)
   ).post('/auth/password', {
@@ -96,13 +197,14 @@ test('a password that comes of age meanwhile takes the user to Change password',
   expect(router.canGoBack()).toBe(false);
 });
 
-test('signing out warns of drafts, and leaves only preferences on the device', async () => {
-  const { send } = await seedOffice();
+test('signing out warns of drafts, and leaves only preferences and others’ drafts', async () => {
+  const { send, agus, dewi } = await seedOffice();
   await send({ title: 'Lease' });
   await startApp({ as: AGUS, url: '/documents' });
   await see('Lease');
   await waitFor(async () => expect(await storedOnDevice()).toContain('Lease'));
-  await saveDraft({ id: 'unsent', savedAt: '2027' });
+  await keepDraft(agus.userId, 'unsent');
+  await keepDraft(dewi.userId, 'hers');
   await files.write('downloads/copy', new Uint8Array([1]));
 
   await openFromDrawer('Settings');
@@ -117,6 +219,8 @@ test('signing out warns of drafts, and leaves only preferences on the device', a
     expect(await storedOnDevice()).not.toMatch(/Lease|unsent|Agus|Nusantara/)
   );
   expect(await storedOnDevice()).toContain('dark');
+  expect(await readDrafts(dewi.userId)).toHaveLength(1);
+  expect(filesIn(Paths.document, 'drafts')).toEqual([expect.stringContaining('hers')]);
   expect(globalThis.phone.keychain.size).toBe(0);
   expect(await files.has('downloads/copy')).toBe(false);
   const [{ body }] = network.calls('POST /auth/logout');

@@ -18,6 +18,7 @@ import {
   seedCompany,
   seedOffice,
   seeLabel,
+  seeNo,
   server,
   signIn,
   signOut,
@@ -90,6 +91,8 @@ test('takes biometrics once enrolled, until the server is changed', async () => 
   await startApp({ url: '/settings' });
   await signOut();
   jest.mocked(authenticateAsync).mockClear();
+  await see(/^Sign in with/);
+  await seeNo(/dewi/i);
   await press(/^Sign in with/);
   await press(/PT Nusantara Jaya/);
   await see('Hello, Dewi Lestari');

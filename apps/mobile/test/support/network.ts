@@ -2,7 +2,7 @@ import { ERRORS, errorMessage, type ErrorCode } from '@esign/domain';
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError, CanceledError } from 'axios';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { progressEvent } from './network-progress';
 
 /** A method and a path without its query, such as `POST /documents/:id/sign`, or a RegExp of that. */
 type Pattern = string | RegExp;
@@ -23,13 +23,6 @@ function interfere(pattern: Pattern, times: number, play) {
 }
 
 const silence = config => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-
-/** What axios makes of a phone's progress event. Android counts each uploaded byte twice. */
-function progressEvent(way: 'upload' | 'download', fraction: number, total = 1000) {
-  const counted = fraction * total * (way === 'upload' && Platform.OS === 'android' ? 2 : 1);
-  const loaded = Math.min(counted, total);
-  return { loaded, total, progress: loaded / total, event: { loaded: counted, total } };
-}
 
 /** The way between the app and the real server. Each fault returns a function that ends it. */
 export const network = {

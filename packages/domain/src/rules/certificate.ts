@@ -12,7 +12,8 @@ export function nextCertificateStep(
   { state, validTo, signer }: Certificate,
   now: Date
 ): 'verify' | 'request' | 'renew' | undefined {
-  if (!signer || signer.verification === 'rejected') return 'verify';
+  if (!signer || signer.verification === 'rejected' || signer.awaiting === 'signer')
+    return 'verify';
   if (state === 'none' || state === 'revoked') return 'request';
   if (state === 'expired') return 'renew';
   return validTo !== null && isDueForRenewal(validTo, now) ? 'renew' : undefined;

@@ -1,10 +1,11 @@
+import { DRAWING_WORDS } from '@esign/domain';
+
 export const account = {
   tagline: 'Send documents and sign them, one at a time or fifty at once.',
   email: 'Email',
   password: 'Password',
   signIn: 'Sign in',
   signInWith: (method: string) => `Sign in with ${method}`,
-  lockedUntil: (time: string) => `Try again at ${time}.`,
   forgot: {
     open: 'Forgot password?',
     title: 'Reset your password',
@@ -31,6 +32,8 @@ export const account = {
     fresh: 'New password',
     repeat: 'Confirm new password',
     consequence: 'Your other devices will be signed out, and biometrics turned off.',
+    changed: 'Your password is changed.',
+    unconfirmed: 'The change is not confirmed yet. Keep both passwords in mind, and try again.',
     rules: {
       length: 'At least 8 characters',
       upperCase: 'An upper-case letter',
@@ -46,12 +49,22 @@ export const account = {
     current: (role: string) => `${role} · Current company`,
     none: 'No companies',
     askForInvite: (email: string) => `Ask an admin to invite ${email}.`,
+    removed: (company: string) =>
+      `You were removed from ${company}. If that is a mistake, tell its admin.`,
     checkAgain: 'Check again'
+  },
+  drawn: DRAWING_WORDS.en,
+  notDrawn: 'None yet. Boxes show your name in type',
+  discardDrawing: {
+    title: 'Discard this drawing?',
+    message: 'It has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep drawing'
   },
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',
-    consequence: 'The lists and files saved on this device will be cleared.',
+    consequence: 'Your lists and files saved on this device will be cleared.',
     drafts: (count: number) =>
       count === 1 ? '1 unsent draft will be deleted.' : `${count} unsent drafts will be deleted.`
   }

@@ -10,6 +10,7 @@ export const common = {
   save: 'Save',
   remove: 'Remove',
   tryAgain: 'Try again',
+  tryAgainAt: (time: string) => `Try again at ${time}.`,
   openMenu: 'Open menu',
   loading: 'Loading',
   clearSearch: 'Clear search',

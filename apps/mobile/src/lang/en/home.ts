@@ -11,10 +11,12 @@ export const home = {
   bulkSign: 'Bulk sign',
   newDocument: 'New document',
   nextSteps: 'Next steps',
+  certificateEnds: (date: string) => `It ends on ${date}`,
   steps: {
     review: { title: 'Review identities', subtitle: 'Nobody signs until they are verified' },
     invite: { title: 'Invite your colleagues', subtitle: 'To send, sign or follow documents' },
     register: { title: 'Register your first signer', subtitle: 'With their ID card and a selfie' },
+    renew: { title: 'Renew your certificate' },
     certify: {
       title: 'Get ready to sign',
       subtitle: 'You need a verified identity and a certificate'
@@ -24,17 +26,28 @@ export const home = {
     heading: 'Duty stamps',
     remaining: 'Stamps remaining',
     reserved: (count: string) => `${count} more reserved for documents being signed`,
-    add: 'Add stamps',
+    balance: 'Balance',
+    reservations: 'Reserved for open documents',
     amount: 'Number of stamps',
-    addIntro:
-      'They are added to this company’s quota at once, and recorded in the ledger under your name.',
-    addConfirm: 'Add to quota',
-    unsure:
-      'No answer came, so the stamps may have been added. Check the ledger before you try again.',
+    add: 'Add stamps',
+    takeBack: 'Take back stamps',
+    changes: {
+      add: {
+        intro:
+          'They are added to this company’s quota at once, and recorded in the ledger under your name.',
+        confirm: 'Add to quota',
+        entry: (name: string) => `Added by ${name}`
+      },
+      takeBack: {
+        intro:
+          'Only stamps that are neither used nor reserved can be taken back. The ledger records it under your name.',
+        confirm: 'Take from quota',
+        entry: (name: string) => `Taken back by ${name}`
+      }
+    },
+    unsure: 'This is not confirmed yet. Try again: it will not count twice.',
     ledger: 'Stamp ledger',
     ledgerEmpty: 'No stamps yet',
-    ledgerEmptyHint: 'Stamps that you add, and each one that a document uses, are listed here.',
-    added: 'Stamps added',
-    addedBy: (name: string) => `Added by ${name}`
+    ledgerEmptyHint: 'Stamps that you add, and each one that a document uses, are listed here.'
   }
 };

@@ -1,4 +1,10 @@
 export const preferences = {
+  profile: {
+    title: 'Name and phone',
+    name: 'Full name',
+    nameHint: 'Your signatures keep the name that was verified.',
+    phone: 'Phone'
+  },
   protection: 'Security',
   display: 'Display',
   appLanguage: 'Language',

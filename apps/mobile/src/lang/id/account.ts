@@ -1,3 +1,4 @@
+import { DRAWING_WORDS } from '@esign/domain';
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
@@ -6,7 +7,6 @@ export const account: typeof english = {
   password: 'Kata sandi',
   signIn: 'Masuk',
   signInWith: method => `Masuk dengan ${method}`,
-  lockedUntil: time => `Coba lagi pukul ${time}.`,
   forgot: {
     open: 'Lupa kata sandi?',
     title: 'Atur ulang kata sandi',
@@ -33,6 +33,8 @@ export const account: typeof english = {
     fresh: 'Kata sandi baru',
     repeat: 'Ulangi kata sandi baru',
     consequence: 'Anda akan keluar dari perangkat lain, dan biometrik dimatikan.',
+    changed: 'Kata sandi Anda telah diganti.',
+    unconfirmed: 'Penggantian belum terkonfirmasi. Ingat kedua kata sandi Anda, lalu coba lagi.',
     rules: {
       length: 'Minimal 8 karakter',
       upperCase: 'Satu huruf besar',
@@ -48,12 +50,22 @@ export const account: typeof english = {
     current: role => `${role} · Perusahaan aktif`,
     none: 'Belum ada perusahaan',
     askForInvite: email => `Minta admin untuk mengundang ${email}.`,
+    removed: company =>
+      `Anda telah dikeluarkan dari ${company}. Jika ini keliru, hubungi adminnya.`,
     checkAgain: 'Periksa lagi'
+  },
+  drawn: DRAWING_WORDS.id,
+  notDrawn: 'Belum ada. Kotak menampilkan nama ketikan',
+  discardDrawing: {
+    title: 'Buang gambar ini?',
+    message: 'Gambar belum disimpan.',
+    confirmLabel: 'Buang',
+    cancelLabel: 'Lanjut menggambar'
   },
   signOut: {
     action: 'Keluar',
     question: 'Keluar dari akun?',
-    consequence: 'Daftar dan berkas yang tersimpan di perangkat ini akan dihapus.',
+    consequence: 'Daftar dan berkas Anda yang tersimpan di perangkat ini akan dihapus.',
     drafts: count => `${count} draf yang belum dikirim akan dihapus.`
   }
 };

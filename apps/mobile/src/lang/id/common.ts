@@ -11,6 +11,7 @@ export const common: typeof english = {
   save: 'Simpan',
   remove: 'Hapus',
   tryAgain: 'Coba lagi',
+  tryAgainAt: time => `Coba lagi pukul ${time}.`,
   openMenu: 'Buka menu',
   loading: 'Memuat',
   clearSearch: 'Hapus pencarian',

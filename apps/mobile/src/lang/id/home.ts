@@ -12,6 +12,7 @@ export const home: typeof english = {
   bulkSign: 'Tanda tangan massal',
   newDocument: 'Dokumen baru',
   nextSteps: 'Langkah berikutnya',
+  certificateEnds: date => `Masa berlakunya berakhir ${date}`,
   steps: {
     review: {
       title: 'Tinjau identitas',
@@ -22,6 +23,7 @@ export const home: typeof english = {
       subtitle: 'Untuk mengirim, menandatangani, atau memantau'
     },
     register: { title: 'Daftarkan penanda tangan', subtitle: 'Dengan foto KTP dan swafoto' },
+    renew: { title: 'Perbarui sertifikat Anda' },
     certify: {
       title: 'Siapkan tanda tangan Anda',
       subtitle: 'Perlu identitas terverifikasi dan sertifikat'
@@ -31,17 +33,28 @@ export const home: typeof english = {
     heading: 'Meterai',
     remaining: 'Sisa meterai',
     reserved: count => `${count} lagi dicadangkan untuk dokumen yang sedang berjalan`,
-    add: 'Tambah meterai',
+    balance: 'Saldo',
+    reservations: 'Dicadangkan untuk dokumen berjalan',
     amount: 'Jumlah meterai',
-    addIntro:
-      'Meterai langsung masuk ke kuota perusahaan ini dan tercatat di riwayat atas nama Anda.',
-    addConfirm: 'Tambahkan ke kuota',
-    unsure:
-      'Server tidak menjawab, jadi meterai mungkin sudah bertambah. Periksa riwayat sebelum mencoba lagi.',
+    add: 'Tambah meterai',
+    takeBack: 'Tarik meterai',
+    changes: {
+      add: {
+        intro:
+          'Meterai langsung masuk ke kuota perusahaan ini dan tercatat di riwayat atas nama Anda.',
+        confirm: 'Tambahkan ke kuota',
+        entry: name => `Ditambahkan oleh ${name}`
+      },
+      takeBack: {
+        intro:
+          'Hanya meterai yang belum dipakai atau dicadangkan yang dapat ditarik. Penarikan tercatat di riwayat atas nama Anda.',
+        confirm: 'Tarik dari kuota',
+        entry: name => `Ditarik oleh ${name}`
+      }
+    },
+    unsure: 'Belum terkonfirmasi. Coba lagi: tidak akan terhitung dua kali.',
     ledger: 'Riwayat meterai',
     ledgerEmpty: 'Belum ada meterai',
-    ledgerEmptyHint: 'Meterai yang Anda tambahkan, dan setiap pemakaiannya, tercatat di sini.',
-    added: 'Meterai ditambahkan',
-    addedBy: name => `Ditambahkan oleh ${name}`
+    ledgerEmptyHint: 'Meterai yang Anda tambahkan, dan setiap pemakaiannya, tercatat di sini.'
   }
 };

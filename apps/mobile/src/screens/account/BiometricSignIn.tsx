@@ -1,5 +1,5 @@
 import { adoptSession } from '@/api/session';
-import { Button, Text } from '@/components';
+import { Button } from '@/components';
 import { useStrings } from '@/lang';
 import { useBiometricWording } from '../authentication/biometric-wording';
 import { useBiometricSignIn } from '../authentication/use-biometric-sign-in';
@@ -10,7 +10,7 @@ interface BiometricSignInProps {
   onAttempt: (enter: () => Promise<void>) => void;
 }
 
-/** Nothing until someone has turned biometrics on here. It names whose account it opens. */
+/** Nothing until someone has turned biometrics on here. It shows nothing of who that was. */
 export function BiometricSignIn({ typedEmail, disabled, onAttempt }: BiometricSignInProps) {
   const t = useStrings();
   const enrolled = useBiometricSignIn(typedEmail);
@@ -22,17 +22,12 @@ export function BiometricSignIn({ typedEmail, disabled, onAttempt }: BiometricSi
     if (session) await adoptSession(session);
   };
   return (
-    <>
-      <Button
-        variant="tinted"
-        icon={icon}
-        label={t.account.signInWith(name)}
-        disabled={disabled}
-        onPress={() => onAttempt(enter)}
-      />
-      <Text variant="caption" tone="muted" centered>
-        {enrolled.email}
-      </Text>
-    </>
+    <Button
+      variant="tinted"
+      icon={icon}
+      label={t.account.signInWith(name)}
+      disabled={disabled}
+      onPress={() => onAttempt(enter)}
+    />
   );
 }

@@ -1,10 +1,11 @@
-import { changePasswordRequest, problem } from '@esign/domain';
+import { changePasswordRequest, problem, type User } from '@esign/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { changePassword } from '@/api/account';
+import { isUnsettled } from '@/api/failure';
 import { activateOnlyCompany } from '@/api/memberships';
 import {
   Button,
@@ -13,7 +14,8 @@ import {
   FormField,
   Notice,
   Screen,
-  showFieldErrors
+  showFieldErrors,
+  showToast
 } from '@/components';
 import { useSession } from '@/contexts/SessionContext';
 import { haptics } from '@/device/haptics';
@@ -30,6 +32,11 @@ const passwordForm = changePasswordRequest
   });
 
 export function ChangePasswordScreen() {
+  const { user } = useSession();
+  return user && <PasswordForm user={user} />;
+}
+
+function PasswordForm({ user }: { user: User }) {
   const t = useStrings();
   const { mustChangePassword } = useSession();
   const [leaving, setLeaving] = useState(false);
@@ -43,31 +50,41 @@ export function ChangePasswordScreen() {
   const newPassword = useWatch({ control, name: 'newPassword' });
 
   const change = useMutation({
-    async mutationFn({ currentPassword, newPassword }: z.infer<typeof passwordForm>) {
-      await changePassword({ currentPassword, newPassword });
-      await activateOnlyCompany();
-    },
+    mutationFn: ({ currentPassword, newPassword }: z.infer<typeof passwordForm>) =>
+      changePassword(user, { currentPassword, newPassword }),
     onMutate: () => setUnplaced(undefined),
-    onError: error => showFieldErrors(form, error) || setUnplaced(error),
-    onSuccess: haptics.succeed
+    onError: error => showFieldErrors(form, error) || setUnplaced(error)
   });
-  const submit = form.handleSubmit(values => change.isPending || change.mutate(values));
+  // Not the call's success: word of a change whose answer was lost comes with a later call.
+  const [changedBefore] = useState(user.passwordChangedAt);
+  const changed = user.passwordChangedAt !== changedBefore;
+  const { mutate: finish, isSuccess: finished } = useMutation({
+    mutationFn: activateOnlyCompany,
+    onSuccess() {
+      haptics.succeed();
+      showToast(t.account.change.changed);
+    }
+  });
+  useEffect(() => {
+    if (changed) finish();
+  }, [changed, finish]);
+  useStartAfresh(finished);
 
-  useStartAfresh(change.isSuccess);
+  const busy = change.isPending || changed;
+  const submit = form.handleSubmit(values => busy || change.mutate(values));
 
   return (
     <Screen
       title={t.account.change.title}
-      leading={mustChangePassword || change.isPending ? 'none' : 'back'}
+      leading={mustChangePassword || busy ? 'none' : 'back'}
       footer={
         <>
-          <FailureNotice error={unplaced} />
-          <Button
-            label={t.account.change.title}
-            needsConnection
-            busy={change.isPending}
-            onPress={submit}
-          />
+          {isUnsettled(unplaced) ? (
+            <Notice tone="caution" message={t.account.change.unconfirmed} />
+          ) : (
+            <FailureNotice error={unplaced} />
+          )}
+          <Button label={t.account.change.title} needsConnection busy={busy} onPress={submit} />
         </>
       }
     >
@@ -106,7 +123,7 @@ export function ChangePasswordScreen() {
       {mustChangePassword && (
         <Button variant="plain" label={t.account.signOut.action} onPress={() => setLeaving(true)} />
       )}
-      {leaving && <SignOutDialog onCancel={() => setLeaving(false)} />}
+      {leaving && <SignOutDialog userId={user.id} onCancel={() => setLeaving(false)} />}
     </Screen>
   );
 }

@@ -1,8 +1,20 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { activateCompany, membershipsQuery } from '@/api/memberships';
-import { Avatar, Button, Card, EmptyState, Icon, Loaded, Row, Screen, Text } from '@/components';
+import { useEffect, useState } from 'react';
+import { activateCompany, formerCompaniesQuery, membershipsQuery } from '@/api/memberships';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Text
+} from '@/components';
 import { useOnline } from '@/contexts/ConnectionContext';
+import { useMailedLink } from '@/contexts/MailedLinkContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
 import { useStartAfresh } from '../navigation/use-start-afresh';
@@ -10,10 +22,21 @@ import { SignOutDialog } from './SignOutDialog';
 
 export function CompanyPickerScreen() {
   const t = useStrings();
-  const { user, company } = useSession();
+  const { user, company, removedFrom } = useSession();
   const memberships = useQuery(membershipsQuery);
+  const former = useQuery({ ...formerCompaniesQuery, enabled: memberships.data?.length === 0 });
+  const removedBy = removedFrom ?? former.data?.map(({ name }) => name).join(', ');
   const online = useOnline();
-  const choice = useMutation({ mutationFn: activateCompany });
+  const { awaitedCompanyId, noteCompanyChosen } = useMailedLink();
+  const { mutate: choose, ...choice } = useMutation({
+    mutationFn: activateCompany,
+    onSettled: noteCompanyChosen
+  });
+  const awaited = memberships.data?.find(({ companyId }) => companyId === awaitedCompanyId);
+  useEffect(() => {
+    if (awaited) choose(awaited);
+  }, [awaited, choose]);
+  const canGoBack = company !== null && !awaitedCompanyId;
   const [leaving, setLeaving] = useState(false);
   const email = user?.email ?? '';
   // Even if the choice could not be stored for the next start, it holds for this one.
@@ -22,10 +45,10 @@ export function CompanyPickerScreen() {
   return (
     <Screen
       title={t.account.companies.title}
-      leading={company ? 'back' : 'none'}
+      leading={canGoBack ? 'back' : 'none'}
       onRefresh={memberships.refetch}
       footer={
-        !company && (
+        !canGoBack && (
           <>
             <Text variant="caption" tone="muted" centered>
               {t.account.companies.signedInAs(email)}
@@ -39,13 +62,22 @@ export function CompanyPickerScreen() {
         )
       }
     >
+      {removedFrom && memberships.data?.length !== 0 ? (
+        <Notice tone="caution" message={t.account.companies.removed(removedFrom)} />
+      ) : null}
       <Loaded query={memberships}>
         {list =>
           list.length === 0 ? (
             <EmptyState
               icon="business-outline"
               title={t.account.companies.none}
-              message={t.account.companies.askForInvite(email)}
+              message={
+                removedBy
+                  ? t.account.companies.removed(removedBy)
+                  : former.isLoading
+                    ? undefined
+                    : t.account.companies.askForInvite(email)
+              }
             >
               <Button
                 variant="tinted"
@@ -69,7 +101,7 @@ export function CompanyPickerScreen() {
                     trailing={active ? <Icon name="checkmark-circle" tone="accent" /> : undefined}
                     // Switching offline would trade the saved lists for nothing.
                     disabled={!online && company !== null && !active}
-                    onPress={() => choice.mutate(membership)}
+                    onPress={() => choose(membership)}
                   />
                 );
               })}
@@ -77,7 +109,7 @@ export function CompanyPickerScreen() {
           )
         }
       </Loaded>
-      {leaving && <SignOutDialog onCancel={() => setLeaving(false)} />}
+      {leaving && user && <SignOutDialog userId={user.id} onCancel={() => setLeaving(false)} />}
     </Screen>
   );
 }

@@ -1,17 +1,15 @@
 import { errorMessage, loginRequest } from '@esign/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { refusalOf } from '@/api';
 import { signIn } from '@/api/account';
 import { useServerHost } from '@/api/server-address';
 import { Button, defineStyles, FailureNotice, FormField, Notice, Screen, Text } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { languageNames, useFormat, useStrings } from '@/lang';
+import { languageNames, useStrings } from '@/lang';
 import { gap } from '@/theme';
 import { BiometricSignIn } from './BiometricSignIn';
 import { BrandMark } from './BrandMark';
@@ -83,7 +81,7 @@ export function SignInScreen() {
           enterKeyHint="go"
           onSubmitEditing={() => void submit()}
         />
-        <SignInFailure error={attempt.error} />
+        <FailureNotice error={attempt.error} />
         <View style={styles.actions}>
           <Button label={t.account.signIn} busy={attempt.isPending} onPress={submit} />
           <BiometricSignIn
@@ -112,22 +110,6 @@ export function SignInScreen() {
         <ForgotPasswordSheet email={typedEmail} onClose={() => setSheet(undefined)} />
       )}
     </Screen>
-  );
-}
-
-function SignInFailure({ error }: { error: unknown }) {
-  const t = useStrings();
-  const format = useFormat();
-  const lock = refusalOf(error, 'account_locked');
-  if (!lock?.lockedUntil) return <FailureNotice error={error} />;
-  // Rounded up: at the minute shown, the lock is over.
-  const opens = roundToNearestMinutes(lock.lockedUntil, { roundingMethod: 'ceil' });
-  return (
-    <Notice
-      tone="bad"
-      icon="lock-closed-outline"
-      message={`${lock.message} ${t.account.lockedUntil(format.time(opens))}`}
-    />
   );
 }
 

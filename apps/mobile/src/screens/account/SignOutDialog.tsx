@@ -4,15 +4,17 @@ import { ConfirmDialog, Notice } from '@/components';
 import { useStrings } from '@/lang';
 import { clearDrafts, readDrafts } from '../wizard/drafts/draft-store';
 
-export function SignOutDialog({ onCancel }: { onCancel: () => void }) {
+export function SignOutDialog({ userId, onCancel }: { userId: string; onCancel: () => void }) {
   const words = useStrings().account.signOut;
   const { data: drafts = 0, isPending: counting } = useQuery({
     queryKey: ['draft-count'],
-    queryFn: async () => (await readDrafts()).length,
+    queryFn: async () => (await readDrafts(userId)).length,
     networkMode: 'always',
     gcTime: 0
   });
-  const signOut = useMutation({ mutationFn: () => Promise.all([revokeSession(), clearDrafts()]) });
+  const signOut = useMutation({
+    mutationFn: () => Promise.all([revokeSession(), clearDrafts(userId)])
+  });
   return (
     <ConfirmDialog
       visible

@@ -8,6 +8,7 @@ import { useCan, useCompany } from '@/contexts/CompanyContext';
 import { useUser } from '@/contexts/SessionContext';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
+import { useReturnToCodeEntry } from '../authentication/interrupted-prompt';
 import { CountRow } from './CountRow';
 import { NextSteps } from './NextSteps';
 import { StampCard } from './StampCard';
@@ -28,6 +29,7 @@ export function HomeScreen() {
   const company = useCompany();
   const sends = useCan('sendDocuments');
   const counts = useDocumentCounts();
+  useReturnToCodeEntry();
 
   return (
     <Screen

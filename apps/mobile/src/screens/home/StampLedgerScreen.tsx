@@ -1,22 +1,36 @@
 import type { LedgerEntry } from '@esign/domain';
 import { useState } from 'react';
-import { useStampLedger } from '@/api/stamp-quota';
-import { EmptyState, IconBadge, PagedList, RoundButton, Row, Screen, Text } from '@/components';
+import { refreshCompanyData } from '@/api';
+import { useStampLedger, useStampQuota, type QuotaChange } from '@/api/stamp-quota';
+import {
+  Card,
+  EmptyState,
+  FailureNotice,
+  IconBadge,
+  PagedList,
+  RoundButton,
+  Row,
+  Screen,
+  Text
+} from '@/components';
 import { useFormat, useStrings } from '@/lang';
-import { AddStampsSheet } from './AddStampsSheet';
+import { CountRow } from './CountRow';
+import { QuotaSheet } from './QuotaSheet';
 
 export function StampLedgerScreen() {
   const words = useStrings().home.stamps;
   const ledger = useStampLedger();
-  const [adding, setAdding] = useState(false);
+  const [change, setChange] = useState<QuotaChange>();
   return (
     <Screen
       title={words.ledger}
       scroll={false}
-      actions={<RoundButton icon="add" label={words.add} onPress={() => setAdding(true)} />}
+      actions={<RoundButton icon="add" label={words.add} onPress={() => setChange('add')} />}
     >
       <PagedList
         list={ledger}
+        onRefresh={() => refreshCompanyData('stamp-quota')}
+        header={<Balance onTakeBack={() => setChange('takeBack')} />}
         inset="badge"
         renderRow={entry => <LedgerRow entry={entry} />}
         empty={
@@ -27,8 +41,23 @@ export function StampLedgerScreen() {
           />
         }
       />
-      {adding && <AddStampsSheet onClose={() => setAdding(false)} />}
+      {change && <QuotaSheet change={change} onClose={() => setChange(undefined)} />}
     </Screen>
+  );
+}
+
+/** From the sum of the entries to the figure on Home. */
+function Balance({ onTakeBack }: { onTakeBack: () => void }) {
+  const words = useStrings().home.stamps;
+  const { data: quota, error } = useStampQuota();
+  if (!quota) return <FailureNotice error={error} />;
+  return (
+    <Card>
+      <CountRow title={words.balance} count={quota.remaining + quota.reserved} />
+      <CountRow title={words.reservations} count={quota.reserved} />
+      <CountRow strong title={words.remaining} count={quota.remaining} />
+      {quota.remaining > 0 && <Row tone="accent" title={words.takeBack} onPress={onTakeBack} />}
+    </Card>
   );
 }
 
@@ -39,11 +68,15 @@ function LedgerRow({ entry }: { entry: LedgerEntry }) {
   return (
     <Row
       title={
-        entry.documentTitle ?? (entry.actorName ? words.addedBy(entry.actorName) : words.added)
+        entry.documentTitle ??
+        words.changes[added ? 'add' : 'takeBack'].entry(entry.actorName ?? '')
       }
       subtitle={[format.dateTime(entry.at), entry.serial].filter(Boolean).join('\n')}
       leading={
-        <IconBadge icon={added ? 'add' : 'pricetag-outline'} tone={added ? 'good' : 'neutral'} />
+        <IconBadge
+          icon={entry.documentTitle ? 'pricetag-outline' : added ? 'add' : 'remove'}
+          tone={added ? 'good' : 'neutral'}
+        />
       }
       trailing={
         <Text variant="strong" tone={added ? 'good' : 'ink'}>

@@ -1,41 +1,42 @@
 import type { Member } from '@esign/domain';
 import { useState } from 'react';
-import { useChangeRole, useInviteMember, useRemoveMember } from '@/api/members';
-import { Button, FailureNotice, Sheet, Text } from '@/components';
+import { useChangeRole, useInviteMember } from '@/api/members';
+import { Button, FailureNotice, Notice, Sheet } from '@/components';
 import { useStrings } from '@/lang';
 import type { InvitingProps } from './InviteSheet';
+import { isDemotion, LossQuestion } from './LossQuestion';
 import { RoleChoice } from './RoleChoice';
 
-/** Asks about a removal in the same sheet, since iOS cannot open one sheet while another closes. */
+/** Asks its questions in the same sheet, since iOS cannot open one sheet while another closes. */
 export function MemberSheet({ member, onInvited, onClose }: InvitingProps & { member: Member }) {
   const t = useStrings();
   const [role, setRole] = useState(member.role);
-  const [removing, setRemoving] = useState(false);
+  const [asking, setAsking] = useState<'removal' | 'demotion'>();
   const changeRole = useChangeRole(member.id);
-  const remove = useRemoveMember(member.id);
   const invite = useInviteMember();
   const { email } = member;
   const name = member.fullName ?? email;
   const invited = member.status === 'invited';
 
-  if (removing) {
+  if (asking) {
+    const removing = asking === 'removal';
+    const title = removing
+      ? t.members.removeQuestion(name)
+      : t.members.demoteQuestion(name, t.common.roles[role]);
     return (
-      <Sheet visible title={t.members.removeQuestion(name)} onClose={onClose}>
-        <Text tone="muted">{invited ? t.members.removeInvited : t.members.removeActive}</Text>
-        <FailureNotice error={remove.error} />
-        <Button
-          destructive
-          needsConnection
-          label={t.common.remove}
-          busy={remove.isPending}
-          onPress={() => remove.mutate(undefined, { onSuccess: onClose })}
+      <Sheet visible title={title} onClose={onClose}>
+        <LossQuestion
+          member={member}
+          role={removing ? null : role}
+          onDone={onClose}
+          onCancel={() => setAsking(undefined)}
         />
-        <Button variant="plain" label={t.common.dismiss} onPress={() => setRemoving(false)} />
       </Sheet>
     );
   }
   return (
     <Sheet visible title={name} onClose={onClose}>
+      {member.invitationExpired && <Notice tone="caution" message={t.members.expiredAdvice} />}
       <RoleChoice value={role} onChange={setRole} />
       <FailureNotice error={changeRole.error ?? invite.error} />
       <Button
@@ -43,21 +44,28 @@ export function MemberSheet({ member, onInvited, onClose }: InvitingProps & { me
         label={t.members.saveRole}
         disabled={role === member.role}
         busy={changeRole.isPending}
-        onPress={() => changeRole.mutate(role, { onSuccess: onClose })}
+        onPress={() =>
+          isDemotion(member, role)
+            ? setAsking('demotion')
+            : changeRole.mutate(role, { onSuccess: onClose })
+        }
       />
       {invited && (
         <Button
           variant="tinted"
           label={t.members.resend}
+          disabled={role !== member.role}
           busy={invite.isPending}
-          onPress={() => invite.mutate({ email, role }, { onSuccess: () => onInvited(email) })}
+          onPress={() =>
+            invite.mutate({ email, role: member.role }, { onSuccess: () => onInvited(email) })
+          }
         />
       )}
       <Button
         variant="plain"
         destructive
         label={t.members.remove}
-        onPress={() => setRemoving(true)}
+        onPress={() => setAsking('removal')}
       />
     </Sheet>
   );

@@ -79,7 +79,11 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
           label={t.common.roles[member.role]}
           tone={member.role === 'admin' ? 'info' : 'neutral'}
         />
-        {invited && <StatusPill label={t.members.invited} tone="caution" icon="mail-outline" />}
+        {member.invitationExpired ? (
+          <StatusPill label={t.members.expired} tone="bad" icon="alarm-outline" />
+        ) : (
+          invited && <StatusPill label={t.members.invited} tone="caution" icon="mail-outline" />
+        )}
       </View>
     </Row>
   );

@@ -9,7 +9,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from '@/components';
 import { ConnectionProvider } from '@/contexts/ConnectionContext';
+import { MailedLinkProvider, useMailedLink } from '@/contexts/MailedLinkContext';
 import { PreferencesProvider, usePreferences } from '@/contexts/PreferencesContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
 import { palettes } from '@/theme';
@@ -29,7 +31,9 @@ export function AppFrame() {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <PreferencesProvider>
         <SessionProvider>
-          <ConnectionProvider>{(fontsLoaded || fontError) && <Gates />}</ConnectionProvider>
+          <ConnectionProvider>
+            <MailedLinkProvider>{(fontsLoaded || fontError) && <Gates />}</MailedLinkProvider>
+          </ConnectionProvider>
         </SessionProvider>
       </PreferencesProvider>
     </GestureHandlerRootView>
@@ -41,6 +45,8 @@ function Gates() {
   const { user, mustChangePassword, company } = useSession();
   const { scheme } = usePreferences();
   const admitted = user !== null && !mustChangePassword;
+  const { awaitedCompanyId = company?.companyId } = useMailedLink();
+  const inCompany = company !== null && company.companyId === awaitedCompanyId;
   const barStyle = scheme === 'dark' ? 'light' : 'dark';
 
   const navigationTheme = useMemo(() => {
@@ -55,7 +61,7 @@ function Gates() {
       <StatusBar style={barStyle} />
       <NavigationBar style={barStyle} />
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={admitted && company !== null}>
+        <Stack.Protected guard={admitted && inCompany}>
           <Stack.Screen name="(drawer)" />
         </Stack.Protected>
         <Stack.Protected guard={admitted}>
@@ -68,6 +74,7 @@ function Gates() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      <ToastHost key={user?.id} />
     </ThemeProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { Stack, usePathname } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { usePalette } from '@/components';
-import { CompanyProvider, useCan } from '@/contexts/CompanyContext';
+import { showToast, usePalette } from '@/components';
+import { CompanyProvider, useCan, useCompany } from '@/contexts/CompanyContext';
 import { useSession } from '@/contexts/SessionContext';
 import { prepareToDraw } from '@/device/PageDrawing';
 import { useStrings } from '@/lang';
@@ -41,10 +41,22 @@ export function CompanyDrawer() {
   );
 }
 
+/** Buttons are about to come or go, so the user is told why. */
+function useNewsOfRole() {
+  const t = useStrings();
+  const { role } = useCompany();
+  const known = useRef(role);
+  useEffect(() => {
+    if (known.current !== role) showToast(t.members.yourNewRole(t.common.roles[role]), 'info');
+    known.current = role;
+  }, [role, t]);
+}
+
 /** Every screen of a company, stacked on Home. Each draws its own header. */
 export function CompanyStack() {
   const managesMembers = useCan('manageMembers');
   const managesQuota = useCan('manageQuota');
+  useNewsOfRole();
   useEffect(() => prepareToDraw(), []);
   return (
     <Stack screenOptions={{ headerShown: false }}>

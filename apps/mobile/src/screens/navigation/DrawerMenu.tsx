@@ -4,7 +4,7 @@ import { useDrawerStatus } from 'expo-router/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Card, defineStyles, Icon, Row, type IconName } from '@/components';
-import { useCompany } from '@/contexts/CompanyContext';
+import { useCompany, useRoleCheck } from '@/contexts/CompanyContext';
 import { useUser } from '@/contexts/SessionContext';
 import { useStrings, type Strings } from '@/lang';
 import { corner, gap, size } from '@/theme';
@@ -32,6 +32,7 @@ export function DrawerMenu({ close }: { close: () => void }) {
   const pathname = usePathname();
   const { top, bottom, left } = useSafeAreaInsets();
   const shut = useDrawerStatus() === 'closed';
+  useRoleCheck(shut ? pathname : 'menu');
   // A closed drawer is only moved aside. Keep it from screen readers and from the Tab key.
   const hidden = { 'aria-hidden': shut, inert: shut };
 

@@ -11,6 +11,8 @@ import { languageNames, useStrings } from '@/lang';
 import { gap } from '@/theme';
 import { SignOutDialog } from '../account/SignOutDialog';
 import { BiometricSettingRow } from '../authentication/BiometricSettingRow';
+import { DrawnSignatureRow } from '../drawn-signature/DrawnSignatureRow';
+import { ProfileSheet } from './ProfileSheet';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -19,6 +21,7 @@ export function SettingsScreen() {
   const user = useUser();
   const host = useServerHost() ?? '';
   const { language, appearance, choose } = usePreferences();
+  const [correcting, setCorrecting] = useState(false);
   const [leaving, setLeaving] = useState(false);
 
   return (
@@ -30,6 +33,13 @@ export function SettingsScreen() {
           subtitle={user.email}
           leading={<Avatar name={user.fullName} size={52} />}
         />
+        <Row
+          icon="person-outline"
+          title={t.preferences.profile.title}
+          subtitle={user.phone}
+          onPress={() => setCorrecting(true)}
+        />
+        <DrawnSignatureRow />
       </Card>
       <Card heading={t.preferences.protection} inset="icon">
         <BiometricSettingRow />
@@ -67,7 +77,8 @@ export function SettingsScreen() {
       <Text variant="caption" tone="muted" centered>
         {t.preferences.build(Constants.expoConfig?.version ?? '', host)}
       </Text>
-      {leaving && <SignOutDialog onCancel={() => setLeaving(false)} />}
+      {correcting && <ProfileSheet onClose={() => setCorrecting(false)} />}
+      {leaving && <SignOutDialog userId={user.id} onCancel={() => setLeaving(false)} />}
     </Screen>
   );
 }

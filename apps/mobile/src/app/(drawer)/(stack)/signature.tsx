@@ -1,0 +1,1 @@
+export { DrawnSignatureScreen as default } from '@/screens/drawn-signature/DrawnSignatureScreen';
