@@ -1,3 +1,4 @@
+import { evidenceRoutes } from '../features/evidence/routes';
 import { pageRoutes } from '../features/pages/routes';
 import { biometricRoutes } from '../features/accounts/biometrics/routes';
 import { otpRoutes } from '../features/accounts/otp/routes';
@@ -25,6 +26,7 @@ export const routeList: Route[] = [
   ...ownCertificateRoutes,
   ...signingRoutes,
   ...pageRoutes,
+  ...evidenceRoutes,
   ...documentRoutes,
   ...stampRoutes
 ];
