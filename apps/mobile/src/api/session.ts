@@ -92,7 +92,7 @@ export async function endSession({ expired = false } = {}) {
     sessionCache.removeItem(STATE_KEY),
     forgetServerData(),
     // Drafts outlive an expired session. Only a deliberate sign-out clears them.
-    files.remove('downloads/')
+    files.clearCaches()
   ]);
 }
 

@@ -7,7 +7,7 @@ import {
 import { externalSigner } from '../../signing/external-signer';
 import { requireTurn } from '../../signing/signatory';
 import type { Services } from '../../../platform/services';
-import { definePage } from '../page';
+import { definePage, seeOther } from '../page';
 import { padScript } from './script';
 import { padsView } from './views';
 
@@ -51,7 +51,7 @@ export const drawnSignaturePages = [
       else if (signature && initials !== undefined)
         await saveDrawnSignature(services, ownerId, { signature, initials });
       else return { ...padsView(`/s/${token}`, { signature, initials }, language), status: 422 };
-      return new Response(null, { status: 303, headers: { Location: `/s/${token}#drawn` } });
+      return seeOther(`/s/${token}#drawn`);
     }
   })
 ];
