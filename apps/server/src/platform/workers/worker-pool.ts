@@ -46,7 +46,13 @@ export function createWorkerPool(script: URL, limits: WorkerLimits): WorkerPool 
     pool ??= workerpool.pool(fileURLToPath(script), {
       maxWorkers: limits.threads,
       workerType: 'thread',
-      workerThreadOpts: { resourceLimits: { maxOldGenerationSizeMb: limits.heapMegabytes } }
+      // The default young generation would add about 40 MB to each busy thread.
+      workerThreadOpts: {
+        resourceLimits: {
+          maxYoungGenerationSizeMb: 12,
+          maxOldGenerationSizeMb: limits.heapMegabytes
+        }
+      }
     });
     clearTimeout(idleTimer);
     unfinished++;
