@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { commitsDuring, watchCommits } from './support/commits';
-import { press } from './support/controls';
+import { button, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
 import { dragByTouch } from './support/touch';
@@ -15,6 +15,9 @@ async function arriveAt(page: Page, place: number) {
   const heading = page.getByRole('heading', { name: `, ${place} of 7` });
   await expect.poll(async () => Math.round((await heading.boundingBox())?.x ?? 0)).toBe(20);
 }
+
+const expectInReach = (page: Page, name: string | RegExp) =>
+  expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
 
 const swipeOn = (page: Page) => dragByTouch(page, { x: 330, y: 300 }, { x: 60, y: 306 });
 
@@ -41,7 +44,7 @@ test('the whole rehearsal by swipes, offline, with nothing serious for axe', asy
     [() => press(page, 'Select all'), 'The row that is not your turn stays out'],
     [
       async () => {
-        await press(page, 'Preview Invoice: furniture');
+        await page.getByRole('button', { name: 'Total Rp 70,000,000' }).click();
         await page.getByRole('checkbox', { name: 'Include in this batch' }).click();
         await expectAccessible(page);
         await press(page, 'Close preview');
@@ -57,7 +60,7 @@ test('the whole rehearsal by swipes, offline, with nothing serious for axe', asy
       'That was the only prompt'
     ],
     [async () => undefined, 'The batch has finished'],
-    [() => press(page, 'Retry Invoice: freight'), 'Signed, with no second prompt']
+    [() => press(page, 'Retry Invoice: freight'), 'Signed, with no new prompt']
   ];
   for (const [index, [act, outcome]] of steps.entries()) {
     await act();
@@ -80,13 +83,16 @@ test('buttons, arrow keys and a reload, on a short screen that scrolls', async (
   page,
   context
 }) => {
-  await page.setViewportSize({ width: 390, height: 568 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expectInReach(page, 'Confirm once');
   await press(page, 'Next');
   await arriveAt(page, 2);
+  await expectInReach(page, 'Select all');
 
   const heading = page.getByRole('heading', { name: ', 2 of 7' });
   await dragByTouch(page, { x: 200, y: 400 }, { x: 170, y: 130 });
-  await expect(heading).not.toBeInViewport();
+  await expect(page.getByText('Tick a few rows')).not.toBeInViewport();
+  await expect(heading).toBeInViewport();
   await arriveAt(page, 2);
 
   // A drag that is held halfway: the page follows it, and React renders nothing for the frames.
@@ -108,14 +114,17 @@ test('buttons, arrow keys and a reload, on a short screen that scrolls', async (
   await expectPage(page, 3);
   await page.reload();
   await expectPage(page, 3);
+  await expectInReach(page, 'Read this one in full: Invoice: laptops');
 
   await context.setOffline(true);
   for (const place of [4, 5, 6, 7]) {
     await press(page, 'Next');
     await expectPage(page, place);
+    if (place === 4) await expectInReach(page, 'Confirm and sign');
   }
   await press(page, 'Back');
   await expectPage(page, 6);
+  await expectInReach(page, /^Retry/);
   await press(page, 'Skip');
   await expect(page).toHaveURL(/\/bulk-sign$/);
 });

@@ -1,5 +1,5 @@
 // Makes the README's screenshots from the demo: `npm run build && npx tsx scripts/screenshots.ts`
-import { chromium, type Page } from '@playwright/test';
+import { chromium, type Locator, type Page } from '@playwright/test';
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { samplePdf } from '../apps/server/src/start/document-seeding';
@@ -19,6 +19,12 @@ async function capture(page: Page, name: string, settleMs = 900) {
   const picture = sharp(await page.screenshot()).resize({ width: 540 });
   await picture.png({ palette: true, compressionLevel: 9 }).toFile(`${FOLDER}/${name}.png`);
 }
+
+const scrollToTop = (row: Locator) =>
+  row.evaluate(element => {
+    element.style.scrollMarginTop = '8px';
+    element.scrollIntoView();
+  });
 
 const host = builtServerHost();
 const browser = await chromium.launch(chromiumLaunch());
@@ -41,13 +47,26 @@ try {
   await capture(page, 'tutorial', 3200);
   await press(page, 'Next');
   await press(page, 'Next');
-  await press(page, 'Preview Invoice: furniture');
-  await page.getByRole('checkbox', { name: 'Include in this batch' }).click();
+  const wrongInvoice = page.getByRole('checkbox', { name: 'Invoice: furniture' });
+  await wrongInvoice.click();
+  await scrollToTop(wrongInvoice);
   await capture(page, 'tutorial-review');
 
   await press(page, 'Skip');
   await press(page, 'Select all');
   await capture(page, 'bulk-select');
+
+  await press(page, 'Clear');
+  await page.getByRole('searchbox').fill('distribusi');
+  await press(page, /^Compare 5/);
+  await press(page, 'Select all');
+  await press(page, /^Read this one in full/);
+  await page.getByRole('img', { name: 'Pasal 1' }).waitFor();
+  await press(page, 'Close preview');
+  await scrollToTop(page.getByRole('checkbox', { name: 'Medan' }));
+  await capture(page, 'differences', 2000);
+
+  await press(page, 'Back');
   await press(page, 'Clear');
   await bulkSignAll(page, demo, SIGNER);
   await capture(page, 'bulk-signed');

@@ -50,7 +50,8 @@ export function usePagePicture({ id, revision }: Revision, page: number, enabled
     async signal => {
       // Opening the document has put the view on its timeline already.
       await download(key, pathOf(id, page), { params: { width, ahead: true }, signal });
-      for (const { file } of picturesOf(id, page).slice(1)) await files.remove(file);
+      const outdated = picturesOf(id, page).filter(kept => kept.revision < revision);
+      for (const { file } of outdated) await files.remove(file);
       return key;
     },
     { ...fromDeviceFirst, enabled }

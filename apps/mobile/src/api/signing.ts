@@ -2,7 +2,7 @@ import type { BulkResult, DocumentDetail, SettleSigningRequest, SignedByMe } fro
 import { randomUUID } from '@/device/random';
 import { api } from './client';
 import { adoptDocument, refreshDocuments } from './documents';
-import { ApiFailure, isOffline } from './failure';
+import { isUnsettled } from './failure';
 import { companyKey } from './queries';
 import { queryClient } from './query-client';
 
@@ -15,11 +15,6 @@ export const attemptOn = (documentIds: string[]): Attempt => ({
   attemptId: randomUUID(),
   documentIds
 });
-
-const brokeDown = (error: unknown) => error instanceof ApiFailure && (error.status ?? 0) >= 500;
-
-/** After such a failure the request may have succeeded, or may do so yet. */
-export const leavesDoubt = (error: unknown) => isOffline(error) || brokeDown(error);
 
 export function signDocument(id: string, { attemptId }: Attempt, proof: string) {
   return (
@@ -63,7 +58,7 @@ export async function settle(attempt: Attempt, onDelay?: () => void) {
     networkMode: 'offlineFirst',
     retry(_, error) {
       onDelay?.();
-      return leavesDoubt(error);
+      return isUnsettled(error);
     },
     retryDelay: failures => SETTLE_AGAIN_MS * Math.min(failures, 10),
     gcTime: 0

@@ -1,5 +1,3 @@
-import type { PageSize } from '@esign/domain';
-
 /**
  * Names a file on the device; the bytes behind a key never change. Keys are stored instead of
  * paths because iOS moves the app's folder with each update.
@@ -23,20 +21,4 @@ export interface FileStore {
   clearCaches(): Promise<void>;
   /** Removes everyone's drafts as well. */
   clear(): Promise<void>;
-}
-
-export interface PickedFile {
-  name: string;
-  /** Null for a file over the limit, which is never read. */
-  bytes: Uint8Array<ArrayBuffer> | null;
-}
-
-export interface PageDrawingProps {
-  file: FileKey;
-  /** Counts from 1. */
-  page: number;
-  /** The space to fill, which has the page's own proportions. */
-  frame: PageSize;
-  onDrawn: () => void;
-  onFailed: () => void;
 }

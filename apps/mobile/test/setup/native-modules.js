@@ -22,12 +22,14 @@ globalThis.phone = {
   /** The folders that iCloud's backup has been told to leave out. */
   notBackedUp: [],
   hasNetwork: true,
+  isDismissing: false,
   setNetwork(isConnected) {
     this.hasNetwork = isConnected;
     mockNetworkListeners.forEach(listener => listener({ isConnected }));
   },
   reset() {
     this.hasNetwork = true;
+    this.isDismissing = false;
     mockKeychain.clear();
     mockDefaults.forEach((implementation, fn) => fn.mockReset().mockImplementation(implementation));
   }
@@ -147,6 +149,26 @@ jest.mock('expo-camera', () => {
       return null;
     }
   };
+});
+
+// iOS may never show a modal that mounts while another is being dismissed. Here it never does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useLayoutEffect, useState } = require('react');
+  function Presented(props) {
+    const [isLost, setIsLost] = useState(false);
+    useLayoutEffect(() => {
+      if (require('react-native').Platform.OS !== 'ios') return;
+      const { phone } = globalThis;
+      setIsLost(phone.isDismissing);
+      return () => {
+        phone.isDismissing = true;
+        setTimeout(() => (phone.isDismissing = false), 20);
+      };
+    }, []);
+    return isLost ? null : createElement('Modal', props);
+  }
+  const Modal = props => (props.visible === false ? null : createElement(Presented, props));
+  return { __esModule: true, default: Modal };
 });
 
 jest.mock('react-native-blob-util', () => ({

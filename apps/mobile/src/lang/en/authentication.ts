@@ -7,7 +7,7 @@ export const authentication = {
   },
   signDocuments: (count: number) =>
     count === 1 ? 'Sign this document' : `Sign ${count} documents`,
-  signInAs: (email: string) => `Sign in as ${email}`,
+  signIn: 'Sign in to eSign Business',
   withCode: 'Use a code instead',
   withPassword: 'Use password',
 

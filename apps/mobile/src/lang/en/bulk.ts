@@ -15,7 +15,12 @@ export const bulk = {
   notYourTurn: (name: string | null) =>
     name ? `Not your turn: waiting for ${name}` : 'Everyone has signed: being completed',
   youSigned: (name: string) => `You have signed: waiting for ${name}`,
-  reviews: { opened: 'Opened', compared: 'Compared', unread: 'Not opened' },
+  reviews: {
+    opened: 'Opened',
+    compared: 'Compared',
+    halfCompared: 'First one not opened',
+    unread: 'Not opened'
+  },
   search: 'Search documents',
   notFoundTitle: 'No match',
   notFound: (term: string) => `Nothing that waits for your signature matches “${term}”.`,
@@ -36,7 +41,7 @@ export const bulk = {
   comparison,
 
   confirmTitle: (count: number) => `Sign ${documents(count)}?`,
-  cannotUndo: (company: string) => `Company: ${company}. Signing cannot be undone.`,
+  cannotUndo: 'Signing cannot be undone.',
   unread: (count: number, total: number) =>
     `You have not opened or compared ${count} of ${documents(total)}.`,
   allRead: 'You have opened or compared every document.',

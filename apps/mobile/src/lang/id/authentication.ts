@@ -9,7 +9,7 @@ export const authentication: typeof english = {
   },
   signDocuments: count =>
     count === 1 ? 'Tanda tangani dokumen ini' : `Tanda tangani ${count} dokumen`,
-  signInAs: email => `Masuk sebagai ${email}`,
+  signIn: 'Masuk ke eSign Business',
   withCode: 'Gunakan kode saja',
   withPassword: 'Gunakan kata sandi',
 

@@ -14,7 +14,12 @@ export const bulk: typeof english = {
   notYourTurn: name =>
     name ? `Bukan giliran Anda: menunggu ${name}` : 'Semua sudah tanda tangan: sedang diselesaikan',
   youSigned: name => `Anda sudah tanda tangan: menunggu ${name}`,
-  reviews: { opened: 'Sudah dibuka', compared: 'Sudah dibandingkan', unread: 'Belum dibuka' },
+  reviews: {
+    opened: 'Sudah dibuka',
+    compared: 'Sudah dibandingkan',
+    halfCompared: 'Yang pertama belum dibuka',
+    unread: 'Belum dibuka'
+  },
   search: 'Cari dokumen',
   notFoundTitle: 'Tidak ditemukan',
   notFound: term => `Tidak ada dokumen untuk Anda tanda tangani yang cocok dengan “${term}”.`,
@@ -35,7 +40,7 @@ export const bulk: typeof english = {
   comparison,
 
   confirmTitle: count => `Tanda tangani ${count} dokumen?`,
-  cannotUndo: company => `Perusahaan: ${company}. Tanda tangan tidak dapat dibatalkan.`,
+  cannotUndo: 'Tanda tangan tidak dapat dibatalkan.',
   unread: (count, total) => `${count} dari ${total} dokumen belum Anda buka atau bandingkan.`,
   allRead: 'Semua dokumen sudah Anda buka atau bandingkan.',
   confirm: 'Konfirmasi dan tanda tangani',

@@ -15,11 +15,11 @@ export function useBiometricSignIn(typedEmail = '') {
 
   const signIn = async (): Promise<Session | null> => {
     const outcome = await signInWithBiometrics(account.userId, {
-      message: t.authentication.signInAs(account.email),
+      message: t.authentication.signIn,
       cancelLabel: t.common.dismiss,
       fallbackLabel: t.authentication.withPassword
     });
     return typeof outcome === 'string' ? null : outcome;
   };
-  return { email: account.email, method: data.method, signIn };
+  return { method: data.method, signIn };
 }

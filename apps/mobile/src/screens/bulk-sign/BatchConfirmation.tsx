@@ -4,7 +4,7 @@ import { useCompany } from '@/contexts/CompanyContext';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
 import { ReviewMark } from './ReviewMark';
-import { reviewOf, type BulkDocument, type Reading } from './selection';
+import { isReviewed, reviewOf, type BulkDocument, type Reading } from './selection';
 import { Spotlight } from './Spotlight';
 
 /** What is about to be signed, led by whatever has not been looked at. */
@@ -18,12 +18,15 @@ export function BatchContents({
   const styles = useStyles();
   const t = useStrings().bulk;
   const rows = documents.map(document => ({ ...document, review: reviewOf(document, reading) }));
-  const unread = rows.filter(({ review }) => review === 'unread');
+  const unread = rows.filter(({ review }) => !isReviewed(review));
   return (
     <>
-      <Text variant="caption" tone="muted">
-        {t.cannotUndo(useCompany().name)}
-      </Text>
+      <View accessible>
+        <Text variant="caption" tone="muted">
+          {useCompany().name}
+        </Text>
+        <Text variant="label">{t.cannotUndo}</Text>
+      </View>
       {unread.length > 0 ? (
         <Notice tone="caution" message={t.unread(unread.length, rows.length)} />
       ) : (

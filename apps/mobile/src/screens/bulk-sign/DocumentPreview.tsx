@@ -1,5 +1,5 @@
 import { isOpen, LIMITS } from '@esign/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,12 +14,18 @@ import { SendersNote } from '@/screens/sign/SendersNote';
 import { gap, size } from '@/theme';
 import { PreviewPanel } from './PreviewPanel';
 import { noteOpened } from './reading';
-import type { Selection } from './selection';
+import type { BulkDocument, Selection } from './selection';
 import type { OpenPreview } from './use-preview';
 import { ticks } from './use-selection';
 
+interface DocumentPreviewProps extends OpenPreview {
+  selection: Selection;
+  /** Hears of a document that turns out to be past signing. */
+  onOvertaken: (document: BulkDocument) => void;
+}
+
 /** A real document's pages over the list, which keeps its ticks and its scroll position. */
-export function DocumentPreview(props: OpenPreview & { selection: Selection }) {
+export function DocumentPreview(props: DocumentPreviewProps) {
   const { document: listed, documents, marked, bookmark, onPreview, selection } = props;
   const { id } = listed;
   const styles = useStyles();
@@ -35,10 +41,13 @@ export function DocumentPreview(props: OpenPreview & { selection: Selection }) {
   const isGone = refusalOf(detail.error, 'not_found') !== undefined;
   const hasEnded = latest !== undefined && !isOpen(latest.status);
   const isOvertaken = listed.canSign && (isGone || !document.canSign);
-  useEffect(() => {
-    if (!isOvertaken) return;
+  const letGo = useEffectEvent(() => {
     ticks.keepOnly(tickedId => tickedId !== id);
+    props.onOvertaken({ ...document, canSign: false });
     void refreshDocuments();
+  });
+  useEffect(() => {
+    if (isOvertaken) letGo();
   }, [id, isOvertaken]);
 
   const gone = isGone ? t.bulk.remedies.noLongerYours(listed.senderName) : undefined;

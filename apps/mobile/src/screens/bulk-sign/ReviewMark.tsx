@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
-import type { Review } from './selection';
+import { isReviewed, type Review } from './selection';
 
 const ICONS: Record<Review, IconName> = {
   opened: 'checkmark-circle',
   compared: 'git-compare',
+  halfCompared: 'eye-off-outline',
   unread: 'eye-off-outline'
 };
 
@@ -14,7 +15,7 @@ const ICONS: Record<Review, IconName> = {
 export function ReviewMark({ review, warns }: { review: Review; warns?: boolean }) {
   const t = useStrings().bulk;
   const unread = warns ? 'caution' : 'muted';
-  const tone = review === 'unread' ? unread : 'good';
+  const tone = isReviewed(review) ? 'good' : unread;
   return (
     <View style={styles.mark}>
       <Icon name={ICONS[review]} tone={tone} size={14} />

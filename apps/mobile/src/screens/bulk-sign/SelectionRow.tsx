@@ -1,3 +1,4 @@
+import { isOpen } from '@esign/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, Icon, RoundButton, Row, Text, Tick } from '@/components';
@@ -26,9 +27,11 @@ export function useByline({ senderName, pageCount }: BulkDocument) {
   return `${senderName} · ${pages.replace(' ', NO_BREAK)}`;
 }
 
-/** Why an open document cannot be ticked. */
-export function useHold({ signedByMe, nextSigner }: BulkDocument) {
+/** Why a document cannot be ticked. */
+export function useHold({ status, signedByMe, nextSigner }: BulkDocument) {
   const t = useStrings().bulk;
+  if (!isOpen(status))
+    return { icon: 'close-circle-outline', tone: 'bad', title: t.ended } as const;
   return signedByMe && nextSigner
     ? ({ icon: 'checkmark-done', tone: 'good', title: t.youSigned(nextSigner) } as const)
     : ({ icon: 'hourglass-outline', tone: 'caution', title: t.notYourTurn(nextSigner) } as const);

@@ -153,7 +153,17 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
           }
         />
       )}
-      {preview && <DocumentPreview {...preview} selection={selection} />}
+      {preview && (
+        <DocumentPreview
+          {...preview}
+          selection={selection}
+          onOvertaken={latest =>
+            setComparing(
+              comparing?.map(document => (document.id === latest.id ? latest : document))
+            )
+          }
+        />
+      )}
       <ConfirmationSheet
         visible={confirming}
         documents={chosen}

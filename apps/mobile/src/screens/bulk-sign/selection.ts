@@ -39,13 +39,16 @@ export interface Reading {
   compared: readonly (readonly [documentId: string, referenceId: string])[];
 }
 
-export type Review = 'opened' | 'compared' | 'unread';
+/** `halfCompared`: its differences were seen, but not the document that they differ from. */
+export type Review = 'opened' | 'compared' | 'halfCompared' | 'unread';
 
-/** Differences tell nothing to someone who has not opened the document that they differ from. */
+export const isReviewed = (review: Review) => review === 'opened' || review === 'compared';
+
 export function reviewOf(document: BulkDocument, { opened, compared }: Reading): Review {
   if (document.opened || opened.includes(document.id)) return 'opened';
-  const isCompared = compared.some(
-    ([id, referenceId]) => id === document.id && opened.includes(referenceId)
-  );
-  return isCompared ? 'compared' : 'unread';
+  const pairs = compared.filter(([id]) => id === document.id);
+  if (pairs.length === 0) return 'unread';
+  return pairs.some(([, referenceId]) => opened.includes(referenceId))
+    ? 'compared'
+    : 'halfCompared';
 }

@@ -1,3 +1,4 @@
+import type { ListPage } from '@esign/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDocumentList } from '@/api/documents';
 import { keptStore } from '@/api/kept';
@@ -40,13 +41,15 @@ export function useSelection(q: string) {
   // A cached list may hold what was signed a moment ago, so it is shown only when offline.
   const [fetched, setFetched] = useState(false);
   const refetch = useEffectEvent(() => toSign.refetch({ cancelRefetch: false }));
+  // Ticks from an earlier visit may be on documents that have since been signed, or have ended.
+  const dropStaleTicks = useEffectEvent((page?: ListPage<BulkDocument>) => {
+    const isEverything = page && !page.nextCursor && !q;
+    if (isEverything) ticks.keepOnly(tickedId => page.items.some(({ id }) => id === tickedId));
+  });
   useEffect(() => {
     void refetch().then(({ data, isSuccess }) => {
+      if (isSuccess) dropStaleTicks(data.pages[0]);
       setFetched(true);
-      // Ticks from an earlier visit may be on documents that have since been signed, or have ended.
-      const [all] = isSuccess ? data.pages : [];
-      if (all && !all.nextCursor)
-        ticks.keepOnly(tickedId => all.items.some(({ id }) => id === tickedId));
     });
   }, []);
   if (toSign.isPaused && !fetched) setFetched(true);

@@ -120,6 +120,7 @@ export function DocumentPage(props: DocumentPageProps) {
         })}
         {marked && (
           <View
+            testID="marked-lines"
             style={[
               styles.marker,
               { top: marked.y * frame.height - 2, height: marked.h * frame.height + 4 }

@@ -84,6 +84,7 @@ export function DocumentReader(props: DocumentReaderProps) {
             <ScrollView
               ref={across}
               horizontal
+              contentContainerStyle={styles.tall}
               scrollEnabled={zoom > 1 && !pinching}
               scrollEventThrottle={16}
               onScroll={({ nativeEvent }) => noteScroll('x', nativeEvent.contentOffset.x)}
@@ -109,7 +110,7 @@ export function DocumentReader(props: DocumentReaderProps) {
                   setPage(pageInView(rows, contentOffset.y, room.height));
                 }}
                 onContentSizeChange={() => arrive('y')}
-                style={{ width: room.width * zoom, height: room.height }}
+                style={{ width: room.width * zoom, height: '100%' }}
               />
             </ScrollView>
           </Animated.View>
@@ -134,6 +135,7 @@ export function DocumentReader(props: DocumentReaderProps) {
 const useStyles = defineStyles(palette => ({
   reader: { flex: 1, gap: gap.sm },
   window: { flex: 1, overflow: 'hidden' },
+  tall: { height: '100%' },
   fill: StyleSheet.absoluteFill,
   shortcut: {
     position: 'absolute',

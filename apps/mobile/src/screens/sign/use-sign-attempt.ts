@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { isOffline, refreshCompanyData, refusalOf } from '@/api';
-import { attemptOn, leavesDoubt, settle, signDocument } from '@/api/signing';
+import { refreshCompanyData } from '@/api';
+import { isOffline, isUnsettled, refusalOf } from '@/api/failure';
+import { attemptOn, settle, signDocument } from '@/api/signing';
 import { haptics } from '@/device/haptics';
 import { useProofPrompt } from '../authentication/use-proof-prompt';
 import { useCertificateDetour } from './SigningGate';
@@ -25,7 +26,7 @@ export function useSignAttempt(documentId: string) {
     try {
       await signDocument(documentId, attempt, proof);
     } catch (error) {
-      if (!leavesDoubt(error)) throw error;
+      if (!isUnsettled(error)) throw error;
       setPhase('findingOut');
       if (!(await settle(attempt)).includes(documentId)) {
         if (!isOffline(error)) throw error;

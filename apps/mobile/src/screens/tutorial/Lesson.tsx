@@ -74,8 +74,8 @@ export function Lesson(props: LessonProps) {
   const beam = useMemo(() => ({ on, onLit: hinting ? reveal : undefined }), [hinting, on, reveal]);
   const dockedBeam = useMemo(() => ({ on }), [on]);
   const isShort = useShortScreen();
-  // In large text a title that stayed would leave the page no room.
-  const titleStays = !useLargeText();
+  // On a short screen the instruction scrolls with the page, and in large text the title does too.
+  const titleStays = !(useLargeText() && isShort);
 
   function advice(): Advice {
     if (remark) return { mood: 'explaining', words: remark };
@@ -86,6 +86,13 @@ export function Lesson(props: LessonProps) {
       : { mood: 'waiting', words: t.yourMove };
   }
 
+  const instructionView = (
+    <Parallax lag={130}>
+      <Text variant={isShort ? 'caption' : 'body'} tone="muted">
+        {instruction}
+      </Text>
+    </Parallax>
+  );
   const titleView = (
     <Parallax lag={70}>
       <View
@@ -105,7 +112,12 @@ export function Lesson(props: LessonProps) {
 
   return (
     <>
-      {titleStays && <View style={[column, styles.title]}>{titleView}</View>}
+      {titleStays && (
+        <View style={[column, styles.title]}>
+          {titleView}
+          {!isShort && instructionView}
+        </View>
+      )}
       <ScrollView
         {...scroller}
         keyboardShouldPersistTaps="handled"
@@ -113,14 +125,12 @@ export function Lesson(props: LessonProps) {
         contentContainerStyle={styles.tall}
       >
         <View ref={content} collapsable={false} style={[column, styles.content]}>
-          <View onLayout={onInstructionLayout} style={styles.words}>
-            {!titleStays && titleView}
-            <Parallax lag={130}>
-              <Text variant={isShort ? 'caption' : 'body'} tone="muted">
-                {instruction}
-              </Text>
-            </Parallax>
-          </View>
+          {isShort && (
+            <View onLayout={onInstructionLayout} style={styles.words}>
+              {!titleStays && titleView}
+              {instructionView}
+            </View>
+          )}
           <SpotlightContext value={beam}>
             <RevealContext value={reveal}>{children}</RevealContext>
           </SpotlightContext>
@@ -138,9 +148,14 @@ const useStyles = defineStyles(() => ({
   // Without `pan-y` a browser takes sideways touches in a scroller for itself.
   scroller: { touchAction: 'pan-y', userSelect: 'none' },
   tall: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: gap.md, paddingBottom: gap.md },
+  content: { flexGrow: 1, gap: gap.md, paddingTop: gap.xs, paddingBottom: gap.md },
   words: { gap: gap.xs, paddingHorizontal: gap.xs },
   unringed: { outlineStyle: 'solid', outlineWidth: 0 },
-  title: { paddingHorizontal: gap.lg + gap.xs, paddingTop: gap.sm - 2, paddingBottom: gap.xs },
+  title: {
+    gap: gap.xs,
+    paddingHorizontal: gap.lg + gap.xs,
+    paddingTop: gap.sm - 2,
+    paddingBottom: gap.xs
+  },
   dock: { gap: gap.sm - 2, paddingTop: gap.xs }
 }));

@@ -23,8 +23,8 @@ import { DrawnLines } from './DrawnLines';
 import { comparisonRows, isStructural, type ComparisonRow } from './rows';
 import { watchSightings } from './sightings';
 
-/** Wholly on screen, or filling half of it, and not only flying past. */
-const IN_VIEW = { minimumViewTime: 150, viewAreaCoveragePercentThreshold: 50 };
+/** Half is enough, so that a row counts when it lies across two screenfuls. Flying past is not. */
+const IN_VIEW = { minimumViewTime: 150, itemVisiblePercentThreshold: 50 };
 
 /** How many documents the warning at the top can name. */
 const NAMED = 3;
