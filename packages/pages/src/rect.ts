@@ -72,6 +72,8 @@ export const distanceBetween = (one: Rect, other: Rect) =>
 export const onOneLine = (one: Rect, other: Rect) =>
   sharedHeight(one, other) > Math.min(heightOf(one), heightOf(other)) / 2;
 
+export const isAbove = (one: Rect, other: Rect) => one.top < other.top && !onOneLine(one, other);
+
 export const rectOf = ({ x, y, w, h }: Box, size: PageSize): Rect =>
   scaled({ left: x, top: y, right: x + w, bottom: y + h }, size);
 

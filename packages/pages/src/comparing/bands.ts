@@ -6,7 +6,7 @@ export const WHITE = 0xffffffff;
 /** In pixels: taller than the stem of a letter, and no taller than the side of a table's cell. */
 const SHORTEST_UPRIGHT = 24;
 /** The share of the page's height from which an upright belongs to a frame or a tint. */
-const PAGE_LONG = 0.7;
+export const PAGE_LONG = 0.7;
 const NARROWEST_SPACE = 4;
 
 /** Rows of pixels that belong together: a line of text, a row of a table, a picture. */

@@ -81,7 +81,7 @@ function pagesMadeOf(
 
 function follows(line: Line | undefined, passage: Line[], { lines }: Compared): boolean {
   const last = passage.at(-1);
-  if (!line || !last) return true;
+  if (!line || !last || line === last) return true;
   const isNext = lines[lines.indexOf(last) + 1] === line;
   return isNext && line.page === last.page && line.top - last.bottom <= WIDEST_JOINED_GAP;
 }
@@ -102,7 +102,7 @@ function stripOf(passage: Line[], { id, pages, lines }: Compared): Strip {
     h: (bottom - top) / height,
     aspect: height / width,
     ink: spanOf(left, right, width),
-    text: passage.flatMap(line => line.text || []).join('\n')
+    text: [...new Set(passage)].flatMap(line => line.text || []).join('\n')
   };
 }
 

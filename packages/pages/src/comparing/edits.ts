@@ -23,11 +23,39 @@ export function editsBetween(reference: Fingerprint, document: Fingerprint): Edi
 
 /** Lines that share most of their words go together first, and the rest in their order. */
 function pairUp(old: Line[], fresh: Line[]): Edit[] {
-  return (align(old, fresh, areAkin) ?? [{ old, fresh }]).flatMap(run => [
+  const edits = (align(old, fresh, areAkin) ?? [{ old, fresh }]).flatMap((run): Edit[] => [
     ...run.fresh.map((own, index) => ({ own, was: run.old[index] })),
     ...run.old.slice(run.fresh.length).map(was => ({ was }))
   ]);
+  const origins = rewrapped(old, fresh);
+  return edits.map(edit =>
+    edit.own
+      ? { own: edit.own, was: edit.was ?? origins.get(edit.own) }
+      : { own: origins.get(edit.was), was: edit.was }
+  );
 }
+
+/**
+ * The lines whose words all stand on the other side too, each with the line that has the last of
+ * them. A longer name pushes a paragraph onto such a line, and nothing is added by that.
+ */
+function rewrapped(old: Line[], fresh: Line[]): Map<Line, Line> {
+  const wordsIn = (lines: Line[]) =>
+    lines.flatMap(line => wordsOf(line).map(text => ({ text, line })));
+  const runs = align(wordsIn(old), wordsIn(fresh), (a, b) => a.text === b.text) ?? [];
+  const origins = new Map<Line, Line>();
+  for (const run of runs.filter(each => each.isMatch)) {
+    run.old.forEach(({ line }, at) =>
+      origins.set(line, run.fresh[at]!.line).set(run.fresh[at]!.line, line)
+    );
+  }
+  for (const run of runs.filter(each => !each.isMatch)) {
+    for (const { line } of [...run.old, ...run.fresh]) origins.delete(line);
+  }
+  return origins;
+}
+
+const wordsOf = (line: Line): string[] => line.text.match(/\S+/g) ?? [];
 
 /** Two lists as runs that match and runs that do not. Every item is in one run. */
 function align<Item>(old: Item[], fresh: Item[], comparator: (a: Item, b: Item) => boolean) {
@@ -46,7 +74,7 @@ function align<Item>(old: Item[], fresh: Item[], comparator: (a: Item, b: Item) 
 
 /** Text only decides how differing lines are paired. Whether they differ is a matter of pixels. */
 function areAkin(one: Line, other: Line): boolean {
-  const [words, others] = [one.text.split(/\s+/), other.text.split(/\s+/)];
+  const [words, others] = [wordsOf(one), wordsOf(other)];
   const known = new Set(others);
   return (
     words.filter(word => known.has(word)).length >= AKIN * Math.max(words.length, others.length)
@@ -68,20 +96,21 @@ function sharedRunningLines(reference: Fingerprint, document: Fingerprint): Set<
   );
 }
 
-/** The lines in a margin that every page has in the same place, but for the digits in them. */
+/**
+ * The lines in a margin that most pages have in the same place. Their numbers may differ, but not
+ * beside words at the top: a clause that moves from "Annex 1" to "Annex 2" must show.
+ */
 function runningLines({ pages, lines }: Fingerprint): Line[] {
-  const inMargins = lines.filter(({ page, top, bottom }) => {
-    const { height } = pages[page - 1]!;
-    return bottom < height * MARGIN || top > height * (1 - MARGIN);
-  });
-  const wording = (line: Line) => line.text.replace(/\d+/g, '');
-  return inMargins
-    .filter(line => line.page === 1 && pages.length > 1)
-    .map(first =>
-      inMargins.filter(
-        line => Math.abs(line.top - first.top) <= 1 && wording(line) === wording(first)
-      )
-    )
-    .filter(repeats => new Set(repeats.map(line => line.page)).size === pages.length)
+  const repeats = new Map<string, Line[]>();
+  for (const line of lines) {
+    const { height } = pages[line.page - 1]!;
+    const isAtFoot = line.top > height * (1 - MARGIN);
+    if (!isAtFoot && line.bottom > height * MARGIN) continue;
+    const mayBeNumbered = isAtFoot || !/\p{L}/u.test(line.text);
+    const key = `${line.top} ${mayBeNumbered ? line.text.replace(/\d+/g, '') : line.text}`;
+    repeats.set(key, [...(repeats.get(key) ?? []), line]);
+  }
+  return [...repeats.values()]
+    .filter(({ length }) => length > Math.max(1, pages.length / 2))
     .flat();
 }

@@ -17,24 +17,21 @@ export class Board {
     readonly taken: Box[]
   ) {}
 
-  copy(): Board {
-    return new Board(this.sheets, this.pageCount, this.canAddPage, [...this.taken]);
+  /** A copy to try something on. */
+  with(...boxes: Box[]): Board {
+    return new Board(this.sheets, this.pageCount, this.canAddPage, [...this.taken, ...boxes]);
   }
 
   /** Takes the first place that `find` gives on those pages, overlooking no more than it must. */
   take(
     pages: readonly number[],
     find: (space: FreeSpace) => Rect | undefined,
-    {
-      overlooking = ['nothing', 'grain'],
-      covering
-    }: { overlooking?: Overlooking[]; covering?: Rect } = {}
+    overlooking: Overlooking[] = ['nothing', 'grain']
   ): Box | undefined {
     for (const page of pages) {
       const sheet = this.sheets(page);
       for (const level of overlooking) {
-        const ink = covering ? sheet.inkWithout([covering], level) : sheet.ink(level);
-        const rect = find(new FreeSpace(sheet, ink, this.taken));
+        const rect = find(new FreeSpace(sheet, sheet.ink(level), this.taken));
         if (!rect) continue;
         const box = sheet.boxOf(rect);
         this.taken.push(box);

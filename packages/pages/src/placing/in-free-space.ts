@@ -2,7 +2,7 @@ import type { Box, PageSize } from '@esign/domain';
 import { centreOf, rectAround, type Point, type Rect } from '../rect';
 import type { FreeSpace } from '../space/free-space';
 import { sizeOn, squareInPoints, type Board, type Placed } from './board';
-import { pagesAtEnds } from './pages-at-ends';
+import { pagesAtEnds } from '../pages-at-ends';
 
 /** Each has to be drawn, and a scanned page takes a tenth of a second. */
 const PAGES_TRIED = { first: 30, last: 10 };
@@ -124,7 +124,7 @@ export function takeInitialsSpace(board: Board, page: number, count: number): Bo
             space.nearest(size, target, reach)
           );
         }),
-      { overlooking: ['grain'] }
+      ['grain']
     );
     if (!row) return [];
     const pitch = row.w / length;

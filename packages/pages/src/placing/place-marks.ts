@@ -2,7 +2,7 @@ import type { Box, PageSize } from '@esign/domain';
 import type { Pdf } from '../pdfium/pdf';
 import { sheetsOf } from '../space/sheet';
 import { Board, type Placed } from './board';
-import { standsOverName, takeFields, takeGap, takeStampPlace } from './in-block';
+import { takeFields, takeGap } from './boxes-in-block';
 import {
   takeInitialsSpace,
   takeQrSpace,
@@ -10,7 +10,8 @@ import {
   takeStampSpace,
   type Near
 } from './in-free-space';
-import { findSignatureBlock, type SignatureBlock } from './signature-block';
+import { findSignatureBlock } from '../block/signature-block';
+import { takeStampPlace } from './stamp-in-block';
 
 export interface MarksRequest {
   /** In points, with any user unit applied. */
@@ -86,44 +87,27 @@ function placeLeftOut(board: Board, { signers, stamps, emptyFields }: MarksReque
   );
   const names = block.names.filter((_, index) => !signers[index]?.box);
   const fields = takeFields(board, emptyFields, names);
-  const inBlock = arrangeBlock(board, { ...block, names }, fields, stampCount);
+  const waiting = names.flatMap((name, index) => (name && !fields[index] ? [name] : []));
+  const atWords = block.stampPlaces
+    .slice(0, stampCount)
+    .map(place => takeStampPlace(board, place, waiting));
 
-  const near = (box: Box | null | undefined): Near | undefined =>
-    box ? { page: box.page, rect: board.sheets(box.page).rectOf(box) } : undefined;
-  const boxes = names.map(
-    (name, index) =>
-      inBlock.boxes[index] ??
-      takeSignatureSpace(board, name ? { page: name.page, rect: name.anchor } : undefined)
-  );
-  const signature = near(boxes.find(Boolean) ?? signers.find(({ box }) => box)?.box);
-  return { boxes, stamps: inBlock.stamps.map(stamp => stamp ?? takeStampSpace(board, signature)) };
-}
+  const boxes = names
+    .map((name, index) => ({ name, box: fields[index] ?? (name && takeGap(board, name)) }))
+    .map(
+      ({ name, box }) =>
+        box ?? takeSignatureSpace(board, name && { page: name.page, rect: name.anchor })
+    );
 
-/**
- * A stamp and a box often want the same gap. The stamp chooses first, unless that pushes a box
- * away from its name.
- */
-function arrangeBlock(
-  board: Board,
-  { names, stampPlaces }: SignatureBlock,
-  fields: Places,
-  stampCount: number
-) {
-  const takeBoxes = (from: Board): Places =>
-    names.map((name, index) => fields[index] ?? (name && takeGap(from, name)));
-  const takeStamps = (from: Board): Places =>
-    Array.from({ length: stampCount }, (_, index) => {
-      const place = stampPlaces[index];
-      return place && takeStampPlace(from, place);
-    });
-  const countOverNames = (from: Board) =>
-    takeBoxes(from).filter(
-      (box, index) => box && names[index] && standsOverName(board, box, names[index])
-    ).length;
-
-  const stamped = board.copy();
-  const isContested =
-    takeStamps(stamped).some(Boolean) && countOverNames(stamped) < countOverNames(board.copy());
-  if (isContested) return { boxes: takeBoxes(board), stamps: takeStamps(board) };
-  return { stamps: takeStamps(board), boxes: takeBoxes(board) };
+  const first = boxes.find(Boolean) ?? signers.find(({ box }) => box)?.box;
+  const signature: Near | undefined = first
+    ? { page: first.page, rect: board.sheets(first.page).rectOf(first) }
+    : undefined;
+  return {
+    boxes,
+    stamps: Array.from(
+      { length: stampCount },
+      (_, index) => atWords[index] ?? takeStampSpace(board, block.stampPlaces[index] ?? signature)
+    )
+  };
 }

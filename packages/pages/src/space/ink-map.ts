@@ -6,6 +6,7 @@ const PIXELS_PER_POINT = 0.7;
 const LONGER_SIDE = { least: 300, most: 1200 };
 /** Darker than this is never paper, however even it is. */
 const DARKEST_PAPER = 170;
+const FAINTEST_HAIRLINE = 24;
 
 /** How much each pixel of a small drawing of the page stands out, from 0 to 255. */
 export interface Contrast extends PageSize {
@@ -32,6 +33,13 @@ function contrastOf({ width, height, pixels }: Raster): Contrast {
       const fromAbove = y > 0 ? Math.abs(own - light[at - width]!) : 0;
       levels[at] = own < DARKEST_PAPER ? 255 : Math.max(fromLeft, fromAbove);
     }
+  }
+  // A hairline comes out as pale as a watermark at this size, but has paper on both sides.
+  const depth = (at: number, step: number) =>
+    Math.min(light[at - step] ?? 0, light[at + step] ?? 0) - light[at]!;
+  for (let at = 0; at < levels.length; at++) {
+    if (levels[at] && Math.max(depth(at, 2), depth(at, 2 * width)) > FAINTEST_HAIRLINE)
+      levels[at] = 255;
   }
   return { width, height, levels };
 }

@@ -1,7 +1,8 @@
 import { foldForSearch } from '@esign/domain';
 import { ROLE } from './vocabulary';
 
-const LABEL = /^[^:]*\b(nama|name|oleh|by)\b[^:]*:|^\s*:|^\d{1,2}[.)]/;
+const LABEL =
+  /^[^:]*\b(nama|name|oleh|by)\b[^:]*:|^\s*:|^(signed by|ditandatangani oleh) |^\d{1,2}[.)]/;
 const TITLES =
   /^((prof|dr|drs|dra|drg|drh|ir|hj|kh|apt|ns|bpk|bapak|ibu|sdr|sdri|tn|tuan|ny|nyonya|nn|haji|hajjah|mr|mrs|ms|miss)[. ]+|h\. *)+/;
 const DEGREE =
@@ -31,6 +32,9 @@ export function nameKey(printed: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
+
+export const hasTitles = (folded: string) =>
+  TITLES.test(folded) || UNMISTAKABLE_DEGREES.test(folded);
 
 /**
  * Whether two keys may be one person's: "m rizki pratama" or "muhammad rizki" for "muhammad rizki

@@ -2,9 +2,10 @@ import type { PageSize } from '@esign/domain';
 import type { Pdf } from '../pdfium/pdf';
 import { sheetsOf, type Sheets } from '../space/sheet';
 import { mayBeSameName, nameKey } from './names';
-import { pagesAtEnds } from './pages-at-ends';
+import { pagesAtEnds } from '../pages-at-ends';
 import { phrasesOf, type Phrase } from './phrases';
-import { isSure, printedNamesOn, type PrintedName } from './printed-names';
+import { isSure } from './place';
+import { printedNamesOn, type PrintedName } from './printed-names';
 import { stampPlacesOn, type StampPlace } from './stamp-places';
 import { ANNEX } from './vocabulary';
 
@@ -23,7 +24,10 @@ export function signatureBlockNames(pdf: Pdf, sizes: readonly PageSize[]): strin
   const { names, annexPage } = readPages(sheetsOf(pdf, sizes), sizes.length, () => true);
   const sure = names.filter(isSure);
   const inBody = sure.filter(name => name.page < annexPage);
-  return [...new Set((inBody.length > 0 ? inBody : sure).map(name => name.key))];
+  const found = inBody.length > 0 ? inBody : sure;
+  return [
+    ...new Set(found.flatMap(({ keys, mayBeCutShort }) => keys.slice(mayBeCutShort ? 1 : 0)))
+  ];
 }
 
 export function findSignatureBlock(
@@ -38,9 +42,11 @@ export function findSignatureBlock(
   const unused = new Set(read.names);
 
   const names = keys.map(key => {
-    const isExact = (name: PrintedName) => name.key === key;
+    const isExact = (name: PrintedName) => name.keys.includes(key);
+    const isOnlyTheirs = (name: PrintedName) =>
+      name.keys.flatMap(whoMayBe).every(own => own === key);
     const [best] = [...unused]
-      .filter(name => isExact(name) || whoMayBe(name.key).every(own => own === key))
+      .filter(name => isExact(name) || isOnlyTheirs(name))
       .sort(
         (a, b) =>
           +isSure(b) - +isSure(a) ||
@@ -48,8 +54,10 @@ export function findSignatureBlock(
           +isInBody(b) - +isInBody(a) ||
           b.signs - a.signs
       );
-    if (best) unused.delete(best);
-    return best;
+    if (!best) return undefined;
+    unused.delete(best);
+    // A name that is spelt otherwise may be someone else's, so the sender is asked to look.
+    return isExact(best) ? best : { ...best, signs: 0 };
   });
   return { names, stampPlaces: read.stampPlaces };
 }

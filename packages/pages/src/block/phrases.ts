@@ -1,7 +1,7 @@
 import { foldForSearch } from '@esign/domain';
 import type { Word } from '../pdfium/text';
-import { heightOf, onOneLine, union } from '../rect';
-import { NAME_LABEL, PLACEHOLDER } from './vocabulary';
+import { heightOf, isAbove, onOneLine, sharedWidth, union } from '../rect';
+import { INTRODUCTION, LEAD_IN, NAME_LABEL, PLACEHOLDER, ROLE } from './vocabulary';
 
 /** How far a value may stand from its label, in points. */
 const WIDEST_TAB = 120;
@@ -22,9 +22,15 @@ export function phrasesOf(words: readonly Word[]): Phrase[] {
   }
   return lines.flatMap(line => {
     const phrases: Word[] = [];
-    for (const word of line.sort((a, b) => a.left - b.left)) {
+    line.sort((a, b) => a.left - b.left);
+    const gaps = line
+      .slice(1)
+      .map((word, at) => word.left - line[at]!.right)
+      .sort((a, b) => a - b);
+    const usualGap = gaps[Math.floor(gaps.length / 3)] ?? 0;
+    for (const word of line) {
       const last = phrases.at(-1);
-      if (last && belongsTo(last, word))
+      if (last && belongsTo(last, word, usualGap))
         Object.assign(last, union(last, word)).text += ` ${word.text}`;
       else phrases.push({ ...word });
     }
@@ -32,16 +38,20 @@ export function phrasesOf(words: readonly Word[]): Phrase[] {
   });
 }
 
-function belongsTo(phrase: Word, word: Word): boolean {
+function belongsTo(phrase: Word, word: Word, usualGap: number): boolean {
   const gap = word.left - phrase.right;
   if (phrase.text.endsWith(')') && word.text.startsWith('(')) return false;
-  if (gap < 1.1 * Math.max(heightOf(word), heightOf(phrase))) return true;
+  if (word.text.endsWith(':') && gap > 1.5 * usualGap && NAME_LABEL.test(word.text.toLowerCase()))
+    return false;
+  // Justified text has wide spaces, but all of one width.
+  const height = Math.max(heightOf(word), heightOf(phrase));
+  if (gap < Math.min(1.1 * height, Math.max(0.55 * height, 2.2 * usualGap))) return true;
   const hasColon = phrase.text.endsWith(':') || word.text.startsWith(':');
   return hasColon && gap < WIDEST_TAB && NAME_LABEL.test(foldForSearch(phrase.text));
 }
 
 export const isPlaceholder = ({ folded }: Phrase) =>
-  folded.length <= LONGEST_PLACEHOLDER && PLACEHOLDER.test(folded);
+  folded.length <= LONGEST_PLACEHOLDER && PLACEHOLDER.test(folded) && !INTRODUCTION.test(folded);
 
 /** A line to sign on, typed as underscores, dots or dashes. */
 export const isTypedLine = ({ folded }: Phrase) => /^[ ()]*[_.-][ ()_.-]{4,}$/.test(folded);
@@ -53,3 +63,20 @@ export const isStampValue = ({ folded }: Phrase) =>
 /** Whether it may stand between a name and the words that lead up to the signature. */
 export const standsInGap = (phrase: Phrase) =>
   isPlaceholder(phrase) || isTypedLine(phrase) || isStampValue(phrase);
+
+export const announcesSignature = ({ folded }: Phrase) => LEAD_IN.test(folded) || ROLE.test(folded);
+
+export const linesUnder = (name: Phrase, phrases: Phrase[]) =>
+  phrases.filter(each => isAbove(name, each) && sharedWidth(each, name) > 0);
+
+/** The next line, if it could be the rest of a name. */
+export function continuationOf(name: Phrase, phrases: Phrase[]): Phrase | undefined {
+  const [next] = linesUnder(name, phrases);
+  const isClose = next && next.top - name.bottom < 0.7 * heightOf(name);
+  return isClose &&
+    !announcesSignature(next) &&
+    !/[\d:]/.test(next.text) &&
+    !name.text.endsWith(')')
+    ? next
+    : undefined;
+}

@@ -1,4 +1,4 @@
-import { crosses, distanceBetween, grown, union, type Rect } from '../rect';
+import { crosses, distanceBetween, grown, heightOf, union, type Rect } from '../rect';
 import type { Sheet } from '../space/sheet';
 import { isPlaceholder, isStampValue, type Phrase } from './phrases';
 import { STAMP } from './vocabulary';
@@ -22,7 +22,7 @@ export function stampPlacesOn(sheet: Sheet, phrases: Phrase[]): StampPlace[] {
       const label = phrases.filter(
         each =>
           each === word ||
-          (distanceBetween(each, word) < 8 &&
+          (distanceBetween(each, word) < heightOf(word) &&
             (isStampValue(each) || /^(tempel|elektronik)$/.test(each.folded)))
       );
       const rect = grown(label.reduce<Rect>(union, word), 2);

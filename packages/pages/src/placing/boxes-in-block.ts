@@ -1,16 +1,21 @@
 import { overlaps, type Box } from '@esign/domain';
 import { centreOf, distanceBetween, heightOf, sharedWidth, widthOf, type Rect } from '../rect';
 import { outwards, type FreeSpace } from '../space/free-space';
-import { squareInPoints, type Board, type Placed } from './board';
-import { isSure, type PrintedName } from './printed-names';
-import type { StampPlace } from './stamp-places';
+import type { Board, Placed } from './board';
+import { isSure } from '../block/place';
+import type { PrintedName } from '../block/printed-names';
 
 // In points.
 const WIDTHS = [150, 135, 120, 105, 90, 75, 60];
 const HEIGHTS = [60, 54, 48, 42, 36, 32, 28, 24, 20, 16];
 const SMALLEST_FIELD = { width: 24, height: 8 };
 const FIELD_TO_NAME = 60;
-const STAMP_TO_WORD = { x: 170, y: 60 };
+const LEGIBLE_HEIGHT = 20;
+
+// On the scale of `worthOf`, where a box of full size right over its name has 95.
+const FAULT = 40;
+const FAIR_WORTH = 15;
+export const LEAST_WORTH = -40;
 
 /**
  * Shares out the upload's empty signature fields: each to the name that it stands by, and the
@@ -49,48 +54,53 @@ export function takeFields(
 
 export function takeGap(board: Board, name: PrintedName): Placed | undefined {
   // A box has no background, so a watermark shows through it.
-  const box = board.take([name.page], space => bestFit(space, name), {
-    overlooking: ['watermark']
-  });
-  return box && { ...box, needsLook: !isSure(name) };
+  const box = board.take([name.page], space => bestFit(space, name), ['watermark']);
+  if (!box) return undefined;
+  const isAwkward = worthOf(board.sheets(name.page).rectOf(box), name) < FAIR_WORTH;
+  return { ...box, needsLook: isAwkward || !isSure(name) };
 }
 
-export function standsOverName(board: Board, box: Box, { anchor }: PrintedName): boolean {
-  return sharedWidth(board.sheets(box.page).rectOf(box), anchor) >= widthOf(anchor) / 3;
+/** A box's size against how far it strays from the name, in points. */
+export function worthOf(rect: Rect, { room, anchor }: PrintedName): number {
+  const width = widthOf(rect);
+  const stray =
+    Math.abs(rect.left - bestLeft(width, room, anchor)) + Math.abs(rect.bottom - anchor.top);
+  const isOverName = sharedWidth(rect, anchor) >= Math.min(width, widthOf(anchor)) / 3;
+  const isLegible = heightOf(rect) >= LEGIBLE_HEIGHT - 0.01;
+  return (
+    Math.sqrt(width * heightOf(rect)) -
+    stray / 2 +
+    (isOverName ? 0 : -FAULT) +
+    (isLegible ? 0 : -FAULT)
+  );
 }
 
-/** Weighs a box's size against how far it strays from the name. */
-function bestFit(space: FreeSpace, { room, anchor }: PrintedName): Rect | undefined {
+const bestLeft = (width: number, room: Rect, anchor: Rect) =>
+  Math.min(Math.max(centreOf(anchor).x - width / 2, room.left), room.right - width);
+
+function bestFit(space: FreeSpace, name: PrintedName): Rect | undefined {
+  const { room, anchor } = name;
   const shifts = outwards(3, widthOf(room));
   let best: Rect | undefined;
-  let most = -Infinity;
+  let most = LEAST_WORTH;
   for (const width of WIDTHS.filter(each => each <= widthOf(room))) {
-    const start = Math.min(Math.max(centreOf(anchor).x - width / 2, room.left), room.right - width);
+    const start = bestLeft(width, room, anchor);
     for (const height of HEIGHTS.filter(each => each <= width / 1.5)) {
-      for (let bottom = room.bottom; bottom - height >= room.top; bottom--) {
+      for (let bottom = room.bottom; bottom - height >= room.top; bottom -= 1.5) {
         for (const shift of shifts) {
-          const worth =
-            Math.sqrt(width * height) - Math.abs(shift) / 2 - Math.abs(anchor.top - bottom) / 2;
-          if (worth <= most) break;
+          if (
+            Math.sqrt(width * height) - (Math.abs(shift) + Math.abs(bottom - anchor.top)) / 2 <=
+            most
+          )
+            break;
           const left = start + shift;
           const rect = { left, top: bottom - height, right: left + width, bottom };
-          if (left >= room.left && rect.right <= room.right && space.holds(rect, 0.5))
-            [best, most] = [rect, worth];
+          if (left < room.left || rect.right > room.right || !space.holds(rect, 0.5)) continue;
+          const worth = worthOf(rect, name);
+          if (worth > most) [best, most] = [rect, worth];
         }
       }
     }
   }
   return best;
-}
-
-/** On the word, or as near as hides nothing else. It leans left, where a stamp goes by custom. */
-export function takeStampPlace(board: Board, { page, rect }: StampPlace): Placed | undefined {
-  const size = squareInPoints('stamp', board.sheets(page).size);
-  const { x, y } = centreOf(rect);
-  const target = { x: Math.min(x, rect.right - size.width / 2), y };
-  const box = board.take([page], space => space.nearest(size, target, STAMP_TO_WORD), {
-    overlooking: ['grain', 'watermark'],
-    covering: rect
-  });
-  return box && { ...box, needsLook: false };
 }

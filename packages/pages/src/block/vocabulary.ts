@@ -35,7 +35,12 @@ export const PLACEHOLDER = onlyOf(`${SIGNATURE_WORDS}, ${STAMP_WORDS}, ${FILLERS
 export const SIGNATURE = containing('tanda ?tangan, ttd, signature');
 export const STAMP = containing(STAMP_WORDS);
 
-export const NAME_LABEL = onlyOf('nama, lengkap, jelas, name, full, print(ed)?');
+/** What is listed under a name where a party is introduced. */
+export const PARTICULARS = containing(
+  'alamat, address, lahir, birth, ktp, kelamin, pekerjaan, bertindak'
+);
+
+export const NAME_LABEL = /^(\d+\. )?(nama( \p{L}+)?|(\p{L}+ )?name)[ :]*$/u;
 export const ANNEX = new RegExp(
   `^${anyOf('lampiran, annex(ure)?, appendix, schedule, exhibit, attachment')}\\b(?! *:)`
 );
