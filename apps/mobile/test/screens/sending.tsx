@@ -11,6 +11,7 @@ import {
   DEWI,
   fillIn,
   fillToReview,
+  find,
   fireEvent,
   LEASE,
   network,
@@ -215,10 +216,7 @@ test('a lot guesses no signer, checks the quota as a whole, and sends each once 
   await press('Next');
 
   await see(/these documents need 3, and the company has 2 left/);
-  await server.seed.stamps(office.agus, 1);
-  await press('Send 3 documents');
-  await see(/2 documents need your choice/);
-  expect(network.calls(SEND)).toEqual([]);
+  expect(button(/^Send/)).toBeNull();
   for (const [why, person] of [
     [/More than one registered signer/, /citra.ayu@x.test/],
     [/names no other registered signer/]
@@ -231,6 +229,11 @@ test('a lot guesses no signer, checks the quota as a whole, and sends each once 
     await press('Done');
   }
 
+  await press('Send 3 documents');
+  await find('Send 3 documents');
+  expect(network.calls(SEND)).toEqual([]);
+
+  await server.seed.stamps(office.agus, 1);
   network.refuse(SEND, 'storage_full');
   network.delay(SEND, { afterServer: true });
   await press('Send 3 documents');

@@ -97,7 +97,7 @@ export const wizard = {
       `${name}, page ${page}, ${left}% from the left, ${top}% from the top`,
     addStamp: 'Add stamp',
     removeStamp: 'Remove stamp',
-    hint: 'Drag a field, or tap it for buttons. Stamps are under Add.',
+    hint: 'Drag or tap a field. Stamps are under Add.',
     emptyPageHint: 'No fields on this page. Choose one above to move it here.',
     bringHere: 'Move it here',
     showOn: (page: number) => `Go to page ${page}`,
@@ -213,6 +213,8 @@ export const wizard = {
     shortOfStamps: (needed: number, remaining: number) =>
       `Not enough stamps: these documents need ${needed}, and the company has ${remaining} left.`,
     settle: 'Open the next one',
+    terms: 'Expiry, note and more',
+    expiresOn: (day: string) => `Last day to sign: ${day}`,
     remove: 'Remove this document',
     send: (count: number) => `Send ${counted(count, 'document', 'documents')}`,
     sendRest: (count: number) => `Send the rest (${count})`,

@@ -1,7 +1,7 @@
 import { fieldMessage } from '@esign/domain';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useCompany } from '@/contexts/CompanyContext';
+import { useCompany, useRoleCheck } from '@/contexts/CompanyContext';
 import { haptics } from '@/device/haptics';
 import { useLanguage } from '@/lang';
 import {
@@ -49,6 +49,7 @@ export function useWizard(opened: Draft) {
   const { isSending } = sending;
   const readings = useReadings(editor, isSending);
   useFreshPeople(editor);
+  useRoleCheck(draft.step);
 
   const edit = useCallback(
     (change: (draft: Draft) => Draft) => {

@@ -39,7 +39,7 @@ export function useDraftEditor(opened: Draft) {
   return {
     draft,
     /** The draft as it is now, for work that outlasts a render. */
-    current: () => latest.current,
+    current: useCallback(() => latest.current, []),
     isSaved,
     edit,
     discard,

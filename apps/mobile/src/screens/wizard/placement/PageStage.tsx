@@ -29,7 +29,7 @@ export function PageStage({ placement }: { placement: Placement }) {
     const box = boxes.find(each => each.page === page);
     const colour = signerColour(signers.findIndex(({ id }) => id === signerId));
     return box ? (
-      <FixedMark key={signerId} box={box} frame={frame} icon="pencil-outline" dashed {...colour} />
+      <FixedMark key={signerId} box={box} frame={frame} icon="create-outline" dashed {...colour} />
     ) : (
       []
     );

@@ -12,7 +12,8 @@ import { FixedMark } from './FixedMark';
 import { marksOf } from './marks';
 import { useMarkLook } from './use-mark-look';
 
-const PICTURE_WIDTH = 1000;
+const PICTURE_WIDTH = 1200;
+const MARGIN = 0.09;
 /** In points: room for a party's heading over its box, and for a name and a title under it. */
 const AROUND = { above: 48, below: 52 };
 
@@ -49,7 +50,20 @@ export function SignatureBlock({ document, draft }: { document: DraftDocument; d
   );
   if (!size) return null;
 
-  const frame = { width: room.width, height: (room.width * size.height) / size.width };
+  // The margins are cut off, so that the printed names are as large as can be.
+  const left = Math.min(
+    MARGIN,
+    ...marks
+      .flatMap(({ box, kind }) =>
+        box?.page === page && kind !== 'qr' ? [box.x, 1 - box.x - box.w] : []
+      )
+      .map(edge => Math.max(0, edge - 0.01))
+  );
+  const shown = 1 - left * 2;
+  const frame = {
+    width: room.width / shown,
+    height: (room.width / shown) * (size.height / size.width)
+  };
   return (
     <View
       accessible
@@ -57,9 +71,14 @@ export function SignatureBlock({ document, draft }: { document: DraftDocument; d
       aria-label={t.blockOnPage(page)}
       aria-busy={!picture}
       onLayout={onLayout}
-      style={[styles.strip, { aspectRatio: size.width / (size.height * strip.h) }]}
+      style={[styles.strip, { aspectRatio: (size.width * shown) / (size.height * strip.h) }]}
     >
-      {picture && <Picture file={picture} style={styles.picture} />}
+      {picture && (
+        <Picture
+          file={picture}
+          style={{ flex: 1, width: frame.width, marginLeft: -left * frame.width }}
+        />
+      )}
       {marks.map(mark => {
         const { name, icon, ink, wash } = lookOf(mark);
         const face = { icon, ink, wash, name: icon ? undefined : name };
@@ -67,7 +86,7 @@ export function SignatureBlock({ document, draft }: { document: DraftDocument; d
           mark.box?.page === page && (
             <FixedMark
               key={mark.id}
-              box={{ ...mark.box, y: mark.box.y - strip.y }}
+              box={{ ...mark.box, x: mark.box.x - left, y: mark.box.y - strip.y }}
               frame={frame}
               {...face}
             />
@@ -85,6 +104,5 @@ const useStyles = defineStyles(palette => ({
     borderRadius: corner.small,
     backgroundColor: paper.sheet,
     boxShadow: `0 0 0 1px ${palette.hairline}`
-  },
-  picture: { flex: 1 }
+  }
 }));

@@ -14,7 +14,7 @@ export const adjusted =
     const marks = marksOf(document, draft);
     const mark = marks.find(candidate => candidate.id === id);
     if (!mark) return document;
-    const { pages, takenAreas } = document.file;
+    const { pages, takenAreas, uploadId } = document.file;
     const others = marks.flatMap(other => (other !== mark && other.box) || []);
     const coversEarlier = (box: Box) => takenAreas.some(area => overlaps(box, area));
     const avoided = mark.box && coversEarlier(mark.box) ? [] : takenAreas;
@@ -22,7 +22,9 @@ export const adjusted =
       adjust(mark, { pages, taken: [...avoided, ...others] }) ??
       adjust(mark, { pages, taken: others });
     if (!box) return document;
-    const placing = { box, by: 'sender', hidesContent: coversEarlier(box) } as const;
+    // The server's last word stands until its next, so that a warning does not flicker with each nudge.
+    const hidesContent = coversEarlier(box) || (Boolean(uploadId) && mark.hidesContent);
+    const placing = { box, by: 'sender', hidesContent } as const;
     return {
       ...document,
       places: { ...document.places, [id]: placing },

@@ -68,17 +68,21 @@ export const withPlaces =
       qr: [answer.qr]
     };
 
+    // Any free space suits the QR code, and a stamp is at home beside a box.
+    const isUnguided = { signature: true, stamp: !answers.signature.some(Boolean), qr: false };
+
     function placingOf(mark: Mark): Placing {
       const { box, by, needsLook, was } = mark;
       const place = answers[mark.kind][mark.position];
-      if (given(mark)) return { box, by, needsLook, was, hidesContent: place?.hidesContent };
+      const hidesContent = by !== 'server' && place?.hidesContent;
+      if (given(mark)) return { box, by, needsLook, was, hidesContent };
       if (!place || place.page > document.file.pages.length)
         return { box: null, by: 'server', was, onAddedPage: Boolean(place) };
       return {
         box: boxOf(place),
         by: 'server',
         was,
-        needsLook: place.needsLook && mark.kind !== 'qr'
+        needsLook: place.needsLook && isUnguided[mark.kind]
       };
     }
 

@@ -1,5 +1,6 @@
 import type { Places } from '@esign/domain';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { isOffline, refusalOf } from '@/api';
 import { fetchPlaces, fetchUpload } from '@/api/send-document';
 import {
@@ -29,9 +30,11 @@ const questionOf = (document: DraftDocument, draft: Draft) =>
   `${document.file.uploadId} ${choicesOf(document, draft)}`;
 
 /** Keeps asking the server about the files that it holds: whom they name, and where marks belong. */
-export function useReadings({ draft, edit }: DraftEditor, isSending: boolean) {
-  // People may have been registered since a draft was last open.
-  const [toReread, setToReread] = useState(() => uploadsOf(draft));
+export function useReadings({ draft, current: latest, edit }: DraftEditor, isSending: boolean) {
+  const [toReread, setToReread] = useState<string[]>([]);
+  const rereadNames = useCallback(() => setToReread(uploadsOf(latest())), [latest]);
+  // People may have been registered since the wizard was last in front.
+  useFocusEffect(rereadNames);
   const [answers, setAnswers] = useState<Partial<Record<string, Answer>>>({});
   const [outages, setOutages] = useState(0);
 
@@ -98,6 +101,6 @@ export function useReadings({ draft, edit }: DraftEditor, isSending: boolean) {
     /** Where the server last said that each signer's initials go. */
     initialsOf: ({ id }: DraftDocument) => answers[id]?.places?.signers ?? [],
     /** For when someone has been added to the company's signers. */
-    rereadNames: () => setToReread(uploadsOf(draft))
+    rereadNames
   };
 }

@@ -50,6 +50,10 @@ export function SendFrame({ wizard, quota, label, backward, children, content }:
   const expiryProblem = useExpiryProblem(wizard);
   const [addingStamps, setAddingStamps] = useState(false);
 
+  const unfinished = document || sending.isSending ? [] : unfinishedOf(draft);
+  const waiting = unfinished.filter(({ file }) => file.named || !sending.handover.isOnItsWay(file));
+  const [first] = waiting;
+
   const start = useMutation({ mutationFn: quota.suffices });
   const send = () =>
     start.mutate(undefined, { onSuccess: suffices => (suffices ? wizard.send() : haptics.warn()) });
@@ -80,26 +84,8 @@ export function SendFrame({ wizard, quota, label, backward, children, content }:
       return message && <Notice tone={failure === STOPPED ? 'neutral' : 'bad'} message={message} />;
     }
 
-    const unfinished = unfinishedOf(draft);
-    const waiting = unfinished.filter(
-      ({ file }) => file.named || !sending.handover.isOnItsWay(file)
-    );
-    const [first] = waiting;
-    if (!first)
-      return unfinished.length > 0 && <Notice message={lot.stillReading(unfinished.length)} />;
-    return (
-      <Notice
-        tone={wizard.problems.documents ? 'bad' : 'caution'}
-        message={lot.unfinished(waiting.length)}
-      >
-        <Button
-          compact
-          variant="tinted"
-          label={lot.settle}
-          onPress={() => wizard.open({ id: first.id, part: 'summary' })}
-        />
-      </Notice>
-    );
+    if (first) return <Notice tone="caution" message={lot.unfinished(waiting.length)} />;
+    return unfinished.length > 0 && <Notice message={lot.stillReading(unfinished.length)} />;
   }
 
   return (
@@ -110,13 +96,17 @@ export function SendFrame({ wizard, quota, label, backward, children, content }:
       backward={
         sending.isSending ? { label: t.stop, icon: 'stop', onPress: sending.stop } : backward
       }
-      forward={{
-        label,
-        icon: 'paper-plane-outline',
-        needsConnection: true,
-        busy: sending.isSending || sending.isDone || start.isPending,
-        onPress: send
-      }}
+      forward={
+        first
+          ? { label: lot.settle, onPress: () => wizard.open({ id: first.id, part: 'summary' }) }
+          : {
+              label,
+              icon: document && 'paper-plane-outline',
+              needsConnection: true,
+              busy: sending.isSending || sending.isDone || start.isPending,
+              onPress: send
+            }
+      }
     >
       {children}
       {addingStamps && <AddStampsSheet onClose={() => setAddingStamps(false)} />}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Button, Notice, Text } from '@/components';
+import { Button, Docked, Notice, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { PageControls } from '@/screens/reader/PageControls';
 import { gap, size } from '@/theme';
@@ -31,7 +31,9 @@ export function PlacementStep({
   const advice = useAdvice({ wizard, document });
   const [adding, setAdding] = useState(false);
   const [fullPage, setFullPage] = useState<number>();
-  const problem = fullPage === page ? t.noRoom : Object.values(wizard.problems)[0];
+  const problem =
+    fullPage === page ? t.noRoom : !wizard.problems.marks && Object.values(wizard.problems)[0];
+  const message = problem || advice.map(each => each.message).join(' ');
   const marksHere = marks.filter(({ box }) => box?.page === page);
   const elsewhere = selected?.box?.page;
 
@@ -78,18 +80,6 @@ export function PlacementStep({
     <StepFrame
       wizard={wizard}
       content="underPage"
-      status={
-        problem ? (
-          <Notice tone="bad" message={problem} />
-        ) : (
-          advice[0] && (
-            <Notice
-              tone={advice[0].tone}
-              message={advice.map(({ message }) => message).join(' ')}
-            />
-          )
-        )
-      }
       {...(draft.opened
         ? {
             onDone: leaveBy(() =>
@@ -101,6 +91,15 @@ export function PlacementStep({
             forward: { label: common.next, onPress: leaveBy(wizard.next) }
           })}
     >
+      {/* Above the buttons, which must not shift under a finger when it comes and goes. */}
+      {message ? (
+        <Docked share={1 / 6} style={styles.advice}>
+          <Notice
+            tone={problem || wizard.problems.marks ? 'bad' : advice[0]?.tone}
+            message={message}
+          />
+        </Docked>
+      ) : null}
       <PageControls
         page={page}
         count={document.file.pages.length}
@@ -170,6 +169,7 @@ export function PlacementStep({
 }
 
 const styles = StyleSheet.create({
+  advice: { marginHorizontal: gap.lg, marginBottom: gap.sm },
   choices: { flexDirection: 'row', gap: gap.sm },
   choice: { flexGrow: 1, flexShrink: 1 },
   // One height whatever it holds, so that the page does not jump under a finger that selects a mark.

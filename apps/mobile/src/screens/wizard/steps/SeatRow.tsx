@@ -70,7 +70,7 @@ export function SeatRow({ wizard: { draft, edit, problems }, seat, position }: S
         <View style={styles.toggles}>
           <Toggle
             role="switch"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t.initials}
             spoken={t.initialsFor(name)}
             isOn={seat.initials && !seat.hidden}

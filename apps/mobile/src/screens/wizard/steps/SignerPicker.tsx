@@ -7,12 +7,12 @@ import {
 } from '@esign/domain';
 import { router } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAddMemberAsSigner, useSigners, useUnregisteredMembers } from '@/api/signers';
 import {
   Button,
   Card,
   Checkbox,
-  defineStyles,
   EmptyState,
   FailureNotice,
   Notice,
@@ -21,7 +21,6 @@ import {
   Text,
   useSearchTerm
 } from '@/components';
-import { View } from 'react-native';
 import { useUser } from '@/contexts/SessionContext';
 import { haptics } from '@/device/haptics';
 import { useLanguage, useStrings } from '@/lang';
@@ -49,7 +48,6 @@ interface SignerPickerProps extends Pick<
 export function SignerPicker(props: SignerPickerProps) {
   const { wizard, intro, chosen, suggested, onChoose, invitesOne, onInvited, status, ...frame } =
     props;
-  const styles = useStyles();
   const t = useStrings().wizard.signers;
   const language = useLanguage();
   const { email: myEmail } = useUser();
@@ -76,7 +74,10 @@ export function SignerPicker(props: SignerPickerProps) {
   const loadMore = signers.hasMore ? signers.loadMore : members.loadMore;
   const nameOf = (who: UnregisteredMember) => (isMe(who) ? t.you(who.fullName) : who.fullName);
 
-  function personRow(person: Person, note = person.isMember ? undefined : t.external) {
+  function personRow(
+    person: Person,
+    note = person.isMember || person.awaiting === 'signer' ? undefined : t.external
+  ) {
     const isChosen = chosen.includes(person.id);
     return (
       <Checkbox
@@ -184,7 +185,7 @@ export function SignerPicker(props: SignerPickerProps) {
   );
 }
 
-const useStyles = defineStyles(() => ({
+const styles = StyleSheet.create({
   adders: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
   adder: { flexGrow: 1 }
-}));
+});
