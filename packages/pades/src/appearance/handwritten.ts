@@ -9,7 +9,7 @@ import { letter } from './lettering';
 import type { Lettering } from './lettering';
 import { ASCENT, fitName, LINE_HEIGHT } from './person';
 
-/** The strokes that a person drew, above their name and the time in small type. */
+/** The strokes that a person drew, with their name and the time in small type: below, or in a flat box beside. */
 export function drawHandwritten(
   drawing: Drawing,
   font: Font,
@@ -18,16 +18,24 @@ export function drawHandwritten(
   time: string
 ): void {
   const { width, height } = drawing;
-  const room = 0.96 * width;
+  const isFlat = width > 4 * height;
+  const textLeft = isFlat ? 0.45 * width : 0;
+  const room = 0.96 * (width - textLeft);
   const when = letter(font, time);
-  const wanted = Math.max(Math.min(height / 10, 8), Math.min(height / 6.5, 5));
+  const share = isFlat ? 2 * height : height;
+  const wanted = Math.max(Math.min(share / 10, 8), Math.min(share / 6.5, 5, height / 3.5));
   const small = Math.min(wanted, room / when.width);
-  const { lines, size } = fitName(font, drawnForm(name), room, height / 4, 1.1 * wanted);
+  const { lines, size } = fitName(font, drawnForm(name), room, share / 4, 1.1 * wanted);
 
-  let top = (small + lines.length * size) * LINE_HEIGHT;
-  drawInk(drawing, strokes, PADS.signature.pen, { x: 0, y: top, width, height: height - top });
+  const textHeight = (small + lines.length * size) * LINE_HEIGHT;
+  const area = isFlat
+    ? { x: 0, y: 0, width: textLeft, height }
+    : { x: 0, y: textHeight, width, height: height - textHeight };
+  drawInk(drawing, strokes, PADS.signature.pen, area);
+
+  let top = isFlat ? (height + textHeight) / 2 : textHeight;
   const writeLine = (colour: Colour, line: Lettering, lineSize: number) => {
-    const left = (width - line.width * lineSize) / 2;
+    const left = (textLeft + width - line.width * lineSize) / 2;
     drawing.write(colour, line, lineSize, left, top - lineSize * ASCENT);
     top -= lineSize * LINE_HEIGHT;
   };
