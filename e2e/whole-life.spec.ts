@@ -74,7 +74,7 @@ test('a stamped document passes a member, an outsider and a copy recipient', asy
     await portal.getByRole('button', { name: 'Email me a code' }).click();
     await portal.getByLabel('Code').fill(codeIn(await demo.mailTo(OUTSIDER.email, /^\d{6}\b/)));
     await portal.getByRole('button', { name: 'Sign', exact: true }).click();
-    await expect(portal.getByText('You have signed this document.')).toBeVisible();
+    await expect(portal.getByRole('link', { name: 'Download the signed copy' })).toBeVisible();
 
     await page.bringToFront();
     await expect(page.getByText('Affixed', { exact: true })).toBeVisible();

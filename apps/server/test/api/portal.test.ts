@@ -1,6 +1,9 @@
+import { plainPdf } from '@esign/pades/testing';
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY, MINUTE } from '../../src/platform/clock';
+import { hashToken } from '../../src/platform/keys/tokens';
+import { carryOnFrom } from '../releases/carry-on';
 import { codeIn, formOf, linkIn, signaturesIn, startOffice } from '../support';
 
 const HOSTILE = '<script>alert(1)</script> & "Co"';
@@ -75,8 +78,11 @@ describe('copies', () => {
     const download = /href="([^"]+\.pdf)"/.exec((await server.page(link)).body)![1];
     expect((await server.page(download)).body.equals(await file(id))).toBe(true);
     expect((await server.page(link.replace('/c/', '/s/'))).status).toBe(404);
+    const evidence = `${link}/evidence.pdf`;
+    expect(signaturesIn((await server.page(evidence)).body)).toBeGreaterThan(0);
     server.clock.advance(30 * DAY);
-    for (const path of [link, download]) expect((await server.page(path)).status).toBe(410);
+    for (const path of [link, download, evidence])
+      expect((await server.page(path)).status).toBe(410);
   });
 
   it('completes while mail is down, and says notified only once the mail has gone', async () => {
@@ -146,6 +152,59 @@ describe('an external signer', () => {
       ]
     });
     expect(signaturesIn((await server.page(`${link}/signed.pdf`)).body)).toBe(1);
+  });
+
+  it('finds the note and each of their boxes, in a long document too', async () => {
+    const { server, companyId, send } = await startOffice();
+    const signerId = await server.seed.signer({ companyId, fullName: 'Sukarno', email: GUEST });
+    const box = { page: 2, x: 0.1, y: 0.7, w: 0.3, h: 0.08 };
+    const signers = [{ signerId, box, moreBoxes: [{ ...box, page: 51, x: 0.25 }] }];
+    await send({ pdf: await plainPdf({ pages: 51 }), note: HOSTILE, signers });
+    const link = linkIn(await server.mailTo(GUEST));
+
+    const { body } = await server.page(link);
+    expect(body).toMatch(/Note from the sender.*&lt;script&gt;.*class="mark" x="10.00%"/s);
+    expect(body.match(/<img/g)).toHaveLength(50);
+    const further = await server.page(/href="([^"]+)#box-2"/.exec(body)![1]);
+    expect(further.body).toMatch(/Page 51 of 51.*id="box-2".*class="mark" x="25.00%"/s);
+    for (const [, path] of further.body.matchAll(/ src="([^"]+)"/g)) {
+      expect((await server.page(path)).status, path).toBe(200);
+    }
+  });
+
+  it('loses the link and the code at once on being replaced', async () => {
+    const { server, sender, detail, aId, guestId, id, link, post } = await invite();
+    await post('code', { consent: 'true' });
+    const code = codeIn(await server.mailTo(GUEST));
+    await sender.post(`/documents/${id}/signers/${guestId}/replace`, { signerId: aId });
+    for (const part of ['', '/state', '/pages/1', '/document.pdf', '/signature']) {
+      expect((await server.page(link + part)).status, part).toBe(404);
+    }
+    expect((await post('sign', { code })).status).toBe(404);
+    expect((await detail(id)).signatures).toMatchObject([{ signerId: aId, state: 'ready' }]);
+  });
+
+  it('keeps a format 1 link, and gives their ID only if they have never signed', async () => {
+    const { server, snapshot } = await carryOnFrom('0.1.0.json.gz');
+    const { db } = server.services;
+    const [hasSigned, hasNot] = snapshot.tables.signers.map(({ id }) => id as string);
+    // The recorded signers are members. This leaves the rows that outsiders would have had.
+    await db.updateTable('memberships').set({ status: 'invited' }).execute();
+    await db.deleteFrom('certificates').where('signerId', '=', hasNot).execute();
+    for (const signerId of [hasSigned, hasNot]) {
+      const link = { documentId: snapshot.halfSignedId, signerId, expiresAt: '9999' };
+      await db
+        .insertInto('documentLinks')
+        .values({ ...link, hash: hashToken(signerId) })
+        .execute();
+    }
+    const isShown = async (token: string) =>
+      (await server.page(`/s/${token}`)).body.includes('Supply agreement');
+    expect([await isShown(hasSigned), await isShown(hasNot)]).toEqual([true, false]);
+    await server.page(`/s/${hasNot}/identify`, { nationalId: '0'.repeat(16) });
+    expect(await isShown(hasNot)).toBe(true);
+    const rows = await db.selectFrom('signers').selectAll().orderBy('email').execute();
+    expect(rows).toMatchObject(snapshot.tables.signers);
   });
 
   it('cannot sign one document with another’s code', async () => {

@@ -87,8 +87,8 @@ const REJECT_REASONS: Record<RejectCode, Wording> = {
     id: 'Wajah pada swafoto terlalu kecil untuk diperiksa. Dekatkan wajah ke kamera.'
   },
   selfie_not_live: {
-    en: 'The selfie failed the liveness check: it looks like a photo of a print or a screen. Take it of the person themselves.',
-    id: 'Swafoto tidak lolos uji keaslian: tampak seperti foto dari cetakan atau layar. Foto orangnya secara langsung.'
+    en: 'The selfie failed the liveness check: it looks like a photo of a print or a screen. Take it live, facing the camera.',
+    id: 'Swafoto tidak lolos uji keaslian: tampak seperti foto dari cetakan atau layar. Ambil secara langsung, menghadap kamera.'
   },
   card_no_face: {
     en: 'No face was found on the ID card. Fill the frame with the card and avoid glare.',

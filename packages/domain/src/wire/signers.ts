@@ -36,6 +36,10 @@ export const signerSchema = z.object({
 });
 export type Signer = z.infer<typeof signerSchema>;
 
+/** Invited or rejected: the record waits for a submission, which writes over it. */
+export const mustRegister = ({ verification, awaiting }: Signer): boolean =>
+  verification === 'rejected' || awaiting === 'signer';
+
 /** POST /signers, GET /signers/:id and POST /signers/:id/review */
 export const signerDetailSchema = signerSchema.extend({
   rejectCode: z.enum(REJECT_CODES).nullable(),

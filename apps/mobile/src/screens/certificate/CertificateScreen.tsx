@@ -1,10 +1,11 @@
 import { isReadyToSign, nextCertificateStep } from '@esign/domain';
 import { router } from 'expo-router';
 import { useCertificate, useRequestCertificate } from '@/api/certificate';
-import { Button, FailureNotice, Loaded, Notice, Screen } from '@/components';
+import { Button, Card, FailureNotice, Loaded, Notice, Screen } from '@/components';
 import { useCan } from '@/contexts/CompanyContext';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
+import { DrawnSignatureRow } from '@/screens/drawn-signature/DrawnSignatureRow';
 import { CertificateFacts } from './CertificateFacts';
 import { CertificateHero } from './CertificateHero';
 import { RoadAhead } from './RoadAhead';
@@ -41,6 +42,11 @@ export function CertificateScreen({ onContinue }: CertificateScreenProps) {
             <CertificateHero certificate={certificate} />
             {signs && step === 'verify' && !certificate.signer?.rejectReason && <RoadAhead />}
             <CertificateFacts certificate={certificate} />
+            {signs && isReady && (
+              <Card>
+                <DrawnSignatureRow />
+              </Card>
+            )}
           </>
         )}
       </Loaded>

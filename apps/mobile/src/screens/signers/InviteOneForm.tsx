@@ -1,8 +1,8 @@
-import { inviteSignerRequest, type Signer } from '@esign/domain';
+import { inviteSignerRequest, mustRegister, type Signer } from '@esign/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { refusalOf } from '@/api/failure';
-import { useInviteSigners } from '@/api/signers';
+import { useInviteAgain, useInviteSigners } from '@/api/signers';
 import { Button, FailureNotice, FormField, Notice, Text } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
@@ -17,6 +17,7 @@ interface InviteOneFormProps {
 export function InviteOneForm({ initialName = '', onInvited, onEdit }: InviteOneFormProps) {
   const { common, signers: t } = useStrings();
   const invite = useInviteSigners();
+  const again = useInviteAgain();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(inviteSignerRequest),
     defaultValues: { fullName: initialName, email: '' }
@@ -29,6 +30,9 @@ export function InviteOneForm({ initialName = '', onInvited, onEdit }: InviteOne
         onInvited(result.signer, true);
       }
     })
+  );
+  const sendAgain = handleSubmit(person =>
+    again.mutate(person, { onSuccess: signer => onInvited(signer, true) })
   );
   function noteEdit() {
     if (!invite.isPending) invite.reset();
@@ -61,11 +65,23 @@ export function InviteOneForm({ initialName = '', onInvited, onEdit }: InviteOne
       {refusedField ? (
         <Notice tone="bad" message={refusedField} />
       ) : (
-        <FailureNotice error={invite.error} />
+        <FailureNotice error={invite.error ?? again.error} />
       )}
       {known ? (
         <>
           <KnownPeople signers={[known]} />
+          {known.verification === 'rejected' && (
+            <Notice tone="caution" message={t.invite.againRejected} />
+          )}
+          {mustRegister(known) && (
+            <Button
+              variant="tinted"
+              label={t.invite.again}
+              needsConnection
+              busy={again.isPending}
+              onPress={sendAgain}
+            />
+          )}
           <Button label={common.done} onPress={() => onInvited(known, false)} />
         </>
       ) : (

@@ -1,15 +1,15 @@
-import type { RegisterSignerRequest, Signer, SignerDetail } from '@esign/domain';
+import {
+  mustRegister,
+  type RegisterSignerRequest,
+  type Signer,
+  type SignerDetail
+} from '@esign/domain';
 import { useState } from 'react';
-import { ApiFailure } from '@/api/failure';
+import { isUnsettled } from '@/api/failure';
 import { useFindSigner, useRegisterSigner } from '@/api/signers';
 import { haptics } from '@/device/haptics';
 import { randomUUID } from '@/device/random';
 import type { TakenPhotos } from './use-photos';
-
-const wouldBeReplaced = ({ verification, awaiting }: Signer) =>
-  verification === 'rejected' || awaiting === 'signer';
-
-const wasRefused = (error: unknown) => error instanceof ApiFailure && (error.status ?? 500) < 500;
 
 /** One registration form's tries, and what is known of how each ended. */
 export function useSubmission(given: SignerDetail | undefined) {
@@ -27,7 +27,7 @@ export function useSubmission(given: SignerDetail | undefined) {
     setInTheWay(undefined);
     if (!record && !inTheWay && !unanswered.includes(email)) {
       const found = await find.mutateAsync(email);
-      if (found && wouldBeReplaced(found)) {
+      if (found && mustRegister(found)) {
         setInTheWay(found);
         return false;
       }
@@ -41,7 +41,7 @@ export function useSubmission(given: SignerDetail | undefined) {
       setUnanswered(others);
       return true;
     } catch (error) {
-      if (!wasRefused(error)) setUnanswered([...others, email]);
+      if (isUnsettled(error)) setUnanswered([...others, email]);
       throw error;
     }
   }

@@ -1,6 +1,7 @@
 import { instant } from '../../platform/clock';
 import { ApiError } from '../../platform/http/api-error';
 import type { Member } from '../../platform/http/caller';
+import { withdrawMail } from '../../platform/mail/queue-mail';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/storage/transaction';
 import { forgetDrawnSignature } from '../accounts/drawn-signature';
@@ -52,6 +53,7 @@ export function deleteSigner(services: Services, caller: Member, id: string): Pr
       .execute();
     await removePhotos(tx, signer);
     await revokeRegistrationLinks(tx, id);
+    if (signer.mailId) await withdrawMail(tx, signer.mailId);
     await forgetDrawnSignature(tx, id);
     await destroyKeys(tx, id);
   });

@@ -81,9 +81,9 @@ export async function mailRejection(tx: Tx, signer: SignerRow, code: RejectCode)
 }
 
 export async function mailReviewers(tx: Tx, signer: SignerRow): Promise<void> {
-  const { id, fullName, email, submissionId } = signer;
+  const { id, companyId, fullName, email, submissionId } = signer;
   const { companyName } = await whoAsks(tx, signer);
-  const url = `${tx.settings.publicUrl}/signers/${id}`;
+  const url = `${tx.settings.publicUrl}/signers/${id}?company=${companyId}`;
   for (const admin of await approversOf(tx, signer)) {
     await queueMail(tx, {
       to: admin.email,

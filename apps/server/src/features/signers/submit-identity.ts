@@ -1,7 +1,7 @@
 import { SIGNER_PHOTOS, type RejectCode, type SignerPhoto } from '@esign/domain';
 import { rm, writeFile } from 'node:fs/promises';
 import { instant } from '../../platform/clock';
-import { ApiError, invalidInput } from '../../platform/http/api-error';
+import { invalidInput } from '../../platform/http/api-error';
 import { enqueue } from '../../platform/jobs/job';
 import type { Services } from '../../platform/services';
 import { withNewFile, type NewFile } from '../../platform/storage/new-file';

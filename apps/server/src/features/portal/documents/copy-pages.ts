@@ -5,29 +5,31 @@ import { signedCopyResponse } from '../../documents/document-file';
 import { followLink } from '../../documents/links';
 import { loadDocument } from '../../documents/load-documents';
 import { upgradedDocument } from '../../documents/long-term/upgrade';
+import { evidenceResponse } from '../../evidence/evidence-response';
 import { definePage } from '../page';
 import { copyButtons, detailsCard, headline, signersCard, time } from './parts';
 import { TEXT } from './text';
-
-const DOWNLOADS = { 'signed.pdf': signedCopyResponse };
 
 /** The signed copy and its evidence sheet, under a kind of link. */
 export const downloadPages = (
   linkPath: '/c/{token}' | '/s/{token}',
   documentAt: (services: Services, token: string) => Promise<Document>
-) =>
-  Object.entries(DOWNLOADS).map(([name, respond]) => ({
-    ...definePage({
-      method: 'get',
-      path: linkPath,
-      handle: async ({ services, params }) =>
-        respond(
-          services,
-          await upgradedDocument(services, await documentAt(services, params.token))
-        )
-    }),
-    path: `${linkPath}/${name}`
-  }));
+) => [
+  definePage({
+    method: 'get',
+    path: `${linkPath}/signed.pdf`,
+    async handle({ services, params }) {
+      const document = await documentAt(services, params.token);
+      return signedCopyResponse(services, await upgradedDocument(services, document));
+    }
+  }),
+  definePage({
+    method: 'get',
+    path: `${linkPath}/evidence.pdf`,
+    handle: async ({ services, params }) =>
+      evidenceResponse(services, await documentAt(services, params.token))
+  })
+];
 
 export const copyPages = [
   definePage({

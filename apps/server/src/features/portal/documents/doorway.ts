@@ -31,7 +31,8 @@ export function doorwayView({
   const text = TEXT[language];
   if (!isOpen(document.status)) return messageView(text.stoppedTitle, text.ended);
   if (isOpenToLink(record)) {
-    return messageView(text.title, text.registerFirst, newLinkForm(path, wasLinkSent, language));
+    const message = `${text.asks(document.companyName, document.senderName)} ${text.registerFirst}`;
+    return messageView(text.title, message, newLinkForm(path, wasLinkSent, language));
   }
   if (record.verification !== 'verified') return standingView(record, path, language);
 

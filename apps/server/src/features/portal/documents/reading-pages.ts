@@ -8,6 +8,7 @@ import { pagedDocument } from '../../pages/paged-file';
 import { pictureResponse, textOfPage } from '../../pages/show-page';
 import { externalSigner, type ExternalSigner } from '../../signing/external-signer';
 import { definePage } from '../page';
+import { readerScript } from './reader-script';
 
 /** A document that was withdrawn is no longer handed out. */
 async function readerAt(services: Services, token: string) {
@@ -21,6 +22,7 @@ const noteView = (services: Services, { document, field, actorId }: ExternalSign
   recordView(services, document.id, { actorId, actorName: field.fullName });
 
 export const readingPages = [
+  readerScript,
   definePage({
     method: 'get',
     path: '/s/{token}/document.pdf',

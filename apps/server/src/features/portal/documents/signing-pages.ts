@@ -2,6 +2,7 @@ import { errorMessage, otpCodeInput, rejectRequest } from '@esign/domain';
 import { z } from 'zod';
 import { ApiError, parseInput } from '../../../platform/http/api-error';
 import type { Services } from '../../../platform/services';
+import { readDrawnSignature } from '../../accounts/drawn-signature';
 import { pageSizes } from '../../documents/describe-document';
 import { externalSigner, linkHolder, type ExternalSigner } from '../../signing/external-signer';
 import { rejectDocument } from '../../signing/reject-document';
@@ -33,6 +34,7 @@ async function show(
     language,
     pageCount: document.pageCount,
     pages: pagesAround(await pageSizes(services, document.id), Number(query.page)),
+    drawn: await readDrawnSignature(services, signer.actorId),
     awaitsCode: challenge !== undefined,
     errors: 'wrong' in query ? { code: wrongCode } : undefined,
     ...refusal

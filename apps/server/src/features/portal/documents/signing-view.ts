@@ -1,6 +1,7 @@
-import { errorMessage, isOpen } from '@esign/domain';
+import { errorMessage, isOpen, type DrawnSignature } from '@esign/domain';
 import { html } from 'hono/html';
 import type { ExternalSigner } from '../../signing/external-signer';
+import { drawnSignatureOffer } from '../drawn-signature/views';
 import type { View } from '../layout';
 import { fact, field, notice } from '../parts';
 import { pageScript, watch } from '../scripts';
@@ -11,6 +12,7 @@ import { TEXT } from './text';
 
 export interface SigningState extends Reading {
   signer: ExternalSigner;
+  drawn: DrawnSignature | null;
   awaitsCode: boolean;
   /** What was wrong with the form just sent: with one of its fields, or as a `whole`. */
   errors?: Partial<Record<'whole' | 'consent' | 'code' | 'reason', string>>;
@@ -35,7 +37,7 @@ const pdfLink = ({ path, language }: SigningState) =>
   >`;
 
 function turn(state: SigningState) {
-  const { signer, language, awaitsCode, errors } = state;
+  const { signer, path, language, drawn, awaitsCode, errors } = state;
   const { senderName, companyName, note } = signer.document;
   const text = TEXT[language];
   return html`<section class="card">
@@ -45,7 +47,9 @@ function turn(state: SigningState) {
     </section>
     ${reader(state)} ${pdfLink(state)}
     <section id="sign" class="card">
-      ${fact(text.signAs, signer.field.fullName)} ${errors?.whole && notice('danger', errors.whole)}
+      ${fact(text.signAs, signer.field.fullName)}
+      ${signer.field.box && !awaitsCode && drawnSignatureOffer(path, drawn, language)}
+      ${errors?.whole && notice('danger', errors.whole)}
       ${awaitsCode ? codeForms(state) : consentForm(state)}
     </section>
     ${rejectForm(state)}`;

@@ -39,8 +39,7 @@ const en = {
   toBox: (page: number) => `Go to your box on page ${page}`,
   yourBox: 'Your signature',
   yourInitials: 'Initials',
-  yoursIsHidden: 'Your signature will be in the file, but will not show on a page.',
-  draw: 'Draw your signature (optional)'
+  yoursIsHidden: 'Your signature will be in the file, but will not show on a page.'
 };
 
 export const TEXT: Record<Language, typeof en> = {
@@ -81,10 +80,9 @@ export const TEXT: Record<Language, typeof en> = {
     morePages: (from, to) => `Tampilkan halaman ${from < to ? `${from}–${to}` : from}`,
     pageFailed: 'Halaman ini gagal dimuat.',
     retry: 'Coba lagi',
-    toBox: page => `Ke kotak Anda di halaman ${page}`,
+    toBox: page => `Ke kotak Anda di hal. ${page}`,
     yourBox: 'Tanda tangan Anda',
     yourInitials: 'Paraf',
-    yoursIsHidden: 'Tanda tangan Anda tersimpan dalam berkas, tetapi tidak tampak pada halaman.',
-    draw: 'Gambar tanda tangan (opsional)'
+    yoursIsHidden: 'Tanda tangan Anda tersimpan dalam berkas, tetapi tidak tampak pada halaman.'
   }
 };

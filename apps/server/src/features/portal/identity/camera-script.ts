@@ -37,16 +37,19 @@ async function submit(form) {
   const body = new FormData(form);
   for (const input of inputs) body.set(input.name, await shrunk(input));
   const answer = await fetch(form.action, { method: 'POST', body });
-  if (answer.ok) return location.replace(form.action);
-
   const page = new DOMParser().parseFromString(await answer.text(), 'text/html');
-  const marked = page.querySelector('form');
-  if (!marked) return page.querySelector('[role=alert]').textContent;
-  form.replaceWith(marked);
-  for (const input of inputs) {
-    marked.elements[input.name].closest('.photo').replaceWith(input.closest('.photo'));
+  const next = page.querySelector('form[data-checking]');
+  if (!next && answer.redirected) return location.replace(form.action);
+  if (!next) return page.querySelector('[role=alert]').textContent;
+
+  document.querySelector('main').replaceWith(page.querySelector('main'));
+  next.elements.nationalId.value = body.get('nationalId');
+  next.elements.consent.checked = true;
+  // After a rejection, the server holds the photos that were good.
+  for (const input of answer.ok ? [] : inputs) {
+    next.elements[input.name].closest('.photo').replaceWith(input.closest('.photo'));
   }
-  marked.querySelector('[role=alert]').scrollIntoView({ block: 'center' });
+  (answer.ok ? document : next).querySelector('[role=alert]').scrollIntoView({ block: 'center' });
 }
 
 document.addEventListener('submit', async event => {

@@ -1,6 +1,5 @@
-import { errorMessage } from '@esign/domain';
+import { errorMessage, rejectMessage } from '@esign/domain';
 import { ApiError } from '../../../platform/http/api-error';
-import type { Services } from '../../../platform/services';
 import { isOpenToLink, whoAsks } from '../../signers/find-signer';
 import { remindToRegister } from '../../signers/invite-signer';
 import { PHOTO_UPLOAD } from '../../signers/photo-check';
@@ -8,6 +7,7 @@ import { MAX_LINK_CHECKS, registerThroughLink } from '../../signers/register-thr
 import { followRegistrationLink } from '../../signers/registration-links';
 import type { View } from '../layout';
 import { definePage, seeOther, type Visit } from '../page';
+import { notice } from '../parts';
 import { cameraScript } from './camera-script';
 import { registrationView, type RegistrationState } from './registration-view';
 import { messageView, newLinkForm, standingView } from './standing-views';
@@ -22,7 +22,11 @@ async function show(
   const { signer, hasExpired } = await followRegistrationLink(services, params.token);
   if (!isOpenToLink(signer)) return standingView(signer, path, language);
   if (signer.linkChecks >= MAX_LINK_CHECKS) {
-    return messageView(text.stoppedTitle, errorMessage('photo_checks_spent', language));
+    const { rejectCode, rejectNote } = signer;
+    const why = rejectCode
+      ? notice('danger', rejectMessage(rejectCode, language, rejectNote))
+      : undefined;
+    return messageView(text.stoppedTitle, errorMessage('photo_checks_spent', language), why);
   }
   if (hasExpired) {
     const offer = newLinkForm(path, 'sent' in query, language);
