@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { version } from '../../../../package.json';
 import { argon2Hasher } from '../../src/features/accounts/password-hasher';
-import { streamPdf } from '../../src/features/documents/document-file';
+import { streamPdf } from '../../src/features/documents/stored-pdf';
 import { loadCurrent } from '../../src/features/documents/expire-documents';
 import { createInMemoryServer } from '../../src/start/in-memory';
 import { createVault } from '../../src/platform/keys/vault';

@@ -6,8 +6,6 @@ import type { Services } from '../../platform/services';
 import type { Document } from './document';
 import { streamPdf } from './stored-pdf';
 
-export { streamPdf };
-
 export function pdfHeaders(title: string, size: number, type: string, suffix?: string) {
   const name = pdfFileName(title, suffix);
   const fallback = /^[ -~]+$/.test(name) ? name : foldForSearch(name).replace(/[^\w .-]/g, '_');
