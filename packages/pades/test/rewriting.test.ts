@@ -16,6 +16,16 @@ test('a last revision that has lost its startxref still counts', async () => {
   expect(await rewritten(Buffer.from(first + update, 'latin1'))).toContain('(new) Tj');
 });
 
+test('a chain of more objects than are kept in memory is written out whole', async () => {
+  const links = Array.from(
+    { length: 25_000 },
+    (_, n) => `<</Link ${n}/Next ${n + 6} 0 R/Pg 3 0 R>>`
+  );
+  const text = await rewritten(spelledPdf([...onePage({ catalog: '/Chain 5 0 R' }), ...links]));
+  expect(new Set(text.match(/\/Link \d+/g)).size).toBe(links.length);
+  expect(text.match(/\/Next \d+ 0 R/g)).toHaveLength(links.length - 1);
+});
+
 describe('XMP metadata', () => {
   const OPENING = '<x:xmpmeta xmlns:x="adobe:ns:meta/">';
   const rdf = (inside: string) =>

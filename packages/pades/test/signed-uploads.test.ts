@@ -61,7 +61,9 @@ test.each<[string, string | RegExp, string]>([
 
 test('a signature in a format that we cannot check is kept', async () => {
   const renamed = edited(signed, 'ETSI.CAdES.detached', 'adbe.x509.rsa_sha1 ');
-  const other = edited(renamed, /<30.{30}/, `<04${'1'.repeat(30)}`);
+  const other = bytesOf(
+    textOf(renamed).replace(/<3082\w+/, value => '<04'.padEnd(value.length, '1'))
+  );
   expect((await prepareAccepted(other)).bytes).toBe(other);
 });
 

@@ -103,10 +103,6 @@ const FIELD_PROBLEMS = {
     en: 'This member’s role cannot sign. Ask an admin to change it, or choose someone else.',
     id: 'Peran anggota ini tidak dapat menandatangani. Minta admin mengubahnya, atau pilih orang lain.'
   },
-  box_required: {
-    en: 'A visible signature needs a box.',
-    id: 'Tanda tangan yang terlihat memerlukan kotak.'
-  },
   box_not_allowed: {
     en: 'A hidden signature has no box or initials.',
     id: 'Tanda tangan tersembunyi tidak memiliki kotak atau paraf.'
@@ -134,10 +130,6 @@ const FIELD_PROBLEMS = {
   too_long_for_initials: {
     en: `Initials can go on a document of at most ${LIMITS.initialledPages} pages.`,
     id: `Paraf hanya dapat dibubuhkan pada dokumen dengan paling banyak ${LIMITS.initialledPages} halaman.`
-  },
-  qr_has_no_corner: {
-    en: 'Page 1 has no free corner. Choose a place for the QR code.',
-    id: 'Tidak ada sudut kosong di halaman 1. Pilih tempat untuk kode QR.'
   },
   documents_required: { en: 'Choose at least one document.', id: 'Pilih setidaknya satu dokumen.' },
   too_many_documents: tooMany(LIMITS.bulkDocuments, 'documents at once', 'dokumen sekaligus'),

@@ -4,7 +4,6 @@ import {
   liesOnPage,
   overlaps,
   squareBox,
-  squareSize,
   type Box,
   type PageSize,
   type Spot,
@@ -34,8 +33,6 @@ export interface LayoutProblem {
     | 'too_many_marks';
 }
 
-const EDGE_MARGIN_POINTS = 18;
-
 /** Smaller than this, a visible signature would be a hidden one in all but name. */
 function isTooSmall(box: Box, page: PageSize): boolean {
   return box.w < Math.min(12 / page.width, 0.05) || box.h < Math.min(6 / page.height, 0.02);
@@ -58,14 +55,6 @@ function placedItems({ signers, stamps, qr }: Layout) {
     ),
     ...(qr ? [square('qr', 'qr', qr)] : [])
   ];
-}
-
-/** The area of each placed item that is on an existing page. */
-export function layoutBoxes(layout: Layout, pages: readonly PageSize[]): Box[] {
-  return placedItems(layout).flatMap(({ page, boxOn }) => {
-    const size = pages[page - 1];
-    return size ? [boxOn(size)] : [];
-  });
 }
 
 export function findLayoutProblems(layout: Layout, pages: readonly PageSize[]): LayoutProblem[] {
@@ -99,18 +88,4 @@ function findMisplaced(layout: Layout, pages: readonly PageSize[]): LayoutProble
     if (isTooSmall(box, size)) return [{ path, problem: 'box_too_small' }];
     return crossesAnother ? [{ path, problem: 'box_overlaps' }] : [];
   });
-}
-
-/** Where the QR goes when nobody placed it: a free corner of page 1, if there is one. */
-export function freeQrCorner(firstPage: PageSize, taken: readonly Box[]): Spot | undefined {
-  const { w, h } = squareSize('qr', firstPage);
-  const left = Math.min(EDGE_MARGIN_POINTS / firstPage.width, 0.05);
-  const top = Math.min(EDGE_MARGIN_POINTS / firstPage.height, 0.05);
-  const [right, bottom] = [1 - left - w, 1 - top - h];
-  return [
-    { page: 1, x: right, y: bottom },
-    { page: 1, x: left, y: bottom },
-    { page: 1, x: right, y: top },
-    { page: 1, x: left, y: top }
-  ].find(corner => !taken.some(box => overlaps({ ...corner, w, h }, box)));
 }

@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
-import { cadesSigner } from '../signing/cms';
-import { testAuthority } from '../testing';
+import { signedPdf } from '../testing';
 import { cmsKind } from './cms-kind';
 
-const signer = await (await testAuthority()).issue('Signer');
-const hex = Buffer.from(await cadesSigner(signer).sign(new Uint8Array(32))).toString('hex');
+const [, padded] = /\/Contents <(\w+)>/.exec(Buffer.from(await signedPdf()).toString('latin1'));
+const hex = padded.slice(0, 8 + 2 * parseInt(padded.slice(4, 8), 16));
 
 test.each([
   ['DER, padded as in a PDF', `${hex}000000`, 'with digest'],

@@ -1,8 +1,6 @@
 import type { Box } from '@esign/domain';
 import { boxesOf, inherited, shownRects } from '../reading/annotations';
-import { readCrossReference } from '../reading/cross-reference';
 import { pageNumbered, readFlatPage } from '../reading/pages';
-import { PdfFile } from '../reading/pdf-file';
 import { refusalFrom } from '../reading/refusal';
 import { readUpload } from '../reading/upload';
 import type { Upload } from '../reading/upload';
@@ -20,13 +18,14 @@ import { tidyPages } from './tidy-pages';
 
 /** Far more objects than all of a document's signatures add. */
 const IDS_WITHIN_REACH = 100_000;
+const DRAWN_FROM = ['Type', 'Pages', 'OCProperties'];
 
 /** An upload that has passed every check. */
 export interface AcceptedPdf extends PdfInspection {
   /** Where it came with signature fields that nobody has signed. */
   emptyFields: Box[];
-  /** Writes out the file as signers will see it, but for the QR. */
-  shownBytes(): Uint8Array;
+  /** Writes out the file as signers will see it, but for the QR: whole, or only what draws its pages. */
+  shownBytes(part?: 'pages'): Uint8Array;
   /**
    * Makes the file that every signature is appended to, once. The plan of an unsigned upload may use
    * the page after the last, which is then added. `store` is given the file before it is hashed, so
@@ -62,7 +61,10 @@ export async function acceptPdf(bytes: Uint8Array): Promise<AcceptedPdf> {
   return {
     ...inspection,
     emptyFields,
-    shownBytes: () => (signed ? file.bytes : rewrite(file)),
+    shownBytes(part) {
+      const entries = [...file.catalog].filter(([key]) => !part || DRAWN_FROM.includes(key));
+      return signed ? file.bytes : rewrite(file, new Map(entries)).bytes;
+    },
     async prepare(plan, store) {
       const signable = (signed ? keep : writeAnew)(upload, plan);
       const [, revision] = await Promise.all([store?.(signable.file.bytes), readState(signable)]);
@@ -99,9 +101,7 @@ function writeAnew({ file, pages, inspection }: Upload, plan: PdfPlan): Signable
     pages.push(addBlankPage(file, pageNumbered(inspection.pages, pages.length)));
   }
   drawQr(file, pageNumbered(pages, box.page), box, url);
-  const bytes = rewrite(file);
-  const tables = readCrossReference(bytes, 0);
-  const written = new PdfFile(bytes, tables, tables.lastSection);
+  const written = rewrite(file);
   return {
     file: written,
     pageNumbers: plan.pages,

@@ -32,5 +32,5 @@ export function withoutQr(prepared: Uint8Array): Uint8Array {
     pages.filter(page => !wasAdded(page))
   );
   for (const { dict } of own) eraseQrs(file, dict);
-  return rewrite(file);
+  return rewrite(file).bytes;
 }

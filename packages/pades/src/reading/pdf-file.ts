@@ -10,6 +10,8 @@ import type { UnpackedObjects } from './object-stream';
 import { Refused } from './refusal';
 
 const MAX_REFERENCE_DEPTH = 32;
+/** A parsed object takes some twenty times its bytes. Past this many, parsing again is cheaper. */
+const OBJECTS_KEPT = 20_000;
 
 /** A file's objects, each parsed on first use. Edits stay in memory until it is rewritten. */
 export class PdfFile {
@@ -47,6 +49,14 @@ export class PdfFile {
       this.depth--;
     }
   };
+
+  /** Resolves for a pass over the whole file. The object may not be kept, so it must not be edited. */
+  readInPassing(ref: PdfRef): PdfValue {
+    const isKept = this.objects.size < OBJECTS_KEPT || this.objects.has(ref.id);
+    const value = this.resolve(ref);
+    if (!isKept && value !== null) this.objects.delete(ref.id);
+    return value;
+  }
 
   get catalog(): PdfDict {
     return this.dict(this.trailer.get('Root')) ?? new Map<string, PdfValue>();

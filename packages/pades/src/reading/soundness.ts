@@ -17,8 +17,8 @@ export function checkNothingDrawnIsLost(file: PdfFile, pages: Page[]): void {
     page.dict.get('Contents'),
     page.attributes.get('Resources')
   ]);
-  walkReferences(file, drawn, ref => {
-    if (file.isLost(ref)) throw new Malformed(`Object ${ref.id} of a page is unreadable`);
+  walkReferences(file, drawn, (ref, isLost) => {
+    if (isLost) throw new Malformed(`Object ${ref.id} of a page is unreadable`);
   });
 }
 
@@ -49,13 +49,13 @@ export function checkSignableAsItIs(file: PdfFile, pages: Page[], signedLength: 
     check('The form', { cause: 'a field that is no dictionary' }, 0);
   }
 
-  walkReferences(file, [trailer], ref => {
+  walkReferences(file, [trailer], (ref, isLost) => {
     const own = index.locations.get(ref.id);
     const holderId = own && 'containerId' in own ? own.containerId : ref.id;
     const holder = index.locations.get(holderId);
     if (!holder || !('position' in holder)) return;
     const part = `Object ${ref.id}`;
-    if (file.isLost(ref)) check(part, { cause: 'no readable value' }, holder.position);
+    if (isLost) check(part, { cause: 'no readable value' }, holder.position);
     check(part, file.flaws.get(ref.id) ?? file.flaws.get(holderId), holder.position);
     // Where the reference itself lies is not known, so it counts as lying at the end.
     if (ref.generation !== (own === holder ? holder.generation : 0)) {

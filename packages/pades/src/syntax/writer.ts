@@ -3,8 +3,8 @@ import type { PdfStream, TableForm } from './objects';
 import { serialize, serializeEntries } from './serialize';
 
 interface Written {
-  ref: PdfRef;
-  offset: number;
+  position: number;
+  generation: number;
 }
 
 const STREAM_FIELD_WIDTHS = [1, 4, 2];
@@ -14,7 +14,8 @@ const MAX_PENDING = 8192;
 /** Writes a run of objects and the cross-reference section that closes it. */
 export class PdfWriter {
   private readonly parts: Uint8Array[] = [];
-  private readonly written: Written[] = [];
+  /** Where each object is, by its id. */
+  readonly written = new Map<number, Written>();
   private pending = '';
   length = 0;
 
@@ -30,7 +31,7 @@ export class PdfWriter {
 
   /** Gives the position of the body among the bytes written here. */
   object(ref: PdfRef, body: string, streamData?: Uint8Array): number {
-    this.written.push({ ref, offset: this.origin + this.length });
+    this.written.set(ref.id, { position: this.origin + this.length, generation: ref.generation });
     this.text(`${ref.id} ${ref.generation} obj\n${body}`);
     const position = this.length - body.length;
     if (streamData) {
@@ -51,43 +52,53 @@ export class PdfWriter {
   /** `trailer` holds every entry but Size. A section in stream form takes `nextId` for itself. */
   close(form: TableForm, trailer: string, nextId: number) {
     const offset = this.origin + this.length;
-    this.written.sort((one, other) => one.ref.id - other.ref.id);
     if (form === 'table') this.table(`${trailer}/Size ${nextId}`);
-    else this.tableStream(trailer, { ref: new PdfRef(nextId++), offset });
+    else this.tableStream(trailer, nextId++, offset);
     this.text(`startxref\n${offset}\n%%EOF\n`);
     this.flush();
     return { bytes: Buffer.concat(this.parts), tableOffset: offset, nextId };
   }
 
+  /** By rising id. */
+  private *entries() {
+    for (const id of Uint32Array.from(this.written.keys()).sort()) {
+      const { position = 0, generation = 0 } = this.written.get(id) ?? {};
+      yield { id, position, generation };
+    }
+  }
+
   private table(trailer: string): void {
     const row = (offset: number, generation: number, use: string) =>
       `${String(offset).padStart(10, '0')} ${String(generation).padStart(5, '0')} ${use} \n`;
-    const runs = [{ first: 0, rows: [row(0, 65535, 'f')] }];
-    for (const { ref, offset } of this.written) {
-      const run = runs.at(-1);
-      const line = row(offset, ref.generation, 'n');
-      if (run && run.first + run.rows.length === ref.id) run.rows.push(line);
-      else runs.push({ first: ref.id, rows: [line] });
+    const runLengths = new Map([[0, 1]]);
+    let first = 0;
+    for (const { id } of this.entries()) {
+      if (id !== first + (runLengths.get(first) ?? 0)) first = id;
+      runLengths.set(first, id - first + 1);
     }
-    const sections = runs.map(({ first, rows }) => `${first} ${rows.length}\n${rows.join('')}`);
-    this.text(`xref\n${sections.join('')}trailer\n<<${trailer}>>\n`);
+    const heading = (id: number) => (runLengths.has(id) ? `${id} ${runLengths.get(id)}\n` : '');
+    this.text(`xref\n${heading(0)}${row(0, 65535, 'f')}`);
+    for (const { id, position, generation } of this.entries()) {
+      this.text(heading(id) + row(position, generation, 'n'));
+    }
+    this.text(`trailer\n<<${trailer}>>\n`);
   }
 
-  private tableStream(trailer: string, itself: Written): void {
-    const entries = [...this.written, itself];
+  private tableStream(trailer: string, ownId: number, ownPosition: number): void {
+    const entries = [...this.entries(), { id: ownId, position: ownPosition, generation: 0 }];
     const rows = Buffer.alloc(entries.length * STREAM_ROW_LENGTH);
-    entries.forEach(({ ref, offset }, index) => {
+    entries.forEach(({ position, generation }, index) => {
       const at = rows.writeUInt8(1, index * STREAM_ROW_LENGTH);
-      rows.writeUInt16BE(ref.generation, rows.writeUInt32BE(offset, at));
+      rows.writeUInt16BE(generation, rows.writeUInt32BE(position, at));
     });
     const dict = dictOf({
       Type: 'XRef',
-      Size: itself.ref.id + 1,
+      Size: new PdfRef(ownId).id + 1,
       W: STREAM_FIELD_WIDTHS,
-      Index: entries.flatMap(({ ref }) => [ref.id, 1]),
+      Index: entries.flatMap(({ id }) => [id, 1]),
       Length: rows.length
     });
-    this.object(itself.ref, `<<${trailer}${serializeEntries(dict)}>>`, rows);
+    this.object(new PdfRef(ownId), `<<${trailer}${serializeEntries(dict)}>>`, rows);
   }
 
   private flush(): void {

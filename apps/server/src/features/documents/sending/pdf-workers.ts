@@ -18,7 +18,14 @@ const SHARED = { waiting: 100, overLimit: 'pdf_too_complex' } as const;
 /** A file can take both times in turn, and together they are less than the 20 s that the app waits. */
 const LANES: Record<'light' | 'heavy', WorkerLimits> = {
   light: { ...SHARED, threads: 2, time: 3 * SECOND, heapMegabytes: 64 },
-  heavy: { ...SHARED, threads: 1, time: 15 * SECOND, heapMegabytes: 256, waiting: 20 }
+  heavy: {
+    ...SHARED,
+    threads: 1,
+    time: 15 * SECOND,
+    heapMegabytes: 192,
+    waiting: 20,
+    idleTime: 10 * SECOND
+  }
 };
 
 /**

@@ -53,7 +53,7 @@ async function findMarks(request: MarksRequest, accepted: AcceptedPdf): Promise<
     qr && stamps.every(Boolean) && signers.every(({ box, initials }) => box && !initials);
   if (isAllGiven) return { signers: signers.map(({ box }) => ({ box, initials: [] })), stamps, qr };
 
-  const shown = accepted.shownBytes();
+  const shown = accepted.shownBytes('pages');
   const marks = await withPdf(shown, pdf => placeMarks(pdf, request));
   if (!accepted.signed) freeNow(shown);
   return marks;
