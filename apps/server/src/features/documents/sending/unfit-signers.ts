@@ -13,6 +13,7 @@ export async function addressedSigners({ db }: Services, companyId: string, ids:
     )
     .select(['signers.id', 'signers.fullName', 'signers.verification', 'memberships.role'])
     .where('signers.companyId', '=', companyId)
+    .where('signers.deletedAt', 'is', null)
     .where('signers.id', 'in', ['', ...ids])
     .execute();
   return new Map(rows.map(row => [row.id, row]));
