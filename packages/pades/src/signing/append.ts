@@ -1,10 +1,10 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { marksOf } from '../appearance/marks';
 import { dictOf, PdfString } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
 import { textString } from '../syntax/strings';
 import type { PdfAuthority, Revision, SignatureRequest } from '../types';
 import { refOf } from './open-list';
+import { shareThread } from './share-thread';
 import type { SigningState } from './state';
 import { timestampedSignatures, timestampTokens } from './timestamp';
 import { untimedCertificates } from './untimed';
@@ -19,8 +19,8 @@ export async function appendSignature(state: string, request: SignatureRequest):
   const updates = new Updates(state);
   const maker = timestampedSignatures(signer);
   const validationData = await validationDataOf(signer.authority, signer.certificates);
-  for (const [index, mark] of marksOf(appearance, time).entries()) {
-    if (index > 0) await letOthersRun();
+  for (const mark of marksOf(appearance, time)) {
+    await shareThread();
     const lock = takeLock(updates.state);
     const signatureEntries = { ...describeSignature(request), ...lock?.inSignature };
     await updates.add({

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
@@ -35,7 +34,6 @@ export async function signInOneCommit(
   const outcomes = await signEach(services, signatory, ids, documents, async (before, field) => {
     const damage = lost.get(before.id);
     if (damage) throw damage;
-    await letOthersRun();
     const order = {
       signatory,
       ...(await pen(field)),

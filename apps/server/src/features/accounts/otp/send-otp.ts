@@ -77,7 +77,7 @@ export function sendOtp(services: Services, request: OtpRequest): Promise<OtpCha
       .values({ ...challenge, codeHash: codeHash(tx, id, code), state: 'open' })
       .execute();
     const text = otpMail(code, reason);
-    await queueMail(tx, { to: email, text, urgent: true, worthlessAt: expiresAt });
+    await queueMail(tx, { to: email, text, priority: 'urgent', worthlessAt: expiresAt });
     return { challengeId: id, expiresAt, resendAt: resendTime(createdAt) };
   });
 }
