@@ -44,10 +44,6 @@ function fetchDocument(id: string, signal?: AbortSignal) {
   return api.get<DocumentDetail>(pathOf(id), { signal });
 }
 
-export function isSignedByMe({ signatures }: DocumentDetail) {
-  return signatures.some(({ isMine, state }) => isMine && state === 'signed');
-}
-
 /** Everyone has signed, and only the stamps stand between the document and completion. */
 export function awaitsStamps({ status, signatures }: DocumentDetail) {
   return isOpen(status) && signatures.every(({ state }) => state === 'signed');

@@ -1,6 +1,8 @@
 import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { companyKey, queryClient } from '@/api';
+import { blankDocument, blankDraft } from '@/screens/wizard/drafts/draft';
+import { saveDraft } from '@/screens/wizard/drafts/draft-store';
 import {
   act,
   AGUS,
@@ -98,8 +100,9 @@ describe('from sending to the end', () => {
       const [left, bottom, right, top] = corners.trim().split(/\s+/).map(Number);
       return (right - left) * (top - bottom);
     });
-    expect(copy.match(/\/ByteRange/g)).toHaveLength(2);
-    expect(widgetAreas.map(area => area > 0)).toEqual([true, false]);
+    expect(copy.match(/\/ETSI.CAdES.detached/g)).toHaveLength(2);
+    // The last is the document's timestamp.
+    expect(widgetAreas.map(area => area > 0)).toEqual([true, false, false]);
   });
 
   test('acceptance check 11: Offline: Sign is disabled under the banner, and comes back by itself', async () => {
@@ -147,6 +150,22 @@ describe('the list', () => {
     await seeNo('Coffee order');
     await press(/Warehouse lease/);
     expect(currentUrl()).toBe(`/documents/${lease.id}`);
+  });
+
+  test('points a search to the draft that matches it', async () => {
+    const owner = { userId: office.agus.userId, companyId: office.companyId };
+    const file = { key: 'a.pdf', name: 'a.pdf', size: 1, pages: [], takenAreas: [] };
+    for (const title of ['Perjanjian Sewa Gudang', 'Faktur']) {
+      await saveDraft({
+        ...blankDraft(title, owner),
+        documents: [blankDocument(title, title, file)]
+      });
+    }
+    await startApp({ as: AGUS, url: '/documents' });
+    await fillIn('Search documents', 'perjanjian gudang');
+    await press(/1 draft matches/);
+    await see('Perjanjian Sewa Gudang');
+    await seeNo('Faktur');
   });
 
   test('draws only the top of a long list, and fetches more at its end', async () => {

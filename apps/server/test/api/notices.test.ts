@@ -20,16 +20,17 @@ it('links a member to the document, with the note, and gathers a burst into one 
 });
 
 it('holds nothing back for a minute, however long the burst', async () => {
-  const { server, send, mailsTo } = await startFollowing();
+  const { server, send } = await startFollowing();
   const ids: string[] = [];
   for (let step = 0; step < 14; step++) {
     ids.push(await send());
     await server.runJobs();
     server.clock.advance(8 * SECOND);
-    const told = (await mailsTo('signer1@demo.test')).map(mail => mail.text).join();
+    await server.runJobs();
+    const told = server.mails.map(mail => mail.text).join();
     for (const id of ids.slice(0, -6)) expect(told).toContain(id);
   }
-  expect((await mailsTo('signer1@demo.test')).length).toBeLessThan(5);
+  expect(server.mails.length).toBeLessThan(5);
 });
 
 it.each(['cancelled', 'rejected', 'expired'])(
@@ -189,4 +190,18 @@ it('tells the sender why an identity was rejected after sending', async () => {
   expect((await newMail('sender')).find(mail => /Held up/.test(mail.subject)).text).toContain(
     'The card has expired'
   );
+});
+
+it('blames the mail, not the person, when an invitation is refused', async () => {
+  const { send, detail, newMail, post, sender } = await startFollowing();
+  post.refused.add('sari@mitra.tst');
+  const invited = await sender.post('/signers/invite', {
+    fullName: 'Sari',
+    email: 'sari@mitra.tst'
+  });
+  const id = await send({ signerIds: [invited.body.id] });
+  expect((await newMail('sender')).map(mail => mail.text)).toEqual([
+    expect.stringContaining('could not be delivered')
+  ]);
+  expect((await detail(id)).signatures[0].problem).toBe('mail_failed');
 });

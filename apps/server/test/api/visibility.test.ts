@@ -23,7 +23,7 @@ it('shows a document to its sender, signers and admins, and to viewers unless it
     }
     expect((await reader.get('/documents/counts')).body.completed).toBe(seen.length);
     for (const id of both) {
-      for (const part of ['', '/file', '/signed']) {
+      for (const part of ['', '/file', '/signed', '/evidence', '/pages/1?width=200']) {
         expect((await reader.get(`/documents/${id}${part}`)).status).toBe(
           seen.includes(id) ? 200 : 404
         );

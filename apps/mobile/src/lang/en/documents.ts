@@ -16,7 +16,7 @@ export const documents = {
   expires: (day: string) => `Expires ${day}`,
   expiresSoon: (relative: string) => `Expires ${relative}`,
   endedOn: (day: string) => `Was due ${day}`,
-  completedOn: (day: string) => `Completed ${day}`,
+  completedOn: (day: string) => `on ${day}`,
   sentOn: (day: string) => `Sent ${day}`,
   confidential: 'Confidential',
   heldUp: {

@@ -17,7 +17,7 @@ export const documents: typeof english = {
   expires: day => `Batas ${day}`,
   expiresSoon: relative => `Berakhir ${relative}`,
   endedOn: day => `Berakhir ${day}`,
-  completedOn: day => `Selesai ${day}`,
+  completedOn: day => `pada ${day}`,
   sentOn: day => `Dikirim ${day}`,
   confidential: 'Rahasia',
   heldUp: {

@@ -1,5 +1,5 @@
 import { isOpen } from '@esign/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { isOffline } from '@/api';
 import {
@@ -11,12 +11,14 @@ import {
   PendingState,
   Screen,
   Segmented,
+  showToast,
   Text
 } from '@/components';
 import { haptics } from '@/device/haptics';
 import { useStrings } from '@/lang';
 import { DocumentStatusPill, STATUS_LOOKS } from '../documents/DocumentStatusPill';
 import { holdUpOf } from '../documents/hold-up';
+import { SendAnotherButton } from '../wizard/SendAnotherButton';
 import { CopiesCard } from './CopiesCard';
 import { DownloadAction } from './DownloadAction';
 import { FactsCard } from './FactsCard';
@@ -33,29 +35,20 @@ import { standingOf } from './standing';
 import { Timeline } from './Timeline';
 import { useRoutedDocument } from './use-routed-document';
 
-const CONFIRMATION_MS = 8000;
-
 export function DocumentDetailScreen() {
   const t = useStrings();
   const query = useRoutedDocument();
   const [tab, setTab] = useState<'overview' | 'timeline'>('overview');
   const [rejecting, setRejecting] = useState(false);
   const [mend, setMend] = useState<Mend>();
-  const [confirmation, setConfirmation] = useState<string>();
   const scroll = useRef<ScrollView>(null);
   const document = query.data;
 
-  useEffect(() => {
-    if (!confirmation) return;
-    const timer = setTimeout(() => setConfirmation(undefined), CONFIRMATION_MS);
-    return () => clearTimeout(timer);
-  }, [confirmation]);
-
   function endMend(done?: string) {
     setMend(undefined);
-    setConfirmation(done);
     if (!done) return;
     haptics.succeed();
+    showToast(done);
     if (mend?.kind === 'cancel') scroll.current?.scrollTo({ y: 0 });
   }
 
@@ -78,19 +71,7 @@ export function DocumentDetailScreen() {
     );
   const holdUp = holdUpOf(document, t);
   return (
-    <Screen
-      title={t.detail.title}
-      scrollRef={scroll}
-      onRefresh={query.refetch}
-      footer={
-        (confirmation || mainAction) && (
-          <>
-            {confirmation && <Notice tone="good" message={confirmation} />}
-            {mainAction}
-          </>
-        )
-      }
-    >
+    <Screen title={t.detail.title} scrollRef={scroll} onRefresh={query.refetch} footer={mainAction}>
       <FailureNotice error={isOffline(query.error) ? null : query.error} />
       <Hero
         icon="document-text"
@@ -141,6 +122,7 @@ function Overview({ document, onMend }: MendableProps) {
       {document.copyRecipients.length > 0 && <CopiesCard document={document} onMend={onMend} />}
       <FactsCard document={document} />
       <QrCard verifyUrl={document.verifyUrl} />
+      <SendAnotherButton document={document} />
       {document.canCancel && (
         <Button
           variant="tinted"

@@ -15,7 +15,10 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
   const holdUp = holdUpOf(document, strings);
   const { id, title, status, canSign, nextSigner, senderName } = document;
   const deadline = useDeadline(document);
-  const whose = nextSigner ? t.nextSigner(nextSigner) : t.sentBy(senderName);
+  const whose =
+    nextSigner && nextSigner !== document.heldUp?.name
+      ? t.nextSigner(nextSigner)
+      : t.sentBy(senderName);
 
   return (
     <Row strong title={title} onPress={() => router.push(`/documents/${id}`)}>

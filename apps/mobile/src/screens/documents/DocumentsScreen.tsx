@@ -30,8 +30,13 @@ export function DocumentsScreen() {
     { status: filter === 'all' ? undefined : filter, q: term },
     { enabled: filter !== 'draft' }
   );
-  const draftCount = useDrafts().drafts?.length ?? 0;
-  const shortcuts = useShortcuts({ filter, draftCount, onChoose: chooseFilter });
+  const draftCount = useDrafts(term).drafts?.length ?? 0;
+  const shortcuts = useShortcuts({
+    filter,
+    isSearch: term !== '',
+    draftCount,
+    onChoose: chooseFilter
+  });
 
   // These two empty states have a New of their own.
   const isBlank =
@@ -64,7 +69,7 @@ export function DocumentsScreen() {
           testID="documents"
           list={list}
           renderRow={renderRow}
-          header={term ? undefined : shortcuts}
+          header={shortcuts}
           empty={<NoDocuments tab={tab} term={term} onShowAll={() => chooseFilter('all')} />}
         />
       )}

@@ -7,16 +7,19 @@ import type { Filter } from './filters';
 
 interface ShortcutOptions {
   filter: Filter;
+  isSearch: boolean;
+  /** In a search, of the drafts that match. */
   draftCount: number;
   onChoose: (filter: Filter) => void;
 }
 
 /** The card above the list that leads to Bulk sign and to unsent drafts, if either has anything. */
-export function useShortcuts({ filter, draftCount, onChoose }: ShortcutOptions) {
+export function useShortcuts({ filter, isSearch, draftCount, onChoose }: ShortcutOptions) {
   const t = useStrings().documents;
   const toSign = useDocumentCounts().data?.toSign ?? 0;
-  const offersBulk = useCan('sign') && toSign > 0 && (filter === 'all' || filter === 'to_sign');
-  const offersDrafts = useCan('sendDocuments') && draftCount > 0 && filter === 'all';
+  const offersBulk =
+    useCan('sign') && !isSearch && toSign > 0 && (filter === 'all' || filter === 'to_sign');
+  const offersDrafts = useCan('sendDocuments') && draftCount > 0 && (isSearch || filter === 'all');
   if (!offersBulk && !offersDrafts) return undefined;
 
   return (
@@ -36,7 +39,7 @@ export function useShortcuts({ filter, draftCount, onChoose }: ShortcutOptions) 
           strong
           leading={<IconBadge icon="pencil" tone="neutral" />}
           title={t.drafts}
-          subtitle={t.draftsHere(draftCount)}
+          subtitle={isSearch ? t.draftsMatching(draftCount) : t.draftsHere(draftCount)}
           onPress={() => onChoose('draft')}
         />
       )}

@@ -55,11 +55,8 @@ export function withStamp(document: Document, id: string, update: Partial<Stamp>
   return { ...document, stamps };
 }
 
-/** Gives the document a status, by default the one that it has earned, and passes the turn on. */
-export function settle(
-  document: Document,
-  status: DocumentStatus = statusFromProgress(document.fields, document.stamps)
-): Document {
+/** Gives the document a status, and passes the turn on. */
+export function settle(document: Document, status: DocumentStatus): Document {
   const inTurn = isOpen(status) ? fieldsInTurn(document.order, document.fields) : [];
   const fields = document.fields.map((field): Field => {
     if (field.state === 'signed' || field.state === 'rejected') return field;

@@ -87,7 +87,8 @@ export async function lockDocuments(tx: Tx, ids: string[]) {
   return loadDocuments(tx, ids);
 }
 
-const PER_COMMIT = 25;
+/** Few enough that all their recipients' notices fit one statement. */
+const PER_COMMIT = 10;
 
 /** Works through any number of documents, a few to a commit, and lets requests in between. */
 export async function withEachLocked(

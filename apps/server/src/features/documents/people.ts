@@ -13,8 +13,9 @@ export async function readPeople({ db }: Services, signerIds: string[]) {
         .onRef('memberships.email', '=', 'signers.email')
         .on('memberships.status', '=', 'active')
     )
+    .leftJoin('mails', 'mails.id', 'signers.mailId')
     .selectAll('signers')
-    .select('memberships.role')
+    .select(['memberships.role', 'mails.failedAt as invitationFailedAt'])
     .where('signers.id', 'in', ['', ...new Set(signerIds)])
     .execute();
   return new Map(rows.map(row => [row.id, row]));

@@ -1,5 +1,6 @@
 import { can, isOpen, type Problem } from '@esign/domain';
 import type { Services } from '../../platform/services';
+import { awaitsPerson } from '../signers/find-signer';
 import type { Document } from './document';
 import { latestMails } from './notices/latest-mails';
 import { hasLeft, partiesTo, type Party } from './people';
@@ -14,10 +15,11 @@ export interface HoldUp {
 }
 
 function problemOf(party: Party, requestFailed: boolean): Problem | undefined {
-  const { role, verification } = party.person;
+  const { role, verification, invitationFailedAt } = party.person;
   if (party.field.state === 'signed') return undefined;
   if (hasLeft(party)) return 'left';
   if (role && !can(role, 'sign')) return 'role_cannot_sign';
+  if (awaitsPerson(party.person) && invitationFailedAt) return 'mail_failed';
   if (verification !== 'verified') return `identity_${verification}`;
   return requestFailed ? 'mail_failed' : undefined;
 }

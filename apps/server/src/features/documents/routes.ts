@@ -15,6 +15,7 @@ import { currentFileResponse, signedCopyResponse } from './document-file';
 import { countDocuments, countMemberDocuments } from './listing/count-documents';
 import { HIGHEST_NUMBER } from './listing/find-documents';
 import { listDocuments } from './listing/list-documents';
+import { upgradedDocument } from './long-term/upgrade';
 import { mendingRoutes } from './mending/routes';
 import { openDocument } from './open-document';
 import { sendingRoutes } from './sending/routes';
@@ -73,7 +74,10 @@ export const documentRoutes = [
     produces: 'application/pdf',
     errors: ['document_not_completed'],
     handle: async ({ services, caller, params }) =>
-      signedCopyResponse(services, await openDocument(services, caller, params.id))
+      signedCopyResponse(
+        services,
+        await upgradedDocument(services, await openDocument(services, caller, params.id))
+      )
   }),
   ...mendingRoutes,
   defineRoute({

@@ -5,21 +5,17 @@ import type { Selection } from './member-shelves';
 
 export const HIGHEST_NUMBER = 2 ** 31 - 1;
 
-/** Up to this many texts are quicker looked up one by one than found by scanning the company's. */
-const FEW = 2000;
-
 export interface Wanted {
   selection: Selection;
   /** Only documents numbered below this. */
   below: number;
   limit: number;
-  /** Folded words that must all occur, and how many documents the selection holds. */
-  search?: { companyId: string; words: string[]; among: number };
+  /** Folded words that must all occur. To `scan` is to read all of the company's texts in order. */
+  search?: { companyId: string; words: string[]; scan: boolean };
 }
 
-// Scalar subqueries, unlike joins, leave neither planner a choice of which table to walk.
-const entryOn = (shelves: string[]) => sql`(select 1 from "shelfEntries" other
-  where other.shelf in (${sql.join(shelves)}) and other.number = entry.number limit 1)`;
+const isOn = (shelves: string[]) => sql`exists (select 1 from "shelfEntries" other
+  where other.shelf in (${sql.join(shelves)}) and other.number = entry.number)`;
 
 /** Indexes that hold document numbers in order, and between them all that is wanted. */
 function sourcesOf({ selection: { on }, search }: Wanted) {
@@ -28,17 +24,15 @@ function sourcesOf({ selection: { on }, search }: Wanted) {
 
   const words = search.words.map(word => contains('text', word));
   const matches = sql`"companyId" = ${search.companyId} and ${sql.join(words, sql` and `)}`;
-  if (search.among > FEW)
-    return [sql`"searchTexts" entry where ${matches} and ${entryOn(on)} is not null`];
+  if (search.scan) return [sql`"searchTexts" entry where ${matches} and ${isOn(on)}`];
   const match = sql`(select 1 from "searchTexts" own where own.number = entry.number and ${matches})`;
-  return shelves.map(shelf => sql`${shelf} and ${match} is not null`);
+  return shelves.map(shelf => sql`${shelf} and exists ${match}`);
 }
 
 /** The newest such documents, found by walking indexes and stopping when the page is full. */
 export async function findDocuments({ db }: Services, wanted: Wanted) {
   const { selection, below, limit } = wanted;
-  const notExcepted =
-    selection.except.length > 0 ? sql`and ${entryOn(selection.except)} is null` : sql``;
+  const notExcepted = selection.except.length > 0 ? sql`and not ${isOn(selection.except)}` : sql``;
   const walks = sourcesOf(wanted).map(
     source => sql`select number from (select entry.number from ${source} ${notExcepted}
       and entry.number < ${below} order by entry.number desc limit ${limit}) walk`

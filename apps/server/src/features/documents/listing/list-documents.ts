@@ -11,6 +11,10 @@ import { expireOverdue } from '../expire-documents';
 import { loadDocuments } from '../load-documents';
 import { findDocuments, HIGHEST_NUMBER } from './find-documents';
 import { countSelections, selectionFor } from './member-shelves';
+import { bothShelves } from './shelves';
+
+/** A smaller share of a company's texts is quicker looked up one by one than scanned for. */
+const SCANNED_SHARE = 1 / 6;
 
 export interface ListQuery {
   status?: DocumentFilter;
@@ -27,13 +31,15 @@ export async function listDocuments(
 ): Promise<ListPage<DocumentSummary>> {
   await expireOverdue(services, member.companyId);
   const selection = selectionFor(member, status ?? 'all');
-  const [among] = await countSelections(services, [selection]);
-  if (!among) return { items: [], nextCursor: null };
+  const everything = { on: bothShelves(member.companyId, 'all'), except: [] };
+  const [selected, total = 0] = await countSelections(services, [selection, everything]);
+  if (!selected) return { items: [], nextCursor: null };
 
   const words = searchWords(q);
+  const scan = selected > total * SCANNED_SHARE;
   const found = await findDocuments(services, {
     selection,
-    search: words.length > 0 ? { companyId: member.companyId, words, among } : undefined,
+    search: words.length > 0 ? { companyId: member.companyId, words, scan } : undefined,
     below: cursor ?? HIGHEST_NUMBER,
     limit: limit + 1
   });

@@ -104,5 +104,12 @@ export const mailFailedJob: Job<string> = {
       .select('documentId as id')
       .where('mailId', '=', mailId);
     await withEachLocked(services, await idsOf(carried), reportHoldUps);
+
+    const invited = await services.db
+      .selectFrom('signers')
+      .select(['companyId', 'email'])
+      .where('mailId', '=', mailId)
+      .executeTakeFirst();
+    if (invited) await reviewOpenDocuments(services, invited);
   }
 };
