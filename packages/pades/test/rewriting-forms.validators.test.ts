@@ -47,6 +47,10 @@ describe('a value with no appearance is drawn', () => {
 
   test('as a mark, only when a box is ticked', async () => {
     expect(await inkOf(formOf(['/FT/Btn/V/Yes']))).not.toBeNull();
+    const placeholder = { form: REDRAW, objects: [spelledStream('q Q')] };
+    expect(
+      await inkOf(formOf(['/FT/Btn/AS/On/AP<</N<</On 5 0 R>>>>'], placeholder))
+    ).not.toBeNull();
     expect(
       await inkOf(formOf(['/FT/Btn/V/Off', '/FT/Btn', '/FT/Btn/Ff 32768/V/a/AS/Off']))
     ).toBeNull();
@@ -101,6 +105,14 @@ describe('an appearance lands where a viewer puts it', () => {
       'over content that cannot be read',
       '',
       { objects: [plain, spelledStream('2 0 0 2 0 0 cm junk')], page: '/Contents 6 0 R' }
+    ],
+    [
+      'over a comment',
+      '',
+      {
+        objects: [plain],
+        page: '/Annots[<</Subtype/Square/F 4/IC[1 1 0]/Rect[0 0 600 800]>> 6 0 R]'
+      }
     ]
   ])('%s', async (_, entries, options) => {
     const upload = formOf([`/FT/Tx/AP<</N 5 0 R>>${entries}`], options);

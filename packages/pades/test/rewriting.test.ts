@@ -37,6 +37,8 @@ describe('XMP metadata', () => {
   test.each([
     ['as it should be', `${OPENING}${sound}</x:xmpmeta>`],
     ['with no outer element', sound],
+    ['in UTF-16', `\xff\xfe${`${OPENING}${sound}</x:xmpmeta>`.replace(/./g, '$&\0')}`],
+    ['in UTF-32', sound.replace(/./g, '\0\0\0$&')],
     ['with the older one', `<x:xapmeta xmlns:x="adobe:ns:meta/">${sound}</x:xapmeta>`]
   ])('ends up inside xmpmeta when it comes %s', async (_, xml) => {
     expect(await after(xml)).toContain(`${OPENING}${sound}</x:xmpmeta>`);

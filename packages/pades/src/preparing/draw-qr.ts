@@ -1,9 +1,8 @@
 import type { Box } from '@esign/domain';
 import { annotationFace, formOf, PRINTED_AND_LOCKED } from '../appearance/annotation';
 import { qrDrawing } from '../appearance/qr';
-import { intersection, place } from '../geometry';
-import type { Rect } from '../geometry';
-import { dictsIn } from '../reading/annotations';
+import { place } from '../geometry';
+import { commentCovers } from '../reading/annotations';
 import { readRect } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
@@ -28,19 +27,12 @@ export function drawQr(file: PdfFile, page: Page, box: Box, url: string): void {
 
   const addToList = (key: string, item: PdfValue) =>
     page.dict.set(key, [...file.array(page.dict.get(key)), item]);
-  if (!isDrawn || isCovered(file, page, placement.rect)) {
+  if (!isDrawn || commentCovers(file, page.dict.get('Annots'), placement.rect)) {
     const face = annotationFace(drawing, placement, addStream);
     const stamp = dictOf({ Type: 'Annot', Subtype: 'Stamp', F: PRINTED_AND_LOCKED, ...face });
     addToList('Annots', file.add(stamp));
   }
   addToList(QR_RECTS_KEY, placement.rect);
-}
-
-function isCovered(file: PdfFile, page: Page, rect: Rect): boolean {
-  return dictsIn(file, page.dict.get('Annots')).some(annotation => {
-    const other = readRect(file, annotation.get('Rect'));
-    return other && intersection(rect, other) && annotation.get('Subtype') !== 'Link';
-  });
 }
 
 /** Undoes every `drawQr` on a page. */

@@ -9,12 +9,12 @@ const DESCRIPTIONS = /<rdf:RDF[\s>].*<\/rdf:RDF\s*>/s;
 
 /**
  * pyHanko takes metadata for tampering, under every signature but the last, unless it is
- * well-formed XML inside `x:xmpmeta`. Older producers leave that element out, so they get one.
+ * well-formed UTF-8 XML inside `x:xmpmeta`. What older producers write is brought into that form.
  * What is not well-formed is of no use to any reader, and is dropped.
  */
 export function tidyMetadata(file: PdfFile): void {
-  const text = readMetadata(file);
-  if (rootOf(text) === XMP_ROOT) return;
+  const { text, isUtf8 } = readMetadata(file);
+  if (isUtf8 && rootOf(text) === XMP_ROOT) return;
 
   const [descriptions] = DESCRIPTIONS.exec(text) ?? [];
   const wrapped =
@@ -28,16 +28,30 @@ export function tidyMetadata(file: PdfFile): void {
   }
 }
 
-/** Empty when there is none, or it is not UTF-8. */
-function readMetadata(file: PdfFile): string {
-  const stream = file.resolve(file.catalog.get('Metadata'));
-  if (!(stream instanceof PdfStream)) return '';
+/** The text is empty when there is none, or it cannot be decoded. */
+function readMetadata(file: PdfFile): { text: string; isUtf8?: boolean } {
+  const stream = file.stream(file.catalog.get('Metadata'));
   try {
-    const bytes = decodeStream(stream, file.resolve, MAX_METADATA_BYTES);
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return stream
+      ? decodeXml(Buffer.from(decodeStream(stream, file.resolve, MAX_METADATA_BYTES)))
+      : { text: '' };
   } catch {
-    return '';
+    return { text: '' };
   }
+}
+
+/** PDF/A-1 allows UTF-16 and UTF-32. The zeros around the first `<` tell them and their order. */
+function decodeXml(bytes: Buffer) {
+  const opening = bytes.indexOf('<');
+  const unit = bytes.subarray(opening + 1).findIndex(byte => byte !== 0) + 1;
+  const order = opening % unit === 0 ? 'LE' : 'BE';
+  const character = (_: unknown, at: number) =>
+    String.fromCodePoint(bytes[`readUInt32${order}`](4 * at));
+  const text =
+    unit === 4
+      ? Array.from({ length: bytes.length / 4 }, character).join('')
+      : new TextDecoder(unit === 2 ? `utf-16${order}` : 'utf-8', { fatal: true }).decode(bytes);
+  return { text, isUtf8: unit === 1 };
 }
 
 /** The namespace and name of the outermost element, if the text is well-formed. */

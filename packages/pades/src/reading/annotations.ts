@@ -1,5 +1,5 @@
 import type { Box } from '@esign/domain';
-import { displayedArea } from '../geometry';
+import { displayedArea, intersection, type Rect } from '../geometry';
 import type { PdfDict, PdfValue } from '../syntax/objects';
 import { readRect } from './pages';
 import type { Page } from './pages';
@@ -47,3 +47,15 @@ export const shownRects = (
   dictsIn(file, page.get('Annots'))
     .filter(annotation => matches(annotation) && isShown(file, annotation))
     .map(annotation => annotation.get('Rect'));
+
+/** Whether one of the annotations lies over what the page itself draws in that rectangle. */
+export function commentCovers(
+  file: PdfFile,
+  annotations: PdfValue | undefined,
+  rect: Rect
+): boolean {
+  return dictsIn(file, annotations).some(annotation => {
+    const other = annotation.get('Subtype') !== 'Link' && readRect(file, annotation.get('Rect'));
+    return other && intersection(rect, other);
+  });
+}

@@ -1,4 +1,5 @@
 import type { Rect } from '../../geometry';
+import { readRect } from '../../reading/pages';
 import { Refused } from '../../reading/refusal';
 import { PdfString } from '../../syntax/objects';
 import type { PdfStream } from '../../syntax/objects';
@@ -16,7 +17,9 @@ const STRINGS = /\((?:\\.|[^\\()])*\)|<[\da-f]+>/gis;
 export async function faceOf(widget: Widget, rect: Rect): Promise<PdfStream | undefined> {
   const { file, dict } = widget;
   const normal = file.dict(dict.get('AP'))?.get('N');
-  const kept = file.stream(normal) ?? file.stream(file.dict(normal)?.get(widget.state));
+  const own = file.stream(normal) ?? file.stream(file.dict(normal)?.get(widget.state));
+  // One with no box is a placeholder, as mPDF writes.
+  const kept = readRect(file, own?.dict.get('BBox')) && own;
   if (file.resolve(normal) !== null && widget.get('NeedAppearances') !== true) return kept;
 
   const keptWords = kept ? wordsIn(widget, kept) : '';

@@ -1,11 +1,11 @@
 import { PRINTED_AND_LOCKED } from '../../appearance/annotation';
 import type { Rect } from '../../geometry';
-import { isShown } from '../../reading/annotations';
+import { commentCovers, isShown } from '../../reading/annotations';
 import { readRect } from '../../reading/pages';
 import type { Page } from '../../reading/pages';
 import type { PdfFile } from '../../reading/pdf-file';
 import { dictOf, PdfStream } from '../../syntax/objects';
-import type { PdfRef, PdfValue } from '../../syntax/objects';
+import type { PdfDict, PdfRef, PdfValue } from '../../syntax/objects';
 import { drawOnPage, type PlacedForm } from '../page-content';
 import { faceOf } from './face';
 import { fitFace } from './fit-face';
@@ -19,34 +19,17 @@ interface Picture extends PlacedForm {
   rect: Rect;
 }
 
+/** A widget, and the object that takes its place. */
+type Successor = [PdfRef, PdfStream];
+
 /**
  * Draws every field into its page as viewers show it, and leaves an empty form for the signatures
  * to join. No value can then be changed unnoticed, or look different in another viewer.
  */
 export async function flattenForm(file: PdfFile, pages: Page[]): Promise<void> {
   const form = file.dict(file.catalog.get('AcroForm')) ?? new Map();
-  const successors: [PdfRef, PdfValue][] = [];
-
-  for (const page of pages) {
-    const annotations = file.array(page.dict.get('Annots'));
-    const kept: PdfValue[] = [];
-    const pictures: Picture[] = [];
-    for (const item of annotations) {
-      const dict = file.dict(item);
-      if (!dict || file.resolve(dict.get('Subtype')) !== 'Widget') {
-        kept.push(item);
-        continue;
-      }
-      const ref = file.indirect(item);
-      const picture = await pictureOf(new Widget(file, dict, form), page);
-      if (picture) pictures.push({ ref, ...picture });
-      successors.push([ref, picture?.form ?? blankForm()]);
-    }
-    if (kept.length === annotations.length) continue;
-    const stamps =
-      pictures.length === 0 || drawOnPage(file, page.dict, pictures) ? [] : pictures.map(asStamp);
-    page.dict.set('Annots', [...kept, ...stamps.map(stamp => file.add(stamp))]);
-  }
+  const successors: Successor[] = [];
+  for (const page of pages) await flattenPage(file, form, page, successors);
   // A tagged file's reading order then leads to the pictures. Done last, as pages can share a widget.
   for (const [ref, successor] of successors) file.replace(ref, successor);
 
@@ -55,13 +38,40 @@ export async function flattenForm(file: PdfFile, pages: Page[]): Promise<void> {
   file.catalog.set('AcroForm', file.add(dictOf({ Fields: [], SigFlags: SIGNED_AND_APPEND_ONLY })));
 }
 
+async function flattenPage(file: PdfFile, form: PdfDict, page: Page, successors: Successor[]) {
+  const annotations: PdfValue[] = [];
+  const inPage: Picture[] = [];
+  const onTop = new Set<Picture>();
+  function putOnTop(picture: Picture) {
+    if (!onTop.has(picture)) annotations.push(file.add(asStamp(picture)));
+    onTop.add(picture);
+  }
+
+  for (const item of file.array(page.dict.get('Annots'))) {
+    const dict = file.dict(item);
+    if (!dict || file.resolve(dict.get('Subtype')) !== 'Widget') {
+      annotations.push(item);
+      continue;
+    }
+    const ref = file.indirect(item);
+    const picture = await pictureOf(new Widget(file, dict, form), ref, page);
+    successors.push([ref, picture?.form ?? blankForm()]);
+    if (!picture) continue;
+    inPage.push(picture);
+    // A comment that lay under the field would now hide it.
+    if (commentCovers(file, annotations, picture.rect)) putOnTop(picture);
+  }
+  if (inPage.length > 0 && !drawOnPage(file, page.dict, inPage)) inPage.forEach(putOnTop);
+  if (page.dict.has('Annots')) page.dict.set('Annots', annotations);
+}
+
 const blankForm = () =>
   new PdfStream(
     dictOf({ Subtype: 'Form', BBox: [0, 0, 0, 0], Resources: new Map() }),
     new Uint8Array()
   );
 
-async function pictureOf(widget: Widget, page: Page) {
+async function pictureOf(widget: Widget, ref: PdfRef, page: Page): Promise<Picture | undefined> {
   const { file, dict } = widget;
   const rect = isShown(file, dict) && readRect(file, dict.get('Rect'));
   const face = rect && (await faceOf(widget, rect));
@@ -72,7 +82,7 @@ async function pictureOf(widget: Widget, page: Page) {
   if (!file.dict(entries.get('Resources'))) entries.set('Resources', widget.get('DR') ?? new Map());
   for (const [key, value] of dict)
     if (key === 'OC' || key === 'StructParent') entries.set(key, value);
-  return { form: new PdfStream(entries, face.data), rect, matrix };
+  return { ref, form: new PdfStream(entries, face.data), rect, matrix };
 }
 
 const asStamp = ({ ref, rect }: Picture) =>
