@@ -170,7 +170,7 @@ test('search narrows Select all, and the preview keeps its zoom, rejects, and te
   await press('Select all');
 
   await press('Preview Lease A');
-  await see('Note from Agus Pratama');
+  expect(screen.getAllByText('“About Lease A”')).toHaveLength(2);
   await press('Zoom in');
   await seeLabel(/FAKTUR/);
   await server.seed.cancel(agus, leases[1].id);

@@ -18,7 +18,7 @@ export const bulk = {
   reviews: {
     opened: 'Opened',
     compared: 'Compared',
-    halfCompared: 'First one not opened',
+    halfCompared: 'Read the first too',
     unread: 'Not opened'
   },
   search: 'Search documents',

@@ -17,7 +17,7 @@ export const bulk: typeof english = {
   reviews: {
     opened: 'Sudah dibuka',
     compared: 'Sudah dibandingkan',
-    halfCompared: 'Yang pertama belum dibuka',
+    halfCompared: 'Baca yang pertama',
     unread: 'Belum dibuka'
   },
   search: 'Cari dokumen',

@@ -22,7 +22,7 @@ export const reader: typeof english = {
   zoomIn: 'Perbesar tampilan',
   zoomOut: 'Perkecil tampilan',
   stamp: 'Meterai',
-  signHere: 'Tanda tangan Anda',
+  signHere: 'Giliran Anda',
   youSignOn: page => `Tanda tangan Anda di hlm. ${page}`,
   notSigned: 'Tidak ditandatangani'
 };

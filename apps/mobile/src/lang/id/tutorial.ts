@@ -126,6 +126,6 @@ export const tutorial: typeof english = {
       request: 'Ajukan sertifikat',
       renew: 'Perbarui sertifikat saya'
     },
-    sign: count => `Tanda tangani ${count} dokumen Anda`
+    sign: count => `Tanda tangani ${count} dokumen`
   }
 };

@@ -5,12 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refusalOf } from '@/api';
 import { refreshDocuments, useDocument } from '@/api/documents';
-import { defineStyles, Docked, Loaded } from '@/components';
+import { defineStyles, Loaded } from '@/components';
 import { useStrings } from '@/lang';
 import { RejectDialog } from '@/screens/document-detail/RejectDialog';
 import { standingOf } from '@/screens/document-detail/standing';
 import { DocumentReader } from '@/screens/reader/DocumentReader';
-import { SendersNote } from '@/screens/sign/SendersNote';
 import { gap, size } from '@/theme';
 import { PreviewPanel } from './PreviewPanel';
 import { noteOpened } from './reading';
@@ -74,11 +73,6 @@ export function DocumentPreview(props: DocumentPreviewProps) {
           onReject={document.canSign && !isGone ? () => setRejecting(true) : undefined}
           style={styles.column}
         >
-          {document.note ? (
-            <Docked share={1 / 6}>
-              <SendersNote {...document} />
-            </Docked>
-          ) : null}
           <View style={styles.pages}>
             <Loaded query={detail}>
               {data => (

@@ -1,7 +1,7 @@
 import { LIMITS } from '@esign/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Button, Checkbox, defineStyles, RoundButton, Row, Text } from '@/components';
+import { Button, Checkbox, defineStyles, Docked, RoundButton, Row, Text } from '@/components';
 import { useStrings } from '@/lang';
 import { corner, gap } from '@/theme';
 import type { BulkDocument } from './selection';
@@ -45,8 +45,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
   });
 
   function choice() {
-    if (ending)
-      return <Row icon="close-circle-outline" tone="bad" title={t.ended} subtitle={ending} />;
+    if (ending) return <Row icon="close-circle-outline" tone="bad" title={t.ended} />;
     if (!selected && !document.canSign) return <Row {...hold} />;
     const isShutOut = isFull && !selected;
     return (
@@ -65,10 +64,10 @@ export function PreviewPanel(props: PreviewPanelProps) {
     <View style={[styles.panel, style]}>
       <View style={styles.top}>
         <View style={styles.grow}>
-          <Text role="heading" variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {document.title}
           </Text>
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {turn > 0 ? `${t.place(turn, signable.length)} · ${byline}` : byline}
           </Text>
         </View>
@@ -80,6 +79,13 @@ export function PreviewPanel(props: PreviewPanelProps) {
           <Spotlight on="closePreview" />
         </View>
       </View>
+      {ending || document.note ? (
+        <Docked share={1 / 10} style={styles.aside}>
+          <Text variant="caption" tone={ending ? 'bad' : 'info'}>
+            {ending ?? `“${document.note}”`}
+          </Text>
+        </Docked>
+      ) : null}
       {children}
       <View style={styles.controls}>
         <View style={[styles.choice, { flexBasis: 170 * fontScale }]}>
@@ -108,6 +114,7 @@ export function PreviewPanel(props: PreviewPanelProps) {
 const useStyles = defineStyles(palette => ({
   panel: { gap: gap.sm },
   top: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingLeft: gap.xs },
+  aside: { paddingHorizontal: gap.xs },
   grow: { flex: 1 },
   controls: {
     flexDirection: 'row',

@@ -15,7 +15,6 @@ import { useCompany } from '@/contexts/CompanyContext';
 import { useOnline } from '@/contexts/ConnectionContext';
 import { useStrings } from '@/lang';
 import { useBiometricWording } from '../authentication/biometric-wording';
-import { SendersNote } from './SendersNote';
 import type { SignAttempt } from './use-sign-attempt';
 
 interface ConfirmStepProps {
@@ -31,7 +30,13 @@ export function ConfirmStep({ document, attempt, onBack }: ConfirmStepProps) {
   return (
     <Screen title={t.confirmTitle} onBack={onBack} footer={<ConfirmActions attempt={attempt} />}>
       <Hero icon="create" title={document.title} message={t.agreement} />
-      <SendersNote {...document} />
+      {document.note ? (
+        <Notice
+          icon="chatbubble-outline"
+          title={t.noteFrom(document.senderName)}
+          message={document.note}
+        />
+      ) : null}
       <Card padded>
         <LabelledValue label={t.signingAs} value={mine?.fullName} />
         <LabelledValue label={t.company} value={company.name} />
