@@ -1,7 +1,7 @@
 export { compareDocuments } from './comparing/compare';
 export { fingerprintOf, type Fingerprint } from './comparing/fingerprint';
 export { Undrawable } from './pdfium/engine';
-export { withPdf, type Pdf, type Raster } from './pdfium/pdf';
+export { withPdf, type FileParts, type Pdf, type Raster } from './pdfium/pdf';
 export { pageText, pageWords, type Word } from './pdfium/text';
 export { pagePicture, type Picture, type PictureRequest } from './picture';
 export type { Placed } from './placing/board';

@@ -14,7 +14,7 @@ export interface Picture {
 }
 
 export function pagePicture(pdf: Pdf, page: number, request: PictureRequest): Promise<Picture> {
-  return encode(pdf.draw(page, viewOf(pdf.size(page), request), packed));
+  return encode(pdf.draw(page, viewOf(pdf.size(page), request), copyOf));
 }
 
 function viewOf(size: PageSize, { width: asked, x, y, w, h }: PictureRequest): View {
@@ -37,33 +37,50 @@ function pixelsBetween(from: number, to: number, length: number): [number, numbe
   return [start, Math.min(Math.max(Math.round(to * length), start + 1), length)];
 }
 
-/** A copy with three bytes a pixel, or one where the page has no colour. */
-function packed({ width, height, pixels }: Raster) {
-  let isGrey = true;
-  for (let at = 0; isGrey && at < pixels.length; at += 4) {
-    isGrey = pixels[at] === pixels[at + 1] && pixels[at] === pixels[at + 2];
+/** The last picture's buffer. A fresh one for each would pile up faster than it is collected. */
+let spare: Uint8Array | undefined;
+
+function copyOf({ pixels, ...size }: Raster): Raster {
+  const room = spare && spare.length >= pixels.length ? spare : new Uint8Array(pixels.length);
+  spare = undefined;
+  room.set(pixels);
+  return { ...size, pixels: room.subarray(0, pixels.length) };
+}
+
+function natureOf({ pixels }: Raster) {
+  const colours = new Uint32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
+  let [changes, tints] = [0, 0];
+  for (let at = 0, before = 0; at < colours.length; before = colours[at++]!) {
+    const colour = colours[at]!;
+    if (colour === before) continue;
+    changes++;
+    tints |= (colour ^ (colour >>> 8)) & 0xffff;
   }
-  const channels = isGrey ? (1 as const) : (3 as const);
-  const samples = new Uint8Array(width * height * channels);
-  for (let channel = 0; channel < channels; channel++) {
-    for (let from = channel, to = channel; to < samples.length; from += 4, to += channels) {
-      samples[to] = pixels[from]!;
-    }
-  }
-  return { samples, raw: { width, height, channels } };
+  return { isGrey: tints === 0, isPrint: changes < colours.length / 3 };
 }
 
 /** Without loss where that is small enough, as print is. A scan gives up quality until it is. */
-async function encode({ samples, raw }: ReturnType<typeof packed>): Promise<Picture> {
+async function encode(raster: Raster): Promise<Picture> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  const image = () => sharp(samples, { raw }).toColourspace(raw.channels === 1 ? 'b-w' : 'srgb');
-  const allowance = Math.max(raw.width * raw.height * BYTES_PER_PIXEL, ALWAYS_SMALL_ENOUGH);
+  const { width, height, pixels } = raster;
+  const { isGrey, isPrint } = natureOf(raster);
+  const image = () => {
+    const whole = sharp(pixels, { raw: { width, height, channels: 4 } });
+    return isGrey ? whole.extractChannel(0) : whole.removeAlpha();
+  };
+  const allowance = Math.max(width * height * BYTES_PER_PIXEL, ALWAYS_SMALL_ENOUGH);
 
-  let best: Picture = { type: 'image/png', bytes: await image().png().toBuffer() };
+  let best: Picture | undefined;
+  if (isPrint) best = { type: 'image/png', bytes: await image().png().toBuffer() };
   for (const quality of JPEG_QUALITIES) {
-    if (best.bytes.length <= allowance) break;
-    best = { type: 'image/jpeg', bytes: await image().jpeg({ quality }).toBuffer() };
+    if (best && best.bytes.length <= allowance) break;
+    // Optimised coding holds the whole picture, and the allocator keeps that memory in each thread.
+    best = {
+      type: 'image/jpeg',
+      bytes: await image().jpeg({ quality, optimiseCoding: false }).toBuffer()
+    };
   }
-  return best;
+  spare = new Uint8Array(pixels.buffer);
+  return best!;
 }

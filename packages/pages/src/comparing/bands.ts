@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import type { Raster } from '../pdfium/pdf';
 import type { Rect } from '../rect';
 
-export const WHITE = 0xffffffff;
+/** A pixel's four bytes as one signed number. */
+export const WHITE = -1;
 /** In pixels: taller than the stem of a letter, and no taller than the side of a table's cell. */
 const SHORTEST_UPRIGHT = 24;
 /** The share of the page's height from which an upright belongs to a frame or a tint. */
@@ -58,15 +59,15 @@ export const lookTheSame = (one: Band, other: Band): boolean =>
 class Grid {
   readonly width: number;
   readonly height: number;
-  readonly colours: Uint32Array;
+  readonly colours: Int32Array;
+  readonly white: Int32Array;
   private readonly bytes: Buffer;
-  private readonly whiteRow: Buffer;
 
   constructor({ width, height, pixels }: Raster) {
     [this.width, this.height] = [width, height];
-    this.colours = new Uint32Array(pixels.buffer, pixels.byteOffset, width * height);
+    this.colours = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
     this.bytes = Buffer.from(pixels.buffer, pixels.byteOffset, pixels.length);
-    this.whiteRow = Buffer.alloc(4 * width, 255);
+    this.white = new Int32Array(width).fill(WHITE);
   }
 
   row(y: number): Buffer {
@@ -74,7 +75,11 @@ class Grid {
   }
 
   isWhite(y: number): boolean {
-    return this.row(y).equals(this.whiteRow);
+    return this.coloursOf(y).every(colour => colour === WHITE);
+  }
+
+  coloursOf(y: number): Int32Array {
+    return this.colours.subarray(this.width * y, this.width * (y + 1));
   }
 
   /** Whether each change of colour along a row is the side of an upright at least that long. */
@@ -137,14 +142,14 @@ function bandOf(grid: Grid, stretches: Stretch[]): Band {
   };
 }
 
-function piecesOf({ colours, width }: Grid, stretches: Stretch[]): Band['pieces'] {
-  const ground = stretches.findLast(each => each.kind !== 'ink');
-  const columns = new Int32Array(width);
-  for (const { kind, top } of stretches) {
-    for (let x = 0; kind === 'ink' && x < width; x++) {
-      const colour = colours[top * width + x]!;
-      const isGround = colour === (ground ? colours[ground.top * width + x] : WHITE);
-      if (!isGround) columns[x] = mix(columns[x]!, colour);
+function piecesOf(grid: Grid, stretches: Stretch[]): Band['pieces'] {
+  const groundRow = stretches.findLast(each => each.kind !== 'ink')?.top;
+  const ground = groundRow === undefined ? grid.white : grid.coloursOf(groundRow);
+  const columns = new Int32Array(grid.width);
+  for (const { top } of stretches.filter(each => each.kind === 'ink')) {
+    const row = grid.coloursOf(top);
+    for (let x = 0; x < row.length; x++) {
+      if (row[x] !== ground[x]) columns[x] = mix(columns[x]!, row[x]!);
     }
   }
   const pieces: Band['pieces'] = [];

@@ -75,7 +75,7 @@ const BLANK_PAGE: Band = {
  */
 function blankOut(raster: Raster, qr: Box): void {
   const { width, height, pixels } = raster;
-  const colours = new Uint32Array(pixels.buffer, pixels.byteOffset, width * height);
+  const colours = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
   const rowsOf = ({ left, top, right, bottom }: Rect) =>
     Array.from({ length: height }, (_, y) => colours.subarray(y * width, (y + 1) * width))
       .slice(Math.max(0, Math.round(top)), Math.round(bottom))

@@ -79,15 +79,22 @@ export class Pdf {
   }
 }
 
+/** A file that is read in parts, as PDFium asks for them. */
+export interface FileParts {
+  length: number;
+  /** Fills `target` with the bytes from `start` on. */
+  read(target: Uint8Array, start: number): void;
+}
+
 /** Opens a file for as long as `use` takes. */
 export async function withPdf<Result>(
-  bytes: Uint8Array,
+  file: Uint8Array | FileParts,
   use: (pdf: Pdf) => Result | Promise<Result>
 ): Promise<Result> {
   const engine = await loadEngine();
   const closers: (() => void)[] = [];
   try {
-    return await use(open(engine, bytes, close => closers.unshift(close)));
+    return await use(open(engine, file, close => closers.unshift(close)));
   } catch (error) {
     engine.isSpoilt ||= error instanceof WebAssembly.RuntimeError;
     throw engine.isSpoilt ? new Undrawable('PDFium gave up', { cause: error }) : error;
@@ -96,19 +103,23 @@ export async function withPdf<Result>(
   }
 }
 
-function open(engine: Engine, bytes: Uint8Array, onClose: (close: () => void) => void): Pdf {
+function open(
+  engine: Engine,
+  file: Uint8Array | FileParts,
+  onClose: (close: () => void) => void
+): Pdf {
   const { api } = engine;
   const { addFunction, removeFunction, wasmExports } = api.pdfium;
 
-  // PDFium asks for the parts that it needs, which spares its memory a copy of the whole file.
   const readPart = addFunction((_: number, start: number, address: number, length: number) => {
-    engine.heap.set(bytes.subarray(start, start + length), address);
+    if ('read' in file) file.read(engine.heap.subarray(address, address + length), start);
+    else engine.heap.set(file.subarray(start, start + length), address);
     return 1;
   }, 'iiiii');
   onClose(() => removeFunction(readPart));
   const fileAccess = wasmExports.malloc(FILE_ACCESS_BYTES);
   onClose(() => wasmExports.free(fileAccess));
-  api.pdfium.HEAPU32.set([bytes.length, readPart, 0], fileAccess / 4);
+  api.pdfium.HEAPU32.set([file.length, readPart, 0], fileAccess / 4);
 
   const handle = api.FPDF_LoadCustomDocument(fileAccess, '');
   if (!handle)

@@ -37,8 +37,11 @@ export function pageWords(pdf: Pdf, page: number, size = pdf.size(page)): Word[]
         word = undefined;
         continue;
       }
-      const [left = 0, top = 0, right = 0, bottom = 0] = engine.floats(address, 4);
-      const rect = scaled(rectBetween(toDisplay(left, top), toDisplay(right, bottom)), size);
+      const own = engine.floats(address, 4);
+      const rect = scaled(
+        rectBetween(toDisplay(own[0]!, own[1]!), toDisplay(own[2]!, own[3]!)),
+        size
+      );
       if (word && continues(word, letter, rect))
         Object.assign(word, union(word, rect)).text += letter;
       else words.push((word = { ...rect, text: letter }));

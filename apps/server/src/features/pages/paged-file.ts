@@ -5,7 +5,8 @@ import type { Services } from '../../platform/services';
 import { ignoreMissing } from '../../platform/storage/error-code';
 import { pageSizes } from '../documents/describe-document';
 import { damaged, locatePdf, type PdfVersion } from '../documents/stored-pdf';
-import type { Outcome, PageTasks, PdfSource, Product } from './tasks';
+import type { PdfSource } from './pdf-source';
+import type { Outcome, PageTasks, Product } from './tasks';
 
 /** A PDF whose pages the caller has been found to have the right to see. */
 export interface PagedFile {

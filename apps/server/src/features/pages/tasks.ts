@@ -10,18 +10,8 @@ import {
   type Pdf,
   type PictureRequest
 } from '@esign/pages';
-import { createHash } from 'node:crypto';
-import { open } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
-import { ignoreMissing } from '../../platform/storage/error-code';
-
-/** A file on the disk and the bytes that follow it, with the size and hash of both together. */
-export interface PdfSource {
-  path: string;
-  appended: Uint8Array;
-  size: number;
-  sha256: string;
-}
+import { withSoundFile, type PdfSource } from './pdf-source';
 
 /** Always bytes, which are quick to pass between threads and easy to weigh in a cache. */
 export interface Product {
@@ -31,37 +21,12 @@ export interface Product {
 
 export type Outcome = Product | { failure: 'damaged' } | { failure: 'undrawable'; detail: string };
 
-/** Whoever asks for one page soon asks for the next. */
-let lastRead: { version: string; bytes: Uint8Array } | undefined;
-
-async function readIfSound({ path, appended, size, sha256 }: PdfSource) {
-  const file = await open(path).catch(ignoreMissing);
-  if (!file) return undefined;
-  try {
-    const { size: stored, mtimeMs } = await file.stat();
-    const version = `${sha256} ${mtimeMs}`;
-    if (stored + appended.length !== size) return undefined;
-    if (lastRead?.version === version) return lastRead.bytes;
-
-    const bytes = new Uint8Array(size);
-    await file.read(bytes, 0, stored, 0);
-    bytes.set(appended, stored);
-    if (createHash('sha256').update(bytes).digest('hex') !== sha256) return undefined;
-    lastRead = { version, bytes };
-    return bytes;
-  } finally {
-    await file.close();
-  }
-}
-
 async function make(
   source: PdfSource,
   from: (pdf: Pdf) => Product | Promise<Product>
 ): Promise<Outcome> {
-  const bytes = await readIfSound(source);
-  if (!bytes) return { failure: 'damaged' };
   try {
-    return await withPdf(bytes, from);
+    return (await withSoundFile(source, file => withPdf(file, from))) ?? { failure: 'damaged' };
   } catch (error) {
     if (error instanceof Undrawable) return { failure: 'undrawable', detail: error.message };
     throw error;
