@@ -4,7 +4,7 @@ import { sessionCache } from '@/device/session-cache';
 import { useSession } from './SessionContext';
 
 const STORAGE_KEY = 'mailed-link';
-const MAILED_PATH = /^\/(documents|signers)(\/(?!new$)[\w-]+)?$/;
+const DOCUMENT_PATH = /^\/documents\/(?!new$)[\w-]+$/;
 
 interface MailedLink {
   href: string;
@@ -30,7 +30,8 @@ function useBlockedLink(): MailedLink | undefined {
   } = useGlobalSearchParams<Record<string, string>>();
   const isOpen =
     company && !mustChangePassword && company.companyId === (companyId ?? company.companyId);
-  if (isOpen || !MAILED_PATH.test(pathname)) return undefined;
+  if (isOpen || !(DOCUMENT_PATH.test(pathname) || (companyId && /^\/\w/.test(pathname))))
+    return undefined;
   return { href: `${pathname}?${new URLSearchParams(query)}`, companyId };
 }
 

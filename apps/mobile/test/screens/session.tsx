@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { companyKey, queryClient } from '@/api';
+import { api } from '@/api/client';
 import { isSecondTap } from '@/components/second-tap';
 import { files } from '@/device/files';
 import { readDrafts } from '@/screens/wizard/drafts/draft-store';
@@ -175,6 +176,17 @@ test('401s share one refresh, and a refused refresh returns to Sign-in', async (
   await see('Your session has ended. Sign in again.');
   expect(currentUrl()).toBe('/sign-in');
   expect(await storedOnDevice()).toContain('kept');
+});
+
+test('a token that has just expired does not make an upload go twice', async () => {
+  await seedOffice();
+  await startApp({ as: AGUS, url: '/settings' });
+  await see(/^None yet/);
+  server.clock.advance(16 * MINUTE);
+  const now = jest.spyOn(Date, 'now').mockImplementation(() => server.clock.now().getTime());
+  const upload = api.post('/documents', new FormData()).finally(() => now.mockRestore());
+  await expect(upload).rejects.toMatchObject({ kind: 'refused' });
+  expect(network.calls('POST /documents')).toHaveLength(1);
 });
 
 test('survives a refresh whose answer is lost, and a restart after it', async () => {
