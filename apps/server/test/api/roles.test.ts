@@ -2,7 +2,7 @@ import { ROLES, type Role } from '@esign/domain';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Member } from '../../src/platform/http/caller';
-import { MINUTE } from '../../src/platform/clock';
+import { DAY, instant, MINUTE } from '../../src/platform/clock';
 import { documentRequest, samplePdf } from '../../src/start/document-seeding';
 import { routeList } from '../../src/start/route-list';
 import { formOf, openServer, registration, type Api, type TestServer } from '../support';
@@ -27,6 +27,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+const COPY = { email: 'copy@x.test' };
 const someone = () => `${randomUUID()}@a.test`;
 const aRegistration = () => registration({ email: someone() });
 
@@ -47,8 +48,11 @@ const aSigner: Target = async () => {
 async function aDocument(role: Role) {
   const sender = members[role === 'admin' ? role : 'sender'];
   const signerId = signerIds[role === 'viewer' ? 'signer' : role];
-  const { id } = await server.seed.document(sender, { signerIds: [signerId] });
-  return { id, body: { reason: 'Wrong amount' } };
+  const { id } = await server.seed.document(sender, {
+    signerIds: [signerId],
+    copyRecipients: [COPY.email]
+  });
+  return { id, signerId, page: 1, body: { reason: 'Wrong amount' } };
 }
 const aCompletedDocument: Target = async () => {
   const { id } = await aDocument('signer');
@@ -69,10 +73,31 @@ const aSendKey: Target = async (_, api) => {
   await api.post('/documents', (await anUpload()).body, { 'idempotency-key': key });
   return { key };
 };
+const aHeldUpload: Target = async (_, api) => {
+  const { body } = await api.post('/uploads', formOf({ file: await samplePdf() }));
+  return {
+    id: body.id,
+    page: 1,
+    body: documentRequest(server.clock, { signerIds: [signerIds.signer] })
+  };
+};
+const anInvitation = () => ({ fullName: 'Far Away', email: someone() });
+const anInvitedSigner: Target = async () => {
+  const { body } = await (
+    await server.signIn('sender@a.test')
+  ).post('/signers/invite', anInvitation());
+  return { id: body.id, body: aRegistration() };
+};
+const anothersDocument = () => aDocument('admin');
+const aDocumentWith =
+  (body: () => unknown): Target =>
+  async role => ({ ...(await aDocument(role)), body: body() });
 const sending = (body: () => unknown) => async () => ({ body: body() });
 
 type Statuses = [admin: number, sender: number, signer: number, viewer: number];
 const EVERYONE: Statuses = [200, 200, 200, 200];
+const SENDERS: Statuses = [200, 200, 403, 403];
+const OVERSEERS: Statuses = [200, 404, 404, 200];
 
 /** A 422 shows that the caller was let in; what those calls then do is tested with their feature. */
 const IN_A_COMPANY: Record<string, [Statuses, Target?]> = {
@@ -87,34 +112,78 @@ const IN_A_COMPANY: Record<string, [Statuses, Target?]> = {
   ],
   'patch /companies/{companyId}/members/{memberId}': [[200, 403, 403, 403], aMember],
   'delete /companies/{companyId}/members/{memberId}': [[204, 403, 403, 403], aMember],
+  'get /companies/{companyId}/members/{memberId}/documents': [[200, 403, 403, 403], aMember],
   'get /signers': [EVERYONE],
   'post /signers': [[201, 201, 403, 403], sending(aRegistration)],
   'get /signers/{id}': [[200, 200, 404, 200], aSigner],
   'get /signers/{id}/photos/idPhoto': [[200, 403, 403, 403], aSigner],
   'get /signers/{id}/photos/selfie': [[200, 403, 403, 403], aSigner],
   'post /signers/{id}/review': [[200, 403, 403, 403], aSigner],
+  'post /signers/invite': [[201, 201, 403, 403], sending(anInvitation)],
+  'post /signers/invite-many': [SENDERS, sending(() => ({ people: [anInvitation()] }))],
+  'get /signers/members': [SENDERS],
+  'post /signers/members': [SENDERS, sending(() => ({ email: 'old@a.test' }))],
+  'post /signers/{id}/resubmit': [[200, 200, 404, 403], anInvitedSigner],
+  'delete /signers/{id}': [[204, 403, 403, 403], aSigner],
   'get /certificate': [EVERYONE],
   'post /certificate/request': [[200, 200, 200, 403]],
   'get /documents': [EVERYONE],
   'get /documents/counts': [EVERYONE],
   'get /documents/signed-by-me': [[422, 422, 422, 403]],
   'post /documents': [[201, 201, 403, 403], anUpload],
-  'get /documents/by-key/{key}': [[200, 200, 403, 403], aSendKey],
-  'get /documents/{id}': [[200, 200, 404, 200], () => aDocument('admin')],
-  'get /documents/{id}/file': [[200, 200, 404, 200], () => aDocument('admin')],
+  'get /documents/by-key/{key}': [SENDERS, aSendKey],
+  'get /documents/{id}': [OVERSEERS, anothersDocument],
+  'get /documents/{id}/file': [OVERSEERS, anothersDocument],
   'get /documents/{id}/signed': [EVERYONE, aCompletedDocument],
-  'post /documents/{id}/cancel': [[200, 200, 403, 403], aDocument],
+  'post /documents/{id}/cancel': [SENDERS, aDocument],
   'post /documents/{id}/reject': [[200, 200, 200, 403], aDocument],
   'post /documents/{id}/sign': [[200, 200, 200, 403], aDocumentToSign],
   'post /documents/bulk-sign': [[200, 200, 200, 403], aDocumentToSign],
-  'post /documents/{id}/stamps/retry': [[200, 200, 403, 403], aDocument],
+  'post /documents/{id}/stamps/retry': [SENDERS, aDocument],
+  'post /documents/settle-signing': [[422, 422, 422, 403]],
+  'post /documents/compare': [[422, 422, 422, 422]],
+  'get /documents/{id}/pages/{page}': [OVERSEERS, anothersDocument],
+  'get /documents/{id}/pages/{page}/text': [OVERSEERS, anothersDocument],
+  'get /documents/{id}/evidence': [EVERYONE, aCompletedDocument],
+  'post /documents/by-key/{key}/withdraw': [SENDERS, aSendKey],
+  'get /documents/{id}/source': [SENDERS, aDocument],
+  'get /documents/{id}/choices': [SENDERS, aDocument],
+  'post /documents/{id}/remind': [SENDERS, aDocument],
+  'patch /documents/{id}': [
+    SENDERS,
+    aDocumentWith(() => ({ expiresAt: instant(server.clock, 30 * DAY) }))
+  ],
+  'post /documents/{id}/signers/{signerId}/replace': [
+    SENDERS,
+    aDocumentWith(() => ({ signerId: signerIds.signer }))
+  ],
+  'post /documents/{id}/copies/correct': [
+    SENDERS,
+    aDocumentWith(() => ({ ...COPY, newEmail: someone() }))
+  ],
+  'post /documents/{id}/copies/resend': [[409, 409, 403, 403], aDocumentWith(() => COPY)],
+  'post /uploads': [[201, 201, 403, 403], anUpload],
+  'get /uploads/{id}': [SENDERS, aHeldUpload],
+  'get /uploads/{id}/pages/{page}': [SENDERS, aHeldUpload],
+  'post /uploads/{id}/places': [SENDERS, aHeldUpload],
+  'post /uploads/{id}/send': [[201, 201, 403, 403], aHeldUpload],
+  'delete /uploads/{id}': [[204, 204, 403, 403], aHeldUpload],
+  'post /stamp-quota/take-back': [[422, 403, 403, 403]],
   'get /stamp-quota': [EVERYONE],
   'post /stamp-quota': [[200, 403, 403, 403], sending(() => ({ add: 1 }))],
   'get /stamp-quota/ledger': [[200, 403, 403, 403]]
 };
 
+/** These succeed for any id or key, and touch only the caller's own. */
+const ONLY_ONES_OWN = ['post /documents/by-key/{key}/withdraw', 'delete /uploads/{id}'];
+
 const SIGNED_IN = {
   'get /companies': 200,
+  'get /companies/former': 200,
+  'patch /me': 422,
+  'get /me/drawn-signature': 200,
+  'put /me/drawn-signature': 422,
+  'delete /me/drawn-signature': 204,
   'post /auth/password': 422,
   'post /auth/biometric/enrolment': 422,
   'post /auth/biometric/devices': 422,
@@ -164,14 +233,16 @@ describe('as each role, as an outsider, with an old password and signed out', ()
     expect((await call(server.api, route, target)).status).toBe(401);
     expect(await codeFor('old@a.test', companyId)).toBe('password_change_required');
     expect(await codeFor('outsider@b.test', companyId)).toBe('not_found');
-    if (!route.includes('{')) return;
+    if (!route.includes('{') || ONLY_ONES_OWN.includes(route)) return;
 
     // From within their own company, and with a proof of their own, our ids still name nothing.
     const outsider = await server.signIn('outsider@b.test');
     const own = route.endsWith('/sign') && {
       body: { proof: await outsider.proof([`${target!.id}`]) }
     };
-    expect(await codeFor('outsider@b.test', otherCompanyId, own || {})).toBe('not_found');
+    expect(await codeFor('outsider@b.test', otherCompanyId, own || {})).toBe(
+      route.includes('/uploads/') ? 'upload_not_held' : 'not_found'
+    );
     if (route.includes('{memberId}')) {
       const theirPath = { companyId: otherCompanyId };
       expect(await codeFor('outsider@b.test', otherCompanyId, theirPath)).toBe('not_found');
@@ -202,4 +273,17 @@ it("another company's lists show none of ours, and a call must name its company"
   }
   const unscoped = server.apiWith({ authorization: outsider.headers.authorization });
   expect((await unscoped.get('/documents')).body.code).toBe('company_required');
+});
+
+it("nobody can discard another's upload, or withdraw their key", async () => {
+  const [admin, sender] = [
+    await server.signIn('admin@a.test'),
+    await server.signIn('sender@a.test')
+  ];
+  const { id, body } = await aHeldUpload('sender', sender);
+  await admin.delete(`/uploads/${id}`);
+  await admin.post('/documents/by-key/ours/withdraw');
+  expect(
+    (await sender.post(`/uploads/${id}/send`, body, { 'idempotency-key': 'ours' })).status
+  ).toBe(201);
 });

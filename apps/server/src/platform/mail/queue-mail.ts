@@ -13,8 +13,6 @@ export interface MailRequest {
   /** Names the cause, such as `completed:<document>`. An address gets one mail per event. */
   event?: string;
   text: MailText;
-  /** Someone is waiting for it at the screen. */
-  urgent?: boolean;
   /** `urgent` when someone waits at a screen. `news` asks nothing of them, so it goes last. */
   priority?: keyof typeof sendMailJobs;
   /** When to stop trying. By default, after thirty days. */
@@ -48,8 +46,7 @@ export async function queueMail(tx: Tx, request: MailRequest): Promise<string | 
     .onConflict(conflict => conflict.columns(['event', 'recipient']).doNothing())
     .returning('id')
     .executeTakeFirst();
-  const job: Job<string> =
-    sendMailJobs[request.priority ?? (request.urgent ? 'urgent' : 'ordinary')];
+  const job: Job<string> = sendMailJobs[request.priority ?? 'ordinary'];
   if (queued) await enqueue(tx, job, id, { target: recipient });
   return queued?.id;
 }

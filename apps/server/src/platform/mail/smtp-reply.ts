@@ -1,4 +1,5 @@
 import { SlowDown } from '../jobs/job';
+import { systemErrorCode } from '../storage/error-code';
 import { RecipientRefused } from './mailer';
 
 /** RFC 3463 and 7505: no such mailbox or domain, bad syntax, moved, takes no mail, or disabled. */
@@ -14,6 +15,8 @@ const TOO_MUCH = /\b(rate|too many|throttl\w+|slow down)\b/i;
  * is bad, since any other cause may be a setting of ours that the operator can put right.
  */
 export function readRefusal(error: unknown): unknown {
+  // The pool reports a 421 on a kept connection only as the server hanging up.
+  if (systemErrorCode(error) === 'ECONNECTION') return new SlowDown(String(error));
   if (!(error instanceof Error && 'response' in error && 'command' in error)) return error;
   // An address that the reply quotes could hold any word.
   const reply = String(error.response)
