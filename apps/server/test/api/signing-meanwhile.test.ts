@@ -1,6 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
-import { MOST_DOCUMENTS_AT_ONCE } from '../../src/features/signing/sign-documents';
+import {
+  DOCUMENTS_PER_COMMIT,
+  MOST_DOCUMENTS_AT_ONCE
+} from '../../src/features/signing/sign-documents';
 import { eventsOf, signaturesIn, startOffice, type Office } from '../support';
 
 /** Runs `before` as the next transaction is about to begin, and `within` just before it commits. */
@@ -77,7 +80,7 @@ describe('settling a sign request', () => {
   });
 
   it('waits for an open transaction, counts what that stored, and stops the rest', async () => {
-    const { office, documentIds, sign, settle } = await start(12);
+    const { office, documentIds, sign, settle } = await start(DOCUMENTS_PER_COMMIT + 2);
     let settling: Promise<string[]>;
     atNextTransaction(office, {
       async within() {
@@ -86,11 +89,11 @@ describe('settling a sign request', () => {
       }
     });
     const results = await sign('cut-short');
-    expect(await settling).toEqual(documentIds.slice(0, 10));
+    expect(await settling).toEqual(documentIds.slice(0, DOCUMENTS_PER_COMMIT));
     expect(results.filter(({ ok }) => ok).map(({ documentId }) => documentId)).toEqual(
       await settling
     );
-    expect(signaturesIn(await office.file(documentIds[11]))).toBe(0);
+    expect(signaturesIn(await office.file(documentIds.at(-1)))).toBe(0);
   });
 });
 

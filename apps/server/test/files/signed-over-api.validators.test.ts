@@ -142,7 +142,9 @@ it.skipIf(corpus.length === 0)(
       const allowed = { accept: ['sent'], either: ['sent', 'pdf_certified'] }[expected] ?? [
         expected.replace('refuse-', 'pdf_')
       ];
-      expect(allowed, name).toContain(body.code ?? body.status);
+      expect(allowed, `${name}: ${JSON.stringify(body.fields)}`).toContain(
+        body.code ?? body.status
+      );
       if (body.code) continue;
       expect(body.pageCount, name).toBe(pages);
       accepted.push({ name, signed: await complete(office, body.id) });
@@ -153,7 +155,7 @@ it.skipIf(corpus.length === 0)(
       accepted.map(({ signed }) => signed)
     );
     validations.forEach(({ signatures }, index) => {
-      const sound = { intact: true, trusted: true };
+      const sound = { intact: true, trusted: true, laterChangesAllowed: true };
       expect(signatures.slice(-3), accepted[index].name).toMatchObject([sound, sound, sound]);
     });
   }

@@ -20,6 +20,16 @@ import { encode, octets, sequence, set, tagged0, tagged1, withBlanks } from './d
 export const DIGEST_LENGTH = 32;
 export const SHA_256 = new AlgorithmIdentifier({ algorithm: '2.16.840.1.101.3.4.2.1' });
 export const sha256 = (data: Uint8Array) => createHash('sha256').update(data).digest();
+
+const fingerprints = new WeakMap<Uint8Array, string>();
+
+/** A short name for a certificate or revocation list. */
+export function fingerprint(der: Uint8Array): string {
+  const name = fingerprints.get(der) ?? sha256(der).toString('base64', 0, 12);
+  fingerprints.set(der, name);
+  return name;
+}
+
 export const oid = (value: string) => new Uint8Array(new ObjectIdentifier({ value }).toBER());
 
 const integer = (value: number) => new Uint8Array(new Integer({ value }).toBER());
@@ -40,7 +50,7 @@ export const DETACHED = encode(new EncapsulatedContentInfo({ eContentType: id_da
 export function cmsWriter({ certificates }: PdfKey, contentType = id_data) {
   const [own] = certificates;
   if (!own) throw new TypeError('A signer needs a certificate');
-  const name = contentType + sha256(Buffer.concat(certificates)).toString('hex');
+  const name = contentType + certificates.map(fingerprint).join();
   const writer = writers.get(name) ?? newWriter(own, certificates, contentType);
   writers.set(name, writer);
   return writer;

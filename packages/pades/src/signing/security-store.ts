@@ -2,7 +2,7 @@ import type { PdfFile } from '../reading/pdf-file';
 import { PdfRef, PdfStream } from '../syntax/objects';
 import type { PdfDict } from '../syntax/objects';
 import { serialize } from '../syntax/serialize';
-import { sha256 } from './cms';
+import { fingerprint } from './cms';
 import { entriesExcept, itemsOf } from './open-list';
 
 const LISTS = ['Certs', 'CRLs'] as const;
@@ -15,7 +15,7 @@ export interface SecurityStore extends Record<keyof ValidationData, string> {
   ref: PdfRef;
   /** What else an upload's own store holds. */
   otherEntries: string;
-  /** Short hashes of what we have put in. */
+  /** The fingerprints of what we have put in. */
   held: string[];
 }
 
@@ -41,9 +41,8 @@ export function addToStore(
   const heldBefore = store.held.length;
   for (const list of LISTS) {
     for (const der of data[list]) {
-      const hash = sha256(der).toString('base64', 0, 9);
-      if (store.held.includes(hash)) continue;
-      store.held.push(hash);
+      if (store.held.includes(fingerprint(der))) continue;
+      store.held.push(fingerprint(der));
       store[list] += `${serialize(addStream(new PdfStream(new Map(), der)))} `;
     }
   }

@@ -4,6 +4,7 @@ import { CRLNumber, id_ce_cRLNumber } from '@peculiar/asn1-x509';
 import * as x509 from '@peculiar/x509';
 import { min } from 'date-fns/min';
 import { startOfSecond } from 'date-fns/startOfSecond';
+import { LRUCache } from 'lru-cache';
 
 // Writes X.509 structures. Others import this file lazily, since starting a server needs none of it.
 
@@ -29,7 +30,17 @@ interface Profile {
   crlUrl?: string;
 }
 
-async function openIssuer({ der, key }: Credential) {
+// Opening one costs more than what it then signs, and a busy server writes its lists every second.
+const opened = new LRUCache<string, ReturnType<typeof readIssuer>>({ max: 2 });
+
+function openIssuer(credential: Credential) {
+  const name = Buffer.from(credential.der).toString('base64');
+  const issuer = opened.get(name) ?? readIssuer(credential);
+  opened.set(name, issuer);
+  return issuer;
+}
+
+async function readIssuer({ der, key }: Credential) {
   const certificate = new x509.X509Certificate(new Uint8Array(der));
   const signingKey = await crypto.subtle.importKey('pkcs8', new Uint8Array(key), ALGORITHM, false, [
     'sign'

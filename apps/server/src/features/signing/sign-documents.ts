@@ -9,7 +9,7 @@ import type { ConfirmedSignatory } from './signatory';
 import { createTurns } from './turns';
 
 /** Few enough that storing them keeps no other call waiting. */
-const DOCUMENTS_PER_COMMIT = 10;
+export const DOCUMENTS_PER_COMMIT = 25;
 
 /** A few seconds' work. A call that waited much longer would be given up by its caller. */
 export const MOST_DOCUMENTS_AT_ONCE = 4000;

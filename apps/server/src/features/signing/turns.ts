@@ -5,7 +5,7 @@ interface Turn {
 }
 
 /** Each document puts a turn this far back in line, so a single one passes the batches that wait. */
-const PLACES_PER_DOCUMENT = 10;
+const PLACES_PER_DOCUMENT = 4;
 
 /** Lets work on documents run in turns: `width` at once, and never two on one document. */
 export function createTurns(width: number) {
