@@ -38,6 +38,7 @@ export const wizard = {
     titleHint: 'Signers see this in their list and in their email.',
     add: 'Add PDFs',
     tooMany: (most: number) => `At most ${most} PDFs can be sent at once.`,
+    checking: 'Checking',
     repeated: 'Already in this draft.',
     upload: 'Upload',
     handingOver: 'Uploading, so that the server can find where people sign. You can carry on.',
@@ -183,7 +184,6 @@ export const wizard = {
     count: (count: number) => counted(count, 'document', 'documents'),
     documentOf: (number: number, count: number) => `Document ${number} of ${count}`,
     eachItsOwn: 'Each PDF becomes a document of its own. You choose what they share only once.',
-    checking: 'Checking',
     removeRefused: (count: number) => `Remove ${counted(count, 'file', 'files')}`,
     whoSignsAll: (count: number) =>
       `Who signs all ${count} documents? Each file’s own signer is found from its signature block.`,

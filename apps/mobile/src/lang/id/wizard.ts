@@ -37,6 +37,7 @@ export const wizard: typeof english = {
     titleHint: 'Penanda tangan melihatnya di daftar dokumen dan di email.',
     add: 'Tambah PDF',
     tooMany: most => `Paling banyak ${most} PDF dapat dikirim sekaligus.`,
+    checking: 'Memeriksa',
     repeated: 'Sudah ada di draf ini.',
     upload: 'Unggahan',
     handingOver:
@@ -181,7 +182,6 @@ export const wizard: typeof english = {
     count: count => `${count} dokumen`,
     documentOf: (number, count) => `Dokumen ${number} dari ${count}`,
     eachItsOwn: 'Setiap PDF menjadi dokumen tersendiri. Pilihan yang sama cukup diatur sekali.',
-    checking: 'Memeriksa',
     removeRefused: count => `Hapus ${count} berkas`,
     whoSignsAll: count =>
       `Siapa yang menandatangani semua ${count} dokumen? Penanda tangan tiap berkas dikenali dari blok tanda tangannya.`,

@@ -28,3 +28,12 @@ export async function takeIn(
     takenAreas
   };
 }
+
+/** Whether this very file, under this name, has been picked before. */
+export async function isAmong(kept: readonly DraftFile[], name: string, bytes: Uint8Array) {
+  for (const file of kept) {
+    if (file.refusal || file.name !== name || file.size !== bytes.length) continue;
+    if ((await files.readBytes(file.key)).every((byte, at) => byte === bytes[at])) return true;
+  }
+  return false;
+}

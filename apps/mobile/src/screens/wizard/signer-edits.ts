@@ -1,18 +1,25 @@
 import { foldForSearch, LIMITS } from '@esign/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { OWN_SIGNER, type Draft, type DraftDocument, type Person, type Seat } from './drafts/draft';
+import {
+  OWN_SIGNER,
+  type Draft,
+  type DraftDocument,
+  type Parties,
+  type Person,
+  type Seat
+} from './drafts/draft';
 
-export const peopleOf = (draft: Draft, ids: readonly string[]) =>
+export const peopleOf = (draft: Parties, ids: readonly string[]) =>
   ids.flatMap(id => draft.people[id] ?? []);
 
 /** The people in the signing order, who sign every document of the draft. */
-export const commonSignersOf = (draft: Draft) =>
+export const commonSignersOf = (draft: Parties) =>
   peopleOf(
     draft,
     draft.seats.map(({ id }) => id)
   );
 
-export const isSeated = (draft: Draft, id: string) => draft.seats.some(seat => seat.id === id);
+export const isSeated = (draft: Parties, id: string) => draft.seats.some(seat => seat.id === id);
 
 /** Notes how these people stand now. The same draft comes back if that is no news. */
 export function withPeople(draft: Draft, heard: readonly Person[]): Draft {
@@ -24,7 +31,7 @@ export function withPeople(draft: Draft, heard: readonly Person[]): Draft {
 }
 
 /** Whom a file's signature block names, apart from the common signers. */
-export function candidatesOf({ file }: DraftDocument, draft: Draft) {
+export function candidatesOf({ file }: DraftDocument, draft: Parties) {
   return peopleOf(draft, file.named ?? []).filter(({ id }) => !isSeated(draft, id));
 }
 
@@ -32,7 +39,7 @@ export function candidatesOf({ file }: DraftDocument, draft: Draft) {
  * A file's own signers, or undefined while the sender has to say. Only a sole match counts, and not
  * a common signer's namesake, whose name would stand there even in someone else's contract.
  */
-export function ownSignersOf(document: DraftDocument, draft: Draft): string[] | undefined {
+export function ownSignersOf(document: DraftDocument, draft: Parties): string[] | undefined {
   if (document.own) return document.own.filter(id => !isSeated(draft, id));
   if (!isSeated(draft, OWN_SIGNER)) return [];
   const [match, rival] = candidatesOf(document, draft);
@@ -49,7 +56,7 @@ export type SeatedPerson = Person & Seat;
 const seatFor = (id: string): Seat => ({ id, hidden: false, initials: false });
 
 /** Who signs one document, in order. */
-export function signersOf(document: DraftDocument, draft: Draft): SeatedPerson[] {
+export function signersOf(document: DraftDocument, draft: Parties): SeatedPerson[] {
   const seats = isSeated(draft, OWN_SIGNER) ? draft.seats : [...draft.seats, seatFor(OWN_SIGNER)];
   return seats
     .filter(seat => !document.leftOut.includes(seat.id))

@@ -6,10 +6,10 @@ import { pickPdfs } from '@/device/pdf-picker';
 import { randomUUID } from '@/device/random';
 import { useLanguage, useStrings } from '@/lang';
 import type { PickedFile } from '@/types/picked-file';
-import { MAX_FILES, withDocumentChanged, type DraftDocument } from './drafts/draft';
+import { MAX_FILES, withDocumentChanged, type DraftDocument, type DraftFile } from './drafts/draft';
 import { forgetFile } from './drafts/draft-store';
 import { withFileAdded, withFileReplaced, withoutDocument } from './file-edits';
-import { takeIn } from './file-intake';
+import { isAmong, takeIn } from './file-intake';
 import type { Wizard } from './use-wizard';
 
 export type FilePicking = ReturnType<typeof useFilePicking>;
@@ -18,35 +18,41 @@ export type FilePicking = ReturnType<typeof useFilePicking>;
 export function useFilePicking({ draft, current, edit }: Wizard) {
   const t = useStrings().wizard.file;
   const language = useLanguage();
-  const fileOf = (id?: string) => current().documents.find(each => each.id === id)?.file;
 
-  /** Returns the reason if it is left out. */
-  async function take({ name, read }: PickedFile, replacedId?: string) {
-    const others = current().documents.filter(({ id }) => id !== replacedId);
+  /** Returns the kept file, or the reason for leaving it out. */
+  async function take({ name, read }: PickedFile, others: DraftFile[]) {
     if (others.length >= MAX_FILES) return t.tooMany(MAX_FILES);
     const bytes = await read();
-    if (others.some(({ file }) => file.name === name && file.size === bytes?.length))
-      return t.repeated;
+    if (bytes && (await isAmong(others, name, bytes))) return t.repeated;
     const file = await takeIn(name, bytes, draft.id);
-    if (typeof file === 'string') return errorMessage(file, language);
+    return typeof file === 'string' ? errorMessage(file, language) : file;
+  }
 
-    const replaced = fileOf(replacedId);
-    if (!replaced) return void edit(now => withFileAdded(now, randomUUID(), file));
-    edit(now => withDocumentChanged(now, replacedId, each => withFileReplaced(each, file)));
-    return void (await forgetFile(replaced));
+  async function takeAll(picked: PickedFile[], replacedId: string | undefined) {
+    const others = draft.documents.flatMap(({ id, file }) => (id === replacedId ? [] : file));
+    const taken: DraftFile[] = [];
+    const namesByReason = new Map<string, string[]>();
+    for (const each of picked) {
+      const result = await take(each, [...others, ...taken]).catch(() => t.unreadable);
+      if (typeof result !== 'string') taken.push(result);
+      else namesByReason.set(result, [...(namesByReason.get(result) ?? []), each.name]);
+    }
+    if (namesByReason.size > 0) haptics.fail();
+
+    const [first] = taken;
+    const replaced = first && current().documents.find(({ id }) => id === replacedId);
+    if (replaced) {
+      edit(now => withDocumentChanged(now, replacedId, each => withFileReplaced(each, first)));
+      await forgetFile(replaced.file);
+    } else {
+      edit(now => taken.reduce((grown, file) => withFileAdded(grown, randomUUID(), file), now));
+    }
+    return [...namesByReason];
   }
 
   const { mutate, isPending, isError, data } = useMutation({
     mutationFn: (replacedId: string | undefined) =>
-      pickPdfs(replacedId === undefined, async picked => {
-        const namesByReason = new Map<string, string[]>();
-        for (const file of picked) {
-          const reason = await take(file, replacedId).catch(() => t.unreadable);
-          if (reason) namesByReason.set(reason, [...(namesByReason.get(reason) ?? []), file.name]);
-        }
-        if (namesByReason.size > 0) haptics.fail();
-        return [...namesByReason];
-      })
+      pickPdfs(replacedId === undefined, picked => takeAll(picked, replacedId))
   });
   const leftOut = isError ? [[t.unreadable, []] as const] : (data ?? []);
 

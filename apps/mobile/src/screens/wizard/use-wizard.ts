@@ -2,6 +2,7 @@ import { fieldMessage } from '@esign/domain';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useCompany, useRoleCheck } from '@/contexts/CompanyContext';
+import { useOnline } from '@/contexts/ConnectionContext';
 import { haptics } from '@/device/haptics';
 import { useLanguage } from '@/lang';
 import {
@@ -11,6 +12,7 @@ import {
   type DocumentChange,
   type Draft,
   type DraftDocument,
+  type DraftFile,
   type Step
 } from './drafts/draft';
 import { useDraftEditor } from './drafts/use-draft-editor';
@@ -35,6 +37,7 @@ const comesBefore = (a: Step, b: Step) => STEPS.indexOf(a) < STEPS.indexOf(b);
 /** The open draft, the way between its steps, and what stands in that way. */
 export function useWizard(opened: Draft) {
   const { timeZone } = useCompany();
+  const online = useOnline();
   const language = useLanguage();
   const editor = useDraftEditor(opened);
   const { draft, edit: editDraft } = editor;
@@ -127,8 +130,14 @@ export function useWizard(opened: Draft) {
     back: previous && (() => goTo(previous)),
     next: () => following && goTo(following),
     /** Opens one of several documents on top of the step, or with null returns to the step. */
-    open: (part: Draft['opened']) => void edit(current => ({ ...current, opened: part })),
+    open: useCallback(
+      (part: Draft['opened']) => void edit(current => ({ ...current, opened: part })),
+      [edit]
+    ),
     readings,
+    /** The server's word on whom the file names is still to come. */
+    isBeingRead: (file: DraftFile) =>
+      online && (sending.handover.isDue(file) || readings.isRereading(file)),
     send,
     sending
   };

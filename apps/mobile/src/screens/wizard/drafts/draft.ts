@@ -116,6 +116,9 @@ export interface Draft extends DraftOwner {
   run: 'going' | 'ended' | null;
 }
 
+/** As much of a draft as says who signs. */
+export type Parties = Pick<Draft, 'people' | 'seats'>;
+
 export function blankDraft(id: string, owner: DraftOwner): Draft {
   return {
     version: DRAFT_VERSION,

@@ -22,7 +22,7 @@ export function LotFiles({ wizard, picking }: { wizard: Wizard; picking: FilePic
       status={picking.notices}
       forward={
         picking.busy
-          ? { label: lot.checking, busy: true, onPress: wizard.next }
+          ? { label: t.checking, busy: true, onPress: wizard.next }
           : refused.length > 0
             ? {
                 label: lot.removeRefused(refused.length),

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { SigningOrder } from '@esign/domain';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardList, Icon, StatusPill, Tappable, Text } from '@/components';
+import { CardList, Icon, StatusPill, Tappable, Text, type StatusPillProps } from '@/components';
 import { useStrings } from '@/lang';
 import { gap } from '@/theme';
-import { unsentOf } from '../drafts/draft';
+import { unsentOf, type DraftDocument, type Parties } from '../drafts/draft';
 import { SignatureBlock } from '../placement/SignatureBlock';
 import { isSeated, signersOf } from '../signer-edits';
 import { SignerDisc } from '../SignerDisc';
@@ -32,24 +33,34 @@ export function LotList({ wizard, opens, header }: LotListProps) {
           </Text>
         </>
       }
-      renderRow={document => (
-        <LotRow
-          wizard={wizard}
-          document={document}
-          onPress={() => wizard.open({ id: document.id, part: opens })}
-        />
-      )}
+      renderRow={document => <LotRow wizard={wizard} document={document} opens={opens} />}
     />
   );
 }
 
-function LotRow({ wizard, document, onPress }: DocumentProps & { onPress: () => void }) {
-  const { draft } = wizard;
-  const standing = useStanding({ wizard, document });
-  const signers = signersOf(document, draft);
+function LotRow({ wizard, document, opens }: DocumentProps & Pick<LotListProps, 'opens'>) {
+  const { seats, people, order } = wizard.draft;
+  const { label, tone, icon } = useStanding({ wizard, document }) ?? {};
+  return (
+    <RowFace {...{ document, seats, people, order, label, tone, icon, opens }} open={wizard.open} />
+  );
+}
+
+interface RowFaceProps extends Parties, Partial<StatusPillProps> {
+  document: DraftDocument;
+  order: SigningOrder;
+  opens: LotListProps['opens'];
+  open: Wizard['open'];
+}
+
+// Each answer about one file, and each key typed into the note, would otherwise redraw every row.
+const RowFace = memo(function RowFace(props: RowFaceProps) {
+  const { document, seats, people, order, label, tone, icon, opens, open } = props;
+  const parties = { seats, people };
+  const signers = signersOf(document, parties);
 
   return (
-    <Tappable onPress={onPress} style={styles.row}>
+    <Tappable onPress={() => open({ id: document.id, part: opens })} style={styles.row}>
       <View style={styles.line}>
         <Text variant="strong" style={styles.words}>
           {document.title || document.file.name}
@@ -58,18 +69,18 @@ function LotRow({ wizard, document, onPress }: DocumentProps & { onPress: () => 
       </View>
       {signers.map(({ id, fullName, email }, turn) => (
         <View key={id} style={styles.line}>
-          <SignerDisc position={turn} numbered={draft.order === 'serial'} size={22} />
+          <SignerDisc position={turn} numbered={order === 'serial'} size={22} />
           <Text variant="caption" style={styles.words}>
             {fullName}
-            {!isSeated(draft, id) && <Text variant="caption" tone="muted">{` · ${email}`}</Text>}
+            {!isSeated(parties, id) && <Text variant="caption" tone="muted">{` · ${email}`}</Text>}
           </Text>
         </View>
       ))}
-      {standing && <StatusPill {...standing} />}
-      <SignatureBlock document={document} draft={draft} />
+      {label && tone ? <StatusPill label={label} tone={tone} icon={icon} /> : null}
+      <SignatureBlock document={document} draft={parties} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: gap.lg, paddingTop: gap.xs },

@@ -14,7 +14,7 @@ export function useStanding({
 }: DocumentProps): (StatusPillProps & { message: string }) | undefined {
   const t = useStrings().wizard.lot;
   const language = useLanguage();
-  const { draft, sending } = wizard;
+  const { draft } = wizard;
   const { file } = document;
   const refusal = useFileRefusal(file);
   const advice = useAdvice({ wizard, document }).find(({ tone }) => tone === 'caution');
@@ -22,7 +22,7 @@ export function useStanding({
 
   if (refusal) return { ...blocked, message: refusal };
   if (!ownSignersOf(document, draft)) {
-    if (!file.named && sending.handover.isOnItsWay(file))
+    if (wizard.isBeingRead(file))
       return {
         tone: 'neutral',
         icon: 'time-outline',

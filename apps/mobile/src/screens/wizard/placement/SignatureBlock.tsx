@@ -6,7 +6,7 @@ import { Picture } from '@/device/Picture';
 import { useStrings } from '@/lang';
 import { useRoom } from '@/screens/reader/use-room';
 import { corner, gap, paper } from '@/theme';
-import type { Draft, DraftDocument } from '../drafts/draft';
+import type { DraftDocument, Parties } from '../drafts/draft';
 import { isSeated, signersOf } from '../signer-edits';
 import { FixedMark } from './FixedMark';
 import { marksOf } from './marks';
@@ -18,7 +18,7 @@ const MARGIN = 0.09;
 const AROUND = { above: 48, below: 52 };
 
 /** A picture of the strip of the page where a document is signed, with its boxes drawn in. */
-export function SignatureBlock({ document, draft }: { document: DraftDocument; draft: Draft }) {
+export function SignatureBlock({ document, draft }: { document: DraftDocument; draft: Parties }) {
   const styles = useStyles();
   const t = useStrings().wizard.placement;
   const { room, onLayout } = useRoom();

@@ -1,5 +1,5 @@
 import type { Box } from '@esign/domain';
-import type { Draft, DraftDocument, Placing } from '../drafts/draft';
+import type { DraftDocument, Parties, Placing } from '../drafts/draft';
 import { signersOf } from '../signer-edits';
 import type { MarkKind } from './geometry';
 
@@ -18,7 +18,7 @@ const UNPLACED: Placing = { box: null, by: 'device' };
 /** A shift of less than this share of the page is not worth a word. */
 const NOTICEABLE = 0.02;
 
-export function marksOf(document: DraftDocument, draft: Draft): Mark[] {
+export function marksOf(document: DraftDocument, draft: Parties): Mark[] {
   const mark = (id: string, kind: MarkKind, position = 0, ordinal = 1): Mark => ({
     ...(document.places[id] ?? UNPLACED),
     id,

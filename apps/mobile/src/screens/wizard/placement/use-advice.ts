@@ -35,7 +35,7 @@ interface Advice {
 export function useAdvice({ wizard, document }: DocumentProps): Advice[] {
   const t = useStrings().wizard.placement;
   const online = useOnline();
-  const { draft, readings, sending } = wizard;
+  const { draft, readings } = wizard;
   const lookOf = useMarkLook(signersOf(document, draft));
   const marks = marksOf(document, draft);
   const moves = useMovesText(document, draft);
@@ -47,7 +47,7 @@ export function useAdvice({ wizard, document }: DocumentProps): Advice[] {
 
   const { file } = document;
   const isUnread = !online || !file.uploadId || Boolean(readings.answerTo(document)?.error);
-  const isComing = sending.handover.isOnItsWay(file);
+  const isComing = wizard.isBeingRead(file);
   const isGuessed = isUnread && marks.some(({ by }) => by === 'device');
   const advice: Advice[] = [
     { tone: 'caution', message: about(mark => awaitsSender(mark, document), t.chooseItsPlace) },

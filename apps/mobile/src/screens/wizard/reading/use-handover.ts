@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { isOffline } from '@/api';
 import { fileRefusalOf, holdUpload } from '@/api/send-document';
 import { createStore } from '@/api/store';
-import { useOnline } from '@/contexts/ConnectionContext';
 import type { FileKey } from '@/types/files';
 import { isLot, unsentOf, type Draft, type DraftFile } from '../drafts/draft';
 import type { DraftEditor } from '../drafts/use-draft-editor';
@@ -26,7 +25,6 @@ export function withFileRefused(draft: Draft, key: FileKey, refusal: ErrorCode):
 
 /** Hands the draft's files to the server, one after another, while the sender carries on. */
 export function useHandover({ draft, edit }: DraftEditor, isSending: boolean) {
-  const online = useOnline();
   const [progress] = useState(() => createStore(0));
   const [failures, setFailures] = useState<
     Partial<Record<FileKey, { tries: number; error: unknown }>>
@@ -70,7 +68,6 @@ export function useHandover({ draft, edit }: DraftEditor, isSending: boolean) {
     /** Of the file that is being uploaded. */
     progress,
     isDue,
-    isOnItsWay: (file: DraftFile) => online && isDue(file),
     /** Why the server does not hold a file, which is then uploaded at Send. */
     failureOf: (file: DraftFile) =>
       triesOf(file.key) < TRIES ? undefined : failures[file.key]?.error,

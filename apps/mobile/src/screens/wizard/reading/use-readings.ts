@@ -9,7 +9,8 @@ import {
   unsentOf,
   withDocumentChanged,
   type Draft,
-  type DraftDocument
+  type DraftDocument,
+  type DraftFile
 } from '../drafts/draft';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 import { withFileFacts } from '../file-edits';
@@ -92,12 +93,16 @@ export function useReadings({ draft, current: latest, edit }: DraftEditor, isSen
   }
 
   const inHand = documentInHand(draft);
-  const queue = isSending ? [] : unsentOf(draft).sort((a, b) => +(b === inHand) - +(a === inHand));
+  const isRereading = ({ uploadId = '' }: DraftFile) => toReread.includes(uploadId);
+  // Send waits for the names, but not for the places.
+  const rankOf = (each: DraftDocument) => (each === inHand ? 0 : isRereading(each.file) ? 1 : 2);
+  const queue = isSending ? [] : unsentOf(draft).sort((a, b) => rankOf(a) - rankOf(b));
   useErrand(queue.reduce<Errand | undefined>((first, each) => first ?? errandFor(each), undefined));
 
   return {
     /** The server's answer about a document as it now is, once there is one. */
     answerTo,
+    isRereading,
     /** Where the server last said that each signer's initials go. */
     initialsOf: ({ id }: DraftDocument) => answers[id]?.places?.signers ?? [],
     /** For when someone has been added to the company's signers. */

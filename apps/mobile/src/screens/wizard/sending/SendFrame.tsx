@@ -51,7 +51,7 @@ export function SendFrame({ wizard, quota, label, backward, children, content }:
   const [addingStamps, setAddingStamps] = useState(false);
 
   const unfinished = document || sending.isSending ? [] : unfinishedOf(draft);
-  const waiting = unfinished.filter(({ file }) => file.named || !sending.handover.isOnItsWay(file));
+  const waiting = unfinished.filter(({ file }) => !wizard.isBeingRead(file));
   const [first] = waiting;
 
   const start = useMutation({ mutationFn: quota.suffices });

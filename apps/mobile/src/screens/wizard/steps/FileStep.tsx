@@ -54,6 +54,7 @@ function ChosenFile({ wizard, document, picking }: DocumentProps & { picking: Fi
     <StepFrame
       wizard={wizard}
       content="underPage"
+      forward={picking.busy ? { label: t.checking, busy: true, onPress: wizard.next } : undefined}
       status={
         picking.notices ||
         (refusal ? (
