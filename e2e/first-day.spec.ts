@@ -30,6 +30,8 @@ test.afterAll(() => rmSync(lens, { force: true }));
 async function photograph(page: Page, which: RegExp, scene: Buffer) {
   writeFileSync(lens, await sharp(scene).resize(720, 960).jpeg({ quality: 92 }).toBuffer());
   await press(page, which);
+  // As a person would, wait to see the picture.
+  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.3);
   await press(page, 'Take photo');
   await expect(page.getByRole('button', { name: which })).toContainText('Taken');
 }

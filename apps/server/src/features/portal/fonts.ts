@@ -1,35 +1,35 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { definePage } from './page';
 
-const FACES = Object.entries({ 500: '500Medium', '600 700': '600SemiBold' });
+const installed = createRequire(import.meta.url);
+const ranges: Record<string, string> = installed('@fontsource/montserrat/unicode.json');
 
-const pathOf = (face: string) => `/portal/montserrat-${face}.ttf`;
+/** A small file for each alphabet, of which a browser fetches those that the page uses. */
+const FACES = [500, 600].flatMap(weight =>
+  Object.entries(ranges).map(([alphabet, range]) => ({
+    weight,
+    range,
+    file: `montserrat-${alphabet}-${weight}-normal.woff2`
+  }))
+);
 
 export const fontFaces = FACES.map(
-  ([weight, face]) =>
-    `@font-face { font-family: Montserrat; font-weight: ${weight}; font-display: swap; src: url(${pathOf(face)}); }`
+  ({ weight, range, file }) => `@font-face {
+  font-family: Montserrat; font-weight: ${weight}; font-display: swap;
+  src: url(/portal/${file}); unicode-range: ${range};
+}`
 ).join('\n');
 
-async function readPacked(face: string) {
-  const file = createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/montserrat/${face}/Montserrat_${face}.ttf`
-  );
-  return new Uint8Array(await promisify(gzip)(await readFile(file)));
-}
+const headers = { 'Content-Type': 'font/woff2', 'Cache-Control': 'public, max-age=2592000' };
 
-export const fontPages = FACES.map(([, face]) => {
-  let packed: ReturnType<typeof readPacked> | undefined;
-  const headers = {
-    'Content-Type': 'font/ttf',
-    'Content-Encoding': 'gzip',
-    'Cache-Control': 'public, max-age=2592000'
-  };
-  return definePage({
+export const fontPages = FACES.map(({ file }) =>
+  definePage({
     method: 'get',
-    path: pathOf(face),
-    handle: async () => new Response(await (packed ??= readPacked(face)), { headers })
-  });
-});
+    path: `/portal/${file}`,
+    async handle() {
+      const font = await readFile(installed.resolve(`@fontsource/montserrat/files/${file}`));
+      return new Response(new Uint8Array(font), { headers });
+    }
+  })
+);

@@ -100,8 +100,10 @@ details[open] > summary { margin-bottom: 0; }
 .pages figure { margin: 0 0 0.75rem; }
 .pages > .button { margin: 0 0 1rem; }
 .page { position: relative; margin-bottom: 0.375rem; background: #FFFFFF; box-shadow: 0 0 0 1px var(--line); }
-.page img { display: block; width: 100%; height: auto; }
-.page > svg, .failed { position: absolute; inset: 0; width: 100%; height: 100%; overflow: visible; }
+.page > svg { display: block; width: 100%; }
+/* The first page has a slow link to itself. */
+@media (scripting: enabled) { .pages:not(.begun) img[loading=lazy] { display: none; } }
+.page img, .marks, .failed { position: absolute; inset: 0; width: 100%; height: 100%; overflow: visible; }
 .page .mark { fill: #0A5BA822; stroke: #0A5BA8; stroke-width: 1.5; }
 .page text { fill: #0A5BA8; font-size: 14px; font-weight: 600; text-anchor: middle; }
 .failed { display: grid; place-content: center; padding: 1rem; background: var(--card); }

@@ -16,6 +16,7 @@ function update() {
     const hasFailed = picture.complete && picture.currentSrc && !isDrawn(picture);
     picture.parentNode.querySelector('.failed').hidden = !hasFailed;
   }
+  if (pictures[0]?.complete) document.querySelector('.pages').classList.add('begun');
   if (consent) consent.disabled = !pictures.some(isDrawn);
 }
 

@@ -69,16 +69,15 @@ function figure(page: ShownPage, { path, language, pageCount, pages, field }: Re
   ].filter(({ box }) => box.page === page.number);
   return html`<figure>
     <div class="page">
+      <svg viewBox="0 0 ${page.width} ${page.height}" aria-hidden="true"></svg>
       <img
         alt="${name}"
         loading="${page === pages[0] ? 'eager' : 'lazy'}"
-        width="${Math.round(page.width)}"
-        height="${Math.round(page.height)}"
         sizes="(min-width: 40rem) 38rem, calc(100vw - 2rem)"
         srcset="${WIDTHS.map(width => `${source(width)} ${width}w`).join(', ')}"
         src="${source(1200)}"
       />
-      ${marks.length > 0 && html`<svg>${marks.map(mark)}</svg>`}
+      ${marks.length > 0 && html`<svg class="marks">${marks.map(mark)}</svg>`}
       <div class="failed" hidden>
         <p role="alert">${text.pageFailed}</p>
         <button type="button">${text.retry}</button>
