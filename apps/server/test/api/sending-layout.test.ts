@@ -2,6 +2,7 @@ import { LIMITS, overlaps } from '@esign/domain';
 import { inspectPdf } from '@esign/pades/inspect';
 import { contractPdf, crowdedPdf, formPdf, plainPdf, signedPdf } from '@esign/pades/testing';
 import { expect, it } from 'vitest';
+import { carryOnFrom } from '../releases/carry-on';
 import { startOffice } from '../support';
 
 const boxOn = (page: number) => ({ page, x: 0.1, y: 0.7, w: 0.3, h: 0.08 });
@@ -100,6 +101,20 @@ it('reads the QR’s place from the file when it was not recorded', async () => 
       y: expect.closeTo(0.5)
     });
   }
+});
+
+it('finds the QR of a document from release 0.1, and takes it off its source', async () => {
+  const { server, snapshot } = await carryOnFrom('0.1.0.json.gz');
+  const sender = await server.signIn('admin@a.test');
+  const path = `/documents/${snapshot.completed.id}`;
+  const { qr, pages } = (await sender.get(path)).body;
+  expect(
+    [qr.page, (1 - qr.x) * pages[0].width, (1 - qr.y) * pages[0].height].map(Math.round)
+  ).toEqual([1, 82, 82]);
+  expect(inspectPdf((await sender.get(`${path}/source`)).body)).toMatchObject({
+    signed: false,
+    takenAreas: []
+  });
 });
 
 it('gives a sender back their PDF and choices, to send another like it', async () => {

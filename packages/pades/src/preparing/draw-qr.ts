@@ -9,7 +9,6 @@ import type { PdfFile } from '../reading/pdf-file';
 import { QR_RECTS_KEY } from '../reading/signatures';
 import { dictOf } from '../syntax/objects';
 import type { PdfDict, PdfStream, PdfValue } from '../syntax/objects';
-import { decimals } from '../syntax/serialize';
 import { drawOnPage, eraseLastArtifact } from './page-content';
 
 /**
