@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/api/store';
 import { corner, gap, size, type Tone } from '@/theme';
 import { Notice } from './Notice';
+import { isSecondTap } from './second-tap';
 import { defineStyles } from './styles';
 
-const SHOWN_MS = 6000;
+const SHOWN_MS = 5000;
 const FOOTER_HEIGHT = size.target + 4 + gap.md;
 
 const toast = createStore<{ message: string; tone: Tone } | null>(null);
@@ -29,9 +30,15 @@ export function ToastHost() {
   if (!shown) return null;
   return (
     <View style={[styles.stage, { bottom }]}>
-      <View style={styles.toast}>
+      {/* A tap on it must not reach a control that it hides. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={event => isSecondTap(event) || toast.set(null)}
+        style={styles.toast}
+      >
         <Notice {...shown} />
-      </View>
+      </Pressable>
     </View>
   );
 }
@@ -42,7 +49,7 @@ const useStyles = defineStyles(palette => ({
     left: gap.lg,
     right: gap.lg,
     alignItems: 'center',
-    pointerEvents: 'none'
+    pointerEvents: 'box-none'
   },
   toast: { width: '100%', maxWidth: 420, borderRadius: corner.card - 4, boxShadow: palette.lift }
 }));

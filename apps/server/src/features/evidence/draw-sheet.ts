@@ -11,14 +11,14 @@ const BLUE = '#0A5BA8';
 const RULE = '#DCDDE4';
 
 const STYLES = {
-  title: { weight: '600SemiBold', size: 18, colour: INK },
-  subtitle: { weight: '500Medium', size: 12, colour: GREY },
-  heading: { weight: '600SemiBold', size: 10.5, colour: BLUE },
-  strong: { weight: '600SemiBold', size: 10, colour: INK },
-  plain: { weight: '500Medium', size: 8.5, colour: INK },
-  faint: { weight: '500Medium', size: 7.5, colour: GREY },
+  title: { weight: 'semibold', size: 18, colour: INK },
+  subtitle: { weight: 'medium', size: 12, colour: GREY },
+  heading: { weight: 'semibold', size: 10.5, colour: BLUE },
+  strong: { weight: 'semibold', size: 10, colour: INK },
+  plain: { weight: 'medium', size: 8.5, colour: INK },
+  faint: { weight: 'medium', size: 7.5, colour: GREY },
   /** Small enough that any SHA-256 keeps to one line. */
-  code: { weight: '600SemiBold', size: 8, colour: INK }
+  code: { weight: 'semibold', size: 8, colour: INK }
 };
 
 const MARGIN = 48;
@@ -48,33 +48,40 @@ export interface Sheet {
   sections: Section[];
 }
 
-const fontPath = (weight: string) =>
-  createRequire(import.meta.url).resolve(
+async function readFont(weight: string) {
+  const path = createRequire(import.meta.url).resolve(
     `@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf`
   );
+  return (await import('fontkit')).create(await readFile(path)) as Font;
+}
+
+/** Parsed once, on first use, since parsing holds up every other call. */
+let fonts: Promise<[Font, Font]> | undefined;
 
 async function openPdf({ title, issuedAt }: Sheet) {
-  const [{ default: PdfKit }, { create }] = await Promise.all([
-    import('pdfkit'),
-    import('fontkit')
-  ]);
+  const [medium, semibold] = await (fonts ??= Promise.all([
+    readFont('500Medium'),
+    readFont('600SemiBold')
+  ]));
+  const { default: PdfKit } = await import('pdfkit');
   const pdf = new PdfKit({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 12 },
     pdfVersion: '1.7',
     bufferPages: true,
-    font: fontPath(STYLES.plain.weight),
+    // No standard font is loaded.
+    font: '',
     info: { Title: `${title.id} / ${title.en}`, Creator: 'eSign Business', CreationDate: issuedAt }
   });
-  for (const weight of new Set(Object.values(STYLES).map(style => style.weight)))
-    pdf.registerFont(weight, fontPath(weight));
-  const typeface = create(await readFile(fontPath(STYLES.plain.weight))) as Font;
+  // PDFKit takes a parsed font too, which its types leave out.
+  for (const [name, font] of Object.entries({ medium, semibold }))
+    pdf.registerFont(name, font as unknown as Buffer);
 
   /** A character that the typeface lacks is shown by its number, never as a blank. */
   const drawable = (text: string) =>
     text.replace(/[^ -~]/gu, character => {
       const code = character.codePointAt(0) ?? 0;
-      return typeface.hasGlyphForCodePoint(code)
+      return medium.hasGlyphForCodePoint(code)
         ? character
         : `[U+${code.toString(16).toUpperCase().padStart(4, '0')}]`;
     });
