@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+import { checkListings } from '../../src/features/documents/listing/check-listings';
 import { DAY, HOUR, instant } from '../../src/platform/clock';
+import { carryOnFrom } from '../releases/carry-on';
 import { codeIn, eventsOf, linkIn, tally } from '../support';
 import { startFollowing, subjects, VENDOR } from '../support/after-send';
 
@@ -183,4 +185,31 @@ it('counts the open documents that wait on a member, and those that they sent', 
   expect(await counts('signer1')).toEqual({ waitingOn: 2, sent: 0 });
   expect(await counts('sender')).toEqual({ waitingOn: 0, sent: 3 });
   expect(await counts('viewer')).toEqual({ waitingOn: 0, sent: 0 });
+});
+
+it('lists, tells of and mends what release 0.1 stored', async () => {
+  const { server, snapshot } = await carryOnFrom('0.1.0.json.gz');
+  const { id } = snapshot.completed;
+  const admin = await server.signIn('admin@a.test');
+  expect(await checkListings(server.services)).toEqual([]);
+  const { completedAt, events, copyRecipients } = (await admin.get(`/documents/${id}`)).body;
+  expect(completedAt).toBe(events.find(({ type }) => type === 'stamped').at);
+  expect(copyRecipients).toMatchObject([{ notifiedAt: expect.any(String), problem: null }]);
+
+  await admin.post(`/documents/${id}/copies/correct`, {
+    email: 'copy@a.test',
+    newEmail: 'right@a.test'
+  });
+  await server.mailTo('right@a.test');
+  const links = await server.services.db.selectFrom('documentLinks').select('email').execute();
+  expect(links).toEqual([{ email: 'right@a.test' }]);
+
+  for (const wait of [HOUR, 3 * DAY, HOUR]) {
+    server.clock.advance(wait);
+    await server.runJobs();
+  }
+  expect(subjects(server.mails.filter(({ to }) => to === 'signer@a.test'))).toEqual([
+    'Please sign',
+    'Reminder to sign'
+  ]);
 });

@@ -43,14 +43,20 @@ export async function loadDocuments({ db }: Pick<Services, 'db'>, ids: string[])
     .where('documentId', 'in', ids)
     .orderBy('sequence')
     .execute();
-  for (const { documentId, replacedAt, ...field } of fields) {
-    const document = documents.get(documentId);
+  for (const field of fields) {
+    const document = documents.get(field.documentId);
+    const { sequence, signerId, fullName, email, state, signedAt } = field;
     document?.fields.push({
-      ...field,
+      sequence,
+      signerId,
+      fullName,
+      email,
+      state,
+      signedAt,
       box: field.box ? (JSON.parse(field.box) as Box) : null,
       moreBoxes: JSON.parse(field.moreBoxes) as Box[],
       initials: JSON.parse(field.initials) as Box[],
-      addressedAt: replacedAt ?? document.createdAt
+      addressedAt: field.replacedAt ?? document.createdAt
     });
   }
 
