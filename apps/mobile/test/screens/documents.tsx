@@ -294,6 +294,24 @@ describe('after sending', () => {
     await see('From Dewi Lestari to Budi Santoso');
   });
 
+  test('sends a signer’s undelivered copy again', async () => {
+    const { id } = await office.send();
+    await server.seed.sign(office.dewi, id);
+    const outage = jest.spyOn(server.services.mailer, 'send').mockRejectedValue(new Error());
+    for (let hour = 0; hour < 3; hour += 1) {
+      await server.runJobs();
+      server.clock.advance(61 * MINUTE);
+    }
+    outage.mockRestore();
+    await open(id, AGUS);
+    await see('Their signed copy was not delivered.');
+    await press('Send again');
+    await see(DEWI);
+    await press('Send again');
+    await see(`The copy is on its way to ${DEWI}.`);
+    await seeNo('Their signed copy was not delivered.');
+  });
+
   test('reminds once, says when the next may go, and extends', async () => {
     await open((await office.send()).id, AGUS);
     await press(/Send a reminder/);

@@ -205,3 +205,16 @@ it('blames the mail, not the person, when an invitation is refused', async () =>
   ]);
   expect((await detail(id)).signatures[0].problem).toBe('mail_failed');
 });
+
+it('shows a signer’s undelivered copy until it is sent again', async () => {
+  const { send, sign, detail, newMail, post, sender, a } = await startFollowing();
+  const [id, email] = [await send(), 'signer1@demo.test'];
+  await sign(a, id);
+  post.refused.add(email);
+  await newMail(email);
+  expect((await detail(id)).signatures[0].problem).toBe('mail_failed');
+  post.refused.clear();
+  await sender.post(`/documents/${id}/copies/resend`, { email });
+  expect(subjects(await newMail(email))).toEqual(['Signed copy']);
+  expect((await detail(id)).heldUp).toBeNull();
+});

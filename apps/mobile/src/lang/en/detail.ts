@@ -63,6 +63,7 @@ export const detail = {
   copySending: 'Copy on its way',
   copySent: (when: string) => `Copy sent ${when}`,
   copyFailed: 'Not delivered.',
+  signedCopyFailed: 'Their signed copy was not delivered.',
   copyRemedy: 'Correct the address, or send it again.',
   copyNever: 'No copy was sent',
 

@@ -33,7 +33,7 @@ export const documents = {
     identity_pending: 'Check their registration.',
     identity_rejected: 'Have them try again, or replace them.',
     mail_failed: 'Remind or replace them.',
-    copy_failed: 'Correct the address.'
+    copy_failed: 'Check the address, and send it again.'
   },
 
   noneTitle: 'No documents yet',

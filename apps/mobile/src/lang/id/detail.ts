@@ -66,6 +66,7 @@ export const detail: typeof english = {
   copySending: 'Salinan sedang dikirim',
   copySent: when => `Salinan dikirim ${when}`,
   copyFailed: 'Tidak terkirim.',
+  signedCopyFailed: 'Salinan finalnya tidak terkirim.',
   copyRemedy: 'Perbaiki alamatnya, atau kirim ulang.',
   copyNever: 'Salinan tidak dikirim',
 

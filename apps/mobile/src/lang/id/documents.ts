@@ -34,7 +34,7 @@ export const documents: typeof english = {
     identity_pending: 'Periksa pendaftarannya.',
     identity_rejected: 'Minta daftar ulang, atau ganti.',
     mail_failed: 'Ingatkan, atau ganti.',
-    copy_failed: 'Perbaiki alamatnya.'
+    copy_failed: 'Periksa alamatnya, lalu kirim ulang.'
   },
 
   noneTitle: 'Belum ada dokumen',

@@ -60,7 +60,7 @@ export function DocumentDetailScreen() {
     );
   }
 
-  const { id, status, canSign, canRetryStamps } = document;
+  const { id, status, canSign, canManage, canRetryStamps, heldUp } = document;
   const mainAction =
     status === 'completed' ? (
       <DownloadAction document={document} />
@@ -81,7 +81,18 @@ export function DocumentDetailScreen() {
       >
         <DocumentStatusPill large status={status} />
       </Hero>
-      {holdUp && <Notice tone="caution" message={holdUp} />}
+      {holdUp && (
+        <Notice tone="caution" message={holdUp}>
+          {status === 'completed' && canManage && heldUp && (
+            <Button
+              compact
+              variant="plain"
+              label={t.detail.mendCopy.resend}
+              onPress={() => setMend({ kind: 'copy', email: heldUp.name })}
+            />
+          )}
+        </Notice>
+      )}
       <Segmented
         tabs
         label={t.detail.title}

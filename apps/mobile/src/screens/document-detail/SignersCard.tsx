@@ -1,6 +1,14 @@
 import { FIELD_STATE_NAMES, isOpen, type DocumentDetail } from '@esign/domain';
 import { View } from 'react-native';
-import { Avatar, Card, RoundButton, Row, StatusPill, type StatusPillProps } from '@/components';
+import {
+  Avatar,
+  Card,
+  RoundButton,
+  Row,
+  StatusPill,
+  Text,
+  type StatusPillProps
+} from '@/components';
 import { useFormat, useLanguage, useStrings } from '@/lang';
 import { gap } from '@/theme';
 import type { MendableProps, Signature } from './mending/mend';
@@ -88,13 +96,18 @@ function SignerRow({ signature, document, onMend }: MendableProps & { signature:
       }
     >
       <View style={{ paddingTop: gap.xs }}>
-        {problem ? (
+        {problem && progress !== 'signed' ? (
           <StatusPill tone="caution" icon="warning" label={t.problems[problem]} />
         ) : (
           <StatusPill label={labels[progress]} {...LOOKS[progress]} />
         )}
       </View>
       {canReplace && <SignerRemedies signature={signature} onReplace={replace} />}
+      {problem && progress === 'signed' && (
+        <Text variant="caption" tone="caution">
+          {t.signedCopyFailed}
+        </Text>
+      )}
     </Row>
   );
 }

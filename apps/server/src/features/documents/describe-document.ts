@@ -74,7 +74,7 @@ export async function describeDocument(
     signatures: (await partiesTo(services, [document])).map(party => ({
       ...party.field,
       hidden: party.field.box === null,
-      problem: holdUps.find(each => each.party?.field === party.field)?.problem ?? null,
+      problem: holdUps.find(each => each.email === party.field.email)?.problem ?? null,
       isMine: party.field.email === member.email,
       isExternal: isExternal(party, events)
     })),

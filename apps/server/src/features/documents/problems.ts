@@ -5,7 +5,7 @@ import type { Document } from './document';
 import { latestMails } from './notices/latest-mails';
 import { hasLeft, partiesTo, type Party } from './people';
 
-/** Someone who is held up: a signer, or with no `party` a copy recipient. */
+/** Someone who is held up: a signer, or with no `party` one whose signed copy did not arrive. */
 export interface HoldUp {
   documentId: string;
   email: string;
@@ -44,7 +44,7 @@ export async function findHoldUps(services: Services, documents: Document[]): Pr
     return problem ? { documentId, email, name: fullName, problem, party } : [];
   });
   const copies = failed
-    .filter(({ kind }) => kind === 'copy')
+    .filter(({ kind, signerId }) => kind === 'copy' || (kind === 'completed' && signerId))
     .map(({ documentId, email }): HoldUp => ({
       documentId,
       email,

@@ -16,6 +16,9 @@ export function CopyDialog({ document, email, onClose }: MendDialogProps & { ema
   });
   const isSame =
     emailInput.safeParse(useWatch({ control: form.control, name: 'newEmail' })).data === email;
+  // A signer's address belongs to their record.
+  const canCorrect =
+    document.copyRecipients.some(each => each.email === email) || form.formState.isDirty;
   const isSent = document.status === 'completed';
 
   const submit = form.handleSubmit(({ newEmail }) =>
@@ -31,7 +34,7 @@ export function CopyDialog({ document, email, onClose }: MendDialogProps & { ema
       visible
       needsConnection
       title={t.title}
-      message={isSent ? t.afterSending : undefined}
+      message={!canCorrect ? email : isSent ? t.afterSending : undefined}
       confirmLabel={!isSent ? t.save : isSame ? t.resend : t.saveAndSend}
       disabled={isSame && !isSent}
       busy={mend.isPending}
@@ -39,13 +42,15 @@ export function CopyDialog({ document, email, onClose }: MendDialogProps & { ema
       onConfirm={() => void submit()}
       onCancel={() => onClose()}
     >
-      <FormField
-        control={form.control}
-        name="newEmail"
-        kind="email"
-        autoComplete="off"
-        label={t.address}
-      />
+      {canCorrect && (
+        <FormField
+          control={form.control}
+          name="newEmail"
+          kind="email"
+          autoComplete="off"
+          label={t.address}
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -7,6 +7,7 @@ import { copyAddresses } from '../copy-addresses';
 import { requireOpen, type Document } from '../document';
 import { notify, withdrawNotices } from '../notices/notify';
 import { reportHoldUps } from '../notices/report-hold-ups';
+import { findHoldUps } from '../problems';
 import { manage } from './manage';
 import { onceAnHour } from './once-an-hour';
 
@@ -21,9 +22,12 @@ async function sendCopies(tx: Tx, document: Document, emails: string[], cause?: 
   await reportHoldUps(tx, [document]);
 }
 
+/** To a copy recipient, or to a signer whose copy did not arrive. */
 export const resendCopy = (services: Services, member: Member, id: string, email: string) =>
   manage(services, member, id, async (tx, document, by) => {
-    if (!(await addressesOf(tx, id)).includes(email)) throw new ApiError('not_found');
+    const heldUp = (await findHoldUps(tx, [document])).map(each => each.email);
+    if (![...(await addressesOf(tx, id)), ...heldUp].includes(email))
+      throw new ApiError('not_found');
     if (document.status !== 'completed') throw new ApiError('document_not_completed');
     await onceAnHour(
       tx,

@@ -1,14 +1,14 @@
 import type { Services } from '../../../platform/services';
 
 /** The mail without which a signer or a copy recipient is left waiting. */
-const AWAITED = ['turn', 'reminder', 'copy'] as const;
+const AWAITED = ['turn', 'reminder', 'completed', 'copy'] as const;
 
 /** For each document and address, how the last such mail fared. */
 export const latestMails = ({ db }: Services, documentIds: string[]) =>
   db
     .selectFrom('notices')
     .innerJoin('mails', 'mails.id', 'notices.mailId')
-    .select(['documentId', 'email', 'kind', 'sentAt', 'failedAt'])
+    .select(['documentId', 'email', 'signerId', 'kind', 'sentAt', 'failedAt'])
     .where('documentId', 'in', documentIds)
     .where('kind', 'in', AWAITED)
     .where(({ not, exists, selectFrom }) =>

@@ -88,7 +88,7 @@ const id: Phrases = {
     mail_failed: ({ name, email }) =>
       `Email untuk ${name} (${email}) tidak terkirim. Jika alamatnya salah, ganti penanda tangan. Jika benar, kirim pengingat.`,
     copy_failed: ({ email }) =>
-      `Salinan untuk ${email} tidak terkirim. Perbaiki alamatnya, atau kirim ulang.`
+      `Salinan untuk ${email} tidak terkirim. Periksa alamatnya, lalu kirim ulang.`
   },
   verified: {
     subject: 'Identitas Anda terverifikasi',
@@ -164,7 +164,7 @@ const en: Phrases = {
     mail_failed: ({ name, email }) =>
       `Mail to ${name} (${email}) could not be delivered. If the address is wrong, replace the signer. If it is right, send a reminder.`,
     copy_failed: ({ email }) =>
-      `The copy for ${email} could not be delivered. Correct the address, or send it again.`
+      `The copy for ${email} could not be delivered. Check the address, and send it again.`
   },
   verified: {
     subject: 'Your identity is verified',
