@@ -24,7 +24,7 @@ test.beforeEach(async ({ page, demo }) => {
   await signIn(page, demo.url, 'sender@demo.test');
 });
 
-const sheet = (page: Page) => page.locator('[data-testid^=pdf-page-] canvas');
+const sheet = (page: Page) => page.locator('[data-testid^=pdf-page-][aria-busy=false] canvas');
 const mark = (page: Page, name: string) => page.getByRole('img', { name }).getByTestId('mark-face');
 const edges = ({ x, y, w, h }: Area) => [x, y, x + w, y + h];
 

@@ -63,7 +63,5 @@ export function carriedToFile(document: DraftDocument, file: DraftFile): DraftDo
 }
 
 /** For once the sender has seen where things went. */
-export const withMovesSeen = (document: DraftDocument): DraftDocument => ({
-  ...withEachPlace(document, placing => ({ ...placing, was: undefined })),
-  showing: document.showing ?? { markId: null }
-});
+export const withMovesSeen = (document: DraftDocument) =>
+  withEachPlace(document, placing => ({ ...placing, was: undefined }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, Docked, Notice, Text } from '@/components';
 import { useStrings } from '@/lang';
@@ -36,6 +36,12 @@ export function PlacementStep({
   const message = problem || advice.map(each => each.message).join(' ');
   const marksHere = marks.filter(({ box }) => box?.page === page);
   const elsewhere = selected?.box?.page;
+
+  // From here on, the sender is told when another PDF moves what they have seen.
+  const isFirstLook = document.showing === null;
+  useEffect(() => {
+    if (isFirstLook && !problem) editDocument(now => ({ ...now, showing: { markId: null } }));
+  }, [isFirstLook, problem, editDocument]);
 
   const turnTo = (wanted: number) => editDocument(now => ({ ...now, showing: { page: wanted } }));
 
