@@ -36,7 +36,7 @@ try {
   await signIn(page, demo.url, 'sender@demo.test');
   await fillToPlacement(page, {
     file: { name: 'Invoice.pdf', bytes: await samplePdf() },
-    signers: ['Dewi Lestari', 'Budi Santoso'],
+    signers: ['Dewi Lestari'],
     stamps: 1
   });
   await capture(page, 'wizard');

@@ -1,20 +1,11 @@
-import { router, type Href } from 'expo-router';
 import { memo, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import {
-  Button,
-  defineStyles,
-  Icon,
-  Notice,
-  Text,
-  useAnnouncement,
-  usePalette,
-  type IconName
-} from '@/components';
+import { Button, defineStyles, Icon, Text, usePalette, type IconName } from '@/components';
 import { useStrings } from '@/lang';
 import { gap, size, type Tone } from '@/theme';
-import { canRetry, remedyFor, type ItemState, type Remedy } from './item-state';
+import { canRetry, remedyFor, type ItemState } from './item-state';
+import { RemedyNotice } from './RemedyNotice';
 import type { BulkDocument } from './selection';
 import { Spotlight } from './Spotlight';
 
@@ -89,7 +80,7 @@ export const BatchRow = memo(function BatchRow(props: BatchRowProps) {
           )}
         </View>
       )}
-      {remedy && isAsking && <Advice {...{ remedy, document, held }} />}
+      {remedy && isAsking && <RemedyNotice {...{ remedy, document, held }} />}
     </View>
   );
 });
@@ -121,34 +112,6 @@ function Reason({ item }: { item: ItemState }) {
     <Text variant="caption" tone="muted">
       {item.step === 'refused' ? item.message : t[item.step]}
     </Text>
-  );
-}
-
-function Advice({
-  remedy,
-  document,
-  held
-}: { remedy: Remedy } & Pick<BatchRowProps, 'document' | 'held'>) {
-  const { remedies, ways } = useStrings().bulk;
-  const advice = remedies[remedy];
-  const message = typeof advice === 'string' ? advice : advice(document.senderName);
-  useAnnouncement(message);
-  const toDocument = [ways.openDocument, `/documents/${document.id}`] as const;
-  const destinations: Partial<Record<Remedy, readonly [label: string, href: Href]>> = {
-    renew: [ways.renew, '/certificate'],
-    verify: [ways.verify, '/certificate'],
-    awaitTurn: toDocument,
-    askForAnother: toDocument,
-    readReason: toDocument,
-    askSender: toDocument
-  };
-  const [label, href] = destinations[remedy] ?? [];
-  return (
-    <Notice icon="bulb-outline" message={message}>
-      {label && href && (
-        <Button compact label={label} disabled={held} onPress={() => router.push(href)} />
-      )}
-    </Notice>
   );
 }
 
