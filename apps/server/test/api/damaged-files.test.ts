@@ -2,6 +2,7 @@ import { cpSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:
 import { join } from 'node:path';
 import { expect, it, vi } from 'vitest';
 import { MINUTE } from '../../src/platform/clock';
+import { connect } from '../../src/platform/storage/connect';
 import {
   enterOffice,
   filesUnder,
@@ -87,10 +88,10 @@ it.each(Object.entries(LOSSES))(
   }
 );
 
-it('`esign check` and backup name a damaged file', async () => {
+it('`esign check` and backup name a damaged file, and wrong counts can be rebuilt', async () => {
   const env = { ESIGN_DATA_DIR: tempFolder(), ESIGN_DATABASE_URL: await freshDatabaseUrl() };
   const root = join(env.ESIGN_DATA_DIR, 'files');
-  const { send } = await enterOffice(
+  const { send, a } = await enterOffice(
     await spawnServer('demo', { dataDir: env.ESIGN_DATA_DIR, env })
   );
   const earlier = filesUnder(root);
@@ -109,6 +110,20 @@ it('`esign check` and backup name a damaged file', async () => {
   }
   cpSync(kept, path);
   expect((await runCli(['check'], env)).code).toBe(0);
+
+  const { db } = await connect(env.ESIGN_DATABASE_URL, join(env.ESIGN_DATA_DIR, 'esign.db'));
+  await db
+    .updateTable('shelfCounts')
+    .set({ count: 99 })
+    .execute()
+    .finally(() => db.destroy());
+  expect(await runCli(['check'], env)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('99')
+  });
+  expect((await runCli(['check', '--rebuild'], env)).code).toBe(0);
+  expect((await a.get('/documents/counts')).body.toSign).toBe(13);
+
   expect((await runCli(['check'], { ESIGN_DATA_DIR: tempFolder() })).stderr).toContain(
     'no database'
   );
