@@ -20,7 +20,7 @@ async function start() {
     challengeId: body.challengeId,
     code: codeIn(await server.mailTo(email))
   });
-  const held = (proof: string, by = member) => requireProof(server.services, by, proof);
+  const held = (proof: string, by = member) => requireProof(server.services, by, { proof });
 
   async function enrol() {
     const keys = generateKeyPairSync('ed25519');

@@ -4,6 +4,7 @@ import {
   DOCUMENTS_PER_COMMIT,
   MOST_DOCUMENTS_AT_ONCE
 } from '../../src/features/signing/sign-documents';
+import { DAY, instant } from '../../src/platform/clock';
 import { eventsOf, signaturesIn, startOffice, type Office } from '../support';
 
 /** Runs `before` as the next transaction is about to begin, and `within` just before it commits. */
@@ -32,6 +33,29 @@ describe('between computing a signature and storing it', () => {
     const proof = await a.proof([id]);
     atNextTransaction(office, { before: () => sender.post(`/documents/${id}/cancel`) });
     expect((await sign(a, id, proof)).body.code).toBe('document_cancelled');
+    expect(signaturesIn(await file(id))).toBe(0);
+  });
+
+  it('an extension is kept, and the signature is made again', async () => {
+    const office = await startOffice();
+    const { send, sign, file, a, sender } = office;
+    const id = await send();
+    const proof = await a.proof([id]);
+    const expiresAt = instant(office.server.clock, 30 * DAY);
+    atNextTransaction(office, { before: () => sender.patch(`/documents/${id}`, { expiresAt }) });
+    expect((await sign(a, id, proof)).status).toBe(200);
+    expect(await office.detail(id)).toMatchObject({ status: 'completed', expiresAt });
+    expect(signaturesIn(await file(id))).toBe(1);
+  });
+
+  it('a signer who is replaced signs nothing', async () => {
+    const office = await startOffice();
+    const { send, sign, file, a, aId, bId, sender } = office;
+    const id = await send();
+    const proof = await a.proof([id]);
+    const replace = () => sender.post(`/documents/${id}/signers/${aId}/replace`, { signerId: bId });
+    atNextTransaction(office, { before: replace });
+    expect((await sign(a, id, proof)).status).toBe(404);
     expect(signaturesIn(await file(id))).toBe(0);
   });
 

@@ -134,11 +134,11 @@ it.skipIf(corpus.length === 0)(
     await office.admin.post('/stamp-quota', { add: corpus.length });
     const accepted: { name: string; signed: Buffer }[] = [];
     for (const { name, bytes, expect: expected, pages } of corpus) {
-      const { body } = await office.trySend({
-        pdf: bytes,
-        signerIds: [office.aId, office.bId],
-        stamps: 1
-      });
+      const request = { pdf: bytes, signerIds: [office.aId, office.bId], stamps: 1 };
+      let { body } = await office.trySend(request);
+      // On a signed upload with no free space, the sender has to choose.
+      if (body.fields?.qr)
+        ({ body } = await office.trySend({ ...request, qr: { page: 1, x: 0.7, y: 0.7 } }));
       const allowed = { accept: ['sent'], either: ['sent', 'pdf_certified'] }[expected] ?? [
         expected.replace('refuse-', 'pdf_')
       ];

@@ -35,7 +35,10 @@ export function annotationFace(
   return { Rect: rect, AP: dictOf({ N: formOf(drawing, addStream, turn) }) };
 }
 
-/** PDF/A-1 asks every field for an appearance, even one that takes no room. */
-export function hiddenFace(addStream: AddStream): Record<string, PdfValue> {
-  return { Rect: [0, 0, 0, 0], AP: dictOf({ N: addStream(EMPTY_FORM) }) };
+/**
+ * PDF/A-1 asks every field for an appearance, even one that takes no room. Other files get none:
+ * pyHanko counts a document timestamp that has one as form filling.
+ */
+export function hiddenFace(isPdfA: boolean, addStream: AddStream): Record<string, PdfValue> {
+  return { Rect: [0, 0, 0, 0], ...(isPdfA && { AP: dictOf({ N: addStream(EMPTY_FORM) }) }) };
 }

@@ -5,7 +5,7 @@ import { pageNumbered, readPages } from '../reading/pages';
 import type { Page } from '../reading/pages';
 import type { PdfFile } from '../reading/pdf-file';
 import { Malformed } from '../syntax/malformed';
-import { PdfRef } from '../syntax/objects';
+import { PdfRef, PdfStream } from '../syntax/objects';
 import type { PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import type { Revision } from '../types';
@@ -35,6 +35,7 @@ export interface SigningState extends LooseEnds {
   nextId: number;
   /** The entries that every trailer repeats. */
   trailer: string;
+  isPdfA: boolean;
   root: PdfRef;
   /** The catalog with its new DSS entry, until an update has written it. */
   pendingCatalog?: string;
@@ -92,6 +93,7 @@ export async function readState(signable: SignableFile): Promise<Revision> {
     trailer: serializeEntries(
       new Map(['Root', 'Info', 'ID'].flatMap(key => entry(key, trailer.get(key))))
     ),
+    isPdfA: claimsPdfA(file),
     ...catalog,
     ...readLooseEnds(file),
     pages: [...new Set([HIDDEN_SIGNATURE_PAGE, ...pageNumbers])]
@@ -101,6 +103,13 @@ export async function readState(signable: SignableFile): Promise<Revision> {
         return { number, frame, annotations: openList(file, ref, dict, 'Annots') };
       })
   });
+}
+
+/** Finds every PDF/A-1, whose metadata may not be compressed, but may be in UTF-16 or UTF-32. */
+function claimsPdfA(file: PdfFile): boolean {
+  const metadata = file.resolve(file.catalog.get('Metadata'));
+  if (!(metadata instanceof PdfStream)) return false;
+  return Buffer.from(metadata.data).toString('latin1').replaceAll('\0', '').includes('/pdfa/ns/id');
 }
 
 const entry = (key: string, value: PdfValue | undefined): [string, PdfValue][] =>

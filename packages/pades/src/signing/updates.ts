@@ -107,7 +107,9 @@ export class Updates {
       V: value,
       F: PRINTED_AND_LOCKED,
       P: refOf(page.annotations),
-      ...(drawing ? annotationFace(drawing, placement, addStream) : hiddenFace(addStream)),
+      ...(drawing
+        ? annotationFace(drawing, placement, addStream)
+        : hiddenFace(this.state.isPdfA, addStream)),
       ...fieldEntries
     });
     const ref = this.newRef();
