@@ -10,6 +10,8 @@ const LONGEST_PLACEHOLDER = 60;
 /** Words that stand together on a line: a whole line of a paragraph, or one cell of a table. */
 export interface Phrase extends Word {
   folded: string;
+  /** It may stand between a name and the words that lead up to the signature. */
+  standsInGap: boolean;
 }
 
 /** From the top of the page, and from the left within a line. */
@@ -34,8 +36,22 @@ export function phrasesOf(words: readonly Word[]): Phrase[] {
         Object.assign(last, union(last, word)).text += ` ${word.text}`;
       else phrases.push({ ...word });
     }
-    return phrases.map(phrase => ({ ...phrase, folded: foldForSearch(phrase.text) }));
+    return phrases.map(phraseOf);
   });
+}
+
+function phraseOf({ left, top, right, bottom, text }: Word): Phrase {
+  const phrase = {
+    left,
+    top,
+    right,
+    bottom,
+    text,
+    folded: foldForSearch(text),
+    standsInGap: false
+  };
+  phrase.standsInGap = isPlaceholder(phrase) || isTypedLine(phrase) || isStampValue(phrase);
+  return phrase;
 }
 
 function belongsTo(phrase: Word, word: Word, usualGap: number): boolean {
@@ -60,18 +76,17 @@ export const isTypedLine = ({ folded }: Phrase) => /^[ ()]*[_.-][ ()_.-]{4,}$/.t
 export const isStampValue = ({ folded }: Phrase) =>
   /^\W*(rp\W*)?(10|6)[.,]?000[\W0]*$/.test(folded);
 
-/** Whether it may stand between a name and the words that lead up to the signature. */
-export const standsInGap = (phrase: Phrase) =>
-  isPlaceholder(phrase) || isTypedLine(phrase) || isStampValue(phrase);
-
 export const announcesSignature = ({ folded }: Phrase) => LEAD_IN.test(folded) || ROLE.test(folded);
 
-export const linesUnder = (name: Phrase, phrases: Phrase[]) =>
-  phrases.filter(each => isAbove(name, each) && sharedWidth(each, name) > 0);
+export const isUnder = (phrase: Phrase, name: Phrase) =>
+  isAbove(name, phrase) && sharedWidth(phrase, name) > 0;
+
+export const lineUnder = (name: Phrase, phrases: Phrase[]) =>
+  phrases.find(each => isUnder(each, name));
 
 /** The next line, if it could be the rest of a name. */
 export function continuationOf(name: Phrase, phrases: Phrase[]): Phrase | undefined {
-  const [next] = linesUnder(name, phrases);
+  const next = lineUnder(name, phrases);
   const isClose = next && next.top - name.bottom < 0.7 * heightOf(name);
   return isClose &&
     !announcesSignature(next) &&

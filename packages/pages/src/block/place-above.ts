@@ -5,8 +5,8 @@ import {
   announcesSignature,
   continuationOf,
   isPlaceholder,
-  linesUnder,
-  standsInGap,
+  isUnder,
+  lineUnder,
   type Phrase
 } from './phrases';
 import { BETWEEN_BOXES, GAP, SIGNING_WIDTH, type Place } from './place';
@@ -30,13 +30,11 @@ export function placeAbove(
   if (inGap.length === 0 && (isInListOfNames(name, leadIn) || isAmongParticulars(name, phrases)))
     return undefined;
 
-  const beside = names.filter(
-    other =>
-      other !== name &&
-      onOneLine(other, name) &&
-      other.top - gapAbove(other, phrases).top >= GAP.least
-  );
-  const [under] = linesUnder(continuationOf(name, phrases) ?? name, phrases);
+  const signsBeside = (other: Phrase) =>
+    onOneLine(other, name) && other.top - gapAbove(other, phrases).top >= GAP.least;
+  const before = names.findLast(other => other.left < name.left && signsBeside(other));
+  const after = names.find(other => other.left > name.left && signsBeside(other));
+  const under = lineUnder(continuationOf(name, phrases) ?? name, phrases);
   const isHeaded = leadIn.length > 0 && gap <= GAP.most;
   const isFollowed = under !== undefined && under.top - name.bottom < NEXT_LINES;
   const endsText = !isFollowed && gap >= GAP.roomy && !leadIn.every(isShort);
@@ -47,14 +45,12 @@ export function placeAbove(
       inGap.length > 0 || hasRule(name, sheet),
       /^[([]/.test(name.text) || hasTitles(name.folded),
       inGap.some(isPlaceholder),
-      beside.length > 0,
+      before ?? after,
       endsText,
       isFollowed && isShort(under) && announcesSignature(under)
     ].filter(Boolean).length - (gap < GAP.tight ? 1 : 0);
 
   const { x } = centreOf(name);
-  const before = beside.findLast(other => other.left < name.left);
-  const after = beside.find(other => other.left > name.left);
   const room = {
     left: Math.max(x - SIGNING_WIDTH, before ? (before.right + name.left + BETWEEN_BOXES) / 2 : 0),
     right: Math.min(
@@ -72,10 +68,9 @@ export function placeAbove(
 }
 
 export function gapAbove(name: Phrase, phrases: Phrase[]) {
-  const above = phrases.filter(
-    each => isAbove(each, name) && sharedWidth(each, grown(name, 6)) > 0
-  );
-  const leadIn = above.filter(each => !standsInGap(each));
+  const column = grown(name, 6);
+  const above = phrases.filter(each => isAbove(each, name) && sharedWidth(each, column) > 0);
+  const leadIn = above.filter(each => !each.standsInGap);
   const top = leadIn.at(-1)?.bottom ?? 0;
   const inGap = above.filter(each => each.bottom > Math.max(top, name.top - GAP.most));
   return { top, leadIn, inGap };
@@ -97,8 +92,11 @@ function isAmongParticulars(name: Phrase, phrases: Phrase[]): boolean {
   return (
     (before !== undefined &&
       (name.top - before.bottom < GAP.roomy || /:\s*[\p{L}\d]/u.test(before.text))) ||
-    linesUnder(name, phrases).some(
-      each => each.top - name.bottom < PARTICULARS_REACH && PARTICULARS.test(each.folded)
+    phrases.some(
+      each =>
+        isUnder(each, name) &&
+        each.top - name.bottom < PARTICULARS_REACH &&
+        PARTICULARS.test(each.folded)
     )
   );
 }

@@ -8,7 +8,7 @@ import {
   rectAround,
   sharedWidth
 } from '../rect';
-import { isTypedLine, linesUnder, type Phrase } from './phrases';
+import { isTypedLine, lineUnder, type Phrase } from './phrases';
 import { BETWEEN_BOXES, GAP, SIGNING_WIDTH, SIGNS_NEEDED, type Place } from './place';
 import { gapAbove } from './place-above';
 import { NAME_LABEL } from './vocabulary';
@@ -73,7 +73,7 @@ export function placeInRowBelow(
 
 /** Where the name heads the gap, and a line to sign on closes it. */
 export function placeOnLineBelow(name: Phrase, phrases: Phrase[]): Place | undefined {
-  const [line] = linesUnder(name, phrases);
+  const line = lineUnder(name, phrases);
   if (!line || !isTypedLine(line) || line.bottom - name.bottom < GAP.roomy) return undefined;
   const room = { ...grown(line, BETWEEN_BOXES), top: name.bottom, bottom: line.bottom };
   return { room, anchor: line, signs: SIGNS_NEEDED };

@@ -1,7 +1,7 @@
 import { centreOf, onOneLine, widthOf } from '../rect';
 import type { Sheet } from '../space/sheet';
 import { nameKey } from './names';
-import { continuationOf, isPlaceholder, standsInGap, type Phrase } from './phrases';
+import { continuationOf, isPlaceholder, type Phrase } from './phrases';
 import type { Place } from './place';
 import { placeAbove } from './place-above';
 import { placeInColumn, placeInRowBelow, placeOnLineBelow } from './places-marked-out';
@@ -54,7 +54,7 @@ function wouldNotFit(name: Phrase, rest: Phrase, phrases: Phrase[]): boolean {
 }
 
 function looksLikeName(phrase: Phrase): boolean {
-  if (phrase.text.length > LONGEST_PRINTED_NAME || standsInGap(phrase)) return false;
+  if (phrase.text.length > LONGEST_PRINTED_NAME || phrase.standsInGap) return false;
   const key = nameKey(phrase.text);
   return /^\D{2,}$/.test(key) && key.split(' ').length <= MOST_NAME_WORDS;
 }

@@ -9,9 +9,9 @@ import { printedNamesOn, type PrintedName } from './printed-names';
 import { stampPlacesOn, type StampPlace } from './stamp-places';
 import { ANNEX } from './vocabulary';
 
-const PAGES_READ = { first: 150, last: 50 };
-/** A page with more is a table of figures, and looking around each would take long. */
-const MOST_PHRASES = 600;
+const PAGES_READ = { first: 100, last: 20 };
+/** A page with more is a table, and only its end is read: looking around each would take long. */
+const MOST_PHRASES = 200;
 
 export interface SignatureBlock {
   /** For each signer, where their name is printed, if it is. No two have the same place. */
@@ -68,10 +68,11 @@ function readPages(sheets: Sheets, pageCount: number, isWanted: (key: string) =>
   let annexPage = Infinity;
   for (const page of pagesAtEnds(pageCount, PAGES_READ)) {
     const sheet = sheets(page);
-    const phrases = phrasesOf(sheet.print).slice(-MOST_PHRASES);
+    const phrases = phrasesOf(sheet.print);
     if (page > 1 && phrases.slice(0, 3).some(isAnnexHeading)) annexPage = Math.min(annexPage, page);
-    names.push(...printedNamesOn(sheet, phrases, isWanted));
-    stampPlaces.push(...stampPlacesOn(sheet, phrases));
+    const last = phrases.slice(-MOST_PHRASES);
+    names.push(...printedNamesOn(sheet, last, isWanted));
+    stampPlaces.push(...stampPlacesOn(sheet, last));
   }
   return { names, stampPlaces, annexPage };
 }

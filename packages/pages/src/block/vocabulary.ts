@@ -10,7 +10,7 @@ export const ROLE = containing(`
   direktur, director, direksi, komisaris, commissioner, manajer, manager, kepala, head, ketua,
   chair(man|woman)?, presiden(t)?, sekretaris, secretary, bendahara, treasurer, officer, ceo, cfo, coo,
   cto, hrd?, staf{1,2}, supervisor, partner, pemilik, owner, pimpinan, notaris, notary, jabatan, title,
-  position, nip, pihak, party, karyawan, pegawai, pekerja, perusahaan, pengusaha, employee, employer,
+  signatory, position, nip, pihak, party, karyawan, pegawai, pekerja, perusahaan, pengusaha, employee, employer,
   company, saksi, witness, penyewa, tenant, landlord, lessor, lessee, penjual, pembeli, seller, buyer,
   pemberi, penerima, pemohon, konsultan, consultant, contractor, vendor, supplier, klien, client`);
 

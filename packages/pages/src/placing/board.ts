@@ -10,6 +10,9 @@ export interface Placed extends Box {
 
 /** A document's pages, with all that has been put on them so far. */
 export class Board {
+  /** Where a search found nothing, which spares drawing those pages again for the next one. */
+  readonly fullPages = { signature: new Set<number>(), stamp: new Set<number>() };
+
   constructor(
     readonly sheets: Sheets,
     readonly pageCount: number,

@@ -71,29 +71,31 @@ export function takeQrSpace(board: Board): Box | undefined {
 }
 
 /** Near to something, or else where the text ends. It keeps some air around it. */
-function takeSpace(
+export function takeSpace(
   board: Board,
-  sizesOn: (page: PageSize) => PageSize[],
+  kind: 'signature' | 'stamp',
   near?: Near
 ): Placed | undefined {
-  const box = board.take(fromLast(board, near), space =>
-    firstFound(sizesOn(space.sheet.size), size => {
+  const full = board.fullPages[kind];
+  const pages = fromLast(board, near).filter(page => !full.has(page));
+  const box = board.take(pages, space => {
+    const page = space.sheet.size;
+    const sizes =
+      kind === 'stamp' ? [squareInPoints(kind, page)] : SIGNATURES.map(size => sizeOn(page, size));
+    return firstFound(sizes, size => {
       const target = near?.page === space.sheet.page ? centreOf(near.rect) : underText(space, size);
       const airy = { width: size.width + SPACING, height: size.height + SPACING };
-      const found =
-        space.nearest(airy, target, { x: Infinity, y: size.height / 2 }) ??
-        space.nearest(airy, target);
+      const found = besideOrNear(space, airy, target);
       return found && rectAround(centreOf(found), size);
-    })
-  );
+    });
+  });
+  for (const page of box ? pages.slice(0, pages.indexOf(box.page)) : pages) full.add(page);
   return box && { ...box, needsLook: true };
 }
 
-export const takeSignatureSpace = (board: Board, near?: Near) =>
-  takeSpace(board, page => SIGNATURES.map(size => sizeOn(page, size)), near);
-
-export const takeStampSpace = (board: Board, near?: Near) =>
-  takeSpace(board, page => [squareInPoints('stamp', page)], near);
+const besideOrNear = (space: FreeSpace, size: PageSize, target: Point, reach?: Point) =>
+  space.nearest(size, target, { x: Infinity, y: size.height / 2 }) ??
+  space.nearest(size, target, reach);
 
 /** At the left, under the last of the page's body. Its foot and side margins do not count. */
 function underText({ sheet }: FreeSpace, size: PageSize): Point {
@@ -119,10 +121,7 @@ export function takeInitialsSpace(board: Board, page: number, count: number): Bo
         firstFound(sizes, ({ width, height }) => {
           const size = { width: length * width * 1.1, height };
           const [target] = corners(pageSize, size);
-          return (
-            space.nearest(size, target, { x: Infinity, y: height / 2 }) ??
-            space.nearest(size, target, reach)
-          );
+          return besideOrNear(space, size, target, reach);
         }),
       ['grain']
     );

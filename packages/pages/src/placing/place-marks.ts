@@ -3,13 +3,7 @@ import type { Pdf } from '../pdfium/pdf';
 import { sheetsOf } from '../space/sheet';
 import { Board, type Placed } from './board';
 import { takeFields, takeGap } from './boxes-in-block';
-import {
-  takeInitialsSpace,
-  takeQrSpace,
-  takeSignatureSpace,
-  takeStampSpace,
-  type Near
-} from './in-free-space';
+import { takeInitialsSpace, takeQrSpace, takeSpace, type Near } from './in-free-space';
 import { findSignatureBlock } from '../block/signature-block';
 import { takeStampPlace } from './stamp-in-block';
 
@@ -96,7 +90,7 @@ function placeLeftOut(board: Board, { signers, stamps, emptyFields }: MarksReque
     .map((name, index) => ({ name, box: fields[index] ?? (name && takeGap(board, name)) }))
     .map(
       ({ name, box }) =>
-        box ?? takeSignatureSpace(board, name && { page: name.page, rect: name.anchor })
+        box ?? takeSpace(board, 'signature', name && { page: name.page, rect: name.anchor })
     );
 
   const first = boxes.find(Boolean) ?? signers.find(({ box }) => box)?.box;
@@ -107,7 +101,8 @@ function placeLeftOut(board: Board, { signers, stamps, emptyFields }: MarksReque
     boxes,
     stamps: Array.from(
       { length: stampCount },
-      (_, index) => atWords[index] ?? takeStampSpace(board, block.stampPlaces[index] ?? signature)
+      (_, index) =>
+        atWords[index] ?? takeSpace(board, 'stamp', block.stampPlaces[index] ?? signature)
     )
   };
 }

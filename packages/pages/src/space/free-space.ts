@@ -1,5 +1,14 @@
 import type { Box, PageSize } from '@esign/domain';
-import { crosses, grown, rectAround, type Point, type Rect } from '../rect';
+import {
+  crosses,
+  distanceBetween,
+  grown,
+  heightOf,
+  rectAround,
+  widthOf,
+  type Point,
+  type Rect
+} from '../rect';
 import type { InkMap } from './ink-map';
 import type { Sheet } from './sheet';
 
@@ -42,21 +51,44 @@ export class FreeSpace {
   ): Rect | undefined {
     const { width, height } = this.sheet.size;
     const step = Math.max(width, height) / STEPS_ALONG_LONGER_SIDE;
-    const across = outwards(step, Math.min(reach.x, width));
+    const rectAt = (x: number, y: number) =>
+      rectAround({ x: target.x + x * step, y: target.y + y * step }, size);
     let best: Rect | undefined;
     let least = Infinity;
-    for (const dy of outwards(step, Math.min(reach.y, height))) {
-      const y = target.y + dy;
-      if (y < 0 || y > height) continue;
-      for (const dx of across) {
-        const distance = dx * dx + dy * dy;
-        if (distance >= least) break;
-        const rect = rectAround({ x: target.x + dx, y }, size);
-        if (this.holds(rect)) [best, least] = [rect, distance];
-      }
-    }
+
+    // Halves a range of steps from the target, and drops it when what all its places share is taken.
+    const search = (range: Rect) => {
+      if (distanceOf(range) >= least) return;
+      const [first, last] = [rectAt(range.left, range.top), rectAt(range.right, range.bottom)];
+      const shared = { left: last.left, top: last.top, right: first.right, bottom: first.bottom };
+      if (widthOf(shared) > 0 && heightOf(shared) > 0 && !this.holds(shared)) return;
+      if (widthOf(range) + heightOf(range) === 0) [best, least] = [first, distanceOf(range)];
+      else halvesOf(range).forEach(search);
+    };
+    const across = Math.floor(Math.min(reach.x, width) / step);
+    const down = Math.floor(Math.min(reach.y, height) / step);
+    search({ left: -across, top: -down, right: across, bottom: down });
     return best;
   }
+}
+
+const distanceOf = (range: Rect) =>
+  distanceBetween(range, { left: 0, top: 0, right: 0, bottom: 0 });
+
+/** The nearer first. */
+function halvesOf({ left, top, right, bottom }: Rect): Rect[] {
+  const [x, y] = [Math.floor((left + right) / 2), Math.floor((top + bottom) / 2)];
+  const [one, other] =
+    right - left > bottom - top
+      ? [
+          { left, top, right: x, bottom },
+          { left: x + 1, top, right, bottom }
+        ]
+      : [
+          { left, top, right, bottom: y },
+          { left, top: y + 1, right, bottom }
+        ];
+  return distanceOf(one) <= distanceOf(other) ? [one, other] : [other, one];
 }
 
 /** 0, then a step to either side, then two. */
