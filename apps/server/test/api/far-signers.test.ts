@@ -216,13 +216,15 @@ describe('someone registered in person, at an address that may be mistyped', () 
   });
 
   it('cannot take over the photos or see the phone number through a rejection’s link', async () => {
-    const { server, sender, review, linkTo, shown } = await start();
+    const { server, sender, review, linkTo, shown, record } = await start();
     const { id } = (await sender.post('/signers', registration())).body;
     await review(id, 'reject', { keepPhotos: true });
     const link = await linkTo('r');
     expect(await shown(link)).not.toContain('81234567890');
     const borrowed = registration({ idPhoto: LEFT_OUT, selfie: LEFT_OUT });
     expect((await server.page(link, borrowed)).status).toBe(422);
+    await server.page(link, registration({ nationalId: '3171010190000002' }));
+    expect((await record(id)).doubts.invitedAs).toBe(BUDI.fullName);
   });
 
   it('gains nothing from having used the link before another face was registered', async () => {

@@ -61,7 +61,7 @@ export const signerDetailSchema = signerSchema.extend({
       impossibleId: z.boolean(),
       /** Other names under which the company has this national ID. */
       sameIdAs: z.array(z.string()),
-      /** The name that the company gave, if the person registered under another. */
+      /** The name that the company gave, if the person changed that or the national ID. */
       invitedAs: z.string().nullable()
     })
     .nullable(),

@@ -136,7 +136,7 @@ export const signers = {
     impossibleId: 'This number cannot be a national ID: its region, birth date or serial is wrong.',
     sameIdAs: (names: string) => `The company already has this national ID under: ${names}.`,
     invitedAs: (name: string) =>
-      `The invitation was for “${name}”. Make sure that this is the same person.`
+      `They changed the name or national ID that the company gave for “${name}”. Make sure that this is the same person.`
   },
   approve: 'Approve',
   approveTitle: (name: string) => `Approve ${name}?`,

@@ -138,7 +138,8 @@ export const signers: typeof english = {
     impossibleId:
       'Nomor ini tidak mungkin NIK: kode wilayah, tanggal lahir, atau nomor urutnya salah.',
     sameIdAs: names => `NIK ini sudah tercatat di perusahaan atas nama: ${names}.`,
-    invitedAs: name => `Undangan ditujukan kepada “${name}”. Pastikan ini orang yang sama.`
+    invitedAs: name =>
+      `Ia mengubah nama atau NIK yang diberikan perusahaan untuk “${name}”. Pastikan ini orang yang sama.`
   },
   approve: 'Setujui',
   approveTitle: name => `Setujui ${name}?`,

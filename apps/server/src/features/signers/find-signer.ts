@@ -11,8 +11,8 @@ export type LinkedSigner = SignerRow & {
   role: Role | null;
 };
 
-/** Signers with their `userId`. The link is worked out on reading, so it cannot go stale. */
-function linkedSigners(db: Database) {
+/** Deleted records too. The link to a member is worked out on reading, so it cannot go stale. */
+export function signersWithRoles(db: Database) {
   return db
     .selectFrom('signers')
     .leftJoin('memberships', join =>
@@ -20,7 +20,11 @@ function linkedSigners(db: Database) {
         .onRef('memberships.companyId', '=', 'signers.companyId')
         .onRef('memberships.email', '=', 'signers.email')
         .on('memberships.status', '=', 'active')
-    )
+    );
+}
+
+function linkedSigners(db: Database) {
+  return signersWithRoles(db)
     .selectAll('signers')
     .select(['memberships.userId', 'memberships.role'])
     .where('signers.deletedAt', 'is', null);

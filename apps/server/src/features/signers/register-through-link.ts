@@ -3,7 +3,7 @@ import { instant } from '../../platform/clock';
 import { ApiError, InvalidInput, problemsOf } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import { requireDrawable } from './open-record';
-import { isSameName, photosNeeded } from './personal-data';
+import { isSameName, photosNeeded, readNationalId } from './personal-data';
 import { missingPhotos, submitIdentity, type UploadedPhotos } from './submit-identity';
 import type { SignerRow } from './tables';
 
@@ -38,13 +38,14 @@ export async function registerThroughLink(
   if (!data || Object.keys(problems).length > 0) throw new InvalidInput(problems);
   await requireDrawable({ fullName: data.fullName });
 
-  const expected = earlier.invitedAs ?? fullName;
+  // Either may be a correction, or a stranger at a mistyped address.
+  const idGivenInPerson = earlier.addressShownAt ? null : readNationalId(services, earlier);
+  const isAsExpected =
+    isSameName(fullName, data.fullName) && (idGivenInPerson ?? data.nationalId) === data.nationalId;
+  const invitedAs = earlier.invitedAs ?? (isAsExpected ? null : fullName);
   function vouch(current: SignerRow | undefined) {
     if (current?.submissionId !== earlier.submissionId) throw new ApiError('signer_exists');
-    return {
-      addressShownAt: instant(services.clock),
-      invitedAs: isSameName(expected, person.fullName) ? null : expected
-    };
+    return { addressShownAt: instant(services.clock), invitedAs };
   }
 
   const person = { ...data, email };

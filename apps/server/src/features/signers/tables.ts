@@ -14,7 +14,7 @@ interface SignerColumns {
   searchText: string;
   /** The member who last invited or registered them. */
   askedBy: string | null;
-  /** The name that the company gave, if the person registered under another through their link. */
+  /** The name that the company gave, if its link's holder changed that or the national ID. */
   invitedAs: string | null;
   /** The mail with their latest link to register, until they have. */
   mailId: string | null;
