@@ -1,18 +1,11 @@
 import { can } from '@esign/domain';
 import type { Services } from '../../platform/services';
-import { leftSince } from '../signers/find-signer';
+import { leftSince, signersWithRoles } from '../signers/find-signer';
 import type { Document, Field } from './document';
 
 /** Signer records by id, each with its `role` if an active member holds it. */
 export async function readPeople({ db }: Services, signerIds: string[]) {
-  const rows = await db
-    .selectFrom('signers')
-    .leftJoin('memberships', join =>
-      join
-        .onRef('memberships.companyId', '=', 'signers.companyId')
-        .onRef('memberships.email', '=', 'signers.email')
-        .on('memberships.status', '=', 'active')
-    )
+  const rows = await signersWithRoles(db)
     .leftJoin('mails', 'mails.id', 'signers.mailId')
     .selectAll('signers')
     .select(['memberships.role', 'mails.failedAt as invitationFailedAt'])
