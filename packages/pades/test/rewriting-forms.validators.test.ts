@@ -45,6 +45,11 @@ describe('a value with no appearance is drawn', () => {
     expect(await leftOf('/MK<</R 180>>')).toBeCloseTo(233, -1);
   });
 
+  test('smaller rather than cut', async () => {
+    const { x, w } = await inkOf(formOf([`/FT/Tx/V(${'W'.repeat(30)}    )`]));
+    expect((x + w) * 600).toBeLessThan(245);
+  });
+
   test('as a mark, only when a box is ticked', async () => {
     expect(await inkOf(formOf(['/FT/Btn/V/Yes']))).not.toBeNull();
     const placeholder = { form: REDRAW, objects: [spelledStream('q Q')] };
@@ -130,6 +135,14 @@ test('comments and links stay, and what a field kept from view does not', async 
   const text = textOf(await flattened(upload));
   expect(text).toMatch(/Ask legal.*x\.test/s);
   expect(text).not.toContain('secret');
+});
+
+test('a typed comment gets the appearance that some viewers need in order to show it', async () => {
+  const upload = formOf([], {
+    page: '/Annots[<</Subtype/FreeText/Rect[60 150 400 180]/DA(/Helv 12 Tf)/Contents(Plus VAT)>>]'
+  });
+  expect(textOf(await flattened(upload))).toMatch(/\/FreeText.*\/AP/);
+  expect(await wordsOf(upload)).toBe('Plus VAT');
 });
 
 const corpusForms = readCorpus().filter(({ name }) => /form|signature-field/.test(name));

@@ -39,8 +39,8 @@ export const pdfErrors = {
   },
   pdf_form_undrawable: {
     status: 422,
-    en: 'A field of this form has letters that the PDF has no font for, so signers might not see them. Print it to a new PDF, then try again.',
-    id: 'Ada isian formulir dengan huruf yang fonnya tidak ada dalam PDF ini, sehingga mungkin tidak terlihat oleh penanda tangan. Cetak menjadi PDF baru, lalu coba lagi.'
+    en: 'A form field or comment has letters that this PDF has no font for, so signers might not see them. Print it to a new PDF, then try again.',
+    id: 'Ada isian formulir atau komentar dengan huruf yang fonnya tidak ada dalam PDF ini, sehingga mungkin tidak terlihat oleh penanda tangan. Cetak menjadi PDF baru, lalu coba lagi.'
   },
   too_many_pages: {
     status: 422,

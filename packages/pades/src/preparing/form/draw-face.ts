@@ -18,6 +18,7 @@ export async function drawFace(widget: Widget, rect: Rect): Promise<PdfStream | 
   const [across, up] = [rect[2] - rect[0], rect[3] - rect[1]];
   const face = sin === 0 ? { width: across, height: up } : { width: up, height: across };
   const dict = dictOf({
+    Subtype: 'Form',
     BBox: [0, 0, face.width, face.height],
     Matrix: [cos, sin, -sin, cos, 0, 0],
     Resources: new Map()

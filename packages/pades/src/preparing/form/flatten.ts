@@ -9,6 +9,7 @@ import type { PdfDict, PdfRef, PdfValue } from '../../syntax/objects';
 import { drawOnPage, type PlacedForm } from '../page-content';
 import { faceOf } from './face';
 import { fitFace } from './fit-face';
+import { drawTypedComment } from './typed-comment';
 import { Widget } from './widget';
 
 const SIGNED_AND_APPEND_ONLY = 3;
@@ -49,7 +50,9 @@ async function flattenPage(file: PdfFile, form: PdfDict, page: Page, successors:
 
   for (const item of file.array(page.dict.get('Annots'))) {
     const dict = file.dict(item);
-    if (!dict || file.resolve(dict.get('Subtype')) !== 'Widget') {
+    const subtype = file.resolve(dict?.get('Subtype'));
+    if (dict && subtype === 'FreeText') await drawTypedComment(file, dict, form);
+    if (!dict || subtype !== 'Widget') {
       annotations.push(item);
       continue;
     }

@@ -5,14 +5,15 @@ import type { Typeface } from './typeface';
 import type { Widget } from './widget';
 
 const PADDING = 2;
-/** Sizes in points, for a field that leaves its size to the viewer. */
-const AUTO_SIZE = { lines: 12, least: 4, step: 0.5 };
+/** Sizes in points, for a field that leaves its size to the viewer by giving 0. */
+const AUTO_SIZE = { lines: 12, least: 4 };
+const SHRINKING = 0.95;
 // In parts of the size.
 const LINE_HEIGHT = 1.15;
 const BASELINE_DROP = 0.9;
 const CHOSEN_OPTION = '0.6 0.75 0.85 rg';
 
-/** Operators that set a widget's words inside its face. A `size` of 0 is whatever fits. */
+/** Operators that set a widget's words inside its face, smaller than `size` if they would be cut. */
 export function setText(widget: Widget, typeface: Typeface, size: number, face: PageSize): string {
   const room = face.width - 2 * PADDING;
   const alignment = (numberOf(widget.get('Q')) ?? 0) / 2;
@@ -38,18 +39,17 @@ export function setText(widget: Widget, typeface: Typeface, size: number, face: 
   const { text } = widget;
   if (widget.is('multiline')) {
     const lines = () => text.split('\n').flatMap(line => wrap(line, typeface, room / size));
-    if (size === 0) {
-      const overflows = () => topOf(lines().length) < 0;
-      for (size = AUTO_SIZE.lines; size > AUTO_SIZE.least && overflows();) size -= AUTO_SIZE.step;
-    }
+    const overflows = (rows: number) => rows > 1 && topOf(rows) < 0;
+    size ||= AUTO_SIZE.lines;
+    while (size > AUTO_SIZE.least && overflows(lines().length)) size *= SHRINKING;
     return lines()
       .map((line, row) => putLine(line, topOf(row)))
       .join('');
   }
 
   const line = text.replace(/\n/g, ' ');
-  const fitting = Math.min((face.height - PADDING) / LINE_HEIGHT, room / typeface.widthOf(line));
-  size ||= Math.max(fitting, AUTO_SIZE.least);
+  size ||= Math.max((face.height - PADDING) / LINE_HEIGHT, AUTO_SIZE.least);
+  size = Math.min(size, Math.max(room / typeface.widthOf(line), AUTO_SIZE.least));
   const cells = widget.is('comb') && numberOf(widget.get('MaxLen'));
   if (!cells) return putLine(line, middle());
   const putInCell = (character: string, cell: number) =>

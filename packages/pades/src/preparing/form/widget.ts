@@ -6,6 +6,7 @@ import { decodeText, stringBytes } from '../../syntax/strings';
 import { decodeContent } from '../page-content';
 
 const FLAG_BITS = { multiline: 13, password: 14, radio: 16, pushButton: 17, combo: 18, comb: 25 };
+export const flagOf = (flag: keyof typeof FLAG_BITS) => 1 << (FLAG_BITS[flag] - 1);
 
 /** One place where a field shows, with all that it takes from the field and the form. */
 export class Widget {
@@ -25,7 +26,7 @@ export class Widget {
   }
 
   is(flag: keyof typeof FLAG_BITS): boolean {
-    return Boolean((numberOf(this.get('Ff')) ?? 0) & (1 << (FLAG_BITS[flag] - 1)));
+    return Boolean((numberOf(this.get('Ff')) ?? 0) & flagOf(flag));
   }
 
   get kind() {
