@@ -279,11 +279,12 @@ test('step 1 gives each corpus file the verdict in its manifest, and draws those
       await expect(page.getByText(new RegExp(`${name}\\s+${pages} pages? `))).toBeVisible();
       await expect(sheet(page), name).toBeVisible();
       // The frame has the parser's idea of the page, and the canvas the renderer's.
-      const stretch = await sheet(page).evaluate(
-        ({ width, height, clientWidth, clientHeight }: HTMLCanvasElement) =>
-          (width / height) * (clientHeight / clientWidth)
-      );
-      expect(stretch, name).toBeCloseTo(1, 1);
+      const stretch = () =>
+        sheet(page).evaluate(
+          ({ width, height, clientWidth, clientHeight }: HTMLCanvasElement) =>
+            (width / height) * (clientHeight / clientWidth)
+        );
+      await expect.poll(stretch, name).toBeCloseTo(1, 1);
     } else {
       await expect(refusal, name).toContainText(
         verdict === 'refuse-encrypted' ? 'is encrypted' : 'is certified'

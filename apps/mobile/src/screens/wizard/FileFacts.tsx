@@ -34,6 +34,7 @@ export function HandoverStatus({ wizard: { draft, sending } }: { wizard: Wizard 
   const fraction = useStore(progress);
   const files = unsentOf(draft).flatMap(({ file }) => (file.refusal ? [] : file));
   const due = files.filter(isDue).length;
+  const isUploading = due > 0 && online;
   const failure = files.map(failureOf).find(Boolean);
   if (files.length === 0) return null;
 
@@ -54,9 +55,13 @@ export function HandoverStatus({ wizard: { draft, sending } }: { wizard: Wizard 
           {words}
         </Text>
       </View>
-      {due > 0 && online && (
-        <ProgressBar label={t.upload} value={(files.length - due + fraction) / files.length} />
-      )}
+      {/* It keeps its room, so that nothing shifts under a finger as the upload ends. */}
+      <View aria-hidden={!isUploading} style={!isUploading && styles.unseen}>
+        <ProgressBar
+          label={t.upload}
+          value={(files.length - due + (isUploading ? fraction : 0)) / files.length}
+        />
+      </View>
     </View>
   );
 }
@@ -64,5 +69,6 @@ export function HandoverStatus({ wizard: { draft, sending } }: { wizard: Wizard 
 const styles = StyleSheet.create({
   whereabouts: { gap: gap.sm, paddingHorizontal: gap.xs },
   line: { flexDirection: 'row', gap: gap.sm },
+  unseen: { opacity: 0 },
   words: { flex: 1 }
 });
