@@ -10,7 +10,7 @@ import {
   TEN_YEARS_AHEAD,
   validatePdfs
 } from '@esign/pades/testing';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFString } from 'pdf-lib';
 import { expect, it } from 'vitest';
 import { declareCompromised } from '../../src/features/certificates/revocation';
 import { DAY, instant } from '../../src/platform/clock';
@@ -102,7 +102,13 @@ it('a signed upload’s fields are locked, and it can still be countersigned her
   const signBoth = async (pdf: Uint8Array) =>
     complete(office, (await sendTo(office, pdf, {}, { hidden: true })).id);
   const form = await PDFDocument.load(await formPdf());
-  form.getForm().createTextField('Signature').addToPage(form.getPage(0), { x: 300, y: 700 });
+  const { context } = form;
+  // Its name begins as our own fields' do, and it is its own widget, as most programs write them.
+  const face = context.register(context.formXObject([], { BBox: [0, 0, 90, 20] }));
+  const entries = { Subtype: 'Widget', FT: 'Tx', Rect: [300, 700, 390, 720], AP: { N: face } };
+  const field = context.register(context.obj({ ...entries, T: PDFString.of('Signature') }));
+  form.getForm().acroForm.addField(field);
+  form.getPage(0).node.addAnnot(field);
   const upload = await editElsewhere(await form.save(), 'sign', 'Theirs');
   const completed = await signBoth(upload);
 

@@ -26,6 +26,7 @@ export async function appendSignature(state: string, request: SignatureRequest):
     await updates.add({
       mark,
       fieldEntries: lock?.inField,
+      copies: lock?.appearances,
       signatureEntries,
       maker,
       validationData
@@ -78,7 +79,7 @@ function describeSignature({ time, appearance, reason }: SignatureRequest) {
 }
 
 /** Locks the fields that are still open, by name: a lock on all would forbid countersigning. */
-function takeLock({ unlockedFields, root }: SigningState) {
+function takeLock({ unlockedFields, unlockedAppearances, root }: SigningState) {
   if (unlockedFields.length === 0) return undefined;
   const lock = { Action: 'Include', Fields: unlockedFields.splice(0).map(textString) };
   const reference = dictOf({
@@ -88,6 +89,7 @@ function takeLock({ unlockedFields, root }: SigningState) {
     Data: refOf(root)
   });
   return {
+    appearances: unlockedAppearances.splice(0),
     inField: { Lock: dictOf({ Type: 'SigFieldLock', ...lock }) },
     inSignature: { Reference: [reference] }
   };

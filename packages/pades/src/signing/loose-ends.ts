@@ -1,16 +1,29 @@
 import { MARK_NAMES } from '../appearance/marks';
 import { dictsIn } from '../reading/annotations';
 import type { PdfFile } from '../reading/pdf-file';
-import { PdfString } from '../syntax/objects';
+import { PdfRef, PdfStream, PdfString } from '../syntax/objects';
 import type { PdfDict, PdfValue } from '../syntax/objects';
+import { serialize } from '../syntax/serialize';
 import { decodeText, stringBytes } from '../syntax/strings';
 import { CONTEXT, membersOf, readBer } from './der';
 import { SIGNATURE_TIMESTAMP } from './timestamp';
+
+/** An object as the file has it, with a stream's data in base64. */
+export interface CopiedObject {
+  ref: PdfRef;
+  text: string;
+  data?: string;
+}
 
 /** What the fields that are already in a file leave for us to do. */
 export interface LooseEnds {
   /** The full names of the fields whose values no signature has locked. */
   unlockedFields: string[];
+  /**
+   * Their appearances, to be written again unchanged beside the lock. pyHanko 0.17 calls a locked
+   * field changed when its appearance stands in an earlier revision.
+   */
+  unlockedAppearances: CopiedObject[];
   /** What the names of our own fields have to begin with. */
   namePrefix: string;
   /** For each signature that has no timestamp, its certificates in base64. */
@@ -24,11 +37,16 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
   );
   const locked = new Set(signatures.flatMap(signature => lockedBy(file, signature)));
   // An empty signature field stays open, for whoever countersigns.
-  const names = fields.flatMap(({ type, name, isTerminal }) =>
-    type !== 'Sig' && isTerminal && name && !locked.has(name) ? name : []
+  const unlocked = fields.filter(
+    ({ type, name, isTerminal }) => type !== 'Sig' && isTerminal && name && !locked.has(name)
   );
+  const names = unlocked.map(({ name }) => name);
   return {
     unlockedFields: [...new Set(names)],
+    unlockedAppearances: appearancesOf(
+      file,
+      unlocked.map(({ dict }) => dict)
+    ),
     namePrefix: prefixClearOf([...names, ...locked]),
     untimedSignatures: signatures.flatMap(signature => {
       const value = file.resolve(signature.get('Contents'));
@@ -38,6 +56,19 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
       return cms.includes(Buffer.from(SIGNATURE_TIMESTAMP)) ? [] : [certificatesIn(cms)];
     })
   };
+}
+
+function appearancesOf(file: PdfFile, fields: PdfDict[]): CopiedObject[] {
+  const refs = fields
+    .filter(field => field.has('T'))
+    .flatMap(field => [...(file.dict(field.get('AP'))?.values() ?? [])])
+    .filter(value => value instanceof PdfRef);
+  return [...new Map(refs.map(ref => [ref.id, ref])).values()].flatMap(ref => {
+    const value = file.resolve(ref);
+    const data =
+      value instanceof PdfStream ? Buffer.from(value.data).toString('base64') : undefined;
+    return value === null ? [] : { ref, text: serialize(value), data };
+  });
 }
 
 /** pyHanko extends a lock on a field named "Signature" to every name that begins so. */

@@ -6,6 +6,7 @@ import type { PdfStream, PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import { PdfWriter } from '../syntax/writer';
 import type { Revision } from '../types';
+import type { CopiedObject } from './loose-ends';
 import { refOf } from './open-list';
 import { continueHash } from './running-hash';
 import { addToStore } from './security-store';
@@ -19,6 +20,7 @@ const BYTE_RANGE_BLANK = ' '.repeat(36);
 interface SignedField {
   mark: Mark;
   fieldEntries?: Record<string, PdfValue>;
+  copies?: CopiedObject[];
   signatureEntries: Record<string, PdfValue>;
   maker: ValueMaker;
   validationData: ValidationData;
@@ -45,6 +47,9 @@ export class Updates {
     writer.text('\n');
     const signature = this.newRef();
     this.writeValidationData(writer, field.validationData);
+    for (const { ref, text, data } of field.copies ?? []) {
+      writer.object(refOf(ref), text, data === undefined ? undefined : Buffer.from(data, 'base64'));
+    }
     await this.writeField(writer, field, signature);
 
     const entries = dictOf({ Filter: 'Adobe.PPKLite', ...field.signatureEntries });
