@@ -124,6 +124,9 @@ describe('mail over SMTP', () => {
       '450 4.2.1 Rate exceeded': 'slow down',
       '550 5.1.1 <sender@b.test>: Recipient address rejected: User unknown in relay recipient table':
         'bad address',
+      '550 5.5.0 Requested action not taken: mailbox unavailable': 'bad address',
+      '501 Bad recipient address syntax': 'bad address',
+      '550 5.7.1 Mailbox unavailable': 'kept',
       '556 5.1.10 Null MX': 'bad address',
       '550 No such user here': 'bad address'
     };

@@ -6,7 +6,7 @@ import { RecipientRefused } from './mailer';
 const BAD_ADDRESS_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
 /** For servers that give no status, or only a general one. */
 const BAD_ADDRESS_WORDS =
-  /(no such|unknown|invalid|unroute?able) (user|recipient|mailbox|address)|(user|recipient|mailbox|account) (is )?(unknown|not found|does not exist)/i;
+  /(no such|unknown|invalid|bad|undeliverable|unroute?able) (user|person|recipient|mailbox|address)|(user|recipient|mailbox|account) (is )?(unknown|not found|does not exist)|mailbox (unavailable|name not allowed)/i;
 const ABOUT_US = /\b(sender|from|relay\w*|helo|ehlo|auth\w*)\b/i;
 const TOO_MUCH = /\b(rate|too many|throttl\w+|slow down)\b/i;
 
