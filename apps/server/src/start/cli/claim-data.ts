@@ -9,7 +9,7 @@ export async function claimData({ db, settings }: Services): Promise<void> {
   const place = settings.databaseUrl ? 'The database in ESIGN_DATABASE_URL' : settings.dataDir;
   throw new OperatorError(
     kind === 'demo'
-      ? `${place} holds demo data, whose accounts anyone can sign in to. Give "esign serve" a ` +
+      ? `${place} holds demo data, whose accounts anyone can sign in to. Give real data a ` +
           'place of its own with ESIGN_DATA_DIR, or run "esign demo".'
       : `${place} holds real data, which the demo would open to anyone. Give "esign demo" a ` +
           'place of its own with ESIGN_DATA_DIR, or run "esign serve".'
