@@ -163,6 +163,7 @@ describe('the list', () => {
     }
     await startApp({ as: AGUS, url: '/documents' });
     await fillIn('Search documents', 'perjanjian gudang');
+    await see('No sent document matches');
     await press(/1 draft matches/);
     await see('Perjanjian Sewa Gudang');
     await seeNo('Faktur');

@@ -44,6 +44,7 @@ export const documents = {
   allSigned: 'We’ll email you when it is your turn.',
   noneInFilterTitle: 'Nothing here',
   noneInFilter: (filter: string) => `There are no documents under “${filter}”.`,
+  onlyDraftsMatch: 'No sent document matches',
   noMatchTitle: 'No matches',
   noMatch: (term: string) =>
     `Nothing was found for “${term}”. Check the spelling, or try fewer words.`,

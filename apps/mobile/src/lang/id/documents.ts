@@ -45,6 +45,7 @@ export const documents: typeof english = {
   allSigned: 'Kami akan mengirim email saat giliran Anda tiba.',
   noneInFilterTitle: 'Masih kosong',
   noneInFilter: filter => `Tidak ada dokumen di “${filter}”.`,
+  onlyDraftsMatch: 'Tidak ada dokumen terkirim yang cocok',
   noMatchTitle: 'Tidak ditemukan',
   noMatch: term => `Tidak ada hasil untuk “${term}”. Periksa ejaannya, atau kurangi kata.`,
   showAll: 'Tampilkan semua dokumen',

@@ -70,7 +70,14 @@ export function DocumentsScreen() {
           list={list}
           renderRow={renderRow}
           header={shortcuts}
-          empty={<NoDocuments tab={tab} term={term} onShowAll={() => chooseFilter('all')} />}
+          empty={
+            <NoDocuments
+              tab={tab}
+              term={term}
+              hasDrafts={sends && draftCount > 0}
+              onShowAll={() => chooseFilter('all')}
+            />
+          }
         />
       )}
     </Screen>

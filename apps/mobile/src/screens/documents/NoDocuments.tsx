@@ -7,11 +7,12 @@ import { NewDocumentButton } from './NewDocumentButton';
 interface NoDocumentsProps {
   tab: FilterTab;
   term: string;
+  hasDrafts: boolean;
   onShowAll: () => void;
 }
 
 /** Why the list is empty, and the way on from there. */
-export function NoDocuments({ tab, term, onShowAll }: NoDocumentsProps) {
+export function NoDocuments({ tab, term, hasDrafts, onShowAll }: NoDocumentsProps) {
   const t = useStrings().documents;
   const sends = useCan('sendDocuments');
   const signs = useCan('sign');
@@ -24,8 +25,8 @@ export function NoDocuments({ tab, term, onShowAll }: NoDocumentsProps) {
       <EmptyState
         icon="search-outline"
         tone="neutral"
-        title={t.noMatchTitle}
-        message={t.noMatch(term)}
+        title={hasDrafts ? t.onlyDraftsMatch : t.noMatchTitle}
+        message={hasDrafts ? undefined : t.noMatch(term)}
       >
         {widen}
       </EmptyState>
