@@ -1,9 +1,8 @@
-import { PICTURE, type CompareAnswer, type DocumentDetail, type PageText } from '@esign/domain';
+import { PICTURE, type DocumentDetail, type PageText } from '@esign/domain';
 import { PixelRatio, useWindowDimensions } from 'react-native';
 import { files } from '@/device/files';
 import { size } from '@/theme';
 import type { FileKey } from '@/types/files';
-import { api } from './client';
 import { download, fromDeviceFirst, useDownload } from './downloads';
 import { useCompanyQuery } from './queries';
 
@@ -75,14 +74,5 @@ export function usePageText(id: string, page: number, enabled: boolean) {
       return (JSON.parse(await files.readText(key)) as PageText).text;
     },
     { ...fromDeviceFirst, enabled }
-  );
-}
-
-export function useComparison(documentIds: readonly string[]) {
-  return useCompanyQuery(
-    ['comparison', documentIds],
-    signal => api.post<CompareAnswer>('/documents/compare', { documentIds }, { signal }),
-    // Groups must not change under someone who is reading them.
-    { refetchOnWindowFocus: false, refetchOnReconnect: false }
   );
 }

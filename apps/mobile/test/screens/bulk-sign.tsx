@@ -95,7 +95,7 @@ test('acceptance check 7: bulk signing, with one biometric prompt and one docume
 });
 
 test('the ticks outlast a preview, the help button and a restart, and a row that cannot be ticked says why', async () => {
-  const { send, budi, dewi } = await seedInbox(3);
+  const { send, agus, budi, dewi, documents } = await seedInbox(3);
   await send({
     title: 'Annual budget',
     order: 'serial',
@@ -122,8 +122,13 @@ test('the ticks outlast a preview, the help button and a restart, and a row that
   await press('Skip');
 
   await see('2 selected');
-  await waitFor(async () => expect(await storedOnDevice()).toContain('bulk-selection'));
+  await press(/Invoice 2/, 'checkbox');
+  await waitFor(async () =>
+    expect(await storedOnDevice()).toMatch(/Invoice 1[^[]*Invoice 3[^[]*Invoice 2/)
+  );
+  await server.seed.cancel(agus, documents[1].id);
   await restart();
+  await see('Unticked: no longer waiting for you');
 
   await find('Sign 2 documents');
   for (const name of [/Invoice 1/, /Invoice 3/])
@@ -192,7 +197,8 @@ test('search narrows Select all, and the preview keeps its zoom, rejects, and te
 test('alike documents show only what differs, and count as compared once that has been seen', async () => {
   const { send } = await seedInbox(0);
   const ids = {};
-  for (const name of ['Gayo', 'Medan', 'Lombok', 'Bali']) {
+  // Medan, which has an extra clause, heads the list, and must not become the one to read.
+  for (const name of ['Gayo', 'Lombok', 'Bali', 'Medan']) {
     server.clock.advance(10);
     ids[name] = (await send({ title: name, pdf: await backstage.demoPdf(name) })).id;
   }
@@ -201,7 +207,7 @@ test('alike documents show only what differs, and count as compared once that ha
   await press(/Compare 4 documents/);
   await see('4 to read in full');
 
-  const mend = network.refuse(`GET /documents/${ids.Lombok}/pages/1`, 'internal_error');
+  const mend = network.refuse(`GET /documents/${ids.Medan}/pages/1`, 'internal_error');
   await press('Try again');
   await see('3 documents are alike');
   await see('1 document has lines added or removed');
@@ -221,9 +227,11 @@ test('alike documents show only what differs, and count as compared once that ha
   // Jest lays nothing out, so the test says what is in view.
   const frame = { layout: { width: 390, height: 800 } };
   fireEvent(screen.getByTestId('differences'), 'layout', { nativeEvent: frame });
-  const inView = list().data.filter(row => row.document.id === ids.Lombok);
+  const inView = list().data.filter(row => row.document.id === ids.Medan);
   await act(async () =>
-    list().onViewableItemsChanged({ viewableItems: inView.map(({ id }) => ({ key: id })) })
+    list().viewabilityConfigCallbackPairs[0].onViewableItemsChanged({
+      viewableItems: inView.map(({ id }) => ({ key: id }))
+    })
   );
   await press('Read this one in full: Bali');
   await seeLabel(/^Page 1 of .*PERJANJIAN/);
@@ -233,7 +241,7 @@ test('alike documents show only what differs, and count as compared once that ha
   await press('Retry');
   await see('Compared');
 
-  await press(/Rp850.000.000.*The first says: .*Rp1.200.000.000/);
+  await press(/Rp1.750.000.000.*The first says: .*Rp1.200.000.000/);
   await see(/^2 of 4/);
   await press('Close preview');
   await press('Select all');

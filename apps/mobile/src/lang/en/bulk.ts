@@ -24,6 +24,7 @@ export const bulk = {
   search: 'Search documents',
   notFoundTitle: 'No match',
   notFound: (term: string) => `Nothing that waits for your signature matches “${term}”.`,
+  unticked: 'Unticked: no longer waiting for you',
   reject: 'Reject',
   ended: 'This can no longer be signed',
   preview: (title: string) => `Preview ${title}`,

@@ -23,6 +23,7 @@ export const bulk: typeof english = {
   search: 'Cari dokumen',
   notFoundTitle: 'Tidak ditemukan',
   notFound: term => `Tidak ada dokumen untuk Anda tanda tangani yang cocok dengan “${term}”.`,
+  unticked: 'Centang dihapus: tidak lagi menunggu Anda',
   reject: 'Tolak',
   ended: 'Tidak dapat lagi ditandatangani',
   preview: title => `Pratinjau ${title}`,

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  Notice,
   PagedList,
   Screen,
   SearchBox,
@@ -37,7 +38,7 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
   const t = useStrings().bulk;
   const [typed, setTyped] = useState('');
   const term = useSearchTerm(typed);
-  const { list, selection, chosen, leavesSome } = useSelection(term);
+  const { list, selection, chosen, leavesSome, unticked } = useSelection(term);
   const reading = useReading();
   const { open, preview } = usePreview();
   const [comparing, setComparing] = useState<readonly BulkDocument[]>();
@@ -129,6 +130,9 @@ export function SelectionScreen({ onAuthenticated }: SelectionScreenProps) {
             rows.length > 0 && (
               <>
                 {!barStays && bar}
+                {unticked.length > 0 && (
+                  <Notice tone="caution" title={t.unticked} message={unticked.join('\n')} />
+                )}
                 <CompareOffer chosen={chosen} found={rows} onCompare={setComparing} />
               </>
             )

@@ -42,9 +42,12 @@ export function useSelection(q: string) {
   const [fetched, setFetched] = useState(false);
   const refetch = useEffectEvent(() => toSign.refetch({ cancelRefetch: false }));
   // Ticks from an earlier visit may be on documents that have since been signed, or have ended.
+  const [unticked, setUnticked] = useState<string[]>([]);
   const dropStaleTicks = useEffectEvent((page?: ListPage<BulkDocument>) => {
-    const isEverything = page && !page.nextCursor && !q;
-    if (isEverything) ticks.keepOnly(tickedId => page.items.some(({ id }) => id === tickedId));
+    if (!page || page.nextCursor || q) return;
+    const stillWaits = (tickedId: string) => page.items.some(({ id }) => id === tickedId);
+    setUnticked(kept.filter(({ id }) => !stillWaits(id)).map(({ title }) => title));
+    ticks.keepOnly(stillWaits);
   });
   useEffect(() => {
     void refetch().then(({ data, isSuccess }) => {
@@ -76,6 +79,8 @@ export function useSelection(q: string) {
   return {
     list,
     selection,
+    /** The titles of those that lost their ticks since the last visit. */
+    unticked,
     /** The ticked documents, in the order of the list. */
     chosen: fetched ? all.filter(({ id }) => selection.has(id)) : [],
     /** There is more to sign than is ticked. */

@@ -7,7 +7,6 @@ import {
   type ListRenderItem,
   type ViewToken
 } from 'react-native';
-import { useComparison } from '@/api/pages';
 import { Button, EmptyState, Notice, usePalette } from '@/components';
 import { keyboardScrollable } from '@/components/keyboard-scroll';
 import { useFailureText, useStrings } from '@/lang';
@@ -22,9 +21,12 @@ import { ComparisonEntry } from './ComparisonEntry';
 import { DrawnLines } from './DrawnLines';
 import { comparisonRows, isStructural, type ComparisonRow } from './rows';
 import { watchSightings } from './sightings';
+import { useComparison } from './use-comparison';
 
-/** Half is enough, so that a row counts when it lies across two screenfuls. Flying past is not. */
-const IN_VIEW = { minimumViewTime: 150, itemVisiblePercentThreshold: 50 };
+/** Half of a row shows, as when it lies across two screenfuls, or a tall one fills half the list. */
+const IN_VIEW = [{ itemVisiblePercentThreshold: 50 }, { viewAreaCoveragePercentThreshold: 50 }];
+/** Rows that only fly past have not been in view. */
+const GLIMPSE_MS = 150;
 
 /** How many documents the warning at the top can name. */
 const NAMED = 3;
@@ -45,7 +47,7 @@ export function ComparisonList({ header, ...props }: ComparisonListProps) {
   const { accent } = usePalette();
   const explain = useFailureText();
   const { data, error, isLoading, refetch } = useComparison(documents.map(({ id }) => id));
-  const rows = useMemo(() => comparisonRows(documents, data?.items ?? []), [data, documents]);
+  const rows = useMemo(() => comparisonRows(documents, data ?? []), [data, documents]);
 
   if (isLoading) {
     return (
@@ -97,10 +99,15 @@ function Rows(props: ComparisonListProps & { rows: readonly ComparisonRow[] }) {
   const { rows, selection, reading, header, onOpen } = props;
   const { room, onLayout } = useRoom();
   const [sightings] = useState(() => watchSightings(rows, noteCompared));
-  const noteViewable = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      sightings.noteInView(viewableItems.map(({ key }) => key)),
-    [sightings]
+  const [lookouts] = useState(() =>
+    IN_VIEW.map((rule, lookout) => ({
+      viewabilityConfig: { ...rule, minimumViewTime: GLIMPSE_MS },
+      onViewableItemsChanged: ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+        sightings.noteInView(
+          lookout,
+          viewableItems.map(({ key }) => key)
+        )
+    }))
   );
 
   const onPreview = useCallback(
@@ -129,8 +136,7 @@ function Rows(props: ComparisonListProps & { rows: readonly ComparisonRow[] }) {
       renderItem={renderItem}
       ListHeaderComponent={<>{header}</>}
       onLayout={onLayout}
-      viewabilityConfig={IN_VIEW}
-      onViewableItemsChanged={noteViewable}
+      viewabilityConfigCallbackPairs={lookouts}
       initialNumToRender={12}
       windowSize={7}
       contentContainerStyle={styles.content}

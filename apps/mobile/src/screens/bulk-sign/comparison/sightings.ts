@@ -12,10 +12,12 @@ export function watchSightings(
   const compared = rows.filter(row => row.kind === 'alike' || row.kind === 'difference');
   const drawn = new Set(rows.filter(({ kind }) => kind === 'alike').map(({ id }) => id));
   const seen = new Set<string>();
-  let inView = new Set<string>();
+  const inView: string[][] = [];
 
   function look() {
-    const sighted = compared.filter(({ id }) => inView.has(id) && drawn.has(id) && !seen.has(id));
+    const sighted = compared.filter(
+      ({ id }) => inView.some(rowIds => rowIds.includes(id)) && drawn.has(id) && !seen.has(id)
+    );
     for (const { id, document, reference } of sighted) {
       seen.add(id);
       if (compared.every(row => row.document !== document || seen.has(row.id)))
@@ -24,8 +26,9 @@ export function watchSightings(
   }
 
   return {
-    noteInView(rowIds: string[]) {
-      inView = new Set(rowIds);
+    /** The list has several rules for being in view, and a lookout for each. */
+    noteInView(lookout: number, rowIds: string[]) {
+      inView[lookout] = rowIds;
       look();
     },
     noteDrawn: (rowId: string) => {
