@@ -105,7 +105,12 @@ it('a signed upload’s fields are locked, and it can still be countersigned her
   const { context } = form;
   // Its name begins as our own fields' do, and it is its own widget, as most programs write them.
   const face = context.register(context.formXObject([], { BBox: [0, 0, 90, 20] }));
-  const entries = { Subtype: 'Widget', FT: 'Tx', Rect: [300, 700, 390, 720], AP: { N: face } };
+  const entries = {
+    Subtype: 'Widget',
+    FT: 'Tx',
+    Rect: [300, 700, 390, 720],
+    AP: context.register(context.obj({ N: face }))
+  };
   const field = context.register(context.obj({ ...entries, T: PDFString.of('Signature') }));
   form.getForm().acroForm.addField(field);
   form.getPage(0).node.addAnnot(field);

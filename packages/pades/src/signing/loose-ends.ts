@@ -1,28 +1,20 @@
 import { MARK_NAMES } from '../appearance/marks';
 import { dictsIn } from '../reading/annotations';
 import type { PdfFile } from '../reading/pdf-file';
-import { PdfRef, PdfStream, PdfString } from '../syntax/objects';
+import { PdfString } from '../syntax/objects';
 import type { PdfDict, PdfValue } from '../syntax/objects';
-import { serialize } from '../syntax/serialize';
 import { decodeText, stringBytes } from '../syntax/strings';
 import { CONTEXT, membersOf, readBer } from './der';
+import { restatedAppearances } from './restated-appearances';
+import type { CopiedObject } from './restated-appearances';
 import { SIGNATURE_TIMESTAMP } from './timestamp';
 
-/** An object as the file has it, with a stream's data in base64. */
-export interface CopiedObject {
-  ref: PdfRef;
-  text: string;
-  data?: string;
-}
+const MAX_DEPTH = 32;
 
 /** What the fields that are already in a file leave for us to do. */
 export interface LooseEnds {
   /** The full names of the fields whose values no signature has locked. */
   unlockedFields: string[];
-  /**
-   * Their appearances, to be written again unchanged beside the lock. pyHanko 0.17 calls a locked
-   * field changed when its appearance stands in an earlier revision.
-   */
   unlockedAppearances: CopiedObject[];
   /** What the names of our own fields have to begin with. */
   namePrefix: string;
@@ -43,9 +35,9 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
   const names = unlocked.map(({ name }) => name);
   return {
     unlockedFields: [...new Set(names)],
-    unlockedAppearances: appearancesOf(
+    unlockedAppearances: restatedAppearances(
       file,
-      unlocked.map(({ dict }) => dict)
+      unlocked.map(({ ref }) => ref)
     ),
     namePrefix: prefixClearOf([...names, ...locked]),
     untimedSignatures: signatures.flatMap(signature => {
@@ -56,19 +48,6 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
       return cms.includes(Buffer.from(SIGNATURE_TIMESTAMP)) ? [] : [certificatesIn(cms)];
     })
   };
-}
-
-function appearancesOf(file: PdfFile, fields: PdfDict[]): CopiedObject[] {
-  const refs = fields
-    .filter(field => field.has('T'))
-    .flatMap(field => [...(file.dict(field.get('AP'))?.values() ?? [])])
-    .filter(value => value instanceof PdfRef);
-  return [...new Map(refs.map(ref => [ref.id, ref])).values()].flatMap(ref => {
-    const value = file.resolve(ref);
-    const data =
-      value instanceof PdfStream ? Buffer.from(value.data).toString('base64') : undefined;
-    return value === null ? [] : { ref, text: serialize(value), data };
-  });
 }
 
 /** pyHanko extends a lock on a field named "Signature" to every name that begins so. */
@@ -86,20 +65,22 @@ function textsOf(file: PdfFile, values: (PdfValue | undefined)[]): string[] {
 }
 
 function readFields(file: PdfFile) {
-  const roots = dictsIn(file, file.dict(file.catalog.get('AcroForm'))?.get('Fields'));
-  const parents = new Map<PdfDict, { path: string[]; type?: PdfValue }>(
-    roots.map(root => [root, { path: [] }])
-  );
-  const fields = [];
-  // The loop also reaches what is added to the map on its way, and nothing twice.
-  for (const [dict, parent] of parents) {
-    const path = [...parent.path, ...textsOf(file, [dict.get('T')])];
-    const type = file.resolve(dict.get('FT')) ?? parent.type;
-    const kids = dictsIn(file, dict.get('Kids'));
-    for (const kid of kids) parents.set(kid, { path, type });
-    fields.push({ dict, type, name: path.join('.'), isTerminal: kids.length === 0 });
+  const found = new Map<PdfDict, { ref: PdfValue; path: string[]; type?: PdfValue }>();
+  function visit(list: PdfValue | undefined, parentPath: string[], parentType?: PdfValue) {
+    for (const ref of file.array(list)) {
+      const dict = file.dict(ref);
+      if (!dict || found.has(dict) || parentPath.length > MAX_DEPTH) continue;
+      const path = [...parentPath, ...textsOf(file, [dict.get('T')])];
+      found.set(dict, { ref, path, type: file.resolve(dict.get('FT')) ?? parentType });
+    }
   }
-  return fields;
+  visit(file.dict(file.catalog.get('AcroForm'))?.get('Fields'), []);
+  // The loop also reaches what is added to the map on its way.
+  for (const [dict, { path, type }] of found) visit(dict.get('Kids'), path, type);
+  return [...found].map(([dict, { ref, path, type }]) => {
+    const isTerminal = file.array(dict.get('Kids')).length === 0;
+    return { ref, dict, type, isTerminal, name: path.join('.') };
+  });
 }
 
 function lockedBy(file: PdfFile, signature: PdfDict): string[] {

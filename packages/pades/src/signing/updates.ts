@@ -6,7 +6,7 @@ import type { PdfStream, PdfValue } from '../syntax/objects';
 import { serialize, serializeEntries } from '../syntax/serialize';
 import { PdfWriter } from '../syntax/writer';
 import type { Revision } from '../types';
-import type { CopiedObject } from './loose-ends';
+import type { CopiedObject } from './restated-appearances';
 import { refOf } from './open-list';
 import { continueHash } from './running-hash';
 import { addToStore } from './security-store';
