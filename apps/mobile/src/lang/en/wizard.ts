@@ -205,6 +205,7 @@ export const wizard = {
     chooseItsSigner: 'Choose its signer',
     notRead: 'The server has not read this file, so its signer is not known.',
     noneMatch: 'Its signature block names no other registered signer.',
+    namedInMost: 'The only registered signer that it names is in most of the other files too.',
     severalMatch: 'More than one registered signer matches its signature block.',
     stillReading: (count: number) =>
       `Still reading ${counted(count, 'file', 'files')} to find who signs.`,

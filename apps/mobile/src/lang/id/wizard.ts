@@ -204,6 +204,8 @@ export const wizard: typeof english = {
     chooseItsSigner: 'Pilih penanda tangannya',
     notRead: 'Server belum membaca berkas ini, jadi penanda tangannya belum diketahui.',
     noneMatch: 'Blok tanda tangannya tidak mencantumkan penanda tangan terdaftar lainnya.',
+    namedInMost:
+      'Satu-satunya nama terdaftar di dalamnya juga tercantum di sebagian besar berkas lain.',
     severalMatch: 'Lebih dari satu penanda tangan terdaftar cocok dengan blok tanda tangannya.',
     stillReading: count => `Masih membaca ${count} berkas untuk mengenali penanda tangannya.`,
     unfinished: count => `${count} dokumen menunggu pilihan Anda sebelum dikirim.`,

@@ -9,7 +9,7 @@ import {
 } from './drafts/draft';
 import { carriedToFile } from './placement/arrange';
 import { withStampCount } from './placement/marks';
-import { isSeated, signersOf, withSeat } from './signer-edits';
+import { isSeated, signersOf, withNamesCounted, withSeat } from './signer-edits';
 
 function titleFromFileName(name: string) {
   const words = tidyLine(
@@ -28,7 +28,7 @@ export function withFileAdded(draft: Draft, id: string, file: DraftFile): Draft 
     draft.documents.at(-1)?.stamps.length ?? 0
   );
   const before = draft.documents.length === 1 ? asLot(draft) : draft;
-  return { ...before, documents: [...before.documents, added] };
+  return withNamesCounted({ ...before, documents: [...before.documents, added] });
 }
 
 function asLot(draft: Draft): Draft {
@@ -62,7 +62,7 @@ export function withoutDocument(draft: Draft, id: string): Draft {
     documents: draft.documents.filter(each => each.id !== id)
   };
   const [last] = rest.documents;
-  if (!last || isLot(rest)) return rest;
+  if (!last || isLot(rest)) return withNamesCounted(rest);
   return {
     ...rest,
     run: null,
@@ -81,5 +81,5 @@ export function withFileFacts(draft: Draft, key: string, facts: Partial<DraftFil
   const documents = draft.documents.map(each =>
     each.file.key === key ? { ...each, file: { ...each.file, ...facts } } : each
   );
-  return { ...draft, documents };
+  return withNamesCounted({ ...draft, documents });
 }

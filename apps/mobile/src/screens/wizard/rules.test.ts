@@ -223,6 +223,17 @@ describe('a file’s own signer', () => {
     expect('documents' in problemsOf(arranged(lot), ZONE)).toBe(!own);
   });
 
+  test('is not a witness whom most files name, but may be someone with two of them', () => {
+    const ownOf = lot => lot.documents.map(each => ownSignersOf(each, lot)?.[0]);
+    expect(ownOf(lotNaming(['boss', 'eko'], ['boss', 'eko']))).toEqual([undefined, undefined]);
+    expect(ownOf(lotNaming(['ani'], ['ani'], ['eko'], ['eko']))).toEqual([
+      'ani',
+      'ani',
+      'eko',
+      'eko'
+    ]);
+  });
+
   test('stays on the last file of a lot, and does not get the files that are added after it', () => {
     const last = withoutDocument(lotNaming(['boss', 'ani'], ['boss', 'eko']), 'd1');
     expect(last.seats.map(({ id }) => id)).toEqual(['boss', 'ani']);

@@ -31,24 +31,31 @@ export function withPeople(draft: Draft, heard: readonly Person[]): Draft {
 }
 
 /** Whom a file's signature block names, apart from the common signers. */
-export function candidatesOf({ file }: DraftDocument, draft: Parties) {
+function candidatesOf({ file }: DraftDocument, draft: Parties) {
   return peopleOf(draft, file.named ?? []).filter(({ id }) => !isSeated(draft, id));
 }
 
-/**
- * A file's own signers, or undefined while the sender has to say. Only a sole match counts, and not
- * a common signer's namesake, whose name would stand there even in someone else's contract.
- */
+/** Why a file's signature block does not tell who its own signer is. */
+export function doubtAbout(document: DraftDocument, draft: Parties) {
+  if (!document.file.named) return 'notRead';
+  const [match, rival] = candidatesOf(document, draft);
+  if (!match) return 'noneMatch';
+  // A common signer's name stands in everyone's contract, and so does that of their namesake.
+  const name = foldForSearch(match.fullName);
+  const isNamesake = commonSignersOf(draft).some(
+    ({ fullName }) => foldForSearch(fullName) === name
+  );
+  if (rival || isNamesake) return 'severalMatch';
+  return draft.widelyNamed.includes(match.id) ? 'namedInMost' : undefined;
+}
+
+/** A file's own signers, or undefined while the sender has to say. */
 export function ownSignersOf(document: DraftDocument, draft: Parties): string[] | undefined {
   if (document.own) return document.own.filter(id => !isSeated(draft, id));
   if (!isSeated(draft, OWN_SIGNER)) return [];
-  const [match, rival] = candidatesOf(document, draft);
-  if (!match || rival) return undefined;
-  const name = foldForSearch(match.fullName);
-  const isNamesake = draft.seats.some(
-    ({ id }) => foldForSearch(draft.people[id]?.fullName ?? '') === name
-  );
-  return isNamesake ? undefined : [match.id];
+  return doubtAbout(document, draft)
+    ? undefined
+    : candidatesOf(document, draft).map(({ id }) => id);
 }
 
 export type SeatedPerson = Person & Seat;
@@ -73,6 +80,15 @@ export function suggestionsOf(draft: Draft) {
     .map(person => ({ person, files: mentions.filter(id => id === person.id).length }))
     .filter(({ files }) => files >= Math.min(2, draft.documents.length))
     .sort((a, b) => b.files - a.files);
+}
+
+/** Brings `widelyNamed` up to date with the draft's files. */
+export function withNamesCounted(draft: Draft): Draft {
+  const most = Math.max(1, draft.documents.length / 2);
+  const widelyNamed = suggestionsOf(draft).flatMap(({ person, files }) =>
+    files > most ? person.id : []
+  );
+  return { ...draft, widelyNamed };
 }
 
 /** A common signer joins before each file's own, if that one signs last. */

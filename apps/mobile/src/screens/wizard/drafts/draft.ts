@@ -103,6 +103,8 @@ export interface Draft extends DraftOwner {
   opened: { id: string; part: 'summary' | 'signers' | 'placement' } | null;
   /** Everyone whom the draft mentions, as last heard of. */
   people: Partial<Record<string, Person>>;
+  /** Whom most of a lot's files name, as they do a director or a witness: no file's own signer. */
+  widelyNamed: string[];
   order: SigningOrder;
   seats: Seat[];
   copyRecipients: string[];
@@ -117,7 +119,7 @@ export interface Draft extends DraftOwner {
 }
 
 /** As much of a draft as says who signs. */
-export type Parties = Pick<Draft, 'people' | 'seats'>;
+export type Parties = Pick<Draft, 'people' | 'seats' | 'widelyNamed'>;
 
 export function blankDraft(id: string, owner: DraftOwner): Draft {
   return {
@@ -130,6 +132,7 @@ export function blankDraft(id: string, owner: DraftOwner): Draft {
     documents: [],
     opened: null,
     people: {},
+    widelyNamed: [],
     order: 'serial',
     seats: [],
     copyRecipients: [],

@@ -39,10 +39,13 @@ export function LotList({ wizard, opens, header }: LotListProps) {
 }
 
 function LotRow({ wizard, document, opens }: DocumentProps & Pick<LotListProps, 'opens'>) {
-  const { seats, people, order } = wizard.draft;
+  const { seats, people, widelyNamed, order } = wizard.draft;
   const { label, tone, icon } = useStanding({ wizard, document }) ?? {};
   return (
-    <RowFace {...{ document, seats, people, order, label, tone, icon, opens }} open={wizard.open} />
+    <RowFace
+      {...{ document, seats, people, widelyNamed, order, label, tone, icon, opens }}
+      open={wizard.open}
+    />
   );
 }
 
@@ -55,8 +58,8 @@ interface RowFaceProps extends Parties, Partial<StatusPillProps> {
 
 // Each answer about one file, and each key typed into the note, would otherwise redraw every row.
 const RowFace = memo(function RowFace(props: RowFaceProps) {
-  const { document, seats, people, order, label, tone, icon, opens, open } = props;
-  const parties = { seats, people };
+  const { document, seats, people, widelyNamed, order, label, tone, icon, opens, open } = props;
+  const parties = { seats, people, widelyNamed };
   const signers = signersOf(document, parties);
 
   return (

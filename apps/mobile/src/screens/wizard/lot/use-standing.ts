@@ -4,7 +4,7 @@ import { useLanguage, useStrings } from '@/lang';
 import { useFileRefusal } from '../FileFacts';
 import { useAdvice } from '../placement/use-advice';
 import { problemsOfDocument } from '../problems';
-import { candidatesOf, ownSignersOf, signersOf } from '../signer-edits';
+import { doubtAbout, ownSignersOf, signersOf } from '../signer-edits';
 import type { DocumentProps } from '../use-wizard';
 
 /** What one of several documents still needs from its sender, in a word and in full. */
@@ -29,11 +29,7 @@ export function useStanding({
         label: t.reading,
         message: t.stillReading(1)
       };
-    const message = !file.named
-      ? t.notRead
-      : candidatesOf(document, draft).length > 0
-        ? t.severalMatch
-        : t.noneMatch;
+    const message = t[doubtAbout(document, draft) ?? 'notRead'];
     return { tone: 'bad', icon: 'person-outline', label: t.chooseItsSigner, message };
   }
   const [path, problem] = Object.entries(problemsOfDocument(document, draft))[0] ?? [];

@@ -46,7 +46,7 @@ export function SignersCard({
           <Row
             key={id}
             title={fullName}
-            subtitle={`${email}\n${hidden ? t.hidden : initials ? `${where} · ${words.initials}` : where}`}
+            subtitle={`${email}\n${hidden ? t.hidden : initials && document.file.pages.length > 1 ? `${where} · ${words.initials}` : where}`}
             leading={
               <SignerDisc
                 position={turn}
