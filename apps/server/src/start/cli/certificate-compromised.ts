@@ -1,10 +1,13 @@
 import { declareCompromised } from '../../features/certificates/revocation';
 import type { Services } from '../../platform/services';
 import { readSettings } from '../../platform/settings/settings';
+import { requireExistingData } from '../../platform/storage/open-data';
 import { closeServices, openServices } from '../open-services';
 
 export async function certificateCompromised(typedSerial: string, typedSince?: string) {
-  const services = await openServices(readSettings(process.env, 'live'));
+  const settings = readSettings(process.env, 'live');
+  requireExistingData(settings);
+  const services = await openServices(settings);
   try {
     const { serial, since } = await declareCompromised(services, typedSerial, typedSince);
     console.log(`The key of certificate ${serial} is destroyed, and /api/v1/ca.crl now lists it.`);
