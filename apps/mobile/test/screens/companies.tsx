@@ -134,6 +134,7 @@ test('a 403 shows the role message, a new role applies, and a removal leaves "No
   await press(/Completed/);
   await see('No companies');
   await see(/You were removed from PT Nusantara Jaya/);
+  expect(screen.queryByText(/Your role is now/)).toBeNull();
 
   await startApp({ as: 'sari@nusantara.test' });
   await see(/You were removed from PT Nusantara Jaya/);

@@ -186,9 +186,12 @@ describe('founding a company again', () => {
     const found = (admin: string, change = {}) =>
       transact(server.services, tx => foundCompany(tx, { ...company, ...change }, admin));
 
-    const mistaken = await found('wrong@a.test', { name: 'PT Bru' });
+    const mistaken = await found('wrong@a.test', { name: 'PT Bru', taxId: '999' });
     expect(mistaken.created).toBe(true);
-    await expect(found(email)).rejects.toThrow('PT Bru already has this tax id');
+    expect((await found('wrong@a.test', { name: 'PT Bru' })).corrections).toEqual([
+      'Its tax id was 999.'
+    ]);
+    await expect(found(email)).rejects.toThrow('PT Bru already exists');
     const renamed = await found('wrong@a.test');
     const corrected = await found(email, { timeZone: 'Asia/Makassar', taxId: '0012345678901000' });
     expect(corrected.corrections).toEqual([

@@ -42,7 +42,7 @@ export function AppFrame() {
 
 /** A route that is not allowed does not exist, so no link or gesture reaches it. The first that is, opens. */
 function Gates() {
-  const { user, mustChangePassword, company } = useSession();
+  const { user, mustChangePassword, company, removedFrom } = useSession();
   const { scheme } = usePreferences();
   const admitted = user !== null && !mustChangePassword;
   const { awaitedCompanyId = company?.companyId } = useMailedLink();
@@ -74,7 +74,8 @@ function Gates() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
-      <ToastHost key={user?.id} />
+      {/* A sign-out or a removal outdates whatever it says. */}
+      <ToastHost key={removedFrom ?? user?.id} />
     </ThemeProvider>
   );
 }

@@ -20,13 +20,22 @@ async function inviteAdmin(tx: Tx, companyId: string, email: string) {
   return (await createLink(tx, 'invite', await offerMembership(tx, companyId, email, 'admin'))).url;
 }
 
-/** Makes a company and its first admin's link. A repeat of its tax id corrects it, or is refused. */
+/** The company with this tax id, or else one of this name that still waits for this admin. */
+async function findMeant({ db }: Tx, { name, taxId }: NewCompany, email: string) {
+  const companies = db.selectFrom('companies').selectAll('companies').orderBy('companies.id');
+  const holders = (await companies.execute()).filter(each => bare(each.taxId) === bare(taxId));
+  // Format 1 let companies share a tax id.
+  if (holders.length > 0) return holders.find(each => each.name === name) ?? holders[0];
+  return companies
+    .innerJoin('memberships', 'memberships.companyId', 'companies.id')
+    .where(({ and }) => and({ name, email, role: 'admin', status: 'invited' }))
+    .executeTakeFirst();
+}
+
+/** Makes a company and its first admin's link. A repeat corrects it, or is refused. */
 export async function foundCompany(tx: Tx, wanted: NewCompany, email: string): Promise<Founding> {
   await lock(tx, 'founding');
-  const companies = await tx.db.selectFrom('companies').selectAll().orderBy('id').execute();
-  // Format 1 let companies share a tax id.
-  const holders = companies.filter(({ taxId }) => bare(taxId) === bare(wanted.taxId));
-  const company = holders.find(({ name }) => name === wanted.name) ?? holders[0];
+  const company = await findMeant(tx, wanted, email);
   if (!company) {
     const { id } = await createCompany(tx, wanted);
     return { created: true, corrections: [], url: await inviteAdmin(tx, id, email) };
@@ -37,8 +46,11 @@ export async function foundCompany(tx: Tx, wanted: NewCompany, email: string): P
   const named = admins.find(admin => admin.email === email);
   const inUse = admins.some(({ status }) => status === 'active');
   const { name, timeZone = company.timeZone } = wanted;
+  const taxId = bare(wanted.taxId) === bare(company.taxId) ? company.taxId : wanted.taxId;
   const refuse = (why: string) =>
-    new OperatorError(`Nothing was changed: ${company.name} already has this tax id. ${why}`);
+    new OperatorError(
+      `Nothing was changed: ${company.name} already exists, with the tax id ${company.taxId}. ${why}`
+    );
   if (name !== company.name && (inUse || !named)) throw refuse('Check --tax-id and --name.');
   if (inUse && named?.status !== 'active') {
     throw refuse(`Its admin has joined, and can invite ${email} from Members.`);
@@ -46,12 +58,13 @@ export async function foundCompany(tx: Tx, wanted: NewCompany, email: string): P
 
   const corrections: string[] = [];
   if (name !== company.name) corrections.push(`Its name was ${company.name}.`);
+  if (taxId !== company.taxId) corrections.push(`Its tax id was ${company.taxId}.`);
   if (timeZone !== company.timeZone) {
     corrections.push(`Its time zone is now ${timeZone}, and was ${company.timeZone}.`);
   }
   await tx.db
     .updateTable('companies')
-    .set({ name, timeZone })
+    .set({ name, taxId, timeZone })
     .where('id', '=', company.id)
     .execute();
   if (inUse) return { created: false, corrections };
