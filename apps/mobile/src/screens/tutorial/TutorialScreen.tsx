@@ -1,4 +1,4 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -49,7 +49,8 @@ function Walkthrough({ start }: { start: Progress }) {
   const [solved, setSolved] = useState(false);
   const focused = useIsFocused();
   const practice = useMemo(() => ({ page, rehearsal, make }), [page, rehearsal, make]);
-  const leave = () => void leaveFor();
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const leave = () => void leaveFor(from === 'bulk-sign' ? '/bulk-sign' : undefined);
 
   useEffect(() => {
     if (focused) return watchArrowKeys(direction => turnTo(page + direction));

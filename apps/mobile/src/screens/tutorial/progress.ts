@@ -29,13 +29,16 @@ export function writeProgress(userId: string, progress: Progress): Promise<void>
   return storage.write(keyOf(userId), progress).catch(() => undefined);
 }
 
-/** Opens the tutorial over the calling screen, for a user who has not seen it. */
+/** The address says where Skip leads, since a browser's reload forgets the screen underneath. */
+export const openTutorialOverBulkSign = () => router.push('/tutorial?from=bulk-sign');
+
+/** Opens the tutorial over Bulk sign, for a user who has not seen it. */
 export function useTutorialOnFirstUse() {
   const userId = useUser().id;
   useEffect(() => {
     let stillHere = true;
     void readProgress(userId).then(({ seen }) => {
-      if (stillHere && !seen) router.push('/tutorial');
+      if (stillHere && !seen) openTutorialOverBulkSign();
     });
     return () => {
       stillHere = false;
