@@ -1,5 +1,6 @@
 import { PICTURE, type PageSize, type PictureQuery } from '@esign/domain';
 import type { Pdf, Raster, View } from './pdfium/pdf';
+import { drawMarkingGaps } from './pdfium/undrawn';
 
 /** About 200 KB for a page as wide as a phone, which a link of 1 Mbit/s carries in under 2 s. */
 const BYTES_PER_PIXEL = 0.11;
@@ -14,7 +15,7 @@ export interface Picture {
 }
 
 export function pagePicture(pdf: Pdf, page: number, request: PictureRequest): Promise<Picture> {
-  return encode(pdf.draw(page, viewOf(pdf.size(page), request), copyOf));
+  return encode(drawMarkingGaps(pdf, page, viewOf(pdf.size(page), request), copyOf));
 }
 
 function viewOf(size: PageSize, { width: asked, x, y, w, h }: PictureRequest): View {

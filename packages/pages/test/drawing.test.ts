@@ -4,7 +4,16 @@ import { deflateSync } from 'node:zlib';
 import { degrees, PDFName, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { pagePicture, pageText, pageWords, Undrawable, withPdf, type PictureRequest } from '../src';
+import {
+  fingerprintOf,
+  hidesContent,
+  pagePicture,
+  pageText,
+  pageWords,
+  Undrawable,
+  withPdf,
+  type PictureRequest
+} from '../src';
 import { A4, pdfOf, writing } from './support';
 
 const picture = (bytes: Uint8Array, request: Partial<PictureRequest> = {}) =>
@@ -35,6 +44,30 @@ test("a form's values are drawn", async () => {
   const darkest = async (value: string) =>
     (await sharp((await picture(await filled(value))).bytes).stats()).channels[0].min;
   expect([await darkest(''), await darkest('Rp9.400.000')]).toEqual([255, 0]);
+});
+
+test('letters that have no font show as frames, are kept clear of, and are never compared', async () => {
+  const bytes = await pdfOf((page, _, { context }) => {
+    const font = { Type: 'Font', BaseFont: 'STSong-Light' };
+    const FontDescriptor = { Type: 'FontDescriptor', Flags: 6, Ascent: 880, Descent: -120 };
+    const DescendantFonts = [{ ...font, Subtype: 'CIDFontType0', FontDescriptor }];
+    const chinese = context.obj({
+      ...font,
+      Subtype: 'Type0',
+      Encoding: 'UniGB-UCS2-H',
+      DescendantFonts
+    });
+    page.node.setFontDictionary(PDFName.of('Song'), context.register(chinese));
+    page.node.addContentStream(
+      context.register(context.stream('BT /Song 12 Tf 70 750 Td <73964e075143> Tj ET'))
+    );
+  });
+  const area = { x: 0.1, y: 0.08, w: 0.1, h: 0.04 };
+  expect((await sharp((await picture(bytes, area)).bytes).stats()).channels[0].min).toBe(0);
+  await withPdf(bytes, pdf => {
+    expect(hidesContent(pdf, [A4], { page: 1, ...area })).toBe(true);
+    expect(fingerprintOf(pdf, [A4], null)).toBeUndefined();
+  });
 });
 
 test('the noisiest scan is small enough for a slow link', async () => {

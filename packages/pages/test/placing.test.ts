@@ -113,6 +113,10 @@ describe('the signature block', () => {
     );
   });
 
+  test('may have a name whose letters are set wide apart', async () => {
+    expect(await namesIn(await pdfOf(block('B U D I   S A N T O S O')))).toContain('budi santoso');
+  });
+
   test('does not take the first line of a wrapped name for a whole one', async () => {
     const names = await namesIn(await pdfOf(block('( Budi Santoso', ['Wijayakusuma )', 362, 433])));
     expect(names).toContain('budi santoso wijayakusuma');

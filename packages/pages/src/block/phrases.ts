@@ -22,14 +22,10 @@ export function phrasesOf(words: readonly Word[]): Phrase[] {
     if (line && onOneLine(line[0]!, word)) line.push(word);
     else lines.push([word]);
   }
-  return lines.flatMap(line => {
+  return lines.flatMap(unordered => {
     const phrases: Word[] = [];
-    line.sort((a, b) => a.left - b.left);
-    const gaps = line
-      .slice(1)
-      .map((word, at) => word.left - line[at]!.right)
-      .sort((a, b) => a - b);
-    const usualGap = gaps[Math.floor(gaps.length / 3)] ?? 0;
+    const line = closedUp(unordered.sort((a, b) => a.left - b.left));
+    const usualGap = usualGapIn(line);
     for (const word of line) {
       const last = phrases.at(-1);
       if (last && belongsTo(last, word, usualGap))
@@ -38,6 +34,29 @@ export function phrasesOf(words: readonly Word[]): Phrase[] {
     }
     return phrases.map(phraseOf);
   });
+}
+
+function usualGapIn(line: Word[]): number {
+  const gaps = line.slice(1).map((word, at) => word.left - line[at]!.right);
+  return gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 3)] ?? 0;
+}
+
+/** Makes words again of letters that are set wide apart. */
+function closedUp(line: Word[]): Word[] {
+  const letters = line.filter(word => word.text.length === 1);
+  if (letters.length < 0.7 * line.length) return line;
+  const widest = 1.5 * usualGapIn(letters);
+  return line.reduce<Word[]>((words, word, at) => {
+    const last = words.at(-1);
+    const follows =
+      last &&
+      word.text.length === 1 &&
+      line[at - 1]?.text.length === 1 &&
+      word.left - last.right <= widest;
+    return follows
+      ? words.with(-1, { ...union(last, word), text: last.text + word.text })
+      : [...words, word];
+  }, []);
 }
 
 function phraseOf({ left, top, right, bottom, text }: Word): Phrase {

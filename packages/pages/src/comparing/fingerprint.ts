@@ -1,6 +1,7 @@
 import type { Box, PageSize } from '@esign/domain';
 import type { Pdf, Raster } from '../pdfium/pdf';
 import { joinWords, pageWords } from '../pdfium/text';
+import { undrawnAreas } from '../pdfium/undrawn';
 import { centreOf, grown, rectOf, type Rect } from '../rect';
 import { cutIntoBands, WHITE, type Band } from './bands';
 import { snapToRows } from './snap';
@@ -24,7 +25,7 @@ export interface Fingerprint {
   lines: Line[];
 }
 
-/** Gives nothing for a document that is too large to compare. `qr` is where ours stands. */
+/** Gives nothing for a document that is too large, or cannot be drawn whole. `qr` is where ours stands. */
 export function fingerprintOf(
   pdf: Pdf,
   sizes: readonly PageSize[],
@@ -38,25 +39,30 @@ export function fingerprintOf(
     pages.length > MOST_PAGES || pages.some(each => each.width * each.height > MOST_PIXELS);
   if (isTooLarge || pages.length !== pdf.pageCount) return undefined;
 
-  const lines = pages.flatMap((size, index): Line[] => {
-    const page = index + 1;
-    snapToRows(pdf, page, size.height);
-    const bands = pdf.draw(page, size, raster => {
-      if (qr?.page === page) blankOut(raster, qr);
-      return cutIntoBands(raster);
-    });
-    // A page that was added only to carry the QR is no page of the document's.
-    if (bands.length === 0 && qr?.page !== page) bands.push(BLANK_PAGE);
-    const words = pageWords(pdf, page, size);
-    pdf.closePage();
-    return bands.map(band => {
-      const own = words.filter(
-        word => centreOf(word).y >= band.top && centreOf(word).y < band.bottom
-      );
-      return { ...band, page, text: joinWords(own) };
-    });
+  const lines: Line[] = [];
+  for (const [index, size] of pages.entries()) {
+    if (undrawnAreas(pdf, index + 1).length > 0) return undefined;
+    lines.push(...linesOn(pdf, index + 1, size, qr?.page === index + 1 ? qr : null));
+    if (lines.length > MOST_LINES) return undefined;
+  }
+  return { pages, lines };
+}
+
+function linesOn(pdf: Pdf, page: number, size: PageSize, qr: Box | null): Line[] {
+  const words = pageWords(pdf, page, size).map(word => ({ word, y: centreOf(word).y }));
+  snapToRows(pdf, page, size.height);
+  const bands = pdf.draw(page, size, raster => {
+    if (qr) blankOut(raster, qr);
+    return cutIntoBands(raster);
   });
-  return lines.length > MOST_LINES ? undefined : { pages, lines };
+  // Whoever draws it next gets it as it was before the snapping.
+  pdf.closePage();
+  // A page that was added only to carry the QR is no page of the document's.
+  if (bands.length === 0 && !qr) bands.push(BLANK_PAGE);
+  return bands.map(band => {
+    const own = words.filter(({ y }) => y >= band.top && y < band.bottom);
+    return { ...band, page, text: joinWords(own.map(({ word }) => word)) };
+  });
 }
 
 const BLANK_PAGE: Band = {

@@ -29,7 +29,7 @@ export class Board {
   take(
     pages: readonly number[],
     find: (space: FreeSpace) => Rect | undefined,
-    overlooking: Overlooking[] = ['nothing', 'grain']
+    overlooking: Overlooking[] = ['grain']
   ): Box | undefined {
     for (const page of pages) {
       const sheet = this.sheets(page);

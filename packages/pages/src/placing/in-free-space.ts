@@ -62,12 +62,13 @@ function corners(page: PageSize, size: PageSize): [Point, ...Point[]] {
 }
 
 export function takeQrSpace(board: Board): Box | undefined {
-  return board.take(fromFirst(board), space => {
+  const find = (space: FreeSpace) => {
     const size = squareInPoints('qr', space.sheet.size);
     const centres = corners(space.sheet.size, size);
     const corner = centres.map(centre => rectAround(centre, size)).find(rect => space.holds(rect));
     return corner ?? space.nearest(size, centres[0]);
-  });
+  };
+  return board.take(fromFirst(board), find, ['nothing', 'grain']);
 }
 
 /** Near to something, or else where the text ends. It keeps some air around it. */
@@ -115,15 +116,12 @@ export function takeInitialsSpace(board: Board, page: number, count: number): Bo
   const pageSize = board.sheets(page).size;
   const sizes = INITIALS.map(size => sizeOn(pageSize, size));
   const takeRow = (length: number, reach?: Point): Box[] => {
-    const row = board.take(
-      [page],
-      space =>
-        firstFound(sizes, ({ width, height }) => {
-          const size = { width: length * width * 1.1, height };
-          const [target] = corners(pageSize, size);
-          return besideOrNear(space, size, target, reach);
-        }),
-      ['grain']
+    const row = board.take([page], space =>
+      firstFound(sizes, ({ width, height }) => {
+        const size = { width: length * width * 1.1, height };
+        const [target] = corners(pageSize, size);
+        return besideOrNear(space, size, target, reach);
+      })
     );
     if (!row) return [];
     const pitch = row.w / length;

@@ -1,5 +1,6 @@
 import type { PageSize } from '@esign/domain';
 import type { Pdf, Raster } from '../pdfium/pdf';
+import { drawMarkingGaps } from '../pdfium/undrawn';
 import type { Rect } from '../rect';
 
 const PIXELS_PER_POINT = 0.7;
@@ -18,7 +19,7 @@ export function measureContrast(pdf: Pdf, page: number, size: PageSize): Contras
   const pixels = Math.min(Math.max(longer * PIXELS_PER_POINT, LONGER_SIDE.least), LONGER_SIDE.most);
   const width = Math.ceil((size.width * pixels) / longer);
   const height = Math.ceil((size.height * pixels) / longer);
-  return pdf.draw(page, { width, height }, contrastOf);
+  return drawMarkingGaps(pdf, page, { width, height }, contrastOf);
 }
 
 /** Against its neighbours and not against white, so that tinted or unevenly lit paper is blank. */
