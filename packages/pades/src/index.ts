@@ -1,6 +1,5 @@
 export * from './preparing';
 export { appendArchiveTimestamp, appendSignature, joinRevisions } from './signing/append';
-export { untimedUntil } from './signing/untimed';
 export { hasUnlockedFields, isCurrentState, rebuildState } from './signing/state';
 export { newSerial } from './signing/timestamp';
 export type * from './types';

@@ -4,10 +4,10 @@ import type { PdfValue } from '../syntax/objects';
 import { textString } from '../syntax/strings';
 import type { PdfAuthority, Revision, SignatureRequest } from '../types';
 import { refOf } from './open-list';
+import type { ValidationData } from './security-store';
 import { shareThread } from './share-thread';
 import type { SigningState } from './state';
 import { timestampedSignatures, timestampTokens } from './timestamp';
-import { untimedCertificates } from './untimed';
 import { Updates } from './updates';
 
 /**
@@ -19,6 +19,10 @@ export async function appendSignature(state: string, request: SignatureRequest):
   const updates = new Updates(state);
   const maker = timestampedSignatures(signer);
   const validationData = await validationDataOf(signer.authority, signer.certificates);
+  // After a document timestamp, pyHanko judges a signature only by the lists that lie under that.
+  if (updates.state.hasDocumentTimestamp) {
+    await addDocumentTimestamp(updates, signer.authority, validationData);
+  }
   for (const mark of marksOf(appearance, time)) {
     await shareThread();
     const lock = takeLock(updates.state);
@@ -41,16 +45,31 @@ export async function appendArchiveTimestamp(
   authority: PdfAuthority
 ): Promise<Revision> {
   const updates = new Updates(state);
-  const timestamp = {
-    mark: { name: 'Timestamp' } as const,
+  const untimed = updates.state.untimedSignatures.splice(0);
+  const root = Buffer.from(authority.timestampKey.certificates.at(-1) ?? []).toString('base64');
+  const ours = untimed.filter(chain => chain.includes(root)).flat();
+  const validationData = await validationDataOf(
+    authority,
+    ours.map(der => Buffer.from(der, 'base64'))
+  );
+  // A signature without a timestamp takes its time from the first, and the second preserves that.
+  if (untimed.length > 0) await addDocumentTimestamp(updates, authority, validationData);
+  await addDocumentTimestamp(updates, authority, validationData);
+  return updates.close();
+}
+
+function addDocumentTimestamp(
+  updates: Updates,
+  authority: PdfAuthority,
+  validationData: ValidationData
+) {
+  updates.state.hasDocumentTimestamp = true;
+  return updates.add({
+    mark: { name: 'Timestamp' },
     signatureEntries: { Type: 'DocTimeStamp', SubFilter: 'ETSI.RFC3161' },
     maker: timestampTokens(authority),
-    validationData: await validationDataOf(authority, untimedCertificates(updates.state, authority))
-  };
-  // A signature without a timestamp takes its time from the first, and the second preserves that.
-  if (updates.state.untimedSignatures.length > 0) await updates.add(timestamp);
-  await updates.add(timestamp);
-  return updates.close();
+    validationData
+  });
 }
 
 /** Two revisions, the second made from the first one's state, as one. */

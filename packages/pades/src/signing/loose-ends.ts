@@ -18,6 +18,7 @@ export interface LooseEnds {
   unlockedAppearances: CopiedObject[];
   /** What the names of our own fields have to begin with. */
   namePrefix: string;
+  hasDocumentTimestamp: boolean;
   /** For each signature that has no timestamp, its certificates in base64. */
   untimedSignatures: string[][];
 }
@@ -33,7 +34,10 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
     ({ type, name, isTerminal }) => type !== 'Sig' && isTerminal && name && !locked.has(name)
   );
   const names = unlocked.map(({ name }) => name);
+  const isTimestamp = (signature: PdfDict) =>
+    file.resolve(signature.get('SubFilter')) === 'ETSI.RFC3161';
   return {
+    hasDocumentTimestamp: signatures.some(isTimestamp),
     unlockedFields: [...new Set(names)],
     unlockedAppearances: restatedAppearances(
       file,
@@ -42,8 +46,7 @@ export function readLooseEnds(file: PdfFile): LooseEnds {
     namePrefix: prefixClearOf([...names, ...locked]),
     untimedSignatures: signatures.flatMap(signature => {
       const value = file.resolve(signature.get('Contents'));
-      const isTimestamp = file.resolve(signature.get('SubFilter')) === 'ETSI.RFC3161';
-      if (isTimestamp || !(value instanceof PdfString)) return [];
+      if (isTimestamp(signature) || !(value instanceof PdfString)) return [];
       const cms = stringBytes(value);
       return cms.includes(Buffer.from(SIGNATURE_TIMESTAMP)) ? [] : [certificatesIn(cms)];
     })

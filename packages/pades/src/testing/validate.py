@@ -14,7 +14,6 @@ from pyhanko.pdf_utils.reader import PdfFileReader
 from pyhanko.sign.diff_analysis import ModificationLevel
 from pyhanko.sign.general import load_cert_from_pemder
 from pyhanko.sign.validation import (
-    DocumentSecurityStore,
     RevocationInfoValidationType,
     validate_pdf_ltv_signature,
     validate_pdf_signature,
@@ -39,11 +38,6 @@ def is_under_root(signature):
 
 def validate_long_term(signature, context):
     settings = {'trust_roots': [root], 'allow_fetching': False, 'revocation_mode': 'require'}
-    everything = signature.reader.embedded_signatures
-    if any(is_timestamp(each) and each.signed_revision < signature.signed_revision for each in everything):
-        # pyHanko would look only at the store as it stood under that earlier document timestamp.
-        store = DocumentSecurityStore.read_dss(signature.reader)
-        settings['crls'] = store.as_validation_context({}).crls
     return validate_pdf_ltv_signature(signature, RevocationInfoValidationType.PADES_LTA, settings, context)
 
 

@@ -2,7 +2,7 @@ import { ApiError } from '../../platform/http/api-error';
 import type { Services } from '../../platform/services';
 import type { Document } from './document';
 import { loadCurrent } from './expire-documents';
-import { formerlyCompleteRevision } from './long-term/upgrade';
+import { formerRevisionOf } from './long-term/upgrade';
 
 export async function documentByQr(services: Services, qrToken: string): Promise<Document> {
   const found = await services.db
@@ -23,15 +23,21 @@ export async function fileHashes(services: Services, { id, revision }: Document)
     .where('revision', '<=', revision)
     .execute();
   const hashAt = (wanted?: number) => rows.find(row => row.revision === wanted)?.sha256;
+  const former = await formerRevisionOf(services, id);
   return {
     current: hashAt(revision),
-    formerlyComplete: hashAt(await formerlyCompleteRevision(services, id)),
+    /** The same file, but for the timestamps that an upgrade gave it. */
+    former: former === revision - 1 ? hashAt(former) : undefined,
     all: rows.map(row => row.sha256)
   };
 }
 
-export function compareHash(hashes: Awaited<ReturnType<typeof fileHashes>>, hash: string) {
+export function compareHash(
+  { status }: Document,
+  hashes: Awaited<ReturnType<typeof fileHashes>>,
+  hash: string
+) {
   if (hash === hashes.current) return 'same';
-  if (hash === hashes.formerlyComplete) return 'complete';
+  if (hash === hashes.former) return status === 'completed' ? 'complete' : 'same';
   return hashes.all.includes(hash) ? 'earlier' : 'different';
 }

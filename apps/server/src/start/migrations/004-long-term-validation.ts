@@ -45,12 +45,12 @@ async function queueUpgrades(db: Database) {
   await db.schema
     .createTable('fileUpgrades')
     .addColumn('documentId', 'text', column => belongsTo('documents')(column).primaryKey())
-    .addColumn('completeRevision', 'integer')
+    .addColumn('formerRevision', 'integer')
     .addColumn('dueAt', 'text')
     .execute();
   await addIndex(db, 'fileUpgrades', ['dueAt']);
   await sql`
-    insert into "fileUpgrades" ("documentId", "completeRevision", "dueAt")
+    insert into "fileUpgrades" ("documentId", "formerRevision", "dueAt")
     select id, case when status = 'completed' then revision end, ${sql.lit(AT_ONCE)}
     from documents where status in ('completed', 'in_progress')`.execute(db);
   await sql`

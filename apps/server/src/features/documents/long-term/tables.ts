@@ -1,8 +1,8 @@
 /** A document that was signed before signatures had timestamps. */
 export interface FileUpgradeRow {
   documentId: string;
-  /** The revision that completed it then, or null if it was still open. */
-  completeRevision: number | null;
+  /** The revision that the timestamps are appended to. For an open document, null until they are. */
+  formerRevision: number | null;
   /** When to look at it next. Null once nothing is left to do. */
   dueAt: string | null;
 }

@@ -25,12 +25,11 @@ async function verifyView(
   const text = VERIFY_TEXT[language];
   const document = await documentByQr(services, qrToken);
   const hashes = await fileHashes(services, document);
-  const comparison = heldHash === undefined ? undefined : compareHash(hashes, heldHash);
-  const { current, formerlyComplete = current } = hashes;
+  const comparison = heldHash === undefined ? undefined : compareHash(document, hashes, heldHash);
+  const { current, former } = hashes;
   const hashFact = (label: string, hash?: string) =>
     fact(label, html`<span class="mono">${hash}</span>`);
-  const facts = html`${hashFact(text.hash, current)}
-  ${formerlyComplete !== current && hashFact(text.formerHash, formerlyComplete)}`;
+  const facts = html`${hashFact(text.hash, current)} ${former && hashFact(text.formerHash, former)}`;
   return {
     title: document.title,
     body: html`${headline(document, language)}

@@ -1,6 +1,6 @@
 const en = {
   hash: 'SHA-256 of the file',
-  formerHash: 'SHA-256 of the complete file before timestamps were added',
+  formerHash: 'SHA-256 of the file before timestamps were added',
   check: 'Check your copy',
   checkHow:
     'A QR code can be copied onto any page. Choose the PDF that you hold to see whether it is this document, unchanged. The file is not kept.',
@@ -18,7 +18,7 @@ const en = {
 
 const id: typeof en = {
   hash: 'SHA-256 berkas',
-  formerHash: 'SHA-256 berkas lengkap sebelum penanda waktu ditambahkan',
+  formerHash: 'SHA-256 berkas sebelum penanda waktu ditambahkan',
   check: 'Periksa salinan Anda',
   checkHow:
     'Kode QR dapat disalin ke halaman mana pun. Pilih PDF yang Anda pegang untuk memastikan bahwa itu dokumen ini, tanpa perubahan. Berkas tidak disimpan.',
