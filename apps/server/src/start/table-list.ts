@@ -1,3 +1,4 @@
+import type { LongTermTables } from '../features/documents/long-term/tables';
 import type { SendingTables } from '../features/documents/sending/tables';
 import type { AccountTables } from '../features/accounts/tables';
 import type { CertificateTables } from '../features/certificates/tables';
@@ -15,5 +16,6 @@ declare module '../platform/storage/tables' {
       CompanyTables,
       DocumentTables,
       StampTables,
-      SendingTables {}
+      SendingTables,
+      LongTermTables {}
 }
