@@ -7,8 +7,6 @@ export interface FileUpgradeRow {
   dueAt: string | null;
 }
 
-declare module '../../../platform/storage/tables' {
-  interface Tables {
-    fileUpgrades: FileUpgradeRow;
-  }
+export interface LongTermTables {
+  fileUpgrades: FileUpgradeRow;
 }
