@@ -1,8 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { locatePdf } from '../../src/features/documents/stored-pdf';
+import { createPageWorkers } from '../../src/features/pages/page-drawing';
+import { carryOnFrom } from '../releases/carry-on';
 import { startOffice, type Office } from '../support';
 
 async function contract(salary: string) {
@@ -130,4 +133,26 @@ test('a damaged file is neither drawn nor compared, cached or not, until it is p
   expect(await outcome()).toEqual(['stored_file_damaged', 'not_compared']);
   await putBack();
   expect(await outcome()).toEqual([undefined, null]);
+});
+
+test("release 0.1's documents are compared without their QR codes, whose places it did not record", async () => {
+  const { server, snapshot } = await carryOnFrom('0.1.0.json.gz');
+  const signer = await server.signIn('signer@a.test');
+  const documentIds = [snapshot.completed.id, snapshot.halfSignedId];
+  const { items } = (await signer.post('/documents/compare', { documentIds })).body;
+  expect(items[1]).toMatchObject({ referenceId: documentIds[0], differences: [] });
+});
+
+test('a page that takes too long is refused, and a fresh thread draws the next', async () => {
+  const script = new URL('pages.worker.js', pathToFileURL(process.env.ESIGN_TEST_CLI));
+  const pageDrawing = createPageWorkers(script, { threads: 1, time: 4000 });
+  onTestFinished(pageDrawing.close);
+  const { a, send } = await startOffice({ services: { pageDrawing } });
+
+  const pdf = await PDFDocument.load(await contract('100'));
+  const endless = pdf.context.flateStream('0 0 m 595 9 l 300 842 l f\n'.repeat(100_000));
+  pdf.addPage([595, 842]).node.addContentStream(pdf.context.register(endless));
+  const pages = `/documents/${await send({ pdf: await pdf.save() })}/pages`;
+  expect((await a.get(`${pages}/2?width=2000`)).body.code).toBe('page_not_drawn');
+  expect((await a.get(`${pages}/1`)).status).toBe(200);
 });
