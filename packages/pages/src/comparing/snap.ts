@@ -30,9 +30,11 @@ export function snapToRows(pdf: Pdf, page: number, height: number): void {
     ({ top, bottom }) => bottom - top < PAGE_LONG * height
   );
   for (const group of sharingRows(things)) {
+    // PDFium itself puts a plain line of text on a whole row.
+    if (group.every(({ baseline }) => baseline && baseline === group[0]?.baseline)) continue;
     const together = toWholeRow(group.find(each => each.baseline)?.baseline ?? group[0]!.top);
     for (const { handle, top, baseline } of group) {
-      // PDFium itself puts text on whole rows. Rules need it too, for a table that has gained a row.
+      // Each rule goes on one too, for a table that has gained a row.
       const rows = together + (baseline ? 0 : toWholeRow(top + together));
       const matrix = [
         1,

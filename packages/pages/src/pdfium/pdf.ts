@@ -20,7 +20,7 @@ export interface View extends PageSize {
 /** An open file. Pages count from 1, and one is loaded at a time. */
 export class Pdf {
   readonly pageCount: number;
-  private loaded: { number: number; handle: number } | undefined;
+  private loaded: { number: number; handle: number; text?: number } | undefined;
 
   constructor(
     readonly engine: Engine,
@@ -41,8 +41,15 @@ export class Pdf {
     return handle;
   }
 
+  /** The same for the page's text. */
+  text(number: number): number {
+    const page = this.page(number);
+    return (this.loaded!.text ??= this.engine.api.FPDFText_LoadPage(page));
+  }
+
   closePage(): void {
     if (!this.loaded) return;
+    if (this.loaded.text) this.engine.api.FPDFText_ClosePage(this.loaded.text);
     this.engine.api.FORM_OnBeforeClosePage(this.loaded.handle, this.form);
     this.engine.api.FPDF_ClosePage(this.loaded.handle);
     this.loaded = undefined;

@@ -25,7 +25,7 @@ export function pageWords(pdf: Pdf, page: number, size = pdf.size(page)): Word[]
   const { engine } = pdf;
   const { api } = engine;
   const { toDisplay } = frameOf(pdf, page);
-  const text = api.FPDFText_LoadPage(pdf.page(page));
+  const text = pdf.text(page);
   const count = Math.min(api.FPDFText_CountChars(text), MOST_CHARACTERS);
   const words: Word[] = [];
   engine.withMemory(16, address => {
@@ -47,7 +47,6 @@ export function pageWords(pdf: Pdf, page: number, size = pdf.size(page)): Word[]
       else words.push((word = { ...rect, text: letter }));
     }
   });
-  api.FPDFText_ClosePage(text);
   engine.assertSound();
   const shown = { left: 0, top: 0, right: size.width, bottom: size.height };
   return words.filter(word => crosses(word, shown));

@@ -22,12 +22,11 @@ export function undrawnAreas(pdf: Pdf, number: number): Rect[] {
       areas.push(rectBetween(toDisplay(left, top), toDisplay(right, bottom)));
     };
 
-    const text = api.FPDFText_LoadPage(page);
+    const text = pdf.text(number);
     for (let index = api.FPDFText_CountChars(text) - 1; index >= 0; index--) {
       if (lacksGlyph(pdf, text, index) && api.FPDFText_GetLooseCharBox(text, index, address))
         keepRect();
     }
-    api.FPDFText_ClosePage(text);
 
     for (let index = api.FPDFPage_GetAnnotCount(page) - 1; index >= 0; index--) {
       const comment = api.FPDFPage_GetAnnot(page, index);
