@@ -1,3 +1,7 @@
+import { LRUCache } from 'lru-cache';
+
+// A batch repeats one time within each second.
+const shown = new LRUCache<string, string>({ max: 10 });
 const formats = new Map<string, Intl.DateTimeFormat>();
 const ZONE_NAMES: Record<string, string> = {
   'Asia/Jakarta': 'WIB',
@@ -8,6 +12,13 @@ const ZONE_NAMES: Record<string, string> = {
 
 /** `2027-01-06 13:45:10 WIB (UTC+07:00)`, which reads the same in either language. */
 export function shownTime(time: Date, timeZone: string): string {
+  const moment = `${Math.floor(time.getTime() / 1000)} ${timeZone}`;
+  const text = shown.get(moment) ?? spell(time, timeZone);
+  shown.set(moment, text);
+  return text;
+}
+
+function spell(time: Date, timeZone: string): string {
   const format =
     formats.get(timeZone) ??
     new Intl.DateTimeFormat('en', {
