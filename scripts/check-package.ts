@@ -48,6 +48,14 @@ await withBuiltServer(async host => {
   }
   const signed: Buffer = (await sender.get(`/documents/${id}/signed`)).body;
   assert.equal(signed.toString('latin1').match(/ETSI\.CAdES\.detached/g)?.length, 2);
+  // Each of these loads something that is not in the bundle.
+  for (const answer of [
+    await sender.get(`/documents/${id}/pages/1`),
+    await sender.get(`/documents/${id}/evidence`),
+    await server.page('/portal/montserrat-latin-500-normal.woff2')
+  ]) {
+    assert.equal(answer.status, 200);
+  }
   console.log(
     `The installed esign serves the web app and signs. It brought ${installed.length} packages.`
   );

@@ -5,9 +5,6 @@ import type { Lane } from './lanes';
 import { createPace } from './pace';
 import { claimJob, runJob, type ClaimedJob } from './run-job';
 
-/** Milliseconds for the request that queued a job to answer, before the job takes the thread. */
-const HEAD_START = 10;
-
 /** Runs up to `size` jobs at once from its lanes, the earlier lanes first. */
 export function createCrew(services: Services, jobs: Job[], lanes: readonly Lane[], size: number) {
   const pace = createPace(size);
@@ -40,7 +37,7 @@ export function createCrew(services: Services, jobs: Job[], lanes: readonly Lane
     if (result === 'slow down') pace.slowDown();
     if (result === 'done' && claimed.row.target) pace.trust(claimed.row.target);
     running.delete(claimed);
-    wake(0);
+    wake();
   }
 
   async function fill(delay: number) {
@@ -56,7 +53,7 @@ export function createCrew(services: Services, jobs: Job[], lanes: readonly Lane
     filling = undefined;
   }
 
-  function wake(delay = HEAD_START) {
+  function wake(delay = 0) {
     isWoken = true;
     filling ??= fill(delay);
   }

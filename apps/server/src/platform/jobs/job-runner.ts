@@ -8,6 +8,9 @@ import { claimJob, runJob } from './run-job';
 /** Finds retries, and jobs that other processes queued. */
 const POLL_INTERVAL = SECOND / 2;
 
+/** Milliseconds for the request that queued a job to answer, before the job takes the thread. */
+const headStart = (lane: Lane) => (lane === 'urgent' ? 10 : 100);
+
 /** Makes each recurring job due now, so that it catches up after downtime. */
 export async function scheduleRecurringJobs({ db, clock }: Services, jobs: Job[]): Promise<void> {
   const runAt = instant(clock);
@@ -40,7 +43,7 @@ export function startJobRunner(services: Services, jobs: Job[]): () => Promise<v
     createCrew(services, jobs, MAIL_LANES, services.settings.smtpConnections),
     ...OWN_LANES.map(lane => createCrew(services, jobs, [lane], 1))
   ];
-  const wake = (lane: Lane) => crews.find(crew => crew.lanes.includes(lane))?.wake();
+  const wake = (lane: Lane) => crews.find(crew => crew.lanes.includes(lane))?.wake(headStart(lane));
   const wakeAll = () => crews.forEach(crew => crew.wake());
   const poll = setInterval(wakeAll, POLL_INTERVAL);
   services.jobSignal.on('queued', wake);
