@@ -5,11 +5,12 @@ import { sql } from 'kysely';
 import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { version } from '../../../../package.json';
+import { saveDrawnSignature } from '../../src/features/accounts/drawn-signature';
 import { argon2Hasher } from '../../src/features/accounts/password-hasher';
-import { streamPdf } from '../../src/features/documents/stored-pdf';
+import { readPdf } from '../../src/features/documents/stored-pdf';
 import { loadCurrent } from '../../src/features/documents/expire-documents';
+import { inviteSigner } from '../../src/features/signers/invite-signer';
 import { createInMemoryServer } from '../../src/start/in-memory';
 import { createVault } from '../../src/platform/keys/vault';
 import { keyPrefixesIn } from '../../src/platform/storage/file-store';
@@ -29,8 +30,25 @@ for (const { email, fullName } of [admin, signer]) {
   signerIds.push(await seed.signer({ companyId, email, fullName, withCertificate: true }));
 }
 await seed.stamps(admin, 5);
+await inviteSigner(services, admin, { fullName: 'Far Away', email: 'far@b.test' });
+await saveDrawnSignature(services, signer.userId, {
+  signature: [
+    [
+      [0, 0],
+      [500, 200]
+    ]
+  ],
+  initials: null
+});
 
-const document = { signerIds, stamps: 1, copyRecipients: ['copy@a.test'], pdf: await plainPdf() };
+const document = {
+  signerIds,
+  stamps: 1,
+  note: 'As agreed',
+  confidential: true,
+  copyRecipients: ['copy@a.test'],
+  pdf: await plainPdf()
+};
 const completed = await seed.document(admin, document);
 await seed.sign(admin, completed.id);
 await seed.sign(signer, completed.id);
@@ -55,10 +73,8 @@ for (const prefix of await keyPrefixesIn(root)) {
   }
 }
 
-const { stream } = await streamPdf(services, await loadCurrent(services, completed.id));
-const sha256 = createHash('sha256')
-  .update(await buffer(stream))
-  .digest('hex');
+const pdf = await readPdf(services, await loadCurrent(services, completed.id));
+const sha256 = createHash('sha256').update(pdf).digest('hex');
 writeSnapshot(join(import.meta.dirname, `${version}.json.gz`), {
   takenAt: services.clock.now().toISOString(),
   lastMigration: Object.keys(migrations).sort().at(-1)!,
