@@ -16,6 +16,7 @@ export * from './rules/national-id';
 export * from './rules/password';
 export * from './rules/pasted-people';
 export * from './rules/phone';
+export * from './rules/problem';
 export * from './rules/roles';
 export * from './rules/text';
 export * from './rules/turn';

@@ -218,3 +218,17 @@ it('shows a signer’s undelivered copy until it is sent again', async () => {
   expect(subjects(await newMail(email))).toEqual(['Signed copy']);
   expect((await detail(id)).heldUp).toBeNull();
 });
+
+it('tells the sender when someone who signed did not hear of the cancelling', async () => {
+  const { send, sign, detail, newMail, post, sender, a, aId, vendorId } = await startFollowing();
+  const [id, email] = [await send({ signerIds: [aId, vendorId] }), 'signer1@demo.test'];
+  await sign(a, id);
+  await newMail('sender');
+  post.refused.add(email).add(VENDOR);
+  await sender.post(`/documents/${id}/cancel`);
+  await newMail(email);
+  expect((await detail(id)).signatures.map(each => each.problem)).toEqual(['mail_failed', null]);
+  expect((await newMail('sender')).map(mail => mail.text)).toEqual([
+    expect.stringContaining('Tell them another way')
+  ]);
+});

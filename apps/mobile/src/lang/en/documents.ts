@@ -25,7 +25,9 @@ export const documents = {
     identity_pending: (name: string) => `${name} is not verified yet.`,
     identity_rejected: (name: string) => `The identity of ${name} was rejected.`,
     mail_failed: (name: string) => `Mail to ${name} was not delivered.`,
-    copy_failed: (email: string) => `The copy for ${email} was not delivered.`
+    copy_failed: (email: string) => `The copy for ${email} was not delivered.`,
+    ending_untold: (email: string) =>
+      `${email} has signed, and the mail that it ended was not delivered.`
   },
   remedies: {
     left: 'Replace them.',
@@ -33,7 +35,8 @@ export const documents = {
     identity_pending: 'Check their registration.',
     identity_rejected: 'Have them try again, or replace them.',
     mail_failed: 'Remind or replace them.',
-    copy_failed: 'Check the address, and send it again.'
+    copy_failed: 'Check the address, and send it again.',
+    ending_untold: 'Tell them another way.'
   },
 
   noneTitle: 'No documents yet',

@@ -26,7 +26,9 @@ export const documents: typeof english = {
     identity_pending: name => `${name} belum terverifikasi.`,
     identity_rejected: name => `Identitas ${name} ditolak.`,
     mail_failed: name => `Email untuk ${name} tidak terkirim.`,
-    copy_failed: email => `Salinan untuk ${email} tidak terkirim.`
+    copy_failed: email => `Salinan untuk ${email} tidak terkirim.`,
+    ending_untold: email =>
+      `${email} sudah menandatangani, dan email bahwa dokumen ini berakhir tidak terkirim.`
   },
   remedies: {
     left: 'Ganti penanda tangan.',
@@ -34,7 +36,8 @@ export const documents: typeof english = {
     identity_pending: 'Periksa pendaftarannya.',
     identity_rejected: 'Minta daftar ulang, atau ganti.',
     mail_failed: 'Ingatkan, atau ganti.',
-    copy_failed: 'Periksa alamatnya, lalu kirim ulang.'
+    copy_failed: 'Periksa alamatnya, lalu kirim ulang.',
+    ending_untold: 'Kabari dengan cara lain.'
   },
 
   noneTitle: 'Belum ada dokumen',

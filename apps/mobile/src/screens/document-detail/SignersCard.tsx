@@ -105,7 +105,7 @@ function SignerRow({ signature, document, onMend }: MendableProps & { signature:
       {canReplace && <SignerRemedies signature={signature} onReplace={replace} />}
       {problem && progress === 'signed' && (
         <Text variant="caption" tone="caution">
-          {t.signedCopyFailed}
+          {document.status === 'completed' ? t.signedCopyFailed : t.problems[problem]}
         </Text>
       )}
     </Row>

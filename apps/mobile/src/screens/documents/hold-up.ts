@@ -1,4 +1,4 @@
-import type { DocumentSummary } from '@esign/domain';
+import { problemToWord, type DocumentSummary } from '@esign/domain';
 import type { Strings } from '@/lang';
 
 /** Who is held up and why, with the remedy for someone who can apply it. */
@@ -7,7 +7,7 @@ export function holdUpOf(
   { documents: t }: Strings
 ) {
   if (!heldUp) return undefined;
-  const problem = status === 'completed' ? 'copy_failed' : heldUp.problem;
+  const problem = problemToWord(heldUp.problem, status);
   const cause = t.heldUp[problem](heldUp.name);
   return canManage ? `${cause} ${t.remedies[problem]}` : cause;
 }

@@ -3,9 +3,10 @@ import type { Services } from '../../platform/services';
 import { awaitsPerson } from '../signers/find-signer';
 import type { Document } from './document';
 import { latestMails } from './notices/latest-mails';
+import { REQUESTS } from './notices/notify';
 import { hasLeft, partiesTo, type Party } from './people';
 
-/** Someone who is held up: a signer, or with no `party` one whose signed copy did not arrive. */
+/** Someone who is held up: a signer, or with no `party` one who missed the news of its end. */
 export interface HoldUp {
   documentId: string;
   email: string;
@@ -43,13 +44,22 @@ export async function findHoldUps(services: Services, documents: Document[]): Pr
     const problem = problemOf(party, requestFailed);
     return problem ? { documentId, email, name: fullName, problem, party } : [];
   });
-  const copies = failed
-    .filter(({ kind, signerId }) => kind === 'copy' || (kind === 'completed' && signerId))
-    .map(({ documentId, email }): HoldUp => ({
-      documentId,
-      email,
-      name: email,
-      problem: 'mail_failed'
-    }));
-  return [...signers, ...copies];
+  const untold = documents.flatMap(({ id, status, fields }) =>
+    isOpen(status)
+      ? []
+      : failed
+          .filter(mail => mail.documentId === id && !REQUESTS.includes(mail.kind))
+          .filter(
+            mail =>
+              mail.kind === 'copy' ||
+              fields.some(field => field.signerId === mail.signerId && field.state === 'signed')
+          )
+          .map(({ email }): HoldUp => ({
+            documentId: id,
+            email,
+            name: email,
+            problem: 'mail_failed'
+          }))
+  );
+  return [...signers, ...untold];
 }

@@ -1,7 +1,15 @@
 import type { Services } from '../../../platform/services';
 
-/** The mail without which a signer or a copy recipient is left waiting. */
-const AWAITED = ['turn', 'reminder', 'completed', 'copy'] as const;
+/** The mail without which a signer or a copy recipient is left waiting, or misled. */
+const AWAITED = [
+  'turn',
+  'reminder',
+  'completed',
+  'copy',
+  'cancelled',
+  'rejected',
+  'expired'
+] as const;
 
 /** For each document and address, how the last such mail fared. */
 export const latestMails = ({ db }: Services, documentIds: string[]) =>

@@ -1,4 +1,4 @@
-import type { Language, Problem } from '@esign/domain';
+import type { Language, problemToWord } from '@esign/domain';
 import type { NoticeKind } from '../tables';
 
 export type Facts = Record<
@@ -17,7 +17,10 @@ interface Phrases {
   personalLink: string;
   kinds: Record<NoticeKind, { subject: string; says(facts: Facts): string }>;
   /** Each with its remedy. */
-  problems: Record<Problem | 'copy_failed', (who: { name: string; email: string }) => string>;
+  problems: Record<
+    ReturnType<typeof problemToWord>,
+    (who: { name: string; email: string }) => string
+  >;
   verified: { subject: string; says(company: string, waiting: number): string };
 }
 
@@ -88,7 +91,9 @@ const id: Phrases = {
     mail_failed: ({ name, email }) =>
       `Email untuk ${name} (${email}) tidak terkirim. Jika alamatnya salah, ganti penanda tangan. Jika benar, kirim pengingat.`,
     copy_failed: ({ email }) =>
-      `Salinan untuk ${email} tidak terkirim. Periksa alamatnya, lalu kirim ulang.`
+      `Salinan untuk ${email} tidak terkirim. Periksa alamatnya, lalu kirim ulang.`,
+    ending_untold: ({ email }) =>
+      `${email} sudah menandatangani, tetapi email bahwa dokumen ini tidak berlanjut tidak terkirim. Kabari dengan cara lain.`
   },
   verified: {
     subject: 'Identitas Anda terverifikasi',
@@ -164,7 +169,9 @@ const en: Phrases = {
     mail_failed: ({ name, email }) =>
       `Mail to ${name} (${email}) could not be delivered. If the address is wrong, replace the signer. If it is right, send a reminder.`,
     copy_failed: ({ email }) =>
-      `The copy for ${email} could not be delivered. Check the address, and send it again.`
+      `The copy for ${email} could not be delivered. Check the address, and send it again.`,
+    ending_untold: ({ email }) =>
+      `${email} has signed, but the mail that this will not be completed could not be delivered. Tell them another way.`
   },
   verified: {
     subject: 'Your identity is verified',

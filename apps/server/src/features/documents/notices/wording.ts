@@ -1,4 +1,4 @@
-import { rejectMessage, type Language } from '@esign/domain';
+import { problemToWord, rejectMessage, type Language } from '@esign/domain';
 import type { MailText } from '../../../platform/mail/queue-mail';
 import type { Document } from '../document';
 import { formatTime } from '../format-time';
@@ -30,7 +30,7 @@ function factsOf({ document, isVeiled, linkEnd, holdUp }: Entry, language: Langu
     company: document.companyName,
     until: formatTime(linkEnd ?? document.expiresAt, document.timeZone, language),
     rejecter: document.fields.find(field => field.state === 'rejected')?.fullName ?? '',
-    problem: holdUp ? phrases.problems[holdUp.party ? holdUp.problem : 'copy_failed'](holdUp) : ''
+    problem: holdUp ? phrases.problems[problemToWord(holdUp.problem, document.status)](holdUp) : ''
   };
 }
 
