@@ -7,6 +7,8 @@ const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
 export default defineConfig({
   test: {
     globalSetup: 'scripts/build-server-for-tests.js',
+    // One fewer than the cores, which is the default, would leave half of a small machine idle.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
