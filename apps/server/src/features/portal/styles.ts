@@ -54,6 +54,9 @@ button, .button {
   border: 0; border-radius: 26px; background: var(--solid); color: #FFFFFF;
   font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer;
 }
+/* A second tap must not press what the first one has just opened. */
+@keyframes deaf { from, to { pointer-events: none; } }
+button, a { animation: deaf 400ms; }
 button:active, .button:active { opacity: 0.75; }
 .secondary { background: var(--wash); color: var(--accent); }
 .plain { margin: 0 0 0.5rem; background: none; color: var(--accent); }
