@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { formPdf, signedPdf } from '../src/testing';
-import { bytesOf, formWithNames, packedPdf, signedThenUpdated, textOf } from './awkward-files';
+import { readFileSync } from 'node:fs';
+import { formPdf } from '../src/testing';
+import { bytesOf, formWithNames, packedPdf, textOf } from './awkward-files';
 import { onePage, spelledPdf } from '../src/testing/spelled';
 
 const SYNTAX = [
@@ -31,6 +32,10 @@ const edit = fc.record({
   insert: fc.oneof(fc.constantFrom(...SYNTAX), fc.nat(255).map(String.fromCharCode))
 });
 
+/** Made by `signedPdf` and kept, since fresh keys would move what a seed's edits hit. */
+const signedOriginal = (name: string) =>
+  readFileSync(new URL(`signed/${name}.pdf`, import.meta.url));
+
 /** The same edits for the same seed, to unsigned and signed files in turn. */
 export async function mutatedFiles(count: number, seed: number) {
   const originals = [
@@ -38,9 +43,7 @@ export async function mutatedFiles(count: number, seed: number) {
     formWithNames('(a.b)', '(c)'),
     packedPdf({ hybrid: true }),
     await formPdf(),
-    await signedPdf(packedPdf(), 'hidden'),
-    await signedPdf(formWithNames('(c)'), 'hidden'),
-    await signedThenUpdated()
+    ...['packed', 'form', 'updated'].map(signedOriginal)
   ].map(textOf);
   const edits = fc.noBias(fc.array(edit, { minLength: 1, maxLength: 3 }));
   return fc.sample(edits, { numRuns: count, seed }).map((list, index) =>

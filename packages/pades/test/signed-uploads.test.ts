@@ -59,6 +59,21 @@ test.each<[string, string | RegExp, string]>([
   expect(await prepare(edited(signed, from, to))).toMatchObject({ code: 'pdf_signature_broken' });
 });
 
+test.each(['Certs', 'CRLs', 'OCSPs'])(
+  'damaged %s refuse a signed file, and are left out of an unsigned one',
+  async list => {
+    const unsigned = spelledPdf([
+      ...onePage({ catalog: `/DSS<</${list}[5 0 R]>>` }),
+      '<</Length 11>>stream\n0\x20cut short\nendstream'
+    ]);
+    expect(textOf((await signFully(unsigned)).bytes)).not.toContain('cut short');
+    expect(await prepare(await signedPdf(unsigned, 'hidden'))).toMatchObject({
+      code: 'pdf_signature_broken',
+      detail: expect.stringContaining(list)
+    });
+  }
+);
+
 test('a signature in a format that we cannot check is kept', async () => {
   const renamed = edited(signed, 'ETSI.CAdES.detached', 'adbe.x509.rsa_sha1 ');
   const other = bytesOf(

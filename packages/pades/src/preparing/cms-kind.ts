@@ -1,6 +1,6 @@
 import { Constructed, ObjectIdentifier } from 'asn1js';
 import type { BaseBlock } from 'asn1js';
-import { readBer } from '../signing/der';
+import { isTooLongToRead, readBer } from '../signing/der';
 
 const SIGNED_DATA = '1.2.840.113549.1.7.2';
 /** By their identifiers, the most used first. */
@@ -28,8 +28,7 @@ const IDENTIFIED = /^seq oid/;
 /** Says whether CMS SignedData spells out the file's digest, by an algorithm that is known here. */
 export function cmsKind(cms: Uint8Array): 'with digest' | 'other' | 'unreadable' {
   const result = readBer(cms);
-  // Long revocation lists take a sound signature past asn1js's limit on size.
-  if (result?.error.includes('node count')) return 'other';
+  if (isTooLongToRead(result)) return 'other';
   const [type, content] = membersOf(result, CONTENT_INFO);
   const signedData = membersOf(membersOf(content, EXPLICIT_SEQUENCE)[0], SIGNED_DATA_SHAPE);
   const [signer] = membersOf(signedData.at(-1), SET_OF_ONE);

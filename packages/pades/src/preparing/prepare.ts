@@ -9,6 +9,7 @@ import { readState } from '../signing/state';
 import type { SignableFile } from '../signing/state';
 import type { PdfInspection, PdfPlan, PdfRefusal, PreparedPdf } from '../types';
 import { addBlankPage } from './added-page';
+import { checkSecurityStore } from './check-security-store';
 import { checkSignatures } from './check-signatures';
 import { drawQr } from './draw-qr';
 import { flattenForm } from './form/flatten';
@@ -51,12 +52,15 @@ export async function acceptPdf(bytes: Uint8Array): Promise<AcceptedPdf> {
   const { signed } = inspection;
   checkSignatures(file.bytes, upload.signatures);
   const emptyFields = findEmptyFields(upload);
-  if (!signed) {
+  if (signed) checkSecurityStore(file);
+  else {
     upload.pages = tidyPages(file, upload.pages);
     await flattenForm(file, upload.pages);
     tidyMetadata(file);
     // All it can hold by now is Adobe Reader's usage rights, which any change voids with a warning.
     file.catalog.delete('Perms');
+    // Validation data for signatures that are gone.
+    file.catalog.delete('DSS');
   }
   return {
     ...inspection,

@@ -62,3 +62,7 @@ export function readBer(bytes: Uint8Array) {
     return undefined;
   }
 }
+
+/** A long revocation list takes sound data past asn1js's limit on size. */
+export const isTooLongToRead = (block: BaseBlock | undefined) =>
+  block?.error.includes('node count') ?? false;

@@ -72,6 +72,9 @@ export async function formPdf() {
   const agreed = pdf.getForm().createCheckBox('agreed');
   agreed.addToPage(page, { x: 270, y: 660, width: 22, height: 22 });
   agreed.check();
+  // Seeded tests edit its bytes, so they must be the same each time.
+  pdf.setCreationDate(new Date(0));
+  pdf.setModificationDate(new Date(0));
   return save(pdf);
 }
 
