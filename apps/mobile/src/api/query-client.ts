@@ -1,13 +1,15 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { sessionCache } from '@/device/session-cache';
 import { isOffline } from './failure';
 
+const STORAGE_KEY = 'server-data';
+const SAVE_DELAY_MS = 300;
 const KEPT_PAGES = 4;
 const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -36,11 +38,8 @@ function trimLists(key: string, value: unknown) {
   return { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) };
 }
 
-/** Writes are throttled, so one may land after a sign-out. It must bring nothing back. */
-let forgottenAt = 0;
-
 function serialize(client: PersistedClient) {
-  const queries = (client.timestamp > forgottenAt ? client.clientState.queries : [])
+  const queries = client.clientState.queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, 60)
     // An error does not survive JSON, and what failed to refresh is still worth reading.
@@ -51,12 +50,29 @@ function serialize(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } }, trimLists);
 }
 
-const persister = createAsyncStoragePersister({
-  storage: sessionCache,
-  key: 'server-data',
-  serialize,
-  throttleTime: 300
-});
+let unsaved: PersistedClient | undefined;
+
+function save() {
+  // On a full disk the lists still work, only not offline.
+  if (unsaved) sessionCache.setItem(STORAGE_KEY, serialize(unsaved)).catch(() => undefined);
+  unsaved = undefined;
+}
+
+// TanStack's own paces itself by the clock, so it stops saving for as long as that is set back.
+const persister: Persister = {
+  persistClient(client) {
+    if (!unsaved) setTimeout(save, SAVE_DELAY_MS);
+    unsaved = client;
+  },
+  async restoreClient() {
+    const stored = await sessionCache.getItem(STORAGE_KEY);
+    return stored ? (JSON.parse(stored) as PersistedClient) : undefined;
+  },
+  removeClient() {
+    unsaved = undefined;
+    return sessionCache.removeItem(STORAGE_KEY);
+  }
+};
 
 export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
@@ -71,6 +87,5 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 export async function forgetServerData() {
   queryClient.clear();
-  forgottenAt = Date.now();
   await persister.removeClient();
 }

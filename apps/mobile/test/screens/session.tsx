@@ -189,6 +189,18 @@ test('a token that has just expired does not make an upload go twice', async () 
   expect(network.calls('POST /documents')).toHaveLength(1);
 });
 
+test('lists are still kept for offline use after the phone’s clock is set back', async () => {
+  const { send } = await seedOffice();
+  await send({ title: 'Lease' });
+  const now = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 5 * MINUTE);
+  await startApp({ as: AGUS, url: '/documents' });
+  await waitFor(async () => expect(await storedOnDevice()).toContain('Lease'));
+  now.mockRestore();
+  await send({ title: 'Invoice' });
+  await queryClient.invalidateQueries();
+  await waitFor(async () => expect(await storedOnDevice()).toContain('Invoice'));
+});
+
 test('survives a refresh whose answer is lost, and a restart after it', async () => {
   await seedOffice();
   network.dropAnswer('POST /auth/refresh');
