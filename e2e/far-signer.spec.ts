@@ -8,6 +8,7 @@ import { PHONE } from './support/browser';
 import { button, field, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/session';
+import { dragByTouch } from './support/touch';
 import { choosePdf, openWizard, reviewAndSend } from './support/wizard';
 
 const TITLE = 'Supply agreement';
@@ -96,15 +97,22 @@ test('a vendor is invited in the wizard, and ends with a valid copy without touc
     await expectAccessible(phone);
   });
 
-  await test.step('he signs, and a reload after a wrong code costs no try', async () => {
+  await test.step('he draws and signs, and a wrong code and a reload cost one try and no ink', async () => {
     await phone.getByRole('checkbox').check();
     await press(phone, 'Email me a code');
     const code = codeIn(await demo.mailTo(VENDOR.email, /^\d{6}\b/));
+    await phone.getByText('Draw your signature').click();
+    const pad = phone.getByRole('img', { name: 'Signature', exact: true });
+    await pad.click({ trial: true });
+    const { x, y, width, height } = (await pad.boundingBox())!;
+    await dragByTouch(phone, { x: x + 20, y: y + height / 2 }, { x: x + width - 20, y: y + 20 });
+    await expectAccessible(phone);
     await field(phone, 'Code').fill(code === '000000' ? '000001' : '000000');
     await press(phone, 'Sign');
     await expect(phone.getByText('Tries left: 2')).toBeInViewport();
     await phone.reload();
     await expect(phone.getByText('Tries left: 2')).toBeVisible();
+    await expect(pad.locator('path')).toHaveAttribute('d', /^M\d+,\d+(L\d+,\d+){3,}$/);
     await field(phone, 'Code').fill(code);
     await press(phone, 'Sign');
   });
@@ -113,6 +121,7 @@ test('a vendor is invited in the wizard, and ends with a valid copy without touc
     phone.waitForEvent('download'),
     phone.getByRole('link', { name: 'Download the signed copy' }).click()
   ]);
+  expect(await phone.evaluate(() => sessionStorage.length)).toBe(0);
   const root = String((await demo.api.get('/ca.pem')).body);
   const [{ problems, signatures }] = await validatePdfs(
     [await readFile(await download.path())],

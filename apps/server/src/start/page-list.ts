@@ -3,7 +3,6 @@ import { passwordPages } from '../features/portal/account/password-pages';
 import { copyPages } from '../features/portal/documents/copy-pages';
 import { signingPages } from '../features/portal/documents/signing-pages';
 import { verifyPages } from '../features/portal/documents/verify-pages';
-import { drawnSignaturePages } from '../features/portal/drawn-signature/pages';
 import { fontPages } from '../features/portal/fonts';
 import { registrationPages } from '../features/portal/identity/registration-pages';
 import { STYLES_PATH } from '../features/portal/layout';
@@ -20,6 +19,5 @@ export const pageList: Page[] = [
   ...registrationPages,
   ...verifyPages,
   ...signingPages,
-  ...drawnSignaturePages,
   ...copyPages
 ];

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { linkIn, startOffice } from '../support';
+import { readDrawnSignature } from '../../src/features/accounts/drawn-signature';
+import { codeIn, linkIn, startOffice } from '../support';
 import { startFollowing, VENDOR } from '../support/after-send';
 
 const path = '/me/drawn-signature';
@@ -30,21 +31,60 @@ it('a member’s drawn signature is theirs alone, and is stored encrypted', asyn
   expect((await a.get(path)).body.drawn.signature).toEqual(signature);
 });
 
-it('an outsider draws through their link, only while it can sign', async () => {
-  const { server, send, sender, vendorId } = await startFollowing();
-  const id = await send({ signerIds: [vendorId] });
-  const link = linkIn(await server.mailTo(VENDOR));
-  const pads = `${link}/signature`;
+async function outsider() {
+  const { server, send, vendorId } = await startFollowing();
+  return {
+    server,
+    stored: () => readDrawnSignature(server.services, vendorId),
+    /** Sends them a document, and asks for its code. */
+    async askedToSign() {
+      await send({ signerIds: [vendorId] });
+      const link = linkIn(await server.mailTo(VENDOR));
+      await server.page(`${link}/code`, { consent: 'true' });
+      const code = codeIn(await server.mailTo(VENDOR));
+      const sign = form => server.page(`${link}/sign`, { code, ...form });
+      return { link, sign, wrongCode: code === '000000' ? '000001' : '000000' };
+    }
+  };
+}
 
-  const refused = await server.page(pads, { signature: strokes, initials: '{' });
-  expect(refused.status).toBe(422);
-  expect(refused.body).toContain('M123 45');
-  expect((await server.page(pads, { signature: strokes, initials: '' })).status).toBe(303);
-  expect((await server.page(link)).body).toContain('M123 45');
-  await server.page(pads, { erase: 'yes' });
-  expect((await server.page(pads)).body).not.toContain('M123 45');
+it('an outsider’s link alone neither shows, replaces nor erases what they drew', async () => {
+  const { server, stored, askedToSign } = await outsider();
+  await (await askedToSign()).sign({ signature: strokes, initials: '' });
+  await server.runJobs();
+  expect(await stored()).toEqual({ signature, initials: null });
 
-  await sender.post(`/documents/${id}/cancel`);
-  expect((await server.page(pads)).status).toBe(409);
-  expect((await server.page(pads, { signature: strokes })).status).toBe(409);
+  const { link, sign, wrongCode } = await askedToSign();
+  const { body } = await server.page(link);
+  expect(body).toContain('the signature that you drew before');
+  expect(body).not.toMatch(/123\D45/);
+  await sign({ code: wrongCode, signature: '[[[1,1],[900,400]]]' });
+  await sign({ code: wrongCode, erase: 'on' });
+  await sign({ code: '', erase: 'on' });
+  expect(await stored()).toEqual({ signature, initials: null });
+
+  await sign({ signature: '', initials: '' });
+  // Their code is spent, so a repeat changes nothing.
+  await sign({ erase: 'on' });
+  await server.runJobs();
+  expect(await stored()).toEqual({ signature, initials: null });
+  await (await askedToSign()).sign({ erase: 'on' });
+  expect(await stored()).toBeNull();
+});
+
+it('a drawing that is refused neither signs nor spends the code', async () => {
+  const { server, stored, askedToSign } = await outsider();
+  const { link, sign } = await askedToSign();
+  for (const form of [
+    { signature: '[[[5,5]]]' },
+    { signature: '[[[0,0],[1001,0]]]' },
+    { signature: strokes, initials: '{' },
+    { initials: '[[[0,0],[200,200]]]' }
+  ]) {
+    const { status, body } = await sign(form);
+    expect([status, body.includes('Draw it across the pad')]).toEqual([422, true]);
+  }
+  expect(await stored()).toBeNull();
+  await sign({ signature: strokes });
+  expect((await server.page(link)).body).toContain('You have signed');
 });

@@ -177,7 +177,7 @@ describe('an external signer', () => {
     await post('code', { consent: 'true' });
     const code = codeIn(await server.mailTo(GUEST));
     await sender.post(`/documents/${id}/signers/${guestId}/replace`, { signerId: aId });
-    for (const part of ['', '/state', '/pages/1', '/document.pdf', '/signature']) {
+    for (const part of ['', '/state', '/pages/1', '/document.pdf']) {
       expect((await server.page(link + part)).status, part).toBe(404);
     }
     expect((await post('sign', { code })).status).toBe(404);

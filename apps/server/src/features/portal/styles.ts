@@ -111,6 +111,9 @@ details[open] > summary { margin-bottom: 0; }
 .page text { fill: #0A5BA8; font-size: 14px; font-weight: 600; text-anchor: middle; }
 .failed { display: grid; place-content: center; padding: 1rem; background: var(--card); }
 .spoken { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
+.drawn > summary { margin: 0; color: var(--accent); }
+.drawn .choice { margin-top: 1rem; }
+.drawn:has(:checked) .pad { opacity: 0.3; pointer-events: none; }
 .pad { display: grid; grid-template-columns: 1fr auto; align-items: center; margin-bottom: 0.5rem; }
 .pad h2 { margin: 0; font-size: 0.9375rem; }
 .pad button { width: auto; margin: 0 -1rem 0 0; background: none; color: var(--accent); }
@@ -118,8 +121,7 @@ details[open] > summary { margin-bottom: 0; }
 .pad .ink { touch-action: none; cursor: crosshair; }
 .ink { display: block; width: 100%; border-radius: 14px; background: #FFFFFF; box-shadow: 0 0 0 1px var(--line); user-select: none; }
 .ink-initials { width: 50%; }
-#drawn .ink { max-width: 14rem; margin: 0 auto; }
 .ink line { stroke: #DCDDE4; stroke-width: 3; }
 .ink path { fill: none; stroke: #08498A; stroke-linecap: round; stroke-linejoin: round; }
-#sign, #drawn, #reject, #pages { scroll-margin-top: 1rem; }
+#sign, #reject, #pages { scroll-margin-top: 1rem; }
 `;

@@ -1,6 +1,7 @@
-import { OTP } from '@esign/domain';
+import { OTP, type DrawnSignature } from '@esign/domain';
+import { forgetDrawnSignature, saveDrawnSignature } from '../accounts/drawn-signature';
 import { sendOtp } from '../accounts/otp/send-otp';
-import { verifyOtp } from '../accounts/otp/verify-otp';
+import { redeemOtp } from '../accounts/otp/verify-otp';
 import { consentingIdentity } from './signer-identity';
 import { instant } from '../../platform/clock';
 import { ApiError } from '../../platform/http/api-error';
@@ -41,15 +42,25 @@ export async function awaitedChallenge({ db, clock }: Services, signer: External
   return challenge && { id: challenge.id, attemptsLeft: OTP.attempts - challenge.attempts };
 }
 
-export async function signExternally(services: Services, signer: ExternalSigner, code: string) {
+/** The code also vouches for a change to their drawn signature: a new one, or null to erase it. */
+export async function signExternally(
+  services: Services,
+  signer: ExternalSigner,
+  code: string,
+  drawn?: DrawnSignature | null
+) {
   const { document, field } = signer;
   if (field.state === 'signed') return;
   requireTurn(document, field, services.clock.now());
 
   const challengeId = (await awaitedChallenge(services, signer))?.id;
   if (!challengeId) throw new ApiError('otp_spent');
-  const holder = holderOf(signer);
-  const scope = await verifyOtp(services, { holder, purpose: 'sign', challengeId, code });
+  const answer = { holder: holderOf(signer), purpose: 'sign', challengeId, code } as const;
+  const scope = await redeemOtp(services, answer, async (tx, documentId) => {
+    if (drawn) await saveDrawnSignature(tx, signer.actorId, drawn);
+    if (drawn === null) await forgetDrawnSignature(tx, signer.actorId);
+    return documentId;
+  });
   await signDocument(
     services,
     {

@@ -47,7 +47,3 @@ export async function redeemOtp<T>(
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }
-
-/** Spends a right code, and answers with the scope that it was sent for. */
-export const verifyOtp = (services: Services, answer: OtpAnswer): Promise<string> =>
-  redeemOtp(services, answer, async (_, scope) => scope);

@@ -7,6 +7,8 @@ import { pageSizes } from '../../documents/describe-document';
 import { externalSigner, linkHolder, type ExternalSigner } from '../../signing/external-signer';
 import { rejectDocument } from '../../signing/reject-document';
 import { awaitedChallenge, sendSigningCode, signExternally } from '../../signing/sign-externally';
+import { drawingIn } from '../drawn-signature/form';
+import { padScript } from '../drawn-signature/script';
 import { definePage, seeOther, type Form, type Visit } from '../page';
 import { downloadPages } from './copy-pages';
 import { doorwayPages, doorwayView } from './doorway';
@@ -34,7 +36,7 @@ async function show(
     language,
     pageCount: document.pageCount,
     pages: pagesAround(await pageSizes(services, document.id), Number(query.page)),
-    drawn: await readDrawnSignature(services, signer.actorId),
+    hasDrawn: (await readDrawnSignature(services, signer.actorId)) !== null,
     awaitsCode: challenge !== undefined,
     errors: 'wrong' in query ? { code: wrongCode } : undefined,
     ...refusal
@@ -80,6 +82,7 @@ export const signingPages = [
       return new Response(signer ? signer.document.status : record.verification);
     }
   }),
+  padScript,
   ...doorwayPages,
   ...readingPages,
   ...downloadPages(
@@ -99,7 +102,7 @@ export const signingPages = [
     return sendSigningCode(services, signer);
   }),
   step('sign', '#top', (services, signer, form) =>
-    signExternally(services, signer, parseInput(codeForm, form).code)
+    signExternally(services, signer, parseInput(codeForm, form).code, drawingIn(form))
   ),
   step('reject', '#top', (services, signer, form) =>
     rejectDocument(services, signer, signer.document.id, parseInput(rejectRequest, form).reason)

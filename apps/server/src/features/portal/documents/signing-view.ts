@@ -1,7 +1,8 @@
-import { errorMessage, isOpen, type DrawnSignature } from '@esign/domain';
+import { errorMessage, isOpen } from '@esign/domain';
 import { html } from 'hono/html';
 import type { ExternalSigner } from '../../signing/external-signer';
-import { drawnSignatureOffer } from '../drawn-signature/views';
+import { padScript } from '../drawn-signature/script';
+import { pads } from '../drawn-signature/views';
 import type { View } from '../layout';
 import { fact, field, notice } from '../parts';
 import { pageScript, watch } from '../scripts';
@@ -12,7 +13,7 @@ import { TEXT } from './text';
 
 export interface SigningState extends Reading {
   signer: ExternalSigner;
-  drawn: DrawnSignature | null;
+  hasDrawn: boolean;
   awaitsCode: boolean;
   /** What was wrong with the form just sent: with one of its fields, or as a `whole`. */
   errors?: Partial<Record<'whole' | 'consent' | 'code' | 'reason', string>>;
@@ -24,7 +25,7 @@ export function signingView(state: SigningState): View {
   const { document } = signer;
   return {
     title: document.title,
-    script: [pageScript.path, readerScript.path],
+    script: [pageScript.path, readerScript.path, padScript.path],
     body: html`${headline(document, language)}
     ${signer.field.state === 'ready' ? turn({ ...state, field: signer.field }) : outcome(state)}
     ${signersCard(document, language, signer.field)} ${detailsCard(document, language)}`
@@ -37,7 +38,7 @@ const pdfLink = ({ path, language }: SigningState) =>
   >`;
 
 function turn(state: SigningState) {
-  const { signer, path, language, drawn, awaitsCode, errors } = state;
+  const { signer, language, awaitsCode, errors } = state;
   const { senderName, companyName, note } = signer.document;
   const text = TEXT[language];
   return html`<section class="card">
@@ -47,9 +48,7 @@ function turn(state: SigningState) {
     </section>
     ${reader(state)} ${pdfLink(state)}
     <section id="sign" class="card">
-      ${fact(text.signAs, signer.field.fullName)}
-      ${signer.field.box && !awaitsCode && drawnSignatureOffer(path, drawn, language)}
-      ${errors?.whole && notice('danger', errors.whole)}
+      ${fact(text.signAs, signer.field.fullName)} ${errors?.whole && notice('danger', errors.whole)}
       ${awaitsCode ? codeForms(state) : consentForm(state)}
     </section>
     ${rejectForm(state)}`;
@@ -66,10 +65,11 @@ function consentForm({ path, language, errors }: SigningState) {
   </form>`;
 }
 
-function codeForms({ path, language, errors }: SigningState) {
+function codeForms({ signer, path, language, hasDrawn, errors }: SigningState) {
   const text = TEXT[language];
   const hints = { autocomplete: 'one-time-code', inputmode: 'numeric', autofocus: true } as const;
   return html`<form method="post" action="${path}/sign#sign">
+      ${signer.field.box && pads({ hasDrawn, faults: Object.keys(errors ?? {}), language })}
       ${notice('info', text.codeSent)}
       ${field({ label: text.code, name: 'code', error: errors?.code, ...hints })}
       <button type="submit">${text.sign}</button>

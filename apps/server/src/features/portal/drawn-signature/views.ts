@@ -1,88 +1,67 @@
-import {
-  DRAWING_WORDS,
-  drawingPath,
-  PADS,
-  type Drawing,
-  type DrawnSignature,
-  type Language,
-  type PadName
-} from '@esign/domain';
+import { DRAWING_WORDS, PADS, type Language, type PadName } from '@esign/domain';
 import { html } from 'hono/html';
-import type { View } from '../layout';
-import { padScript } from './script';
 
 const TEXT = {
   en: {
     draw: 'Draw your signature (optional)',
-    redraw: 'Redraw your signature',
-    back: 'Back to the document',
-    unusable: 'Draw it across the pad, then save.',
+    redraw: 'Change your drawn signature',
+    kept: 'Your box will show the signature that you drew before.',
+    unusable: 'Draw it across the pad, or clear both pads.',
     needsScript: 'Drawing needs JavaScript. Without a drawing, your box shows your name in type.'
   },
   id: {
     draw: 'Gambar tanda tangan (opsional)',
-    redraw: 'Gambar ulang tanda tangan',
-    back: 'Kembali ke dokumen',
-    unusable: 'Gambar memenuhi bidang ini, lalu simpan.',
+    redraw: 'Ubah gambar tanda tangan',
+    kept: 'Kotak Anda akan menampilkan tanda tangan yang pernah Anda gambar.',
+    unusable: 'Gambar memenuhi bidang ini, atau kosongkan kedua bidang.',
     needsScript:
       'Menggambar memerlukan JavaScript. Tanpa gambar, kotak Anda menampilkan nama ketikan.'
   }
 };
 
-/** What is on each pad. Undefined is a drawing that was refused. */
-export type Drawings = Partial<Record<PadName, Drawing | null>>;
+const PAD_NAMES = ['signature', 'initials'] as const;
 
-function sheet(name: PadName, drawing: Drawing, language: Language) {
-  const { width, height, pen } = PADS[name];
-  return html`<svg
-    class="ink ink-${name}"
-    viewBox="0 0 ${width} ${height}"
-    role="img"
-    aria-label="${DRAWING_WORDS[language].pads[name]}"
-  >
-    <line x1="5%" x2="95%" y1="74%" y2="74%" />
-    <path d="${drawingPath(drawing)}" stroke-width="${pen}" />
-  </svg>`;
-}
-
-function pad(name: PadName, drawings: Drawings, language: Language) {
+function pad(name: PadName, isRefused: boolean, language: Language) {
   const words = DRAWING_WORDS[language];
-  const drawing = drawings[name];
-  return html`<div class="pad" data-most-points="${PADS[name].mostPoints}">
+  const { width, height, pen, mostPoints } = PADS[name];
+  return html`<div class="pad" data-most-points="${mostPoints}">
     <h2>${words.pads[name]}</h2>
     <button type="button" aria-label="${words.clear}: ${words.pads[name]}">${words.clear}</button>
-    ${sheet(name, drawing ?? [], language)}
-    <input type="hidden" name="${name}" value="${drawing && JSON.stringify(drawing)}" />
-    <p class="full tone-warning" role="status" hidden>${words.full}</p>
-    ${drawing === undefined && html`<p class="tone-danger" role="alert">${TEXT[language].unusable}</p>`}
-  </div>`;
-}
-
-export function padsView(signingPath: string, drawings: Drawings, language: Language): View {
-  const words = DRAWING_WORDS[language];
-  return {
-    title: words.title,
-    script: padScript.path,
-    body: html`<form class="card" method="post">
-      <p class="muted">${words.intro}</p>
-      <noscript><p>${TEXT[language].needsScript}</p></noscript>
-      ${pad('signature', drawings, language)} ${pad('initials', drawings, language)}
-      <button type="submit">${words.save}</button>
-      ${drawings.signature && html`<button class="danger" name="erase" value="yes">${words.erase}</button>`}
-      <a class="button secondary" href="${signingPath}#drawn">${TEXT[language].back}</a>
-    </form>`
-  };
-}
-
-/** For the signing page: what their box will show, and the way to the pads. */
-export const drawnSignatureOffer = (
-  signingPath: string,
-  drawn: DrawnSignature | null,
-  language: Language
-) =>
-  html`<div id="drawn" class="field">
-    ${drawn && sheet('signature', drawn.signature, language)}
-    <a class="button secondary" href="${signingPath}/signature"
-      >${TEXT[language][drawn ? 'redraw' : 'draw']}</a
+    <svg
+      class="ink ink-${name}"
+      viewBox="0 0 ${width} ${height}"
+      role="img"
+      aria-label="${words.pads[name]}"
     >
+      <line x1="5%" x2="95%" y1="74%" y2="74%" />
+      <path stroke-width="${pen}" />
+    </svg>
+    <input type="hidden" name="${name}" />
+    <p class="full tone-warning" role="status" hidden>${words.full}</p>
+    ${isRefused && html`<p class="tone-danger" role="alert">${TEXT[language].unusable}</p>`}
   </div>`;
+}
+
+interface Pads {
+  hasDrawn: boolean;
+  /** The paths of the fields that were refused. */
+  faults: string[];
+  language: Language;
+}
+
+/**
+ * For the form that takes the mailed code. A link can be forwarded, so it alone must neither show
+ * a drawing nor change one.
+ */
+export function pads({ hasDrawn, faults, language }: Pads) {
+  const [words, text] = [DRAWING_WORDS[language], TEXT[language]];
+  const isRefused = (name: PadName) => faults.some(path => path.startsWith(name));
+  return html`${hasDrawn && html`<p class="muted">${text.kept}</p>`}
+    <details class="drawn field" ${PAD_NAMES.some(isRefused) && 'open'}>
+      <summary>${hasDrawn ? text.redraw : text.draw}</summary>
+      <p class="muted">${words.intro}</p>
+      <noscript><p>${text.needsScript}</p></noscript>
+      ${PAD_NAMES.map(name => pad(name, isRefused(name), language))}
+      ${hasDrawn && html`<label class="choice"><input type="checkbox" name="erase" /> <span>${words.erase}</span></label>`}
+    </details>`;
+}
