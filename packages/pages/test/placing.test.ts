@@ -261,6 +261,48 @@ describe('free space', () => {
     });
   });
 
+  test('initials go on a dark cover, clear of its words, but not on a page of nothing but words', async () => {
+    const bytes = await pdfOf(
+      page => {
+        page.drawRectangle({ ...A4, color: rgb(0.1, 0.2, 0.4) });
+        page.drawText('Confidential', { x: 510, y: 28, color: grayscale(1) });
+      },
+      fullPage,
+      block('Budi Santoso')
+    );
+    const marks = await place(bytes, {
+      signers: signers.map(each => ({ ...each, initials: true }))
+    });
+    const [word] = await withPdf(bytes, pdf => pageWords(pdf, 1));
+    for (const { initials } of marks.signers) {
+      expect(initials).toMatchObject([{ page: 1, y: expect.closeTo(0.94, 1) }]);
+      expect(distanceBetween(rectOf(initials[0], A4), word)).toBeGreaterThan(0);
+    }
+  });
+
+  test('a further box takes the gap above the name on its page, or free space there, or nothing', async () => {
+    const annex = block('Budi Santoso', ['LAMPIRAN 1', 250, 60]);
+    const bytes = await pdfOf(opening, block('Budi Santoso'), annex, fullPage);
+    const moreBoxes = [3, 1, 4].map(page => ({ page }));
+    const [budi] = (await place(bytes, { signers: [signer('Budi Santoso', { moreBoxes })] }))
+      .signers;
+    expect(budi.box).toMatchObject({ page: 2, needsLook: false });
+    expect(budi.moreBoxes).toMatchObject([
+      { ...budi.box, page: 3 },
+      { page: 1, needsLook: true },
+      null
+    ]);
+  });
+
+  test('a stamp on its word hides nothing, but a QR there does', async () => {
+    const bytes = await pdfOf(block('Budi Santoso', ['Meterai', 250, 360]));
+    const [stamp] = (await place(bytes, { stamps: [null] })).stamps;
+    await withPdf(bytes, pdf => {
+      expect(hidesContent(pdf, [A4], stamp, true)).toBe(false);
+      expect(hidesContent(pdf, [A4], stamp)).toBe(true);
+    });
+  });
+
   test('whatever is placed lies on its page, covers nothing and overlaps nothing', async () => {
     const line = fc.tuple(
       fc.constantFrom(SENTENCE, 'Budi Santoso', 'PIHAK KEDUA', '________', '.'),
@@ -279,13 +321,16 @@ describe('free space', () => {
             page.setCropBox(crop, 2 * crop, A4.width - crop, A4.height - 3 * crop);
           });
           const marks = await place(bytes, {
-            signers: signers.map(each => ({ ...each, initials: true })),
+            signers: [
+              signer('Dewi Lestari', { initials: true }),
+              signer('Budi Santoso', { initials: true, moreBoxes: [{ page: 2 }] })
+            ],
             stamps: [null]
           });
           const boxes = [
             marks.qr,
             ...marks.stamps,
-            ...marks.signers.flatMap(each => [each.box, ...each.initials])
+            ...marks.signers.flatMap(each => [each.box, ...each.moreBoxes, ...each.initials])
           ];
           for (const box of boxes) {
             expect(liesOnPage(box)).toBe(true);

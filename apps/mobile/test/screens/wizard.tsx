@@ -170,6 +170,21 @@ test('what is chosen in each step is what the server receives', async () => {
   expect(filesIn(Paths.document, 'drafts')).toEqual([]);
 });
 
+test('a page that is too full for a paraf is named while placing, and again on Review', async () => {
+  await openWizard();
+  await choosePdf(await backstage.crowdedPdf(3, [1, 3]));
+  await press('Next');
+  await press(/Budi Santoso/, 'checkbox');
+  await press(/Continue with/);
+  await press('Paraf of Budi Santoso', 'switch');
+  await press('Next');
+  await press('Next');
+  await see(/No room for a paraf on page 2,/);
+  await press('Next');
+  await see('Send');
+  await see(/No room for a paraf on page 2,/);
+});
+
 test('a drag stops at the corner of the page, and draws neither the page nor another box again', async () => {
   await fillToPlacement({
     title: 'Lease',
@@ -262,7 +277,7 @@ test('a box outlasts Hide signature, a restart and another PDF, and is reported 
 test('on a signed PDF with no free space the sender chooses, and is told what that hides', async () => {
   const pdf = await backstage.signedPdf(await backstage.crowdedPdf(), 'hidden');
   await fillToPlacement({ ...LEASE, pdf });
-  await see(/no free space. Choose a place for: Dewi Lestari, QR code/);
+  await see(/No free space was found. Choose a place for: Dewi Lestari, QR code/);
   await press('Next');
   await see('Place fields');
   for (const name of [/Signature of Dewi/, /QR code/]) {

@@ -62,6 +62,20 @@ it('puts initials side by side on each page that has none of the signer’s boxe
   expect(overlaps(first.initials[0], second.initials[0])).toBe(false);
 });
 
+it('places a further box on the page that it names, and refuses one on a full page', async () => {
+  const { trySend, aId } = await startOffice();
+  const pdf = await crowdedPdf(3, [1, 3]);
+  const sendWithBoxOn = async (page: number) =>
+    (await trySend({ pdf, signers: [{ signerId: aId, box: boxOn(3), moreBoxes: [{ page }] }] }))
+      .body;
+  expect((await sendWithBoxOn(1)).signatures[0].moreBoxes).toMatchObject([
+    { page: 1, w: expect.closeTo(0.25) }
+  ]);
+  expect((await sendWithBoxOn(2)).fields).toEqual({
+    'signers.0.moreBoxes.0': expect.stringContaining('no free space')
+  });
+});
+
 it('names each fault of more boxes, initials and stamps', async () => {
   const { trySend, aId, bId } = await startOffice();
   const { body } = await trySend({
@@ -70,7 +84,7 @@ it('names each fault of more boxes, initials and stamps', async () => {
       {
         signerId: aId,
         box: boxOn(1),
-        moreBoxes: [boxOn(1), boxOn(LIMITS.initialledPages + 2)],
+        moreBoxes: [boxOn(1), { page: LIMITS.initialledPages + 2 }],
         initials: true
       },
       { signerId: bId, hidden: true, moreBoxes: [boxOn(2)] }

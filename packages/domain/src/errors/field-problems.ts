@@ -124,8 +124,8 @@ const FIELD_PROBLEMS = {
     id: 'Posisinya menimpa kotak lain, meterai, atau kode QR.'
   },
   no_free_space: {
-    en: 'No page has free space for this, and a signed PDF cannot be given another page. Choose its place.',
-    id: 'Tidak ada ruang kosong untuk ini, dan PDF yang sudah ditandatangani tidak dapat ditambah halaman. Pilih tempatnya.'
+    en: 'There is no free space for this, and no page can be added for it. Choose its place.',
+    id: 'Tidak ada ruang kosong untuk ini, dan halaman tidak dapat ditambahkan. Pilih tempatnya.'
   },
   too_long_for_initials: {
     en: `Initials can go on a document of at most ${LIMITS.initialledPages} pages.`,

@@ -14,6 +14,11 @@ export interface Spot {
 export const isSpot = (spot: Partial<Spot>): spot is Spot =>
   spot.page !== undefined && spot.x !== undefined && spot.y !== undefined;
 
+/** A box of which only the page is chosen. */
+export type OnPage = Pick<Spot, 'page'>;
+
+export const isBox = (place: Box | OnPage): place is Box => isSpot(place);
+
 export interface BoxSize {
   w: number;
   h: number;

@@ -1,10 +1,12 @@
 import { LIMITS } from '../limits';
 import {
+  isBox,
   isSpot,
   liesOnPage,
   overlaps,
   squareBox,
   type Box,
+  type OnPage,
   type PageSize,
   type Spot,
   type SquareKind
@@ -14,7 +16,7 @@ import {
 export interface Layout {
   signers: readonly {
     box?: Box | null;
-    moreBoxes?: readonly Box[] | null;
+    moreBoxes?: readonly (Box | OnPage)[] | null;
     initials?: boolean | null;
   }[];
   stamps: readonly Partial<Spot>[];
@@ -44,7 +46,11 @@ function placedItems({ signers, stamps, qr }: Layout) {
     page: spot.page,
     boxOn: (size: PageSize) => squareBox(kind, spot, size)
   });
-  const signature = (path: string, box: Box) => ({ path, page: box.page, boxOn: () => box });
+  const signature = (path: string, box: Box | OnPage) => ({
+    path,
+    page: box.page,
+    boxOn: () => (isBox(box) ? box : undefined)
+  });
   return [
     ...signers.flatMap(({ box, moreBoxes }, index) => [
       ...(box ? [signature(`signers.${index}.box`, box)] : []),
@@ -82,6 +88,7 @@ function findMisplaced(layout: Layout, pages: readonly PageSize[]): LayoutProble
     const size = pages[page - 1];
     if (!size) return [{ path, problem: 'page_missing' }];
     const box = boxOn(size);
+    if (!box) return [];
     const crossesAnother = earlier.some(other => overlaps(box, other));
     earlier.push(box);
     if (!liesOnPage(box)) return [{ path, problem: 'off_page' }];

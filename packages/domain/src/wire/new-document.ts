@@ -13,14 +13,22 @@ export const spotSchema = z.object({
 });
 export const boxSchema = spotSchema.extend({ w: z.number(), h: z.number() });
 
-/** A whole spot, or an empty object for the server to place. */
-const stampInput = spotSchema.partial().superRefine((stamp, context) => {
-  const missing = spotSchema.keyof().options.filter(key => stamp[key] === undefined);
-  if (missing.length === 3) return;
-  for (const key of missing) {
-    context.addIssue({ code: 'custom', path: [key], message: problem('required').error });
-  }
-});
+/** Either all of these are given, or none, and then the server chooses them. */
+const allOrNone =
+  <Key extends string>(...keys: Key[]) =>
+  (place: Partial<Record<Key, number>>, context: z.RefinementCtx) => {
+    const missing = keys.filter(key => place[key] === undefined);
+    if (missing.length === keys.length) return;
+    for (const key of missing) {
+      context.addIssue({ code: 'custom', path: [key], message: problem('required').error });
+    }
+  };
+
+const stampInput = spotSchema.partial().superRefine(allOrNone('page', 'x', 'y'));
+export const moreBoxInput = boxSchema
+  .partial()
+  .required({ page: true })
+  .superRefine(allOrNone('x', 'y', 'w', 'h'));
 
 const tidyLines = (typed: string) =>
   typed
@@ -35,7 +43,8 @@ const addressedSigner = z
     hidden: z.boolean().default(false),
     /** Left out of a visible signature, it is placed by the server. */
     box: boxSchema.nullish(),
-    moreBoxes: z.array(boxSchema).max(LIMITS.moreBoxes, problem('too_many_boxes')).nullish(),
+    /** One that names only its page is placed there by the server. */
+    moreBoxes: z.array(moreBoxInput).max(LIMITS.moreBoxes, problem('too_many_boxes')).nullish(),
     /** Initials on each page that has none of this signer's boxes. */
     initials: z.boolean().nullish()
   })

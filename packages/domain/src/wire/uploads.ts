@@ -41,6 +41,8 @@ export const placesSchema = z.object({
       signerId: z.string(),
       /** Null for a hidden signature too. */
       box: placeSchema.nullable(),
+      /** Null for one whose page has no room. */
+      moreBoxes: z.array(placeSchema.nullable()),
       initials: z.array(boxSchema)
     })
   ),

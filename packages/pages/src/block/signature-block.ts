@@ -9,7 +9,8 @@ import { printedNamesOn, type PrintedName } from './printed-names';
 import { stampPlacesOn, type StampPlace } from './stamp-places';
 import { ANNEX } from './vocabulary';
 
-const PAGES_READ = { first: 100, last: 20 };
+export const pagesToRead = (pageCount: number) => pagesAtEnds(pageCount, { first: 100, last: 20 });
+
 /** A page with more is a table, and only its end is read: looking around each would take long. */
 const MOST_PHRASES = 200;
 
@@ -21,7 +22,11 @@ export interface SignatureBlock {
 
 /** The `nameKey` of whatever stands where a signatory's name would. */
 export function signatureBlockNames(pdf: Pdf, sizes: readonly PageSize[]): string[] {
-  const { names, annexPage } = readPages(sheetsOf(pdf, sizes), sizes.length, () => true);
+  const { names, annexPage } = readPages(
+    sheetsOf(pdf, sizes),
+    pagesToRead(sizes.length),
+    () => true
+  );
   const sure = names.filter(isSure);
   const inBody = sure.filter(name => name.page < annexPage);
   const found = inBody.length > 0 ? inBody : sure;
@@ -32,12 +37,12 @@ export function signatureBlockNames(pdf: Pdf, sizes: readonly PageSize[]): strin
 
 export function findSignatureBlock(
   sheets: Sheets,
-  pageCount: number,
+  pages: readonly number[],
   signers: readonly string[]
 ): SignatureBlock {
   const keys = signers.map(nameKey);
   const whoMayBe = (key: string) => keys.filter(own => own === key || mayBeSameName(own, key));
-  const read = readPages(sheets, pageCount, key => whoMayBe(key).length > 0);
+  const read = readPages(sheets, pages, key => whoMayBe(key).length > 0);
   const isInBody = (name: PrintedName) => name.page < read.annexPage;
   const unused = new Set(read.names);
 
@@ -62,11 +67,11 @@ export function findSignatureBlock(
   return { names, stampPlaces: read.stampPlaces };
 }
 
-function readPages(sheets: Sheets, pageCount: number, isWanted: (key: string) => boolean) {
+function readPages(sheets: Sheets, pages: readonly number[], isWanted: (key: string) => boolean) {
   const names: PrintedName[] = [];
   const stampPlaces: StampPlace[] = [];
   let annexPage = Infinity;
-  for (const page of pagesAtEnds(pageCount, PAGES_READ)) {
+  for (const page of pages) {
     const sheet = sheets(page);
     const phrases = phrasesOf(sheet.print);
     if (page > 1 && phrases.slice(0, 3).some(isAnnexHeading)) annexPage = Math.min(annexPage, page);

@@ -1,6 +1,7 @@
 import type { Box, PageSize } from '@esign/domain';
 import { centreOf, rectAround, type Point, type Rect } from '../rect';
 import type { FreeSpace } from '../space/free-space';
+import type { Overlooking } from '../space/sheet';
 import { sizeOn, squareInPoints, type Board, type Placed } from './board';
 import { pagesAtEnds } from '../pages-at-ends';
 
@@ -22,6 +23,8 @@ const SPACING = 6;
 
 /** The share of a page's height that counts as its foot. */
 const FOOT = 0.12;
+
+type Kind = 'signature' | 'stamp';
 
 /** Something to stay close to. */
 export interface Near {
@@ -71,26 +74,30 @@ export function takeQrSpace(board: Board): Box | undefined {
   return board.take(fromFirst(board), find, ['nothing', 'grain']);
 }
 
-/** Near to something, or else where the text ends. It keeps some air around it. */
-export function takeSpace(
-  board: Board,
-  kind: 'signature' | 'stamp',
-  near?: Near
-): Placed | undefined {
+/** On the last page that has room, or rather on the page of what it is to stay near. */
+export function takeSpace(board: Board, kind: Kind, near?: Near): Placed | undefined {
   const full = board.fullPages[kind];
-  const pages = fromLast(board, near).filter(page => !full.has(page));
-  const box = board.take(pages, space => {
-    const page = space.sheet.size;
-    const sizes =
-      kind === 'stamp' ? [squareInPoints(kind, page)] : SIGNATURES.map(size => sizeOn(page, size));
-    return firstFound(sizes, size => {
-      const target = near?.page === space.sheet.page ? centreOf(near.rect) : underText(space, size);
+  for (const page of fromLast(board, near).filter(each => !full.has(each))) {
+    const box = takeSpaceOn(board, page, kind, near);
+    if (box) return box;
+    full.add(page);
+  }
+  return undefined;
+}
+
+/** Near to something, or else where the text ends. It keeps some air around it. */
+export function takeSpaceOn(board: Board, page: number, kind: Kind, near?: Near) {
+  const paper = board.sheets(page).size;
+  const sizes =
+    kind === 'stamp' ? [squareInPoints(kind, paper)] : SIGNATURES.map(size => sizeOn(paper, size));
+  const box = board.take([page], space =>
+    firstFound(sizes, size => {
+      const target = near?.page === page ? centreOf(near.rect) : underText(space, size);
       const airy = { width: size.width + SPACING, height: size.height + SPACING };
       const found = besideOrNear(space, airy, target);
       return found && rectAround(centreOf(found), size);
-    });
-  });
-  for (const page of box ? pages.slice(0, pages.indexOf(box.page)) : pages) full.add(page);
+    })
+  );
   return box && { ...box, needsLook: true };
 }
 
@@ -110,27 +117,28 @@ function underText({ sheet }: FreeSpace, size: PageSize): Point {
 
 /**
  * Places for `count` people's initials on one page: in a row at its foot where they fit, and
- * otherwise one by one, as near to that as there is room. A full page gives fewer.
+ * otherwise one by one, as near to that as there is room. They have no background, so on a photo or
+ * a dark cover they may lie on the picture. A page that words fill to its edges gives fewer.
  */
 export function takeInitialsSpace(board: Board, page: number, count: number): Box[] {
   const pageSize = board.sheets(page).size;
   const sizes = INITIALS.map(size => sizeOn(pageSize, size));
-  const takeRow = (length: number, reach?: Point): Box[] => {
-    const row = board.take([page], space =>
+  const takeRow = (length: number, overlooking: Overlooking[], reach?: Point): Box[] => {
+    const find = (space: FreeSpace) =>
       firstFound(sizes, ({ width, height }) => {
         const size = { width: length * width * 1.1, height };
         const [target] = corners(pageSize, size);
         return besideOrNear(space, size, target, reach);
-      })
-    );
+      });
+    const row = board.take([page], find, overlooking);
     if (!row) return [];
     const pitch = row.w / length;
     return Array.from({ length }, (_, at) => ({ ...row, x: row.x + at * pitch, w: pitch / 1.1 }));
   };
 
-  const boxes = takeRow(count, { x: Infinity, y: pageSize.height * FOOT });
+  const boxes = takeRow(count, ['grain', 'watermark'], { x: Infinity, y: pageSize.height * FOOT });
   while (boxes.length < count) {
-    const [box] = takeRow(1);
+    const [box] = takeRow(1, ['watermark', 'pictures']);
     if (!box) break;
     boxes.push(box);
   }

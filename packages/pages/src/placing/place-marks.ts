@@ -1,10 +1,11 @@
-import type { Box, PageSize } from '@esign/domain';
+import { isBox, type Box, type OnPage, type PageSize } from '@esign/domain';
 import type { Pdf } from '../pdfium/pdf';
 import { sheetsOf } from '../space/sheet';
 import { Board, type Placed } from './board';
 import { takeFields, takeGap } from './boxes-in-block';
-import { takeInitialsSpace, takeQrSpace, takeSpace, type Near } from './in-free-space';
-import { findSignatureBlock } from '../block/signature-block';
+import { takeInitialsSpace, takeQrSpace, takeSpace, takeSpaceOn, type Near } from './in-free-space';
+import type { PrintedName } from '../block/printed-names';
+import { findSignatureBlock, pagesToRead } from '../block/signature-block';
 import { takeStampPlace } from './stamp-in-block';
 
 export interface MarksRequest {
@@ -18,7 +19,7 @@ export interface MarksRequest {
   signers: readonly {
     name: string;
     box?: Box | null;
-    moreBoxes: readonly Box[];
+    moreBoxes: readonly (Box | OnPage)[];
     initials: boolean;
   }[];
   stamps: readonly (Box | null | undefined)[];
@@ -29,7 +30,7 @@ export interface MarksRequest {
 
 /** Null is what fits nowhere. */
 export interface Marks {
-  signers: { box: Placed | null; initials: Box[] }[];
+  signers: { box: Placed | null; moreBoxes: (Placed | null)[]; initials: Box[] }[];
   stamps: (Placed | null)[];
   qr: Box | null;
 }
@@ -40,7 +41,7 @@ type Places = (Placed | undefined)[];
 export function placeMarks(pdf: Pdf, request: MarksRequest): Marks {
   const { pages, signers, stamps, canAddPage } = request;
   const given = [
-    ...signers.flatMap(({ box, moreBoxes }) => [box, ...moreBoxes]),
+    ...signers.flatMap(({ box, moreBoxes }) => [box, ...moreBoxes.filter(isBox)]),
     ...stamps,
     request.qr
   ];
@@ -51,22 +52,42 @@ export function placeMarks(pdf: Pdf, request: MarksRequest): Marks {
   const settle = (box: Box | null | undefined, places: Places) =>
     box ? { ...box, needsLook: false } : (places.shift() ?? null);
   const marks: Marks = {
-    signers: signers.map(({ box }) => ({ box: settle(box, found.boxes), initials: [] })),
+    signers: signers.map(({ box, moreBoxes }, signer) => ({
+      box: settle(box, found.boxes),
+      moreBoxes: moreBoxes.map(more =>
+        isBox(more) ? settle(more, []) : (takeBoxOn(board, more.page, signer, request) ?? null)
+      ),
+      initials: []
+    })),
     stamps: stamps.map(box => settle(box, found.stamps)),
     qr: request.qr ?? takeQrSpace(board) ?? null
   };
 
   for (let page = 1; page <= pages.length; page++) {
-    const initialling = marks.signers.filter(({ box }, index) => {
-      const { initials, moreBoxes } = signers[index]!;
-      return initials && ![box, ...moreBoxes].some(own => own?.page === page);
-    });
+    const initialling = marks.signers.filter(
+      ({ box, moreBoxes }, index) =>
+        signers[index]!.initials && ![box, ...moreBoxes].some(own => own?.page === page)
+    );
     if (initialling.length === 0) continue;
     takeInitialsSpace(board, page, initialling.length).forEach((box, index) =>
       initialling[index]?.initials.push(box)
     );
   }
   return marks;
+}
+
+const nearTo = (name: PrintedName | undefined) => name && { page: name.page, rect: name.anchor };
+
+/** A signer's further box goes where their first would, if the document were only that page. */
+function takeBoxOn(board: Board, page: number, signer: number, request: MarksRequest) {
+  const everyone = request.signers.map(({ name }) => name);
+  const name = findSignatureBlock(board.sheets, [page], everyone).names[signer];
+  const fields = request.emptyFields.filter(field => field.page === page);
+  return (
+    takeFields(board, fields, [name])[0] ??
+    (name && takeGap(board, name)) ??
+    takeSpaceOn(board, page, 'signature', nearTo(name))
+  );
 }
 
 /** Places for the boxes and the stamps that were not given, each in their order. */
@@ -76,7 +97,7 @@ function placeLeftOut(board: Board, { signers, stamps, emptyFields }: MarksReque
 
   const block = findSignatureBlock(
     board.sheets,
-    board.pageCount,
+    pagesToRead(board.pageCount),
     signers.map(({ name }) => name)
   );
   const names = block.names.filter((_, index) => !signers[index]?.box);
@@ -88,10 +109,7 @@ function placeLeftOut(board: Board, { signers, stamps, emptyFields }: MarksReque
 
   const boxes = names
     .map((name, index) => ({ name, box: fields[index] ?? (name && takeGap(board, name)) }))
-    .map(
-      ({ name, box }) =>
-        box ?? takeSpace(board, 'signature', name && { page: name.page, rect: name.anchor })
-    );
+    .map(({ name, box }) => box ?? takeSpace(board, 'signature', nearTo(name)));
 
   const first = boxes.find(Boolean) ?? signers.find(({ box }) => box)?.box;
   const signature: Near | undefined = first

@@ -1,4 +1,5 @@
 import type { Box, PageSize } from '@esign/domain';
+import { findSignatureBlock } from '../block/signature-block';
 import type { Pdf } from '../pdfium/pdf';
 import type { Rect } from '../rect';
 import { sheetsOf } from './sheet';
@@ -7,10 +8,18 @@ const TILES_ALONG_LONGER_SIDE = 280;
 /** Gaps of up to this many tiles, as between words, are too small to put anything in. */
 const BRIDGED_TILES = 6;
 
-/** Whether something opaque in that place would hide any of the page. */
-export function hidesContent(pdf: Pdf, sizes: readonly PageSize[], box: Box): boolean {
+/** Whether something opaque in that place would hide any of the page. A stamp may hide its word. */
+export function hidesContent(
+  pdf: Pdf,
+  sizes: readonly PageSize[],
+  box: Box,
+  isStamp = false
+): boolean {
   const sheet = sheetsOf(pdf, sizes)(box.page);
-  return !sheet.ink('grain').isBlank(sheet.rectOf(box));
+  const meant = isStamp
+    ? findSignatureBlock(() => sheet, [box.page], []).stampPlaces.map(({ rect }) => rect)
+    : [];
+  return !sheet.inkWithout(meant, 'grain').isBlank(sheet.rectOf(box));
 }
 
 /** Rectangles that together cover all that is on a page, to within about three points on A4. */

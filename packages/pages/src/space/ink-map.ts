@@ -8,8 +8,10 @@ const LONGER_SIDE = { least: 300, most: 1200 };
 /** Darker than this is never paper, however even it is. */
 const DARKEST_PAPER = 170;
 const FAINTEST_HAIRLINE = 24;
+/** The most that anything drawn stands out. Only a word, whose place is known, ranks higher. */
+export const SOLID = 254;
 
-/** How much each pixel of a small drawing of the page stands out, from 0 to 255. */
+/** How much each pixel of a small drawing of the page stands out, from 0 to `SOLID`. */
 export interface Contrast extends PageSize {
   levels: Uint8Array;
 }
@@ -32,7 +34,7 @@ function contrastOf({ width, height, pixels }: Raster): Contrast {
       light[at] = own;
       const fromLeft = x > 0 ? Math.abs(own - light[at - 1]!) : 0;
       const fromAbove = y > 0 ? Math.abs(own - light[at - width]!) : 0;
-      levels[at] = own < DARKEST_PAPER ? 255 : Math.max(fromLeft, fromAbove);
+      levels[at] = own < DARKEST_PAPER ? SOLID : Math.min(SOLID, Math.max(fromLeft, fromAbove));
     }
   }
   // A hairline comes out as pale as a watermark at this size, but has paper on both sides.
@@ -40,7 +42,7 @@ function contrastOf({ width, height, pixels }: Raster): Contrast {
     Math.min(light[at - step] ?? 0, light[at + step] ?? 0) - light[at]!;
   for (let at = 0; at < levels.length; at++) {
     if (levels[at] && Math.max(depth(at, 2), depth(at, 2 * width)) > FAINTEST_HAIRLINE)
-      levels[at] = 255;
+      levels[at] = SOLID;
   }
   return { width, height, levels };
 }
@@ -62,7 +64,7 @@ export class InkMap {
       const { left, top, right, bottom } = this.pixelsOf(rect);
       for (let y = top; y < bottom; y++) levels.fill(level, y * width + left, y * width + right);
     };
-    for (const rect of inked) paint(rect, 255);
+    for (const rect of inked) paint(rect, SOLID + 1);
     for (const rect of blank) paint(rect, 0);
 
     const sums = (this.sums = new Uint32Array((width + 1) * (height + 1)));

@@ -2,10 +2,10 @@ import type { Box, PageSize } from '@esign/domain';
 import type { Pdf } from '../pdfium/pdf';
 import { pageWords, type Word } from '../pdfium/text';
 import { boxOf, rectOf, type Rect } from '../rect';
-import { InkMap, measureContrast, type Contrast } from './ink-map';
+import { InkMap, measureContrast, SOLID, type Contrast } from './ink-map';
 
 /** The contrast of what may be overlooked. Words never are, however faint, unless in a watermark. */
-const TOLERANCES = { nothing: 4, grain: 24, watermark: 70 } as const;
+const TOLERANCES = { nothing: 4, grain: 24, watermark: 70, pictures: SOLID } as const;
 export type Overlooking = keyof typeof TOLERANCES;
 
 const LARGEST_PRINT = 36;

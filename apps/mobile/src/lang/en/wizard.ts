@@ -123,12 +123,13 @@ export const wizard = {
     movedToPage: (name: string, page: number) => `${name} moved to page ${page}.`,
     movedOnPage: (name: string, page: number) => `${name} moved on page ${page}.`,
     lostItsPlace: (name: string) => `${name} no longer fits where it was.`,
-    chooseItsPlace: (names: string) =>
-      `This signed PDF has no free space. Choose a place for: ${names}.`,
+    chooseItsPlace: (names: string) => `No free space was found. Choose a place for: ${names}.`,
     hidesText: (names: string) => `${names}: the text under it will be hidden.`,
     needsLook: (names: string) => `Needs a look: the document marks no place for ${names}.`,
     goesOnAddedPage: (names: string) =>
       `The pages are full, so one is added at the end for: ${names}.`,
+    noRoomForParaf: (pages: string) =>
+      `No room for a paraf on page ${pages}, so it is left out there.`,
     stillReading: 'Still uploading. Fields that you leave alone will find their places.',
     unread: 'The server has not read this file. It places what you leave alone.'
   },

@@ -123,11 +123,12 @@ export const wizard: typeof english = {
     movedToPage: (name, page) => `${name} pindah ke halaman ${page}.`,
     movedOnPage: (name, page) => `${name} bergeser di halaman ${page}.`,
     lostItsPlace: name => `${name} tidak lagi muat di tempat semula.`,
-    chooseItsPlace: names => `PDF bertanda tangan ini sudah penuh. Pilih tempat untuk: ${names}.`,
+    chooseItsPlace: names => `Tidak ada ruang kosong. Pilih tempat untuk: ${names}.`,
     hidesText: names => `${names}: teks di bawahnya akan tertutup.`,
     needsLook: names => `Perlu diperiksa: dokumen tidak menandai tempat untuk ${names}.`,
     goesOnAddedPage: names =>
       `Semua halaman penuh, jadi satu ditambahkan di akhir untuk: ${names}.`,
+    noRoomForParaf: pages => `Halaman ${pages} sudah penuh, jadi tidak diberi paraf.`,
     stillReading: 'Masih mengunggah. Kolom yang tidak Anda geser akan ditempatkan otomatis.',
     unread: 'Server belum membaca berkas ini. Kolom yang tidak digeser ditempatkan otomatis.'
   },

@@ -22,14 +22,14 @@ function arrangedOne(document: DraftDocument, draft: Draft): DraftDocument {
   const taken: Box[] = [];
 
   for (const mark of marksOf(document, draft).sort((a, b) => rankOf(a) - rankOf(b))) {
-    const { id, kind, box, by } = mark;
+    const { id, kind, box, by, ordinal } = mark;
     const stays = box ? isFree(box, taken) : by === 'server';
     const placing: Placing = stays
       ? { ...places[id], box, by, resting: undefined }
       : {
           box: startAnywhere(kind, { pages, taken: [...takenAreas, ...taken] }),
           by: 'device',
-          was: mark.was ?? ((by === 'sender' && box) || undefined)
+          was: mark.was ?? (((by === 'sender' || ordinal > 1) && box) || undefined)
         };
     places[id] = placing;
     if (placing.box) taken.push(placing.box);

@@ -74,11 +74,11 @@ export function withStamp(document: DraftDocument, box?: Box): DraftDocument {
   };
 }
 
-/** It starts as a copy of the signer's first box, which must then be given a place of its own. */
-export function withMoreBox(document: DraftDocument, signerId: string) {
+/** The server keeps it on its page, even where it moves a device's guess. */
+export function withMoreBox(document: DraftDocument, signerId: string, placing = UNPLACED) {
   const id = unusedId(document, 'box');
   const moreBoxes = [...document.moreBoxes, { id, signerId }];
-  const places = { ...document.places, [id]: document.places[signerId] };
+  const places = { ...document.places, [id]: placing };
   return { id, document: { ...document, moreBoxes, places } };
 }
 

@@ -1,4 +1,4 @@
-import type { Box, NewDocument, Places, Spot } from '@esign/domain';
+import type { Box, NewDocument, Place, Places, Spot } from '@esign/domain';
 import type { DocumentChange, Draft, DraftDocument, Placing } from '../drafts/draft';
 import { signersOf } from '../signer-edits';
 import { marksOf, type Mark } from './marks';
@@ -6,8 +6,7 @@ import { marksOf, type Mark } from './marks';
 const spotOf = ({ page, x, y }: Spot): Spot => ({ page, x, y });
 const boxOf = (box: Box): Box => ({ ...spotOf(box), w: box.w, h: box.h });
 
-/** The server places no box but a signer's first. */
-const isChosen = ({ by, ordinal }: Mark) => by === 'sender' || by === 'earlier' || ordinal > 1;
+const isChosen = ({ by }: Mark) => by === 'sender' || by === 'earlier';
 
 /** All that shares the room on the pages. */
 function castOf(document: DraftDocument, draft: Draft) {
@@ -16,7 +15,11 @@ function castOf(document: DraftDocument, draft: Draft) {
     hidden,
     initials
   ]);
-  return JSON.stringify([signers, document.stamps]);
+  const moreBoxes = document.moreBoxes.map(({ id, signerId }) => [
+    signerId,
+    document.places[id]?.box?.page
+  ]);
+  return JSON.stringify([signers, document.stamps, moreBoxes]);
 }
 
 /** The sender's own part in a layout. While it stays the same, so does the server's. */
@@ -35,6 +38,13 @@ function givenBoxOf(document: DraftDocument, draft: Draft) {
     isChosen(mark) || (stillHolds && mark.by === 'server' && mark.kind !== 'qr') ? mark.box : null;
 }
 
+/** A signer's boxes after the first. The server is told of those that have a page. */
+const moreBoxesOf = (marks: readonly Mark[], turn: number) =>
+  marks.filter(
+    (mark): mark is Mark & { box: Box } =>
+      mark.ordinal > 1 && mark.position === turn && mark.box !== null
+  );
+
 /** The layout as the server is told it, leaving out what is the server's to place. */
 export function layoutOf(
   document: DraftDocument,
@@ -47,10 +57,11 @@ export function layoutOf(
   return {
     signers: signersOf(document, draft).map(({ id: signerId, hidden, initials }, turn) => {
       if (hidden) return { signerId, hidden };
-      const [box, ...more] = boxesOf(
-        ({ kind, position }) => kind === 'signature' && position === turn
+      const [box] = boxesOf(({ kind, position }) => kind === 'signature' && position === turn);
+      const moreBoxes = moreBoxesOf(marks, turn).map(
+        mark => given(mark) ?? { page: mark.box.page }
       );
-      return { signerId, hidden, box, moreBoxes: more.filter(each => each !== null), initials };
+      return { signerId, hidden, box, moreBoxes, initials };
     }),
     stamps: boxesOf(({ kind }) => kind === 'stamp').map(box => (box ? spotOf(box) : {})),
     qr: qr ? spotOf(qr) : undefined
@@ -71,9 +82,8 @@ export const withPlaces =
     // Any free space suits the QR code, and a stamp is at home beside a box.
     const isUnguided = { signature: true, stamp: !answers.signature.some(Boolean), qr: false };
 
-    function placingOf(mark: Mark): Placing {
+    function placingOf(mark: Mark, place: Place | null | undefined): Placing {
       const { box, by, needsLook, was } = mark;
-      const place = answers[mark.kind][mark.position];
       const hidesContent = by !== 'server' && place?.hidesContent;
       if (given(mark)) return { box, by, needsLook, was, hidesContent };
       if (!place || place.page > document.file.pages.length)
@@ -87,8 +97,12 @@ export const withPlaces =
     }
 
     const places = { ...document.places };
-    for (const mark of marksOf(document, draft)) {
-      if (mark.ordinal === 1) places[mark.id] = placingOf(mark);
+    const marks = marksOf(document, draft);
+    for (const mark of marks.filter(({ ordinal }) => ordinal === 1))
+      places[mark.id] = placingOf(mark, answers[mark.kind][mark.position]);
+    for (const [turn, { moreBoxes }] of answer.signers.entries()) {
+      for (const [at, mark] of moreBoxesOf(marks, turn).entries())
+        places[mark.id] = placingOf(mark, moreBoxes[at]);
     }
     return { ...document, places, placedFor: castOf(document, draft) };
   };

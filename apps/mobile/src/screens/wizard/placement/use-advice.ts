@@ -36,7 +36,8 @@ export function useAdvice({ wizard, document }: DocumentProps): Advice[] {
   const t = useStrings().wizard.placement;
   const online = useOnline();
   const { draft, readings } = wizard;
-  const lookOf = useMarkLook(signersOf(document, draft));
+  const signers = signersOf(document, draft);
+  const lookOf = useMarkLook(signers);
   const marks = marksOf(document, draft);
   const moves = useMovesText(document, draft);
 
@@ -46,6 +47,18 @@ export function useAdvice({ wizard, document }: DocumentProps): Advice[] {
   }
 
   const { file } = document;
+  const answered = readings.answerTo(document)?.places?.signers ?? [];
+  const lacksParaf = (page: number) =>
+    answered.some(
+      ({ box, moreBoxes, initials }, turn) =>
+        box &&
+        signers[turn]?.initials &&
+        ![box, ...moreBoxes, ...initials].some(own => own?.page === page)
+    );
+  const withoutParaf = file.pages
+    .map((_, index) => index + 1)
+    .filter(lacksParaf)
+    .join(', ');
   const isUnread = !online || !file.uploadId || Boolean(readings.answerTo(document)?.error);
   const isComing = wizard.isBeingRead(file);
   const isGuessed = isUnread && marks.some(({ by }) => by === 'device');
@@ -53,6 +66,7 @@ export function useAdvice({ wizard, document }: DocumentProps): Advice[] {
     { tone: 'caution', message: about(mark => awaitsSender(mark, document), t.chooseItsPlace) },
     { tone: 'caution', message: about(hidesText, t.hidesText), lasts: true },
     { tone: 'caution', message: moves },
+    { tone: 'caution', message: withoutParaf && t.noRoomForParaf(withoutParaf), lasts: true },
     { tone: 'info', message: !isGuessed ? '' : isComing ? t.stillReading : t.unread },
     {
       tone: 'info',

@@ -10,6 +10,7 @@ import { withMovesSeen } from '../placement/arrange';
 import { MarkChips } from '../placement/MarkChips';
 import { withMoreBox, withoutMark, withStamp, type Mark } from '../placement/marks';
 import { MarkTools } from '../placement/MarkTools';
+import { startOnPage } from '../placement/starting-places';
 import { useAdvice } from '../placement/use-advice';
 import { useMarkLook, useWhereabouts } from '../placement/use-mark-look';
 import type { Placement } from '../placement/use-placement';
@@ -67,10 +68,11 @@ export function PlacementStep({
   }
 
   function addBox(signerId: string) {
-    const { id, document: added } = withMoreBox(document, signerId);
-    const placed = adjusted(id, broughtToPage(page))(added, draft);
-    if (placed === added) setFullPage(page);
-    else editDocument(() => placed);
+    const taken = [...document.file.takenAreas, ...marks.flatMap(({ box }) => box ?? [])];
+    const box = startOnPage('signature', page, placement.pageSize, taken) ?? null;
+    const { id, document: added } = withMoreBox(document, signerId, { box, by: 'device' });
+    if (box) editDocument(() => ({ ...added, showing: { page } }));
+    else setFullPage(page);
     placement.choose(id);
     setAdding(false);
   }

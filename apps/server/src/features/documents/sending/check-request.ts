@@ -4,6 +4,7 @@ import {
   instant,
   isExpiryInRange,
   LIMITS,
+  moreBoxInput,
   newDocumentRequest,
   spotSchema,
   type NewDocument
@@ -20,7 +21,7 @@ const readableSigner = z.object({
   signerId: ifValid(idInput),
   hidden: ifValid(z.boolean()),
   box: ifValid(boxSchema),
-  moreBoxes: ifValid(z.array(boxSchema).max(LIMITS.moreBoxes)),
+  moreBoxes: ifValid(z.array(moreBoxInput).max(LIMITS.moreBoxes)),
   initials: ifValid(z.boolean())
 });
 

@@ -50,14 +50,20 @@ export function withHidden<Found>({ signers }: NamedLayout, visible: readonly Fo
 export function proposePlaces(bytes: Uint8Array, layout: NamedLayout, facts: PageFacts) {
   return withPdf(bytes, pdf => {
     const { signers, stamps, qr } = placeMarks(pdf, marksRequest(layout, facts));
-    const judged = (box: (Box & { needsLook?: boolean }) | null | undefined): Place | null =>
-      box ? { needsLook: false, ...box, hidesContent: hidesContent(pdf, facts.pages, box) } : null;
+    const judged = (
+      box: (Box & { needsLook?: boolean }) | null | undefined,
+      isStamp = false
+    ): Place | null =>
+      box
+        ? { needsLook: false, ...box, hidesContent: hidesContent(pdf, facts.pages, box, isStamp) }
+        : null;
     return {
       signers: withHidden(layout, signers).map(found => ({
         box: judged(found?.box),
+        moreBoxes: found?.moreBoxes.map(box => judged(box)) ?? [],
         initials: found?.initials ?? []
       })),
-      stamps: stamps.map(judged),
+      stamps: stamps.map(box => judged(box, true)),
       qr: judged(qr)
     };
   });

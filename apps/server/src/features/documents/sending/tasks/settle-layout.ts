@@ -1,4 +1,4 @@
-import { findLayoutProblems, type Box, type FieldProblem } from '@esign/domain';
+import { findLayoutProblems, isBox, type Box, type FieldProblem } from '@esign/domain';
 import type { AcceptedPdf } from '@esign/pades';
 import { placeMarks, withPdf, type MarksRequest } from '@esign/pages';
 import { freeNow } from './free-now';
@@ -35,7 +35,9 @@ export async function settleLayout(
 
   const signers = withHidden(layout, marks.signers).map((found, index) => ({
     box: found ? required(`signers.${index}.box`, found.box) : null,
-    moreBoxes: layout.signers[index]?.moreBoxes ?? [],
+    moreBoxes: (found?.moreBoxes ?? []).flatMap(
+      (box, at) => required(`signers.${index}.moreBoxes.${at}`, box) ?? []
+    ),
     initials: found?.initials ?? []
   }));
   const stamps = marks.stamps.flatMap((box, index) => required(`stamps.${index}`, box) ?? []);
@@ -44,14 +46,23 @@ export async function settleLayout(
 }
 
 type Marks = Pick<MarksRequest, 'stamps' | 'qr'> & {
-  signers: { box?: Box | null; initials: Box[] }[];
+  signers: { box?: Box | null; moreBoxes: (Box | null)[]; initials: Box[] }[];
 };
 
 async function findMarks(request: MarksRequest, accepted: AcceptedPdf): Promise<Marks> {
   const { signers, stamps, qr } = request;
   const isAllGiven =
-    qr && stamps.every(Boolean) && signers.every(({ box, initials }) => box && !initials);
-  if (isAllGiven) return { signers: signers.map(({ box }) => ({ box, initials: [] })), stamps, qr };
+    qr &&
+    stamps.every(Boolean) &&
+    signers.every(({ box, moreBoxes, initials }) => box && moreBoxes.every(isBox) && !initials);
+  if (isAllGiven) {
+    const given = signers.map(({ box, moreBoxes }) => ({
+      box,
+      moreBoxes: moreBoxes.filter(isBox),
+      initials: []
+    }));
+    return { signers: given, stamps, qr };
+  }
 
   const shown = accepted.shownBytes('pages');
   const marks = await withPdf(shown, pdf => placeMarks(pdf, request));
