@@ -151,6 +151,15 @@ describe('the signature block', () => {
       { x: 280, y: 335 }
     ],
     [
+      'a labelled line under the particulars',
+      [
+        ['Nama: Budi Santoso', 70, 300],
+        ['Jabatan: Manajer Keuangan', 70, 312],
+        [`Tanda Tangan: ${'_'.repeat(16)}`, 70, 346]
+      ],
+      { x: 190, y: 342 }
+    ],
+    [
       'a line below',
       [
         [SENTENCE, 70, 285],
@@ -164,6 +173,52 @@ describe('the signature block', () => {
       .signers[0];
     expect(box.needsLook).toBe(false);
     expect(distanceBetween(rectOf(box, A4), { left: x, right: x, top: y, bottom: y })).toBe(0);
+  });
+
+  test('may be a table that runs on to the next page, and ends where someone else is announced', async () => {
+    const bytes = await pdfOf(
+      writing(['Nama', 80, 780], ['Tanda Tangan', 380, 780]),
+      (page, ...rest) => {
+        page.drawRectangle({
+          x: 50,
+          y: A4.height - 110,
+          width: 480,
+          height: 50,
+          borderWidth: 0.5,
+          borderColor: grayscale(0)
+        });
+        writing(
+          ['Budi Santoso', 70, 90],
+          ['Mengetahui,', 70, 200],
+          ['Dewi Lestari', 70, 290]
+        )(page, ...rest);
+      }
+    );
+    const [dewi, budi] = (await place(bytes, { signers })).signers.map(({ box }) => box);
+    expect([dewi.needsLook, budi.needsLook]).toEqual([false, false]);
+    expect(overlaps(budi, { page: 2, x: 0.68, y: 0.1, w: 0.01, h: 0.01 })).toBe(true);
+    expect(overlaps(dewi, { page: 2, x: 0.2, y: 0.3, w: 0.01, h: 0.01 })).toBe(true);
+  });
+
+  test('does not read a heading "Name" and the row under it as one wrapped name', async () => {
+    const list = writing(
+      ['Name', 70, 100],
+      ['Title', 300, 100],
+      ['Budi Santoso', 70, 115],
+      ['Clerk', 300, 115]
+    );
+    const bytes = await pdfOf((page, ...rest) => {
+      list(page, ...rest);
+      page.drawRectangle({
+        x: 60,
+        y: A4.height - 120,
+        width: 480,
+        height: 33,
+        borderWidth: 0.5,
+        borderColor: grayscale(0)
+      });
+    });
+    expect(await namesIn(bytes)).not.toContain('name budi santoso');
   });
 
   test('a name that is only alike gets its box, and a look', async () => {

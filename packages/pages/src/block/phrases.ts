@@ -1,7 +1,7 @@
 import { foldForSearch } from '@esign/domain';
 import type { Word } from '../pdfium/text';
 import { heightOf, isAbove, onOneLine, sharedWidth, union } from '../rect';
-import { INTRODUCTION, LEAD_IN, NAME_LABEL, PLACEHOLDER, ROLE } from './vocabulary';
+import { INTRODUCTION, LEAD_IN, NAME_LABEL, PLACEHOLDER, ROLE, SIGNATURE } from './vocabulary';
 
 /** How far a value may stand from its label, in points. */
 const WIDEST_TAB = 120;
@@ -87,6 +87,9 @@ function belongsTo(phrase: Word, word: Word, usualGap: number): boolean {
 
 export const isPlaceholder = ({ folded }: Phrase) =>
   folded.length <= LONGEST_PLACEHOLDER && PLACEHOLDER.test(folded) && !INTRODUCTION.test(folded);
+
+export const isSignatureLabel = (phrase: Phrase) =>
+  isPlaceholder(phrase) && SIGNATURE.test(phrase.folded);
 
 /** A line to sign on, typed as underscores, dots or dashes. */
 export const isTypedLine = ({ folded }: Phrase) => /^[ ()]*[_.-][ ()_.-]{4,}$/.test(folded);

@@ -102,12 +102,10 @@ function isAmongParticulars(name: Phrase, phrases: Phrase[]): boolean {
 }
 
 const isShort = ({ text }: Phrase) => text.length <= 60;
+
 /** Whether a drawn line runs along the name, just over or under it. */
 function hasRule(name: Phrase, sheet: Sheet): boolean {
-  const ink = sheet.ink('nothing');
   const runsWithin = (top: number, bottom: number) =>
-    Array.from({ length: widthOf(name) }, (_, step) => name.left + step).every(
-      left => !ink.isBlank({ left, top, right: left + 1, bottom })
-    );
+    sheet.ink('nothing').isRuled({ ...name, top, bottom });
   return runsWithin(name.top - 14, name.top) || runsWithin(name.bottom - 1.5, name.bottom + 1.5);
 }

@@ -4,9 +4,11 @@ import type { Rect } from '../rect';
 export const GAP = { least: 18, tight: 24, roomy: 34, most: 180 };
 export const SIGNING_WIDTH = 190;
 export const BETWEEN_BOXES = 10;
+export const TALLEST_ROW = 70;
 
 /** One sign is common anywhere: a heading has a gap above it too. */
 export const SIGNS_NEEDED = 2;
+export const SIGNS_OF_A_LABEL = 3;
 
 /** Where the bearer of a printed name would sign. */
 export interface Place {

@@ -1,11 +1,12 @@
 import { centreOf, onOneLine, widthOf } from '../rect';
 import type { Sheet } from '../space/sheet';
 import { nameKey } from './names';
-import { continuationOf, isPlaceholder, type Phrase } from './phrases';
+import { continuationOf, isSignatureLabel, type Phrase } from './phrases';
 import type { Place } from './place';
 import { placeAbove } from './place-above';
-import { placeInColumn, placeInRowBelow, placeOnLineBelow } from './places-marked-out';
-import { ROLE, SIGNATURE } from './vocabulary';
+import { placeInRowBelow, placeOnLineBelow } from './places-marked-out';
+import { placeInColumn, type SigningTable } from './signing-table';
+import { NAME_LABEL, ROLE } from './vocabulary';
 
 const MOST_NAME_WORDS = 7;
 const LONGEST_PRINTED_NAME = 120;
@@ -22,10 +23,11 @@ export interface PrintedName extends Place {
 export function printedNamesOn(
   sheet: Sheet,
   phrases: Phrase[],
+  tables: SigningTable[],
   isWanted: (key: string) => boolean
 ): PrintedName[] {
   const names = phrases.filter(looksLikeName);
-  const labels = phrases.filter(each => isPlaceholder(each) && SIGNATURE.test(each.folded));
+  const labels = phrases.filter(isSignatureLabel);
   return names.flatMap(name => {
     const rest = continuationOf(name, phrases);
     const keys = [nameKey(name.text)];
@@ -33,7 +35,7 @@ export function printedNamesOn(
     if (rest) keys.push(nameKey(ROLE.test(name.folded) ? rest.text : `${name.text} ${rest.text}`));
     if (!keys.some(isWanted)) return [];
     const place =
-      placeInColumn(name, labels, phrases) ??
+      placeInColumn(name, tables, phrases, sheet) ??
       placeInRowBelow(name, labels, phrases) ??
       placeAbove(name, names, phrases, sheet) ??
       placeOnLineBelow(name, phrases);
@@ -55,6 +57,7 @@ function wouldNotFit(name: Phrase, rest: Phrase, phrases: Phrase[]): boolean {
 
 function looksLikeName(phrase: Phrase): boolean {
   if (phrase.text.length > LONGEST_PRINTED_NAME || phrase.standsInGap) return false;
+  if (NAME_LABEL.test(phrase.folded)) return false;
   const key = nameKey(phrase.text);
   return /^\D{2,}$/.test(key) && key.split(' ').length <= MOST_NAME_WORDS;
 }

@@ -6,6 +6,7 @@ import { pagesAtEnds } from '../pages-at-ends';
 import { phrasesOf, type Phrase } from './phrases';
 import { isSure } from './place';
 import { printedNamesOn, type PrintedName } from './printed-names';
+import { signingTablesIn, type SigningTable } from './signing-table';
 import { stampPlacesOn, type StampPlace } from './stamp-places';
 import { ANNEX } from './vocabulary';
 
@@ -71,12 +72,14 @@ function readPages(sheets: Sheets, pages: readonly number[], isWanted: (key: str
   const names: PrintedName[] = [];
   const stampPlaces: StampPlace[] = [];
   let annexPage = Infinity;
+  let tables: SigningTable[] = [];
   for (const page of pages) {
     const sheet = sheets(page);
     const phrases = phrasesOf(sheet.print);
     if (page > 1 && phrases.slice(0, 3).some(isAnnexHeading)) annexPage = Math.min(annexPage, page);
     const last = phrases.slice(-MOST_PHRASES);
-    names.push(...printedNamesOn(sheet, last, isWanted));
+    tables = signingTablesIn(last, tables);
+    names.push(...printedNamesOn(sheet, last, tables, isWanted));
     stampPlaces.push(...stampPlacesOn(sheet, last));
   }
   return { names, stampPlaces, annexPage };

@@ -85,6 +85,13 @@ export class InkMap {
     );
   }
 
+  /** Whether a line runs through its whole width. Words would leave gaps. */
+  isRuled({ left, top, right, bottom }: Rect): boolean {
+    return Array.from({ length: right - left }, (_, step) => left + step).every(
+      x => !this.isBlank({ left: x, top, right: x + 1, bottom })
+    );
+  }
+
   private pixelsOf(rect: Rect): Rect {
     const { width, height } = this.contrast;
     const across = width / this.size.width;

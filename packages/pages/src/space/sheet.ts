@@ -9,6 +9,7 @@ const TOLERANCES = { nothing: 4, grain: 24, watermark: 70, pictures: SOLID } as 
 export type Overlooking = keyof typeof TOLERANCES;
 
 const LARGEST_PRINT = 36;
+const TYPED_LINE = /^[_.…]{5,}$/;
 const BLANK: Contrast = { width: 1, height: 1, levels: new Uint8Array(1) };
 
 /**
@@ -43,7 +44,9 @@ export class Sheet {
 
   inkWithout(blank: Rect[], overlooking: Overlooking): InkMap {
     this.contrast ??= measureContrast(this.pdf, this.page, this.size);
-    const inked = overlooking === 'nothing' ? [] : this.print;
+    // A line of underscores or dots is as high as a word, but one signs right on it.
+    const inked =
+      overlooking === 'nothing' ? [] : this.print.filter(({ text }) => !TYPED_LINE.test(text));
     return new InkMap(this.contrast, this.size, TOLERANCES[overlooking], { inked, blank });
   }
 
