@@ -1,4 +1,4 @@
-import { centreOf, grown, isAbove, onOneLine, sharedWidth, widthOf } from '../rect';
+import { centreOf, grown, isAbove, onOneLine, sharedWidth } from '../rect';
 import type { Sheet } from '../space/sheet';
 import { hasTitles } from './names';
 import {
